@@ -1,0 +1,8 @@
+export { probeClip, type ClipFacts } from './probe';
+export {
+  isProgramMissing,
+  plainInput,
+  runProgram,
+  type MediaPrograms,
+  type RunOptions,
+} from './programs';

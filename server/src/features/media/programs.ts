@@ -1,0 +1,51 @@
+import { execFile } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
+import { promisify } from 'node:util';
+
+export interface MediaPrograms {
+  ffmpegPath: string;
+  ffprobePath: string;
+}
+
+export interface RunOptions {
+  signal: AbortSignal;
+  cwd?: string;
+  env?: NodeJS.ProcessEnv;
+}
+
+const execute = promisify(execFile);
+const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+/** Runs a program with no shell, at low priority so that it never starves the feed or checkout. */
+export function runProgram(
+  command: string,
+  args: string[],
+  options: RunOptions,
+): Promise<{ stdout: string; stderr: string }> {
+  const running = execute(command, args, {
+    ...options,
+    killSignal: 'SIGKILL',
+    maxBuffer: MAX_OUTPUT_BYTES,
+  });
+  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
+  return running;
+}
+
+/** True when the program ran and gave up, as opposed to being absent or stopped by us. */
+export function isProgramFailure(error: unknown): error is Error & { stderr: string } {
+  return error instanceof Error && 'code' in error && typeof error.code === 'number';
+}
+
+export function isProgramMissing(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ENOENT' && 'spawnargs' in error
+  );
+}
+
+/**
+ * The only way an upload is handed to ffmpeg or ffprobe. Playlists, concat scripts and image
+ * sequences are formats too, and would make them open other files or addresses.
+ */
+export function plainInput(file: string): string[] {
+  return ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska', '-i', `file:${file}`];
+}

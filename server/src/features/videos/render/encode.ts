@@ -1,0 +1,118 @@
+import { join } from 'node:path';
+import { plainInput, runProgram, type MediaPrograms } from '../../media';
+import { pictureChain, segmentInput, soundChain } from './graph';
+import { measureGainDb } from './loudness';
+import { OUTPUT, toSegments, type RenderPlan } from './plan';
+import { prepareSubtitles } from './subtitles';
+
+/** A scratch folder that the caller made and will remove. */
+export interface Workspace {
+  cwd: string;
+  signal: AbortSignal;
+}
+
+const QUIETLY = ['-nostdin', '-v', 'error', '-y'];
+
+export interface Tuning {
+  decoder: string[];
+  encoder: string[];
+}
+
+/** Under half the CPU time of x264's defaults at much the same size and quality: see bench/. */
+const THRIFTY: Tuning = {
+  // No later frame builds on those left unfiltered, and scaling down hides their block edges.
+  decoder: '-threads 2 -skip_loop_filter noref'.split(' '),
+  encoder: [
+    ...'-threads 2 -filter_complex_threads 1 -preset veryfast -crf 22'.split(' '),
+    ...'-maxrate 4M -bufsize 8M -x264-params subme=1:me=dia:weightp=0:keyint=120'.split(' '),
+  ],
+};
+
+const DELIVERY_FORMAT = [
+  '-c:v libx264 -profile:v high -pix_fmt yuv420p',
+  '-colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv',
+  `-r ${OUTPUT.frameRate} -c:a aac -aac_coder fast -b:a 128k`,
+  '-map_metadata -1 -map_chapters -1 -movflags +faststart',
+].flatMap((options) => options.split(' '));
+
+/** One filter graph and one encode. Gives the path of the finished MP4, inside the workspace. */
+export async function encodeVideo(
+  programs: MediaPrograms,
+  { clips, look, subtitles }: RenderPlan,
+  workspace: Workspace,
+  tuning: Tuning = THRIFTY,
+): Promise<string> {
+  const segments = toSegments(clips, look.speed);
+  const graph: string[] = [];
+  for (const [input, segment] of segments.entries()) {
+    const gainDb = await measureGainDb(programs, segment, look.speed, workspace);
+    graph.push(
+      `${pictureChain(segment, input, look)}[picture${input}]`,
+      `${soundChain(segment, input, look.speed, gainDb)}[sound${input}]`,
+    );
+  }
+  const pairs = segments.map((_, input) => `[picture${input}][sound${input}]`).join('');
+  const burnIn = subtitles.length ? await prepareSubtitles(workspace.cwd, subtitles) : undefined;
+  graph.push(
+    `${pairs}concat=n=${segments.length}:v=1:a=1[joined][mixed]`,
+    `[joined]${burnIn?.filter ?? 'null'}[picture]`,
+    '[mixed]alimiter=limit=0.89:level=0:latency=1[sound]',
+  );
+  const videoFile = join(workspace.cwd, 'video.mp4');
+  await runProgram(
+    programs.ffmpegPath,
+    [
+      ...QUIETLY,
+      ...segments.flatMap((segment) => [...tuning.decoder, ...segmentInput(segment)]),
+      ...['-filter_complex', graph.join(';'), '-map', '[picture]', '-map', '[sound]'],
+      ...[...DELIVERY_FORMAT, ...tuning.encoder, videoFile],
+    ],
+    { ...workspace, env: burnIn?.env },
+  );
+  return videoFile;
+}
+
+/** Gives the path of a JPEG of the finished video's frame at `atMs`, inside the workspace. */
+export async function extractCover(
+  programs: MediaPrograms,
+  videoFile: string,
+  atMs: number,
+  workspace: Workspace,
+): Promise<string> {
+  // JPEG viewers assume BT.601 at full range, whatever the video was.
+  const toJpegColours = 'scale=out_color_matrix=bt601:out_range=pc,format=yuvj420p';
+  await runProgram(
+    programs.ffmpegPath,
+    [
+      ...[...QUIETLY, '-ss', `${atMs}ms`, ...plainInput(videoFile)],
+      ...['-frames:v', '1', '-vf', toJpegColours, '-q:v', '4', '-update', '1', 'cover.jpg'],
+    ],
+    workspace,
+  );
+  return join(workspace.cwd, 'cover.jpg');
+}
+
+/** Gives the path of the edit's sound at its natural speed, as speech engines want it. */
+export async function extractSpeech(
+  programs: MediaPrograms,
+  clips: RenderPlan['clips'],
+  workspace: Workspace,
+): Promise<string> {
+  const wavFile = join(workspace.cwd, 'speech.wav');
+  const segments = toSegments(clips, 1);
+  const graph = [
+    ...segments.map((segment, input) => `${soundChain(segment, input, 1)}[sound${input}]`),
+    `${segments.map((_, input) => `[sound${input}]`).join('')}concat=n=${segments.length}:v=0:a=1[speech]`,
+  ];
+  await runProgram(
+    programs.ffmpegPath,
+    [
+      ...[...QUIETLY, ...segments.flatMap(segmentInput)],
+      ...['-filter_complex', graph.join(';'), '-map', '[speech]', '-ar', '16000', '-ac', '1'],
+      // pocketsphinx expects the samples straight after a 44-byte header.
+      ...['-map_metadata', '-1', '-bitexact', wavFile],
+    ],
+    workspace,
+  );
+  return wavFile;
+}

@@ -1,0 +1,34 @@
+import type { PresetParams, Subtitle, Trim } from '@bogosa/contract';
+
+import type { ClipFacts } from '../../media';
+
+export const OUTPUT = { width: 720, height: 1280, frameRate: 30, sampleRate: 48_000 } as const;
+
+export interface PlannedClip extends Trim {
+  file: string;
+  facts: ClipFacts;
+}
+
+/** An edit list with its files found and its trims checked. */
+export interface RenderPlan {
+  clips: PlannedClip[];
+  look: PresetParams;
+  subtitles: Subtitle[];
+}
+
+export interface Segment extends PlannedClip {
+  /** Both the picture and the sound are cut to this length, so they cannot drift apart. */
+  frames: number;
+}
+
+/** Rounds the running total rather than each clip, so that ten clips are off by half a frame. */
+export function toSegments(clips: PlannedClip[], speed: number): Segment[] {
+  const frameAt = (ms: number): number => Math.round((ms / speed / 1000) * OUTPUT.frameRate);
+  let elapsedMs = 0;
+  const segments = clips.map((clip) => {
+    const firstFrame = frameAt(elapsedMs);
+    elapsedMs += clip.endMs - clip.startMs;
+    return { ...clip, frames: frameAt(elapsedMs) - firstFrame };
+  });
+  return segments.filter((segment) => segment.frames > 0);
+}

@@ -1,0 +1,102 @@
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { basename, join } from 'node:path';
+
+import type { Subtitle } from '@bogosa/contract';
+
+import { OUTPUT } from './plan';
+
+const FONT_FILES = [
+  '@expo-google-fonts/nanum-gothic/700Bold/NanumGothic_700Bold.ttf',
+  '@expo-google-fonts/noto-emoji/700Bold/NotoEmoji_700Bold.ttf',
+].map((font) => createRequire(import.meta.url).resolve(font));
+
+// The margins keep a line clear of the feed's buttons, caption and product chips.
+const SCRIPT_HEADER = `[Script Info]
+ScriptType: v4.00+
+PlayResX: ${OUTPUT.width}
+PlayResY: ${OUTPUT.height}
+ScaledBorderAndShadow: yes
+YCbCr Matrix: TV.709
+
+[V4+ Styles]
+Format: Name, Fontname, Fontsize, PrimaryColour, OutlineColour, Bold, BorderStyle, Outline, Shadow, Alignment, MarginL, MarginR, MarginV
+Style: Default,NanumGothic,44,&H00FFFFFF,&H00000000,-1,1,4,0,2,120,120,440
+
+[Events]
+Format: Start, End, Style, Text
+`;
+
+// libass finds most emoji only in a font that fontconfig lists, so the folder is listed there too.
+const FONT_CONFIG = `<fontconfig>
+  <cachedir>font-cache</cachedir>
+  <dir prefix="cwd">fonts</dir>
+  <include ignore_missing="yes">/etc/fonts/fonts.conf</include>
+</fontconfig>`;
+
+/** What fits between the margins, in narrow letters. Hangul and emoji count as two. */
+const LINE_WIDTH = 24;
+const WORD_JOINER = '\u2060';
+const EMOJI = /\p{Emoji_Presentation}|\uFE0F/u;
+const graphemes = new Intl.Segmenter();
+
+/**
+ * Writes the script and its fonts into ffmpeg's working folder and gives the filter that burns
+ * them in. Neither a member's text nor a path ever becomes part of the filter graph.
+ */
+export async function prepareSubtitles(
+  folder: string,
+  lines: Subtitle[],
+): Promise<{ filter: string; env: NodeJS.ProcessEnv }> {
+  await mkdir(join(folder, 'fonts'), { recursive: true });
+  await Promise.all(
+    FONT_FILES.map((font) => copyFile(font, join(folder, 'fonts', basename(font)))),
+  );
+  const events = lines.map(
+    (line) =>
+      `Dialogue: ${clock(line.startMs)},${clock(line.endMs)},Default,${asText(line.text)}\n`,
+  );
+  await writeFile(join(folder, 'subtitles.ass'), SCRIPT_HEADER + events.join(''));
+  const fontConfig = join(folder, 'fonts.conf');
+  await writeFile(fontConfig, FONT_CONFIG);
+  return {
+    filter: 'ass=subtitles.ass:fontsdir=fonts',
+    env: { ...process.env, FONTCONFIG_FILE: fontConfig },
+  };
+}
+
+function clock(ms: number): string {
+  return new Date(ms).toISOString().slice(12, 22);
+}
+
+function asText(text: string): string {
+  return text
+    .split(/\r\n|[\r\n]/)
+    .map((row) => row.split(/\s/).map(asWord).join(' '))
+    .join('\\N');
+}
+
+/** libass wraps at spaces only, and Korean is often typed without any. */
+function asWord(word: string): string {
+  let width = 0;
+  let written = '';
+  for (const { segment } of graphemes.segment(word)) {
+    const letterWidth = /[ -~]/.test(segment) && !/[A-Z@%mw]/.test(segment) ? 1 : 2;
+    if (width + letterWidth > LINE_WIDTH) {
+      written += '\\N';
+      width = 0;
+    }
+    written += asLetter(segment);
+    width += letterWidth;
+  }
+  return written;
+}
+
+function asLetter(letter: string): string {
+  const literal = letter
+    .replace(/\p{Cc}/gu, '')
+    // The format has no escape for a backslash; an invisible character parts it from an N or an h.
+    .replaceAll('\\', `\\${WORD_JOINER}`)
+    .replace(/[{}]/g, '\\$&');
+  return EMOJI.test(letter) ? `{\\fnNoto Emoji}${literal}{\\fn}` : literal;
+}
