@@ -1,0 +1,243 @@
+import * as yup from 'yup';
+
+import { contactField } from './contact';
+import { endpoint, page, pageQuery } from './endpoint';
+import { id, integer, list, shown, text, withoutRepeats } from './fields';
+import { limits } from './limits';
+
+export const userSummarySchema = yup.object({
+  id: shown.id,
+  handle: shown.text,
+  displayName: shown.text,
+  avatarUrl: shown.text.nullable(),
+});
+export type UserSummary = yup.InferType<typeof userSummarySchema>;
+
+export const userSchema = userSummarySchema.shape({
+  bio: shown.text,
+  isCreator: shown.flag,
+  isSeller: shown.flag,
+  shopName: shown.text.nullable(),
+  /** The member has chosen a handle and a display name. */
+  isComplete: shown.flag,
+  createdAt: shown.time,
+});
+export type User = yup.InferType<typeof userSchema>;
+
+export const profileSchema = userSchema.shape({
+  followerCount: shown.integer,
+  followingCount: shown.integer,
+  /** The viewer follows this member. */
+  isFollowed: shown.flag,
+  /** The viewer has blocked this member. */
+  isBlocked: shown.flag,
+});
+export type Profile = yup.InferType<typeof profileSchema>;
+
+const tokensSchema = yup.object({ accessToken: shown.text, refreshToken: shown.text });
+export type Tokens = yup.InferType<typeof tokensSchema>;
+
+const signInSchema = tokensSchema.shape({ user: userSchema, isNew: shown.flag });
+export type SignIn = yup.InferType<typeof signInSchema>;
+
+export const preferenceItemSchema = yup.object({
+  id: shown.integer,
+  category: shown.text,
+  categoryKo: shown.text,
+  label: shown.text,
+  labelKo: shown.text,
+  emoji: shown.text,
+  active: shown.flag,
+});
+export type PreferenceItem = yup.InferType<typeof preferenceItemSchema>;
+
+const preferenceSchema = yup.object({
+  itemId: shown.integer,
+  weight: shown.decimal,
+  chosen: shown.flag,
+});
+export type Preference = yup.InferType<typeof preferenceSchema>;
+
+export const preferenceItemIdsField = list(
+  integer(1, limits.preferences.items).required(),
+  2 * limits.preferences.items,
+).transform(withoutRepeats);
+
+export const PICK_AT_LEAST = {
+  en: `Pick at least ${limits.preferences.minChosen}`,
+  ko: `${limits.preferences.minChosen}개 이상 골라 주세요`,
+};
+
+const { handleMin, handleMax } = limits.profile;
+const handleField = text(254)
+  .transform((typed: unknown) =>
+    typeof typed === 'string' ? typed.replace(/^@/, '').toLowerCase() : typed,
+  )
+  .matches(new RegExp(`^[a-z0-9_]{${handleMin},${handleMax}}$`), {
+    message: {
+      en: `Use ${handleMin} to ${handleMax} letters (a–z), digits or _`,
+      ko: `영문 소문자, 숫자, _로 ${handleMin}~${handleMax}자를 입력해 주세요`,
+    },
+  });
+
+const codeMessage = {
+  en: `Enter the ${limits.code.digits}-digit code`,
+  ko: `${limits.code.digits}자리 인증번호를 입력해 주세요`,
+};
+const codeField = text(40)
+  .transform((typed: unknown) =>
+    typeof typed === 'string' ? typed.normalize('NFKC').replace(/[\s-]/g, '') : typed,
+  )
+  .required(codeMessage)
+  .matches(new RegExp(`^\\d{${limits.code.digits}}$`), { message: codeMessage });
+
+const refreshTokenBody = yup.object({ refreshToken: text(200).required() });
+
+export const accountCalls = {
+  requestCode: endpoint({
+    summary: 'Send a one-time code to a phone or an e-mail address',
+    method: 'post',
+    path: '/auth/code',
+    access: 'public',
+    body: yup.object({ contact: contactField }),
+  }),
+  verifyCode: endpoint({
+    summary: 'Sign in with a one-time code',
+    method: 'post',
+    path: '/auth/verify',
+    access: 'public',
+    body: yup.object({ contact: contactField, code: codeField }),
+    response: signInSchema,
+  }),
+  refreshTokens: endpoint({
+    summary: 'Get a new access token',
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    body: refreshTokenBody,
+    response: tokensSchema,
+  }),
+  signOut: endpoint({
+    summary: 'Revoke a refresh token',
+    method: 'post',
+    path: '/auth/sign-out',
+    access: 'public',
+    body: refreshTokenBody,
+  }),
+  getMe: endpoint({
+    summary: 'Read your own account',
+    method: 'get',
+    path: '/me',
+    access: 'member',
+    response: userSchema.shape({ isNew: shown.flag }),
+  }),
+  updateMe: endpoint({
+    summary: 'Edit your profile',
+    method: 'patch',
+    path: '/me',
+    access: 'member',
+    body: yup.object({
+      handle: handleField,
+      displayName: text(limits.profile.displayName).notOneOf([''], {
+        en: 'Enter a name',
+        ko: '이름을 입력해 주세요',
+      }),
+      bio: text(limits.profile.bio),
+    }),
+    response: userSchema,
+  }),
+  setAvatar: endpoint({
+    summary: 'Use an uploaded photo as your avatar, or none',
+    method: 'put',
+    path: '/me/avatar',
+    access: 'member',
+    body: yup.object({ imageId: id().defined().nullable() }),
+    response: userSchema,
+  }),
+  becomeCreator: endpoint({
+    summary: 'Turn on creator mode',
+    method: 'post',
+    path: '/me/creator',
+    access: 'member',
+    response: userSchema,
+  }),
+  setUpSeller: endpoint({
+    summary: 'Open or rename your shop',
+    method: 'put',
+    path: '/me/seller',
+    access: 'member',
+    body: yup.object({ shopName: text(limits.profile.shopName).required() }),
+    response: userSchema,
+  }),
+  deleteAccount: endpoint({
+    summary:
+      'Delete your account. 409 `open_orders` while an order is under way; 409 `unpaid_earnings` until they are forfeited',
+    method: 'delete',
+    path: '/me',
+    access: 'member',
+    query: yup.object({ forfeitEarnings: yup.boolean() }),
+  }),
+  getProfile: endpoint({
+    summary: "Read a member's profile",
+    method: 'get',
+    path: '/users/:id',
+    access: 'member',
+    response: profileSchema,
+  }),
+  follow: endpoint({
+    summary: 'Follow a member',
+    method: 'put',
+    path: '/users/:id/follow',
+    access: 'member',
+  }),
+  unfollow: endpoint({
+    summary: 'Stop following a member',
+    method: 'delete',
+    path: '/users/:id/follow',
+    access: 'member',
+  }),
+  block: endpoint({
+    summary: 'Block a member',
+    method: 'put',
+    path: '/users/:id/block',
+    access: 'member',
+  }),
+  unblock: endpoint({
+    summary: 'Unblock a member',
+    method: 'delete',
+    path: '/users/:id/block',
+    access: 'member',
+  }),
+  listBlocked: endpoint({
+    summary: 'List the members you have blocked',
+    method: 'get',
+    path: '/me/blocks',
+    access: 'member',
+    query: pageQuery,
+    response: page(userSummarySchema),
+  }),
+  listPreferenceItems: endpoint({
+    summary: 'List all preference items',
+    method: 'get',
+    path: '/preference-items',
+    access: 'public',
+    response: page(preferenceItemSchema),
+  }),
+  getPreferences: endpoint({
+    summary: 'Read your preference weights',
+    method: 'get',
+    path: '/preferences',
+    access: 'member',
+    response: page(preferenceSchema),
+  }),
+  savePreferences: endpoint({
+    summary: 'Choose your preference items',
+    method: 'put',
+    path: '/preferences',
+    access: 'member',
+    body: yup.object({
+      itemIds: preferenceItemIdsField.required().min(limits.preferences.minChosen, PICK_AT_LEAST),
+    }),
+    response: page(preferenceSchema),
+  }),
+};

@@ -1,0 +1,41 @@
+import * as yup from 'yup';
+
+import { accountCalls } from './accounts';
+import { cartCalls } from './cart';
+import { catalogCalls } from './catalog';
+import { chatCalls } from './chat';
+import { commentCalls } from './comments';
+import { endpoint } from './endpoint';
+import { feedCalls } from './feed';
+import { shown } from './fields';
+import { mediaCalls } from './media';
+import { operatorCalls } from './operator';
+import { orderCalls } from './orders';
+import { reportCalls } from './reports';
+import { searchCalls } from './search';
+import { studioCalls } from './studio';
+import { videoCalls } from './videos';
+
+/** Every HTTP call of the product. */
+export const api = {
+  getHealth: endpoint({
+    summary: 'Check that the server and its database answer',
+    method: 'get',
+    path: '/health',
+    access: 'public',
+    response: yup.object({ status: shown.text }),
+  }),
+  ...accountCalls,
+  ...mediaCalls,
+  ...catalogCalls,
+  ...videoCalls,
+  ...feedCalls,
+  ...cartCalls,
+  ...orderCalls,
+  ...studioCalls,
+  ...commentCalls,
+  ...chatCalls,
+  ...searchCalls,
+  ...reportCalls,
+  ...operatorCalls,
+};

@@ -1,0 +1,68 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Every stated limit. Text lengths count code points. */
+export const limits = {
+  request: { bodyBytes: 256 * 1024, perMemberPerSecond: 300, pageSize: 20 },
+  code: {
+    digits: 6,
+    lifetimeMs: 5 * MINUTE_MS,
+    tries: 5,
+    resendAfterMs: MINUTE_MS,
+    perContactPerDay: 10,
+    perAddressPerHour: 300,
+  },
+  token: { accessMs: 15 * MINUTE_MS, refreshMs: 60 * DAY_MS },
+  profile: { handleMin: 3, handleMax: 20, displayName: 30, bio: 150, shopName: 40 },
+  preferences: { items: 34, minChosen: 3 },
+  product: {
+    title: 80,
+    description: 5000,
+    minPriceKrw: 1,
+    maxPriceKrw: 100_000_000,
+    stock: 1_000_000,
+    images: 10,
+    options: 30,
+    option: 40,
+  },
+  video: {
+    caption: 300,
+    tags: 5,
+    clips: 10,
+    minMs: 3 * SECOND_MS,
+    maxMs: 180 * SECOND_MS,
+    subtitles: 200,
+    subtitleText: 80,
+    renderingPerMember: 10,
+    renderMs: 30 * MINUTE_MS,
+    subtitleDraftMs: 5 * MINUTE_MS,
+  },
+  upload: {
+    /** Three minutes of 4K at 100 Mbit/s is 2.1 GiB. */
+    clipBytes: 2.5 * 1024 ** 3,
+    photoBytes: 50 * 1024 ** 2,
+    /** What one member may hold in photos and in clips that await their render. */
+    memberBytes: 10 * 1024 ** 3,
+    perTenMinutes: 200,
+    unusedForMs: DAY_MS,
+    /** How long a failed render's clips wait for its retry. */
+    failedForMs: 7 * DAY_MS,
+  },
+  look: { name: 30, minSpeed: 0.5, maxSpeed: 2 },
+  events: { batch: 100, viewAfterMs: SECOND_MS, seenForMs: DAY_MS, staleAfterMs: 7 * DAY_MS },
+  feed: { frozenIds: 200, cursorMs: HOUR_MS },
+  checkout: {
+    lines: 50,
+    qty: 99,
+    pending: 5,
+    paymentMs: 30 * MINUTE_MS,
+    autoDeliveryMs: 7 * DAY_MS,
+    attributionMs: DAY_MS,
+  },
+  comment: { text: 500, perMinute: 10, repliesShown: 3 },
+  chat: { text: 1000, liveGapMs: 2 * SECOND_MS, premiereMs: HOUR_MS },
+  search: { query: 100, history: 20 },
+  report: { reason: 500 },
+} as const;

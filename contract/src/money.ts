@@ -1,0 +1,32 @@
+export const COMMISSION_PERCENT = 5;
+
+export interface PricedLine {
+  unitPriceKrw: number;
+  qty: number;
+}
+
+export function lineTotalKrw({ unitPriceKrw, qty }: PricedLine): number {
+  return unitPriceKrw * qty;
+}
+
+export function totalKrw(lines: readonly PricedLine[]): number {
+  return lines.reduce((sum, line) => sum + lineTotalKrw(line), 0);
+}
+
+/** The creator's share of one line, rounded down to whole won. */
+export function commissionKrw(line: PricedLine): number {
+  return Math.floor((lineTotalKrw(line) * COMMISSION_PERCENT) / 100);
+}
+
+export function formatWon(amountKrw: number): string {
+  return `${amountKrw < 0 ? '−' : ''}₩${Math.abs(amountKrw).toLocaleString('en-US')}`;
+}
+
+// Korean keyboards on Windows type the won sign as a backslash.
+const TYPED_WON = /^(?:[₩\\]|KRW)?\s*(\d+|\d{1,3}(?:[, ]\d{3})+)\s*(?:원|won|KRW)?$/i;
+
+/** Reads `12,900`, `₩12900` or `12900원`. Anything ambiguous, such as `12.900`, gives null. */
+export function parseWon(typed: string): number | null {
+  const digits = TYPED_WON.exec(typed.normalize('NFKC').trim())?.[1];
+  return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
+}

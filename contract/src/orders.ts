@@ -1,0 +1,226 @@
+import * as yup from 'yup';
+
+import { phoneField } from './contact';
+import { endpoint, page, pageQuery } from './endpoint';
+import { choice, flag, id, integer, list, shown, text } from './fields';
+import { limits } from './limits';
+
+export const ORDER_STATUSES = [
+  'pending_payment',
+  'paid',
+  'shipped',
+  'delivered',
+  'cancelled',
+  'refunded',
+] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+/** Every way in which an order can move. */
+export const ORDER_TRANSITIONS = {
+  pay: { from: 'pending_payment', to: 'paid' },
+  fail_payment: { from: 'pending_payment', to: 'cancelled' },
+  expire: { from: 'pending_payment', to: 'cancelled' },
+  ship: { from: 'paid', to: 'shipped' },
+  cancel: { from: 'paid', to: 'cancelled' },
+  receive: { from: 'shipped', to: 'delivered' },
+  auto_deliver: { from: 'shipped', to: 'delivered' },
+  refund: { from: 'cancelled', to: 'refunded' },
+} as const satisfies Record<string, { from: OrderStatus; to: OrderStatus }>;
+export type OrderTransition = keyof typeof ORDER_TRANSITIONS;
+
+export const ORDER_MOVES = [
+  'place',
+  ...(Object.keys(ORDER_TRANSITIONS) as OrderTransition[]),
+] as const;
+export type OrderMove = (typeof ORDER_MOVES)[number];
+
+export const addressSchema = yup.object({
+  recipient: text(40).required(),
+  phone: phoneField,
+  postcode: text(20)
+    .transform((typed: unknown) =>
+      typeof typed === 'string' ? typed.normalize('NFKC').replace(/\s/g, '') : typed,
+    )
+    .required()
+    .matches(/^\d{5}$/, {
+      message: { en: 'Enter the 5-digit postcode', ko: '우편번호 5자리를 입력해 주세요' },
+    }),
+  line1: text(120).required(),
+  line2: text(120),
+});
+export type Address = yup.InferType<typeof addressSchema>;
+
+export const orderLineSchema = yup.object({
+  productId: shown.id,
+  title: shown.text,
+  imageUrl: shown.text.nullable(),
+  option: shown.text.nullable(),
+  qty: shown.integer,
+  unitPriceKrw: shown.integer,
+  attributedVideoId: shown.id.nullable(),
+});
+export type OrderLine = yup.InferType<typeof orderLineSchema>;
+
+export const orderSchema = yup.object({
+  id: shown.id,
+  checkoutId: shown.id,
+  buyerId: shown.id,
+  sellerId: shown.id,
+  shopName: shown.text,
+  items: shown.list(orderLineSchema),
+  totalKrw: shown.integer,
+  /** Null once the buyer has deleted their account. */
+  address: addressSchema.nullable(),
+  attributedVideoId: shown.id.nullable(),
+  status: choice(ORDER_STATUSES).required(),
+  paymentRef: shown.text.nullable(),
+  carrier: shown.text.nullable(),
+  trackingNo: shown.text.nullable(),
+  /** When an unpaid order expires. */
+  expiresAt: shown.time,
+  /** When a shipped order counts as delivered without the buyer's word. */
+  deliversAt: shown.time.nullable(),
+  /** Money was taken for this cancelled order and is on its way back. */
+  isRefundOwed: shown.flag,
+  history: shown.list(
+    yup.object({
+      move: choice(ORDER_MOVES).required(),
+      status: choice(ORDER_STATUSES).required(),
+      at: shown.time,
+    }),
+  ),
+  /** For the seller only. */
+  proceeds: yup
+    .object({ grossKrw: shown.integer, commissionKrw: shown.integer, netKrw: shown.integer })
+    .optional()
+    .default(undefined),
+  createdAt: shown.time,
+});
+export type Order = yup.InferType<typeof orderSchema>;
+
+export const checkoutSchema = yup.object({
+  checkoutId: shown.id,
+  totalKrw: shown.integer,
+  expiresAt: shown.time,
+  orders: shown.list(orderSchema),
+});
+export type Checkout = yup.InferType<typeof checkoutSchema>;
+
+export const wantedLineSchema = yup.object({
+  productId: id().required(),
+  option: text(limits.product.option).nullable(),
+  qty: integer(1, limits.checkout.qty).required(),
+  /** The price that the shopper saw. */
+  unitPriceKrw: integer(0, limits.product.maxPriceKrw).required(),
+});
+export type WantedLine = yup.InferType<typeof wantedLineSchema>;
+
+export const PAYMENT_OUTCOMES = ['success', 'failure', 'timeout'] as const;
+export type PaymentOutcome = (typeof PAYMENT_OUTCOMES)[number];
+
+export const paymentResultSchema = yup.object({
+  status: choice(PAYMENT_OUTCOMES).required(),
+  paymentRef: shown.text,
+});
+export type PaymentResult = yup.InferType<typeof paymentResultSchema>;
+
+export const shipmentSchema = yup.object({
+  carrier: text(40).required(),
+  trackingNo: text(40).required(),
+});
+
+export const orderCalls = {
+  placeOrder: endpoint({
+    summary:
+      'Reserve stock and open a checkout. 409 `price_changed`, `out_of_stock` or `product_withdrawn` names the `productId`, with its `priceKrw` and `stock`',
+    method: 'post',
+    path: '/orders',
+    access: 'member',
+    idempotencyKey: 'required',
+    body: yup.object({
+      items: list(wantedLineSchema, limits.checkout.lines).required().min(1),
+      address: addressSchema.required(),
+      fromCart: flag(),
+    }),
+    response: checkoutSchema,
+    status: 201,
+  }),
+  getCheckoutDetails: endpoint({
+    summary: 'Read your last address and your checkouts that still wait for payment',
+    method: 'get',
+    path: '/me/checkout',
+    access: 'member',
+    response: yup.object({
+      address: addressSchema.nullable(),
+      pending: shown.list(checkoutSchema),
+    }),
+  }),
+  getCheckout: endpoint({
+    summary: 'Read your checkout',
+    method: 'get',
+    path: '/checkouts/:id',
+    access: 'member',
+    response: checkoutSchema,
+  }),
+  confirmPayment: endpoint({
+    summary: 'Have the server ask the provider about a payment',
+    method: 'post',
+    path: '/checkouts/:id/confirm',
+    access: 'member',
+    body: yup.object({ paymentRef: text(200).required() }),
+    response: yup.object({ orders: shown.list(orderSchema) }),
+  }),
+  payLocally: endpoint({
+    summary: 'Make a test payment, with the outcome that you ask for',
+    method: 'post',
+    path: '/local-payments',
+    access: 'member',
+    body: yup.object({ checkoutId: id().required(), outcome: choice(PAYMENT_OUTCOMES).required() }),
+    response: paymentResultSchema,
+  }),
+  listOrders: endpoint({
+    summary: 'List what you bought, newest first',
+    method: 'get',
+    path: '/orders',
+    access: 'member',
+    query: pageQuery,
+    response: page(orderSchema),
+  }),
+  listSales: endpoint({
+    summary: 'List what you sold, newest first; `status=paid` is the to-ship list',
+    method: 'get',
+    path: '/seller/orders',
+    access: 'seller',
+    query: pageQuery.shape({ status: choice(ORDER_STATUSES) }),
+    response: page(orderSchema),
+  }),
+  getOrder: endpoint({
+    summary: 'Read an order, as its buyer or its seller',
+    method: 'get',
+    path: '/orders/:id',
+    access: 'member',
+    response: orderSchema,
+  }),
+  cancelOrder: endpoint({
+    summary: 'Cancel your paid order before it ships',
+    method: 'post',
+    path: '/orders/:id/cancel',
+    access: 'member',
+    response: orderSchema,
+  }),
+  receiveOrder: endpoint({
+    summary: 'Confirm that your order arrived',
+    method: 'post',
+    path: '/orders/:id/receive',
+    access: 'member',
+    response: orderSchema,
+  }),
+  shipOrder: endpoint({
+    summary: 'Mark an order that you sold as shipped',
+    method: 'post',
+    path: '/orders/:id/ship',
+    access: 'member',
+    body: shipmentSchema,
+    response: orderSchema,
+  }),
+};

@@ -1,0 +1,32 @@
+import type { Message, OutgoingMessage } from './chat';
+import type { OrderStatus } from './orders';
+import type { EarningStatus, EarningTotals } from './studio';
+import type { VideoStatus } from './videos';
+
+export interface EarningUpdate extends EarningTotals {
+  /** What moved the totals, for the toast. Empty after a payout. */
+  changes: { status: EarningStatus; amountKrw: number; videoId: string; caption: string }[];
+}
+
+export interface OrderUpdate {
+  orderId: string;
+  checkoutId: string;
+  status: OrderStatus;
+  role: 'buyer' | 'seller';
+}
+
+export interface ServerEvents {
+  'message:new': (message: Message) => void;
+  'error:rate': (wait: { retryAfterMs: number }) => void;
+  'earning:update': (update: EarningUpdate) => void;
+  'order:update': (update: OrderUpdate) => void;
+  /** The cart changed, perhaps on another device. */
+  'cart:update': () => void;
+  /** One's own video finished processing. */
+  'video:update': (update: { videoId: string; status: VideoStatus }) => void;
+}
+
+export interface ClientEvents {
+  join: (room: { conversationId: string }) => void;
+  'message:send': (message: OutgoingMessage) => void;
+}

@@ -1,0 +1,56 @@
+import * as yup from 'yup';
+
+import { type User, userSchema } from './accounts';
+import { type Product, productSchema } from './catalog';
+import { endpoint, page, pageQuery } from './endpoint';
+import { choice, shown, text } from './fields';
+import { limits } from './limits';
+import { type Video, videoSchema } from './videos';
+
+export const SEARCH_TYPES = ['videos', 'products', 'creators'] as const;
+export type SearchType = (typeof SEARCH_TYPES)[number];
+
+export interface SearchResults {
+  videos: Video;
+  products: Product;
+  creators: User;
+}
+export type SearchResult = SearchResults[SearchType];
+
+const resultSchema = yup.lazy((result: object) => {
+  if ('caption' in result) return videoSchema;
+  return 'priceKrw' in result ? productSchema : userSchema;
+});
+
+const queryField = text(limits.search.query);
+
+export const searchCalls = {
+  search: endpoint({
+    summary: 'Find videos (by caption or tagged product), products or creators, newest first',
+    method: 'get',
+    path: '/search',
+    access: 'member',
+    query: pageQuery.shape({ q: queryField.required(), type: choice(SEARCH_TYPES) }),
+    response: page<SearchResult>(resultSchema),
+  }),
+  listSearchHistory: endpoint({
+    summary: 'List your latest searches',
+    method: 'get',
+    path: '/search/history',
+    access: 'member',
+    response: page(yup.object({ text: shown.text, at: shown.time })),
+  }),
+  saveSearch: endpoint({
+    summary: 'Add a submitted search to your history',
+    method: 'post',
+    path: '/search/history',
+    access: 'member',
+    body: yup.object({ text: queryField.required() }),
+  }),
+  clearSearchHistory: endpoint({
+    summary: 'Clear your search history',
+    method: 'delete',
+    path: '/search/history',
+    access: 'member',
+  }),
+};

@@ -1,0 +1,175 @@
+import * as yup from 'yup';
+
+import { userSummarySchema } from './accounts';
+import { productSummarySchema } from './catalog';
+import { editSchema, presetSchema, recipeSchema, subtitleSchema, timeField } from './edits';
+import { endpoint, page, pageQuery } from './endpoint';
+import { choice, id, list, shown, text, withoutRepeats } from './fields';
+import { limits } from './limits';
+import { LANGUAGES } from './localized';
+import { signedQuery } from './media';
+
+export const VISIBILITIES = ['public', 'followers', 'draft'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+export const VIDEO_STATUSES = [
+  'uploading',
+  'processing',
+  'published',
+  'failed',
+  'removed',
+] as const;
+export type VideoStatus = (typeof VIDEO_STATUSES)[number];
+
+export const VIDEO_TRANSITIONS: Record<VideoStatus, readonly VideoStatus[]> = {
+  uploading: ['processing', 'failed', 'removed'],
+  processing: ['published', 'failed', 'removed'],
+  published: ['removed'],
+  failed: ['uploading', 'removed'],
+  removed: [],
+};
+
+export const videoSchema = yup.object({
+  id: shown.id,
+  creatorId: shown.id,
+  creator: userSummarySchema,
+  /** The rendered file. It, `url` and `coverUrl` are null until the video is published. */
+  mediaId: shown.id.nullable(),
+  url: shown.text.nullable(),
+  coverUrl: shown.text.nullable(),
+  caption: shown.text,
+  durationSec: shown.integer,
+  visibility: choice(VISIBILITIES).required(),
+  status: choice(VIDEO_STATUSES).required(),
+  /** Why the render failed. */
+  failure: shown.localized.nullable(),
+  presetId: shown.text.nullable(),
+  recipeId: shown.text.nullable(),
+  products: shown.list(productSummarySchema),
+  viewCount: shown.integer,
+  likeCount: shown.integer,
+  commentCount: shown.integer,
+  /** The viewer likes the video. */
+  isLiked: shown.flag,
+  /** The viewer follows its creator. */
+  isFollowed: shown.flag,
+  premiere: yup.object({ conversationId: shown.id, endsAt: shown.time }).nullable(),
+  createdAt: shown.time,
+});
+export type Video = yup.InferType<typeof videoSchema>;
+
+const { video } = limits;
+
+export const TOO_MANY_TAGS = {
+  en: `You can tag up to ${video.tags} products`,
+  ko: `상품은 ${video.tags}개까지 태그할 수 있어요`,
+};
+const tagsField = list(id().required(), video.tags, TOO_MANY_TAGS).transform(withoutRepeats);
+
+/** What a creator says about a video, as opposed to how it is cut. */
+export const videoDetailsSchema = yup.object({
+  caption: text(video.caption).defined(),
+  visibility: choice(VISIBILITIES).required(),
+  productIds: tagsField.required(),
+});
+export type VideoDetails = yup.InferType<typeof videoDetailsSchema>;
+
+export const videoCalls = {
+  createVideo: endpoint({
+    summary: 'Publish a video from an edit list',
+    method: 'post',
+    path: '/videos',
+    access: 'creator',
+    idempotencyKey: 'optional',
+    body: videoDetailsSchema.shape({ coverMs: timeField, edit: editSchema.required() }),
+    response: videoSchema,
+    status: 202,
+  }),
+  getVideo: endpoint({
+    summary: 'Read a video',
+    method: 'get',
+    path: '/videos/:id',
+    access: 'member',
+    response: videoSchema,
+  }),
+  updateVideo: endpoint({
+    summary: "Edit your video's caption, visibility or tags",
+    method: 'patch',
+    path: '/videos/:id',
+    access: 'member',
+    body: yup.object({
+      caption: text(video.caption),
+      visibility: choice(VISIBILITIES),
+      productIds: tagsField,
+    }),
+    response: videoSchema,
+  }),
+  removeVideo: endpoint({
+    summary: 'Remove your video',
+    method: 'delete',
+    path: '/videos/:id',
+    access: 'member',
+  }),
+  retryVideo: endpoint({
+    summary: 'Render your failed video again',
+    method: 'post',
+    path: '/videos/:id/retry',
+    access: 'member',
+    body: yup.object({ edit: editSchema.optional().default(undefined), coverMs: timeField }),
+    response: videoSchema,
+  }),
+  getVideoFile: endpoint({
+    summary: "Load a video's bytes",
+    method: 'get',
+    path: '/videos/:id/video.mp4',
+    access: 'public',
+    query: signedQuery,
+    produces: 'video/mp4',
+  }),
+  getVideoCover: endpoint({
+    summary: "Load a video's cover",
+    method: 'get',
+    path: '/videos/:id/cover.jpg',
+    access: 'public',
+    query: signedQuery,
+    produces: 'image/jpeg',
+  }),
+  listMemberVideos: endpoint({
+    summary: "List a member's videos, newest first",
+    method: 'get',
+    path: '/users/:id/videos',
+    access: 'member',
+    query: pageQuery,
+    response: page(videoSchema),
+  }),
+  listProductVideos: endpoint({
+    summary: 'List the videos that tag a product, newest first',
+    method: 'get',
+    path: '/products/:id/videos',
+    access: 'member',
+    query: pageQuery,
+    response: page(videoSchema),
+  }),
+  listPresets: endpoint({
+    summary: 'List the presets',
+    method: 'get',
+    path: '/presets',
+    access: 'member',
+    response: page(presetSchema),
+  }),
+  listRecipes: endpoint({
+    summary: 'List the recipes',
+    method: 'get',
+    path: '/recipes',
+    access: 'member',
+    response: page(recipeSchema),
+  }),
+  draftSubtitles: endpoint({
+    summary: "Draft subtitles from an edit's speech",
+    method: 'post',
+    path: '/subtitles/draft',
+    access: 'creator',
+    body: yup.object({ edit: editSchema.required(), language: choice(LANGUAGES) }),
+    response: yup.object({ subtitles: shown.list(subtitleSchema) }),
+  }),
+};
