@@ -1,0 +1,34 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useDeviceSettings } from '@/context';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { awaitedLink } from '@/navigation/linking';
+import { onOnlineChange } from '@/services/online';
+import { restoreSession, revokeLeftoverToken } from '@/services/session';
+import { AppProviders } from './AppProviders';
+
+export function App(): ReactElement | null {
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    // None of these is worth refusing to start over.
+    void Promise.allSettled([
+      Ionicons.loadFont(),
+      useDeviceSettings.persist.rehydrate(),
+      awaitedLink.persist.rehydrate(),
+      restoreSession(),
+    ]).then(() => {
+      setReady(true);
+      hideSplash();
+    });
+    return onOnlineChange(() => void revokeLeftoverToken());
+  }, []);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders>
+      <AppNavigator />
+    </AppProviders>
+  );
+}

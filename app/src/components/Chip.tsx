@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, space, tint, TOUCH_TARGET } from '@/constants';
+import { makeStyles } from '@/context';
+import { haptics } from '@/services/haptics';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Given, the chip is a checkbox (or a `radio`); left out, it is a button. */
+  selected?: boolean;
+  role?: 'checkbox' | 'radio';
+  emoji?: string;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  role = 'checkbox',
+  emoji,
+  icon,
+  disabled,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const press = (): void => {
+    haptics.tap();
+    onPress();
+  };
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : role}
+      aria-label={label}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={press}
+      style={styles.target}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        {emoji ? <Text variant="secondary">{emoji}</Text> : null}
+        {icon && <Icon name={icon} size={16} tone={selected ? 'primary' : 'muted'} />}
+        <Text
+          variant="label"
+          tone={selected ? 'primary' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  pill: {
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: tint(colors.primary, 0.08),
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+  },
+  label: { flexShrink: 1 },
+}));

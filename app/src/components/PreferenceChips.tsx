@@ -1,0 +1,50 @@
+import type { PreferenceItem } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants';
+import { useLocalize } from '@/context';
+import { Chip } from './Chip';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface PreferenceChipsProps {
+  /** From `api.listPreferenceItems`. Retired items are left out. */
+  items: PreferenceItem[];
+  value: number[];
+  onChange: (itemIds: number[]) => void;
+}
+
+export function PreferenceChips({ items, value, onChange }: PreferenceChipsProps): ReactElement {
+  const localize = useLocalize();
+  const active = items.filter((item) => item.active);
+  const categories = new Map(active.map((item) => [item.category, item.categoryKo]));
+  const toggle = (id: number): void =>
+    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+
+  return (
+    <Column gap="lg">
+      {[...categories].map(([en, ko]) => (
+        <Column key={en} gap="xs">
+          <Text role="heading" variant="label" tone="muted">
+            {localize({ en, ko })}
+          </Text>
+          <Row wrap gap="none" style={styles.chips}>
+            {active
+              .filter((item) => item.category === en)
+              .map(({ id, emoji, label, labelKo }) => (
+                <Chip
+                  key={id}
+                  emoji={emoji}
+                  label={localize({ en: label, ko: labelKo })}
+                  selected={value.includes(id)}
+                  onPress={() => toggle(id)}
+                />
+              ))}
+          </Row>
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { columnGap: space.sm } });

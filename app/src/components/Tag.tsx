@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space, tint, type Tone } from '@/constants';
+import { Surface, useTheme } from '@/context';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface TagProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A tinted status pill. */
+export function Tag({ label, tone = 'muted', icon, style }: TagProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  return (
+    <View
+      style={[styles.tag, { backgroundColor: tint(colors[tone], isDark ? 0.14 : 0.08) }, style]}
+    >
+      {icon && <Icon name={icon} size={13} tone={tone} />}
+      <Text variant="caption" tone={tone} weight="600" numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A tag that stays readable over any picture or video. */
+export function MediaTag({ tone = 'onMedia', style, ...rest }: TagProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Surface name="dark">
+      <Tag
+        tone={tone}
+        style={[styles.overMedia, { backgroundColor: colors.mediaLabel }, style]}
+        {...rest}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+  overMedia: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.tag },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,119 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { Modal, View } from 'react-native';
+import { create } from 'zustand';
+import { radius, space } from '@/constants';
+import { commonMessages, makeStyles, useMessages } from '@/context';
+import { Button } from './Button';
+import { IconDisc, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  icon?: IconName;
+}
+
+interface OpenQuestion extends Question {
+  answer: (confirmed: boolean) => void;
+}
+
+const useDialog = create<{ question?: OpenQuestion; hosts: string[] }>(() => ({ hosts: [] }));
+
+/** Asks in a dialog, and resolves to whether the member agreed. */
+export function confirm(question: Question): Promise<boolean> {
+  useDialog.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean): void => {
+      useDialog.setState({ question: undefined });
+      resolve(confirmed);
+    };
+    useDialog.setState({ question: { ...question, answer } });
+  });
+}
+
+/** iOS presents a modal only from the topmost one, so each sheet has a host and the newest asks. */
+export function DialogHost(): ReactElement | null {
+  const id = useId();
+  const question = useDialog((state) => (state.hosts.at(-1) === id ? state.question : undefined));
+  useEffect(() => {
+    useDialog.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () =>
+      useDialog.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+  return question ? <Dialog {...question} /> : null;
+}
+
+function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  icon,
+  answer,
+}: OpenQuestion): ReactElement {
+  const styles = useStyles();
+  const text = useMessages(commonMessages);
+  const tone = destructive ? 'danger' : 'primary';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={() => answer(false)}
+    >
+      <View style={styles.backdrop}>
+        <Column role="alertdialog" aria-label={title} gap="xl" style={styles.card}>
+          <Column align="center" gap="sm">
+            <IconDisc
+              name={icon ?? (destructive ? 'warning-outline' : 'help')}
+              size={56}
+              tone={tone}
+            />
+            <Text role="heading" variant="section" align="center">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="secondary" tone="muted" align="center">
+                {message}
+              </Text>
+            ) : null}
+          </Column>
+          <Row align="stretch">
+            <Button
+              grow
+              compact
+              variant="outlined"
+              tone="muted"
+              label={cancelLabel ?? text.cancel}
+              onPress={() => answer(false)}
+            />
+            <Button grow compact tone={tone} label={confirmLabel} onPress={() => answer(true)} />
+          </Row>
+        </Column>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xxl,
+    backgroundColor: colors.scrim,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    padding: space.xl,
+    borderRadius: radius.chip,
+    backgroundColor: colors.card,
+  },
+}));

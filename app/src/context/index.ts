@@ -1,0 +1,5 @@
+export * from './commonMessages';
+export * from './deviceSettings';
+export * from './formats';
+export * from './language';
+export * from './theme';

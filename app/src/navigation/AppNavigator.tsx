@@ -1,0 +1,68 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useTheme } from '@/context';
+import { useSession } from '@/services/session';
+import { addresses, type Stage } from './addresses';
+import { screens } from './features';
+import { awaitedLink, entryState, linkingFor } from './linking';
+import { navigationRef } from './navigationRef';
+import { frameRoute } from './RouteFrame';
+import type { StackRoutes } from './routes';
+import { SignedInServices } from './SignedInServices';
+import { Stack, stackOptions } from './Stack';
+import { Tabs } from './Tabs';
+
+const DOCUMENT_TITLE = { formatter: () => 'Bogosa' };
+
+function useStage(): Stage {
+  return useSession(({ member }) => {
+    if (!member) return 'visitor';
+    return member.isNew ? 'newcomer' : 'member';
+  });
+}
+
+export function AppNavigator(): ReactElement {
+  const stage = useStage();
+  const [launchStage, setLaunchStage] = useState<Stage | null>(stage);
+  if (launchStage && launchStage !== stage) setLaunchStage(null);
+  return <StageNavigator key={stage} stage={stage} isLaunch={stage === launchStage} />;
+}
+
+function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }): ReactElement {
+  const { colors, isDark } = useTheme();
+  const theme: Theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+  const [linking] = useState(() => linkingFor(stage));
+  // At launch the address decides.
+  const [initialState] = useState(() => (isLaunch ? undefined : entryState(stage)));
+  useEffect(() => {
+    if (stage === 'member') awaitedLink.setState({ path: null });
+  }, [stage]);
+
+  const names = Object.keys(addresses[stage].screens) as (keyof StackRoutes)[];
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <Stack.Navigator screenLayout={frameRoute} screenOptions={stackOptions}>
+        {names
+          .filter((name) => name === 'Tabs' || screens[name])
+          .map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={name === 'Tabs' ? Tabs : (screens[name] as ComponentType)}
+            />
+          ))}
+      </Stack.Navigator>
+      {stage === 'member' && <SignedInServices />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,52 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { basePath } from './basePath';
+import type { StackRoutes } from './routes';
+
+/** Each stage of a visit has its own screens, and no others can be reached from it. */
+export type Stage = 'visitor' | 'newcomer' | 'member';
+
+type Addresses = NonNullable<LinkingOptions<StackRoutes>['config']>;
+
+export const addresses = {
+  visitor: {
+    path: basePath,
+    initialRouteName: 'Welcome',
+    screens: { Welcome: 'welcome', SignIn: 'sign-in', Code: 'sign-in/code' },
+  },
+  newcomer: {
+    path: basePath,
+    initialRouteName: 'Preferences',
+    screens: { Preferences: 'welcome/preferences' },
+  },
+  member: {
+    path: basePath,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Feed: 'feed', Search: 'search', Cart: 'cart', Profile: 'profile' } },
+      Preferences: 'preferences',
+      Video: 'videos/:id',
+      Product: 'products/:id',
+      Checkout: { path: 'checkout', parse: { qty: Number } },
+      OrderResult: 'checkouts/:checkoutId',
+      Orders: 'orders',
+      Order: 'orders/:id',
+      SellerSetup: 'seller/setup',
+      SellerHub: 'seller',
+      ProductForm: 'seller/product/:id?',
+      Studio: 'studio',
+      StudioVideo: { path: 'studio/videos/:id', parse: { days: Number } },
+      Statement: 'studio/statement',
+      Payouts: 'studio/payouts',
+      Editor: 'editor/:draftId?',
+      Publish: 'publish/:draftId',
+      Drafts: 'drafts',
+      Member: 'members/:id',
+      EditProfile: 'profile/edit',
+      Settings: 'settings',
+      BlockedMembers: 'settings/blocked',
+      Inbox: 'inbox',
+      Conversation: 'conversations/:id',
+      LiveChat: 'live/:id',
+    },
+  },
+} satisfies Record<Stage, Addresses>;

@@ -1,0 +1,2 @@
+/** Links on a phone start right after the scheme: `bogosa://videos/…`. */
+export const basePath: string | undefined = undefined;

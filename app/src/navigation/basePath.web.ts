@@ -1,0 +1,1 @@
+export const basePath = process.env.EXPO_BASE_URL;

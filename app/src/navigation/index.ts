@@ -1,0 +1,3 @@
+// The navigators import every feature, so they stay out of the entry that features import.
+export * from './navigationRef';
+export * from './routes';

@@ -1,0 +1,69 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
+export type TabRoutes = {
+  Feed: undefined;
+  Search: undefined;
+  Cart: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  Code: undefined;
+  Preferences: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Video: { id: string };
+  Product: { id: string };
+  /** Without a product it checks out the cart. */
+  Checkout: { productId?: string; option?: string; qty?: number } | undefined;
+  OrderResult: { checkoutId: string };
+  Orders: undefined;
+  Order: { id: string };
+
+  SellerSetup: undefined;
+  SellerHub: undefined;
+  ProductForm: { id?: string } | undefined;
+
+  Studio: undefined;
+  StudioVideo: { id: string; days?: number };
+  Statement: undefined;
+  Payouts: undefined;
+
+  Editor: { draftId?: string } | undefined;
+  Publish: { draftId: string };
+  Drafts: undefined;
+
+  Member: { id: string };
+  /** `next` turns on creator mode once the profile is complete, and says where to go then. */
+  EditProfile: { next?: 'Editor' | 'Studio' } | undefined;
+  Settings: undefined;
+  BlockedMembers: undefined;
+
+  Inbox: undefined;
+  Conversation: { id: string; productId?: string };
+  LiveChat: { id: string };
+};
+
+export type RouteName = keyof StackRoutes | keyof TabRoutes;
+export type AppNavigation = StackNavigationProp<StackRoutes>;
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+export type Screens = { [Name in keyof StackRoutes]: ComponentType<ScreenProps<Name>> } & Record<
+  keyof TabRoutes,
+  ComponentType
+>;
+
+/** What a feature hands to the navigator. */
+export interface Feature {
+  screens: Partial<Screens>;
+  /** Mounted for as long as a member is signed in, outside any screen: for live listeners. */
+  Background?: ComponentType;
+}
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

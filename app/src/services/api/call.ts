@@ -1,0 +1,23 @@
+import type { Endpoint, InputOf, ResponseOf } from '@bogosa/contract';
+import { withAccessToken } from '@/services/session';
+import { send, type Request } from './http';
+
+/** An endpoint's input and then `Options`. The input may be left out when the call needs none. */
+export type InputAnd<E extends Endpoint, Options> =
+  Record<never, never> extends InputOf<E>
+    ? [input?: InputOf<E>, options?: Options]
+    : [input: InputOf<E>, options?: Options];
+
+export function request<E extends Endpoint>(endpoint: E, input: Request): Promise<ResponseOf<E>> {
+  return endpoint.access === 'public'
+    ? send(endpoint, input)
+    : withAccessToken((token) => send(endpoint, input, token));
+}
+
+/** Calls the server as the contract describes. It rejects with an `ApiError`. */
+export function call<E extends Endpoint>(
+  endpoint: E,
+  ...[input, options]: InputAnd<E, Pick<Request, 'signal' | 'timeout'>>
+): Promise<ResponseOf<E>> {
+  return request(endpoint, { ...input, ...options });
+}

@@ -1,0 +1,5 @@
+export * from './cache';
+export { call } from './call';
+export * from './errors';
+export * from './hooks';
+export { persistOptions, queryClient } from './queryClient';

@@ -1,0 +1,49 @@
+import type { User } from '@bogosa/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Me extends User {
+  /** Has yet to save their preferences. */
+  isNew: boolean;
+}
+
+interface Session {
+  member: Me | null;
+  accessToken: { value: string; renewAt: number } | null;
+}
+
+/** Only the member is saved here, so that the app opens signed in without a connection. */
+export const useSession = create<Session>()(
+  persist((): Session => ({ member: null, accessToken: null }), {
+    name: 'session',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ member }) => ({ member }),
+    skipHydration: true,
+  }),
+);
+
+/** The signed-in member, for screens that are only reachable signed in. */
+export function useMe(): Me {
+  const member = useSession((session) => session.member);
+  if (!member) throw new Error('useMe needs a signed-in member');
+  return member;
+}
+
+/** Takes in the server's answer after a change to one's own account. */
+export function updateMe(changes: Partial<Me>): void {
+  useSession.setState(({ member }) => ({ member: member && { ...member, ...changes } }));
+}
+
+type Cleanup = () => unknown;
+const cleanups = new Set<Cleanup>();
+
+/** Registers, at module level, how to wipe something that belongs to the signed-in member. */
+export function onSignOut(cleanup: Cleanup): void {
+  cleanups.add(cleanup);
+}
+
+export async function clearSession(): Promise<void> {
+  useSession.setState({ member: null, accessToken: null });
+  await Promise.allSettled([...cleanups].map(async (cleanup) => cleanup()));
+}

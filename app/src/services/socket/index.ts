@@ -1,0 +1,2 @@
+export { socket } from './connection';
+export * from './hooks';
