@@ -1,0 +1,267 @@
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "hidden_items" (
+	"user_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	CONSTRAINT "hidden_items_user_id_target_id_pk" PRIMARY KEY("user_id","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "preference_items" (
+	"id" smallint PRIMARY KEY NOT NULL,
+	"category" text NOT NULL,
+	"category_ko" text NOT NULL,
+	"label" text NOT NULL,
+	"label_ko" text NOT NULL,
+	"emoji" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"contact" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" smallint NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_preferences" (
+	"user_id" uuid NOT NULL,
+	"item_id" smallint NOT NULL,
+	"hundredths" smallint NOT NULL,
+	"chosen" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "user_preferences_user_id_item_id_pk" PRIMARY KEY("user_id","item_id"),
+	CONSTRAINT "weight_in_range" CHECK ("user_preferences"."hundredths" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"contact" text,
+	"handle" text NOT NULL,
+	"has_chosen_handle" boolean DEFAULT false NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"avatar_url" text,
+	"is_creator" boolean DEFAULT false NOT NULL,
+	"shop_name" text,
+	"search_text" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_contact_unique" UNIQUE("contact"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "chip_days" (
+	"video_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"product_id" uuid NOT NULL,
+	"product_clicks" integer NOT NULL,
+	CONSTRAINT "chip_days_video_id_day_product_id_pk" PRIMARY KEY("video_id","day","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "last_taps" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "last_taps_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "video_days" (
+	"video_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"views" integer NOT NULL,
+	"watch_ms" bigint NOT NULL,
+	"product_clicks" integer NOT NULL,
+	CONSTRAINT "video_days_video_id_day_pk" PRIMARY KEY("video_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "video_events" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"product_id" uuid,
+	"watch_ms" integer,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "video_events_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "viewings" (
+	"user_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"seen_at" timestamp (3) with time zone,
+	"counted_at" timestamp (3) with time zone,
+	"watched_ms" integer DEFAULT 0 NOT NULL,
+	"has_ever_liked" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "viewings_user_id_video_id_pk" PRIMARY KEY("user_id","video_id")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"price_krw" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"image_ids" uuid[] NOT NULL,
+	"options" text[] NOT NULL,
+	"preference_item_ids" smallint[] NOT NULL,
+	"hidden_by" text,
+	"search_text" text NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stock_not_negative" CHECK ("products"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "stock_moves" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"product_id" uuid NOT NULL,
+	"units" integer NOT NULL,
+	"reason" text NOT NULL,
+	"order_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"bytes" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"claimed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "operator_actions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"target_id" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"password_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "operators_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"user_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	CONSTRAINT "likes_user_id_video_id_pk" PRIMARY KEY("user_id","video_id")
+);
+--> statement-breakpoint
+CREATE TABLE "product_tags" (
+	"video_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	CONSTRAINT "product_tags_video_id_product_id_pk" PRIMARY KEY("video_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "video_stats" (
+	"video_id" uuid PRIMARY KEY NOT NULL,
+	"slot" integer GENERATED BY DEFAULT AS IDENTITY (sequence name "video_stats_slot_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"views" integer DEFAULT 0 NOT NULL,
+	"likes" integer DEFAULT 0 NOT NULL,
+	"comments" integer DEFAULT 0 NOT NULL,
+	"reactions" integer DEFAULT 0 NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"caption" text NOT NULL,
+	"search_text" text NOT NULL,
+	"visibility" text NOT NULL,
+	"status" text NOT NULL,
+	"duration_ms" integer NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"premiere_id" uuid,
+	"premiere_ends_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "allowances" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used_at" bigint[] NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigint PRIMARY KEY GENERATED BY DEFAULT AS IDENTITY (sequence name "socket_io_attachments_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_items" ADD CONSTRAINT "hidden_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_preferences" ADD CONSTRAINT "user_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_tags" ADD CONSTRAINT "product_tags_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_tags" ADD CONSTRAINT "product_tags_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_stats" ADD CONSTRAINT "video_stats_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "follows_followee_id_index" ON "follows" USING btree ("followee_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_user_id_index" ON "refresh_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_search" ON "users" USING gin (search_grams(search_text)) WHERE is_creator;--> statement-breakpoint
+CREATE INDEX "video_days_creator_id_day_index" ON "video_days" USING btree ("creator_id","day");--> statement-breakpoint
+CREATE INDEX "video_events_at_index" ON "video_events" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "viewings_user_id_seen_at_index" ON "viewings" USING btree ("user_id","seen_at");--> statement-breakpoint
+CREATE INDEX "products_seller_id_id_index" ON "products" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE INDEX "products_changed_in_index" ON "products" USING btree ("changed_in");--> statement-breakpoint
+CREATE INDEX "products_search" ON "products" USING gin (search_grams(search_text));--> statement-breakpoint
+CREATE INDEX "stock_moves_product_id_index" ON "stock_moves" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "media_files_owner_id_index" ON "media_files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "operator_sessions_operator_id_index" ON "operator_sessions" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "product_tags_product_id_video_id_index" ON "product_tags" USING btree ("product_id","video_id");--> statement-breakpoint
+CREATE INDEX "video_stats_changed_in_index" ON "video_stats" USING btree ("changed_in");--> statement-breakpoint
+CREATE INDEX "video_stats_slot_index" ON "video_stats" USING btree ("slot");--> statement-breakpoint
+CREATE INDEX "videos_creator_id_id_index" ON "videos" USING btree ("creator_id","id");--> statement-breakpoint
+CREATE INDEX "videos_search" ON "videos" USING gin (search_grams(search_text));--> statement-breakpoint
+CREATE INDEX "allowances_expires_at_index" ON "allowances" USING btree ("expires_at");
