@@ -65,4 +65,14 @@ export const limits = {
   chat: { text: 1000, liveGapMs: 2 * SECOND_MS, premiereMs: HOUR_MS },
   search: { query: 100, history: 20 },
   report: { reason: 500 },
+  operator: {
+    name: 40,
+    passwordMin: 12,
+    passwordMax: 200,
+    sessionMs: 12 * HOUR_MS,
+    signInWindowMs: 15 * MINUTE_MS,
+    signInsPerNameAndAddress: 10,
+    signInsPerAddress: 50,
+    transferReference: 80,
+  },
 } as const;

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../../package.json';
+import { bundleServer } from '../../server/bundle';
 import { EXPO_ENV } from './expo';
 
 export interface Target {
@@ -16,20 +17,9 @@ const COMMON_INPUTS = ['contract/src', 'package-lock.json', 'scripts/support/tar
 
 const server: Target = {
   title: 'the server',
-  inputs: [...COMMON_INPUTS, 'package.json', 'server/src', 'demo'],
+  inputs: [...COMMON_INPUTS, 'package.json', 'server/bundle.ts', 'server/src', 'demo'],
   output: manifest.bin.bogosa,
-  async build(outfile) {
-    await build({
-      entryPoints: ['server/src/cli/main.ts'],
-      outfile,
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      target: 'node20',
-      external: Object.keys(manifest.dependencies),
-      logLevel: 'warning',
-    });
-  },
+  build: bundleServer,
 };
 
 const operatorConsole: Target = {
@@ -38,7 +28,7 @@ const operatorConsole: Target = {
   output: 'dist/console',
   async build(outdir) {
     await build({
-      entryPoints: ['console/index.html', 'console/src/main.tsx'],
+      entryPoints: ['console/index.html', 'console/src/main.tsx', 'console/src/styles/styles.css'],
       entryNames: '[name]',
       outdir,
       bundle: true,

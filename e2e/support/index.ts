@@ -1,0 +1,4 @@
+export { expect, type Page } from '@playwright/test';
+
+export { expectAccessible } from './accessibility';
+export { test } from './fixtures';
