@@ -6,3 +6,5 @@ export {
   type MediaPrograms,
   type RunOptions,
 } from './programs';
+
+export { claimMedia, imageUrl } from './claim';

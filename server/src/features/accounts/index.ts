@@ -1,0 +1,34 @@
+import { MINUTE_MS } from '@bogosa/contract';
+
+import type { Feature } from '../../platform/feature';
+import { openChannels } from './code-sender';
+import { forgetExpiredCodes } from './codes';
+import { seedPreferenceItems } from './preference-items';
+import { accountRoutes } from './routes';
+import { forgetExpiredSessions } from './sessions';
+
+export { createAccessCheck } from './access';
+export { eraseAccountOf } from './erase';
+export {
+  findOrCreateMember,
+  presentUser,
+  requireMember,
+  setAvatarUrl,
+  userSummaryColumns,
+} from './members';
+export { listPreferenceItems, updatePreferenceItem } from './preference-items';
+export { learnFrom } from './preferences';
+export { hideFromMember, isBlockedEitherWay, isFollowing, isHiddenFrom } from './relations';
+export { issueAccessToken, startSession } from './sessions';
+export { blocks, follows, hiddenItems, preferenceItems, userPreferences, users } from './tables';
+
+export const accounts: Feature = async (ctx) => {
+  await seedPreferenceItems(ctx.db);
+  return {
+    routes: accountRoutes(ctx, await openChannels(ctx.settings)),
+    sweeps: [
+      { name: 'expired codes', everyMs: MINUTE_MS, run: () => forgetExpiredCodes(ctx) },
+      { name: 'expired sessions', everyMs: MINUTE_MS, run: () => forgetExpiredSessions(ctx) },
+    ],
+  };
+};

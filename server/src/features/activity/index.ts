@@ -1,0 +1,1 @@
+export { chipDays, lastTaps, videoDays, viewings } from './tables';

@@ -1,0 +1,90 @@
+import type { EventType } from '@bogosa/contract';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { moment } from '../../platform/db';
+
+/** Accepted events, kept for as long as a repeat could still arrive. Nothing reads them back. */
+export const videoEvents = pgTable(
+  'video_events',
+  {
+    userId: uuid().notNull(),
+    id: uuid().notNull(),
+    videoId: uuid().notNull(),
+    type: text().$type<EventType>().notNull(),
+    productId: uuid(),
+    watchMs: integer(),
+    at: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.at)],
+);
+
+/** What one member has done with one video. */
+export const viewings = pgTable(
+  'viewings',
+  {
+    userId: uuid().notNull(),
+    videoId: uuid().notNull(),
+    seenAt: moment(),
+    /** The time of the last view that counted. */
+    countedAt: moment(),
+    /** The watch time counted for that view. */
+    watchedMs: integer().notNull().default(0),
+    hasEverLiked: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.videoId] }),
+    index().on(table.userId, table.seenAt),
+  ],
+);
+
+/** The video in which a member last tapped a product's chip. */
+export const lastTaps = pgTable(
+  'last_taps',
+  {
+    userId: uuid().notNull(),
+    productId: uuid().notNull(),
+    videoId: uuid().notNull(),
+    creatorId: uuid().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.productId] })],
+);
+
+/** A video's figures for one Seoul day. */
+export const videoDays = pgTable(
+  'video_days',
+  {
+    videoId: uuid().notNull(),
+    day: date().notNull(),
+    creatorId: uuid().notNull(),
+    views: integer().notNull(),
+    watchMs: bigint({ mode: 'number' }).notNull(),
+    productClicks: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.videoId, table.day] }),
+    index().on(table.creatorId, table.day),
+  ],
+);
+
+/** The taps on one of a video's chips on one Seoul day. */
+export const chipDays = pgTable(
+  'chip_days',
+  {
+    videoId: uuid().notNull(),
+    day: date().notNull(),
+    productId: uuid().notNull(),
+    productClicks: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.videoId, table.day, table.productId] })],
+);

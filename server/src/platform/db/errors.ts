@@ -1,0 +1,26 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+interface DatabaseError {
+  code?: string;
+  constraint?: string;
+  message?: string;
+}
+
+function unwrap(error: unknown): DatabaseError {
+  return ((error instanceof DrizzleQueryError ? error.cause : error) ?? {}) as DatabaseError;
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+  return unwrap(error).constraint === constraint;
+}
+
+/** The database is down, restarting or out of connections; the same request may work soon. */
+export function isDatabaseAway(error: unknown): boolean {
+  const { code = '', message = '' } = unwrap(error);
+  return (
+    /^(08|57P0|53300|ECONNRE)/.test(code) ||
+    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(
+      message,
+    )
+  );
+}

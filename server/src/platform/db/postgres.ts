@@ -1,0 +1,83 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+import type { Log } from '../log';
+import { StartupError } from '../startup-error';
+import { type Driver, DRIZZLE_OPTIONS, type Session } from './types';
+
+const START_UP_LOCK = 1;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+// Counts and sums of won stay far below 2^53, and the embedded database gives numbers too.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+function sessionOver(client: pg.Pool | pg.PoolClient): Session {
+  return Object.assign(drizzle(client, DRIZZLE_OPTIONS), {
+    executeSql: (text: string, values?: unknown[]) => client.query(text, values),
+  }) as unknown as Session;
+}
+
+async function requireUsable(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool
+    .query<{ server_encoding: string }>('show server_encoding')
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new StartupError(`DATABASE_URL could not be opened: ${error.message || error.code}.`);
+    });
+  if (rows[0]?.server_encoding !== 'UTF8') {
+    throw new StartupError('DATABASE_URL must name a database whose encoding is UTF8.');
+  }
+}
+
+export async function openPostgres(url: string, poolSize: number, log: Log): Promise<Driver> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A connection keeps its prepared statements, so it is worth keeping.
+    idleTimeoutMillis: 0,
+  });
+  // Without a listener on each client, a dropped connection would end the process.
+  const warn = (error: Error): unknown =>
+    log.warn('Database connection lost', { error: error.message });
+  pool.on('connect', (client) => client.on('error', warn));
+  pool.on('error', () => {});
+  await requireUsable(pool);
+
+  // One session per connection, so that `prepared` builds each statement once for it.
+  const sessions = new WeakMap<pg.PoolClient, Session>();
+
+  return {
+    db: sessionOver(pool),
+    pool,
+    async transact(work) {
+      const client = await pool.connect();
+      const session = sessions.get(client) ?? sessionOver(client);
+      sessions.set(client, session);
+      let broken: Error | undefined;
+      try {
+        await client.query('begin');
+        const result = await work(session);
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch((failure: Error) => (broken = failure));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+    async exclusively(work) {
+      const client = await pool.connect();
+      try {
+        await client.query('select pg_advisory_lock($1)', [START_UP_LOCK]);
+        return await work();
+      } finally {
+        // Closing the connection frees the lock.
+        client.release(true);
+      }
+    },
+    migrate: (migrationsFolder) => migrate(drizzle(pool), { migrationsFolder }),
+    close: () => pool.end(),
+  };
+}

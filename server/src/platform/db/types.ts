@@ -1,0 +1,40 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Pool } from 'pg';
+
+interface Result<Row> {
+  rows: Row[];
+}
+
+interface Rows extends PgQueryResultHKT {
+  type: Result<this['row']>;
+}
+
+/** Runs statements: either on their own, or as part of a transaction. */
+export type Db = Omit<PgDatabase<Rows>, 'transaction'>;
+
+/** Runs SQL text, in the shape that pg-boss asks for. */
+export interface TextRunner {
+  executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+}
+
+export type Session = Db & TextRunner;
+
+/** Inside a transaction use only this: the outer `db` would hang the embedded database. */
+export type Tx = Session & {
+  /** Runs once the transaction has committed, and never if it rolls back. */
+  afterCommit(effect: () => void): void;
+};
+
+/** What differs between the embedded database and a PostgreSQL server. */
+export interface Driver {
+  db: Session;
+  /** Absent on the embedded database. */
+  pool?: Pool;
+  transact<T>(work: (session: Session) => Promise<T>): Promise<T>;
+  /** Runs start-up work while no other process does. */
+  exclusively<T>(work: () => Promise<T>): Promise<T>;
+  migrate(migrationsFolder: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;

@@ -1,0 +1,31 @@
+import type { Access } from '@bogosa/contract';
+
+import { notSignedIn, Refusal } from './refusal';
+import type { Claims, Tokens } from './tokens';
+
+export type MemberAccess = Exclude<Access, 'public' | 'operator'>;
+
+/** Whether a member may act at that level; null once their account is gone. */
+export type AccessCheck = (memberId: string, access: MemberAccess) => Promise<boolean | null>;
+
+/** Lets a token in at a level of access, for requests and sockets alike, or refuses it. */
+export type Gate = (token: unknown, access: Exclude<Access, 'public'>) => Promise<Claims>;
+
+const ROLE_NEEDED = {
+  creator: { en: 'Turn on creator mode first', ko: '먼저 크리에이터 모드를 켜 주세요' },
+  seller: { en: 'Set up your shop first', ko: '먼저 상점을 열어 주세요' },
+};
+
+export function createGate(tokens: Tokens, hasAccess: AccessCheck): Gate {
+  return async (token, access) => {
+    const audience = access === 'operator' ? 'operator' : 'member';
+    const claims = typeof token === 'string' ? tokens.read(audience, token) : null;
+    if (!claims) throw notSignedIn();
+    if (access === 'operator') return claims;
+
+    const isAllowed = await hasAccess(claims.subject, access);
+    if (isAllowed) return claims;
+    if (isAllowed === null || access === 'member') throw notSignedIn();
+    throw new Refusal(403, `not_${access}`, ROLE_NEEDED[access]);
+  };
+}

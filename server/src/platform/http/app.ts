@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+
+import { api } from '@bogosa/contract';
+import cors from 'cors';
+import { sql } from 'drizzle-orm';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+
+import type { Context } from '../context';
+import type { Gate } from '../gate';
+import type { Log } from '../log';
+import { paths } from '../paths';
+import { notFound } from '../refusal';
+import { answerFailures } from './failures';
+import { mountRoutes } from './mount';
+import { singlePageApp } from './pages';
+import { route, type Route } from './route';
+
+/** Logs the route's pattern, not the address, which may hold a signature or a search. */
+function traceRequests(log: Log): RequestHandler {
+  const isLogged = log.isLevelEnabled('http');
+  return (request, response, next) => {
+    const requestId = randomUUID();
+    response.setHeader('X-Request-Id', requestId);
+    if (isLogged) {
+      const startedAt = performance.now();
+      response.once('close', () =>
+        log.http('Request', {
+          requestId,
+          method: request.method,
+          route: (request.route as { path: string } | undefined)?.path,
+          status: response.statusCode,
+          ms: Math.round(performance.now() - startedAt),
+        }),
+      );
+    }
+    next();
+  };
+}
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // The app shows picked and cached media from blobs, and a phone may reach it over plain HTTP.
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      mediaSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+  crossOriginResourcePolicy: { policy: 'same-site' },
+});
+
+function healthRoute(ctx: Context): Route {
+  return route(api.getHealth, async () => {
+    await ctx.db.execute(sql`select 1`);
+    return { status: 'ok' };
+  });
+}
+
+export function createHttpApp(ctx: Context, routes: Route[], gate: Gate): Express {
+  const { settings, log } = ctx;
+  const app = express();
+  app.set('trust proxy', settings.trustedProxies);
+  app.set('etag', false);
+
+  app.use(traceRequests(log), securityHeaders);
+  if (settings.corsOrigins.length > 0) app.use(cors({ origin: settings.corsOrigins }));
+  mountRoutes(app, [healthRoute(ctx), ...routes], gate);
+  app.get('/', (_request, response) => response.redirect('/app/'));
+  app.use('/app', singlePageApp(settings.webDir));
+  app.use('/admin', singlePageApp(paths.console));
+  app.use((_request, _response, next) => next(notFound()));
+  app.use(answerFailures(log));
+  return app;
+}

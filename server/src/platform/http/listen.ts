@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import { type AddressInfo, isIPv6 } from 'node:net';
+
+import { SECOND_MS } from '@bogosa/contract';
+
+import type { Settings } from '../settings';
+import { StartupError } from '../startup-error';
+
+const DRAIN_MS = 20 * SECOND_MS;
+
+/** Starts listening, and gives the address at which this machine reaches the server. */
+export async function listen(server: Server, { host, port }: Settings): Promise<string> {
+  await once(server.listen({ host, port, backlog: 2048 }), 'listening').catch(
+    (error: NodeJS.ErrnoException) => {
+      throw new StartupError(
+        error.code === 'EADDRINUSE'
+          ? `Port ${port} is taken. Stop what is using it, or set PORT to another.`
+          : `Cannot listen on HOST ${host} and PORT ${port}: ${error.message}.`,
+      );
+    },
+  );
+  const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+  return `http://${isIPv6(name) ? `[${name}]` : name}:${(server.address() as AddressInfo).port}`;
+}
+
+/** Takes no new connection, and lets the requests in flight finish, within a limit. */
+export async function drain(server: Server): Promise<void> {
+  const closingIdle = setInterval(() => server.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+  await new Promise((resolve) => server.close(resolve));
+  clearInterval(closingIdle);
+  clearTimeout(deadline);
+}

@@ -1,0 +1,79 @@
+import { type Endpoint, isId, limits, SECOND_MS } from '@bogosa/contract';
+import express, { type Express, type Request, type RequestHandler } from 'express';
+import { rateLimit } from 'express-rate-limit';
+
+import type { Gate } from '../gate';
+import { notFound, Refusal, tooFast } from '../refusal';
+import { validated } from '../validate';
+import type { Route } from './route';
+
+const IDEMPOTENCY_KEY = /^[\x20-\x7e]{1,200}$/;
+
+function readIdempotencyKey(endpoint: Endpoint, request: Request): string | undefined {
+  const key = endpoint.idempotencyKey && request.get('Idempotency-Key');
+  if (key ? IDEMPOTENCY_KEY.test(key) : endpoint.idempotencyKey !== 'required') {
+    return key || undefined;
+  }
+  throw new Refusal(400, 'invalid_idempotency_key', {
+    en: 'Send an Idempotency-Key header of 1 to 200 ASCII characters',
+    ko: 'Idempotency-Key 헤더를 ASCII 1~200자로 보내 주세요',
+  });
+}
+
+function readParams(request: Request): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(request.params).map(([name, value]) => {
+      if (!isId(value)) throw notFound();
+      return [name, value.toLowerCase()];
+    }),
+  );
+}
+
+function answer({ endpoint, handle }: Route): RequestHandler {
+  return async (request, response) => {
+    const call = {
+      [endpoint.access === 'operator' ? 'operatorId' : 'memberId']: response.locals.callerId,
+      params: readParams(request),
+      query: endpoint.query && validated(endpoint.query, { ...request.query }),
+      body: endpoint.body && validated(endpoint.body, request.body ?? {}),
+      idempotencyKey: readIdempotencyKey(endpoint, request),
+      request,
+      response,
+    };
+    const result = await handle(call as never);
+    if (endpoint.produces) return;
+    if (!endpoint.response) return void response.status(204).end();
+    response
+      .status(endpoint.status ?? 200)
+      .set('Cache-Control', 'no-store')
+      .json(result);
+  };
+}
+
+/** Serves each route behind its endpoint's access rule, then the rate limit, then its schemas. */
+export function mountRoutes(app: Express, routes: Route[], gate: Gate): void {
+  const readJson = express.json({ limit: limits.request.bodyBytes });
+  // This guards one process against a flood, so each process counts for itself.
+  const limitRate = rateLimit({
+    windowMs: SECOND_MS,
+    limit: limits.request.perMemberPerSecond,
+    keyGenerator: (_request, response) => response.locals.callerId as string,
+    handler: (_request, _response, next) => next(tooFast(SECOND_MS)),
+    legacyHeaders: false,
+    validate: false,
+  });
+
+  for (const route of routes) {
+    const { method, path, access, body } = route.endpoint;
+    const steps: RequestHandler[] = [];
+    if (access !== 'public') {
+      steps.push(async (request, response, next) => {
+        const token = request.headers.authorization?.replace(/^Bearer +/i, '');
+        response.locals.callerId = (await gate(token, access)).subject;
+        next();
+      }, limitRate);
+    }
+    if (body) steps.push(readJson);
+    app[method](path, ...steps, answer(route));
+  }
+}

@@ -1,0 +1,104 @@
+import type { Socket as NetSocket } from 'node:net';
+
+import type { ClientEvents, ServerEvents } from '@bogosa/contract';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg, { type Pool } from 'pg';
+import { Server, type Socket } from 'socket.io';
+
+import { describeError, type Log } from './log';
+
+type Delivery = [room: string, event: keyof ServerEvents, ...payload: unknown[]];
+
+interface ProcessEvents {
+  relay: (deliveries: Delivery[]) => void;
+}
+
+interface SocketData {
+  memberId: string;
+}
+
+export type SocketServer = Server<ClientEvents, ServerEvents, ProcessEvents, SocketData>;
+export type MemberSocket = Socket<ClientEvents, ServerEvents, ProcessEvents, SocketData>;
+
+export interface Realtime {
+  io: SocketServer;
+  /** Reaches the room's sockets on every process. From a transaction, call it in `afterCommit`. */
+  emit<Event extends keyof ServerEvents>(
+    room: string,
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void;
+  /** Passes on what is still waiting for the other processes. */
+  flush(): void;
+}
+
+export function memberRoom(memberId: string): string {
+  return `member:${memberId}`;
+}
+
+const MAX_PACKET_BYTES = 32 * 1024;
+const RELAY_WAIT_MS = 4;
+// NOTIFY carries under 8,000 bytes; anything larger takes a slower way, through a table.
+const RELAY_BYTES = 7000;
+
+/** Each relay costs a database round trip, so events of the same few milliseconds share one. */
+function createRelay(io: SocketServer): { add(delivery: Delivery): void; flush(): void } {
+  let waiting: Delivery[] = [];
+  let bytes = 0;
+  const flush = (): void => {
+    if (waiting.length > 0) io.serverSideEmit('relay', waiting);
+    waiting = [];
+    bytes = 0;
+  };
+  return {
+    flush,
+    add(delivery) {
+      const size = Buffer.byteLength(JSON.stringify(delivery));
+      if (bytes + size > RELAY_BYTES) flush();
+      if (waiting.length === 0) setTimeout(flush, RELAY_WAIT_MS);
+      waiting.push(delivery);
+      bytes += size;
+    },
+  };
+}
+
+/**
+ * The adapter never gives back a listening connection that has dropped, which would use up the
+ * pool one database restart at a time. So it listens on a connection of its own.
+ */
+function withOwnListener(pool: Pool, onError: (error: Error) => void): Pool {
+  const connect = async (): Promise<pg.Client> => {
+    const client = new pg.Client(pool.options).on('error', onError);
+    await client.connect();
+    (client.connection.stream as NetSocket).unref();
+    return Object.assign(client, { release: () => client.end() });
+  };
+  return { query: pool.query.bind(pool), connect } as unknown as Pool;
+}
+
+export function createRealtime(pool: Pool | undefined, corsOrigins: string[], log: Log): Realtime {
+  const io: SocketServer = new Server({
+    serveClient: false,
+    maxHttpBufferSize: MAX_PACKET_BYTES,
+    cors: { origin: corsOrigins },
+  });
+  const deliver = ([room, event, ...payload]: Delivery): void =>
+    void io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
+
+  if (pool) {
+    const errorHandler = (error: Error): unknown =>
+      log.warn('Realtime relay failed', { error: describeError(error) });
+    io.adapter(createAdapter(withOwnListener(pool, errorHandler), { errorHandler }));
+    io.on('relay', (deliveries) => deliveries.forEach(deliver));
+  }
+  const relay = pool && createRelay(io);
+
+  return {
+    io,
+    emit(...delivery) {
+      deliver(delivery);
+      relay?.add(delivery);
+    },
+    flush: () => relay?.flush(),
+  };
+}

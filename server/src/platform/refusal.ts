@@ -1,0 +1,42 @@
+import type { Localized } from '@bogosa/contract';
+
+export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503;
+
+/** An expected "no", with a message fit to show. Thrown in a transaction, it rolls it back. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: RefusalStatus,
+    readonly code: string,
+    readonly text: Localized,
+    /** Further fields of the answer. */
+    readonly details: Record<string, unknown> = {},
+  ) {
+    super(text.en);
+  }
+}
+
+/** Absent and not-yours-to-see answer alike, so that the answer gives nothing away. */
+export function notFound(
+  text: Localized = { en: "We couldn't find that", ko: '찾을 수 없어요' },
+): Refusal {
+  return new Refusal(404, 'not_found', text);
+}
+
+export function notSignedIn(): Refusal {
+  return new Refusal(401, 'not_signed_in', { en: 'Please sign in', ko: '로그인해 주세요' });
+}
+
+export function tooFast(retryAfterMs: number): Refusal {
+  const seconds = Math.ceil(retryAfterMs / 1000);
+  const minutes = Math.ceil(seconds / 60);
+  const wait =
+    seconds <= 90
+      ? { en: `${seconds} s`, ko: `${seconds}초` }
+      : { en: `${minutes} min`, ko: `${minutes}분` };
+  return new Refusal(
+    429,
+    'too_fast',
+    { en: `Too many tries. Try again in ${wait.en}`, ko: `${wait.ko} 뒤에 다시 시도해 주세요` },
+    { retryAfterMs },
+  );
+}

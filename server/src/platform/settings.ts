@@ -1,0 +1,98 @@
+import path from 'node:path';
+
+import * as yup from 'yup';
+
+import { paths } from './paths';
+import { StartupError } from './startup-error';
+
+export const LOCAL = 'local';
+const LOG_LEVELS = ['error', 'warn', 'info', 'http'] as const;
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  databasePoolSize: number;
+  /** How many proxies stand in front of the server. */
+  trustedProxies: number;
+  corsOrigins: string[];
+  isProduction: boolean;
+  /** Only this machine can reach the server, so the local stand-ins need not be named. */
+  isPrivate: boolean;
+  logLevel: (typeof LOG_LEVELS)[number];
+  webDir: string;
+  /** `local`, or the path of a module that sends codes to phones. */
+  codeSender: string | undefined;
+  smtp: { url: string; from: string } | undefined;
+  /** `local`, or the path of a module. */
+  paymentProvider: string | undefined;
+}
+
+function wholeNumber(min: number, max: number, fallback: number) {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return yup
+    .number()
+    .typeError(message)
+    .integer(message)
+    .min(min, message)
+    .max(max, message)
+    .default(fallback);
+}
+
+const environment = yup.object({
+  PORT: wholeNumber(0, 65_535, 4000),
+  HOST: yup.string().default('127.0.0.1'),
+  DATA_DIR: yup.string().default('data'),
+  DATABASE_URL: yup.string().matches(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: wholeNumber(4, 500, 20),
+  TRUST_PROXY: wholeNumber(0, 10, 0),
+  CORS_ORIGINS: yup.string(),
+  NODE_ENV: yup.string(),
+  LOG_LEVEL: yup.string().oneOf(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
+  WEB_DIR: yup.string().default(paths.web),
+  CODE_SENDER: yup.string(),
+  SMTP_URL: yup.string().matches(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+  MAIL_FROM: yup
+    .string()
+    .when('SMTP_URL', ([url], from) => (url ? from.required('is needed with SMTP_URL') : from)),
+  PAYMENT_PROVIDER: yup.string(),
+});
+
+function readEnvironment(env: NodeJS.ProcessEnv): yup.InferType<typeof environment> {
+  const given = Object.keys(environment.fields).map((name) => [name, env[name] || undefined]);
+  try {
+    return environment.validateSync(Object.fromEntries(given));
+  } catch (error) {
+    if (!yup.ValidationError.isError(error)) throw error;
+    throw new StartupError(`${error.path} ${error.message}.`);
+  }
+}
+
+function isLoopback(host: string): boolean {
+  return host === 'localhost' || host === '::1' || /^127(\.\d+){3}$/.test(host);
+}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = readEnvironment(env);
+  const isProduction = given.NODE_ENV === 'production';
+  return {
+    port: given.PORT,
+    host: given.HOST,
+    dataDir: path.resolve(given.DATA_DIR),
+    databaseUrl: given.DATABASE_URL,
+    databasePoolSize: given.DATABASE_POOL_SIZE,
+    trustedProxies: given.TRUST_PROXY,
+    corsOrigins: given.CORS_ORIGINS?.split(',').map((origin) => origin.trim()) ?? [],
+    isProduction,
+    isPrivate: isLoopback(given.HOST) && given.TRUST_PROXY === 0 && !isProduction,
+    logLevel: given.LOG_LEVEL ?? (isProduction ? 'http' : 'info'),
+    webDir: path.resolve(given.WEB_DIR),
+    codeSender: given.CODE_SENDER,
+    smtp:
+      given.SMTP_URL && given.MAIL_FROM
+        ? { url: given.SMTP_URL, from: given.MAIL_FROM }
+        : undefined,
+    paymentProvider: given.PAYMENT_PROVIDER,
+  };
+}

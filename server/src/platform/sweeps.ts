@@ -1,0 +1,60 @@
+import { SECOND_MS } from '@bogosa/contract';
+
+import { describeError, type Log } from './log';
+
+/** Acts on deadlines that are kept in rows. Several processes may run the same sweep at once. */
+export interface Sweep {
+  name: string;
+  /** 5 s unless given. */
+  everyMs?: number;
+  run(): Promise<unknown>;
+}
+
+export interface Sweeper {
+  /** Runs every sweep once more, in order, and waits for them. */
+  runAll(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const DEFAULT_EVERY_MS = 5 * SECOND_MS;
+
+/** Each sweep has its own timer, so a slow provider delays no other deadline. */
+function repeat(sweep: Sweep, log: Log): { runNow(): Promise<void>; stop(): Promise<void> } {
+  let latest = Promise.resolve();
+  let timer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  const runOnce = async (): Promise<void> => {
+    if (isStopped) return;
+    try {
+      await sweep.run();
+    } catch (error) {
+      log.error('Sweep failed', { sweep: sweep.name, error: describeError(error) });
+    }
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(runNow, sweep.everyMs ?? DEFAULT_EVERY_MS);
+  };
+  const runNow = (): Promise<void> => (latest = latest.then(runOnce));
+
+  void runNow();
+  return {
+    runNow,
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      return latest;
+    },
+  };
+}
+
+export function startSweeps(sweeps: Sweep[], log: Log): Sweeper {
+  const running = sweeps.map((sweep) => repeat(sweep, log));
+  return {
+    async runAll() {
+      for (const sweep of running) await sweep.runNow();
+    },
+    async stop() {
+      await Promise.all(running.map((sweep) => sweep.stop()));
+    },
+  };
+}

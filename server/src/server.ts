@@ -1,0 +1,72 @@
+import { createServer } from 'node:http';
+
+import { HOUR_MS, SECOND_MS } from '@bogosa/contract';
+
+import { features } from './features';
+import { createAccessCheck } from './features/accounts';
+import type { Clock } from './platform/clock';
+import { type Context, openContext } from './platform/context';
+import type { RunningFeature } from './platform/feature';
+import { createGate } from './platform/gate';
+import { housekeeping } from './platform/housekeeping';
+import { createHttpApp } from './platform/http/app';
+import { drain, listen } from './platform/http/listen';
+import { requireNamedPlugins } from './platform/plugins';
+import type { Settings } from './platform/settings';
+import { acceptSockets } from './platform/sockets';
+import { startSweeps } from './platform/sweeps';
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  /** Acts now on every deadline that has passed. */
+  sweep(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const HTTP_OPTIONS = {
+  // Long enough for a large clip on a slow line.
+  requestTimeout: HOUR_MS,
+  // Longer than a proxy keeps its idle connections, so that it never reuses a closed one.
+  keepAliveTimeout: 75 * SECOND_MS,
+};
+
+export async function startServer(
+  settings: Settings,
+  { clock }: { clock?: Clock } = {},
+): Promise<RunningServer> {
+  requireNamedPlugins(settings);
+  const ctx = await openContext(settings, clock);
+  const running: RunningFeature[] = [];
+  const closeData = async (): Promise<void> => {
+    for (const feature of running.toReversed()) await feature.stop?.();
+    await ctx.close();
+  };
+
+  try {
+    for (const feature of features) running.push(await feature(ctx));
+    const gate = createGate(ctx.tokens, createAccessCheck(ctx));
+    const routes = running.flatMap((feature) => feature.routes);
+    const http = createServer(HTTP_OPTIONS, createHttpApp(ctx, routes, gate));
+    acceptSockets(ctx, gate, running);
+    ctx.realtime.io.attach(http);
+    const url = await listen(http, settings);
+    const sweeps = [...running.flatMap((feature) => feature.sweeps ?? []), ...housekeeping(ctx)];
+    const sweeper = startSweeps(sweeps, ctx.log);
+
+    return {
+      url,
+      context: ctx,
+      sweep: sweeper.runAll,
+      async stop() {
+        const drained = drain(http);
+        ctx.realtime.io.engine.close();
+        await Promise.all([drained, sweeper.stop()]);
+        await closeData();
+      },
+    };
+  } catch (error) {
+    await closeData();
+    throw error;
+  }
+}

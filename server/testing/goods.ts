@@ -1,0 +1,18 @@
+import { api, type NewProduct, type Product } from '@bogosa/contract';
+
+import type { Client } from './client';
+
+export function listProduct(seller: Client, details: Partial<NewProduct> = {}): Promise<Product> {
+  return seller.call(api.createProduct, {
+    body: {
+      title: '수분크림 Moisture Cream',
+      description: 'Light and calming.',
+      priceKrw: 19_990,
+      stock: 100,
+      imageIds: [],
+      options: [],
+      preferenceItemIds: [1],
+      ...details,
+    },
+  });
+}

@@ -1,0 +1,4 @@
+export * from './client';
+export * from './goods';
+export type { TestMember, TestSocket } from './members';
+export * from './shop';
