@@ -1,6 +1,19 @@
 import type { Feature } from '@/navigation';
+import { BlockedMembersScreen } from './screens/BlockedMembersScreen';
+import { EditProfileScreen } from './screens/EditProfileScreen';
+import { MemberScreen } from './screens/MemberScreen';
+import { ProfileScreen } from './screens/ProfileScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
 
-export const profileFeature: Feature = { screens: {} };
-export const useOpenAsCreator =
-  () =>
-  (_: 'Editor' | 'Studio'): void => {};
+export { useOpenAsCreator } from './hooks/useCreatorMode';
+export { useFollow } from './hooks/useFollow';
+
+export const profileFeature: Feature = {
+  screens: {
+    Profile: ProfileScreen,
+    Member: MemberScreen,
+    EditProfile: EditProfileScreen,
+    Settings: SettingsScreen,
+    BlockedMembers: BlockedMembersScreen,
+  },
+};

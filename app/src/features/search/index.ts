@@ -1,3 +1,4 @@
 import type { Feature } from '@/navigation';
+import { SearchScreen } from './screens/SearchScreen';
 
-export const searchFeature: Feature = { screens: {} };
+export const searchFeature: Feature = { screens: { Search: SearchScreen } };

@@ -1,0 +1,82 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { Button, Column, IconDisc, Row, Screen, Text } from '@/components';
+import { MOTION_MS, radius, space } from '@/constants';
+import { useDeviceSettings, useMessages } from '@/context';
+import type { ScreenProps } from '@/navigation';
+import { messages } from '../messages';
+
+const PROMISES = [
+  { name: 'watch', icon: 'play', tone: 'info' },
+  { name: 'buy', icon: 'bag-handle', tone: 'price' },
+  { name: 'earn', icon: 'wallet', tone: 'gold' },
+] as const;
+
+function switchLanguage(): void {
+  useDeviceSettings.setState(({ language }) => ({ language: language === 'ko' ? 'en' : 'ko' }));
+}
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const text = useMessages(messages);
+  return (
+    <Screen
+      back={false}
+      actions={
+        <Button
+          compact
+          variant="plain"
+          tone="muted"
+          icon="globe-outline"
+          label={text.otherLanguage}
+          onPress={switchLanguage}
+        />
+      }
+      contentStyle={styles.page}
+    >
+      <Animated.View entering={FadeIn.duration(MOTION_MS)} style={styles.pitch}>
+        <Image
+          source={require('../../../../assets/icon.png')}
+          accessibilityLabel=""
+          style={styles.logo}
+        />
+        <Column gap="sm">
+          <Text role="heading" variant="figure">
+            {text.headline}
+            {'\n'}
+            <Text variant="figure" tone="primary">
+              {text.brand}
+            </Text>
+          </Text>
+          <Text tone="muted">{text.pitch}</Text>
+        </Column>
+        <Column>
+          {PROMISES.map(({ name, icon, tone }) => (
+            <Row key={name} gap="md">
+              <IconDisc name={icon} size={44} tone={tone} />
+              <Column grow gap="none">
+                <Text variant="strong">{text[name].title}</Text>
+                <Text variant="secondary" tone="muted">
+                  {text[name].detail}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Animated.View>
+      <Button
+        label={text.getStarted}
+        onPress={() => navigation.navigate('SignIn')}
+        style={styles.start}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { padding: space.xxl, paddingTop: 0 },
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: space.xxl, paddingBottom: space.lg },
+  logo: { width: 90, height: 90, borderRadius: radius.round },
+  start: { borderRadius: radius.round },
+});

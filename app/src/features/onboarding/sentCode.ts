@@ -1,0 +1,33 @@
+import { limits } from '@bogosa/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface SentCode {
+  contact: string;
+  sentAt: number;
+}
+
+interface SentCodeState {
+  sent: SentCode | null;
+}
+
+/** Saved rather than passed in the address: it survives a reload and stays out of history. */
+export const useSentCode = create<SentCodeState>()(
+  persist((): SentCodeState => ({ sent: null }), {
+    name: 'sent-code',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function rememberSentCode(contact: string): void {
+  useSentCode.setState({ sent: { contact, sentAt: Date.now() } });
+}
+
+export function forgetSentCode(): void {
+  useSentCode.setState({ sent: null });
+}
+
+export function resendWaitMs({ sentAt }: SentCode, now: number): number {
+  return Math.max(0, Math.min(limits.code.resendAfterMs, sentAt + limits.code.resendAfterMs - now));
+}

@@ -1,0 +1,79 @@
+import type { Profile, User } from '@bogosa/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Column, Row, Tag, Text } from '@/components';
+import { radius, space } from '@/constants';
+import { makeStyles, useFormats, useMessages } from '@/context';
+import { messages } from '../messages';
+
+interface ProfileCardProps {
+  /** One's own account is known before its counts are. */
+  profile: User & Partial<Profile>;
+  /** The actions. */
+  children: ReactNode;
+}
+
+const AVATAR = 88;
+
+export function ProfileCard({ profile, children }: ProfileCardProps): ReactElement {
+  const styles = useStyles();
+  const text = useMessages(messages);
+  return (
+    <View style={styles.card}>
+      <View style={styles.band} />
+      <Column style={styles.body}>
+        <Row align="flex-end" style={styles.overBand}>
+          <View style={styles.ring}>
+            <Avatar user={profile} size={AVATAR} />
+          </View>
+          <Count label={text.followers} value={profile.followerCount} />
+          <View style={styles.rule} />
+          <Count label={text.following} value={profile.followingCount} />
+        </Row>
+        <Column gap="xs">
+          {profile.displayName !== '' && <Text variant="title">{profile.displayName}</Text>}
+          <Row wrap>
+            <Text variant="secondary" tone="muted">
+              @{profile.handle}
+            </Text>
+            {profile.isCreator && <Tag icon="videocam" tone="primary" label={text.creator} />}
+            {profile.shopName !== null && (
+              <Tag icon="storefront" tone="info" label={profile.shopName} />
+            )}
+          </Row>
+          {profile.bio !== '' && <Text variant="secondary">{profile.bio}</Text>}
+        </Column>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+function Count({ label, value }: { label: string; value: number | undefined }): ReactElement {
+  const formats = useFormats();
+  const shown = value === undefined ? '–' : formats.count(value);
+  return (
+    <Column grow accessible aria-label={`${label} ${shown}`} align="center" gap="none">
+      <Text variant="section" weight="800">
+        {shown}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
+  band: { height: 64, backgroundColor: colors.brand },
+  body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  overBand: { marginTop: -AVATAR / 2 },
+  ring: {
+    padding: space.xs,
+    marginLeft: -space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  rule: { width: 1, height: 36, backgroundColor: colors.border },
+}));

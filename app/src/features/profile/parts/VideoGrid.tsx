@@ -1,0 +1,46 @@
+import { api } from '@bogosa/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PagedList, SectionTitle, VideoTile, type EmptyStateProps } from '@/components';
+import { space } from '@/constants';
+import { useMessages } from '@/context';
+import { useAppNavigation } from '@/navigation';
+import { invalidate, useApiList } from '@/services/api';
+import { messages } from '../messages';
+
+interface VideoGridProps {
+  memberId: string;
+  empty?: Pick<EmptyStateProps, 'message' | 'action'>;
+  /** Scrolls above the grid. */
+  children: ReactNode;
+}
+
+export function VideoGrid({ memberId, empty, children }: VideoGridProps): ReactElement {
+  const text = useMessages(messages);
+  const navigation = useAppNavigation();
+  const videos = useApiList(api.listMemberVideos, { params: { id: memberId } });
+  return (
+    <PagedList
+      query={videos}
+      columns={3}
+      gap={6}
+      onRefresh={() => invalidate(api.getProfile)}
+      header={
+        <>
+          {children}
+          <View style={styles.title}>
+            <SectionTitle icon="grid" title={text.videos} />
+          </View>
+        </>
+      }
+      renderItem={(video) => (
+        <VideoTile video={video} onPress={() => navigation.push('Video', { id: video.id })} />
+      )}
+      empty={{ icon: 'videocam-outline', title: text.noVideos, ...empty }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: space.lg, paddingTop: space.xl, marginBottom: -space.xs },
+});

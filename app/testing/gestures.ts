@@ -1,0 +1,20 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '@/navigation';
+
+// Each waits for its target, then for the updates that follow it, such as a form's validation.
+
+export async function press(name: string | RegExp, role = 'button') {
+  await waitFor(() => screen.getByRole(role, { name, disabled: false }));
+  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export async function typeInto(label: string | RegExp, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Waits for the app to navigate, and gives the route's params. */
+export async function arriveAt(name: string) {
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(name));
+  return navigationRef.getCurrentRoute()?.params;
+}
