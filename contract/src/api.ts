@@ -9,6 +9,7 @@ import { endpoint } from './endpoint';
 import { feedCalls } from './feed';
 import { shown } from './fields';
 import { mediaCalls } from './media';
+import { moderationCalls } from './moderation';
 import { operatorCalls } from './operator';
 import { orderCalls } from './orders';
 import { reportCalls } from './reports';
@@ -38,4 +39,5 @@ export const api = {
   ...searchCalls,
   ...reportCalls,
   ...operatorCalls,
+  ...moderationCalls,
 };

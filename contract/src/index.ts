@@ -12,6 +12,7 @@ export * from './fields';
 export * from './limits';
 export * from './localized';
 export * from './media';
+export * from './moderation';
 export * from './money';
 export * from './operator';
 export * from './orders';

@@ -4,6 +4,7 @@ import { HOUR_MS, SECOND_MS } from '@bogosa/contract';
 
 import { features } from './features';
 import { createAccessCheck } from './features/accounts';
+import { createSessionCheck } from './features/operators';
 import type { Clock } from './platform/clock';
 import { type Context, openContext } from './platform/context';
 import type { RunningFeature } from './platform/feature';
@@ -45,7 +46,7 @@ export async function startServer(
 
   try {
     for (const feature of features) running.push(await feature(ctx));
-    const gate = createGate(ctx.tokens, createAccessCheck(ctx));
+    const gate = createGate(ctx.tokens, createAccessCheck(ctx), createSessionCheck(ctx));
     const routes = running.flatMap((feature) => feature.routes);
     const http = createServer(HTTP_OPTIONS, createHttpApp(ctx, routes, gate));
     acceptSockets(ctx, gate, running);

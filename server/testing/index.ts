@@ -1,4 +1,5 @@
 export * from './client';
 export * from './goods';
 export type { TestMember, TestSocket } from './members';
+export * from './operator';
 export * from './shop';

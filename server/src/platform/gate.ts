@@ -8,6 +8,9 @@ export type MemberAccess = Exclude<Access, 'public' | 'operator'>;
 /** Whether a member may act at that level; null once their account is gone. */
 export type AccessCheck = (memberId: string, access: MemberAccess) => Promise<boolean | null>;
 
+/** The operator whose session this is, while it lasts. */
+export type SessionCheck = (sessionId: string) => Promise<string | undefined>;
+
 /** Lets a token in at a level of access, for requests and sockets alike, or refuses it. */
 export type Gate = (token: unknown, access: Exclude<Access, 'public'>) => Promise<Claims>;
 
@@ -16,12 +19,16 @@ const ROLE_NEEDED = {
   seller: { en: 'Set up your shop first', ko: '먼저 상점을 열어 주세요' },
 };
 
-export function createGate(tokens: Tokens, hasAccess: AccessCheck): Gate {
+export function createGate(tokens: Tokens, hasAccess: AccessCheck, operatorOf: SessionCheck): Gate {
   return async (token, access) => {
     const audience = access === 'operator' ? 'operator' : 'member';
     const claims = typeof token === 'string' ? tokens.read(audience, token) : null;
     if (!claims) throw notSignedIn();
-    if (access === 'operator') return claims;
+    if (access === 'operator') {
+      const operatorId = await operatorOf(claims.subject);
+      if (!operatorId) throw notSignedIn();
+      return { ...claims, subject: operatorId };
+    }
 
     const isAllowed = await hasAccess(claims.subject, access);
     if (isAllowed) return claims;

@@ -5,6 +5,7 @@ import { takeAllowance } from '../../platform/allowance';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db';
+import type { SessionCheck } from '../../platform/gate';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 import { asOperator } from './action-log';
@@ -51,12 +52,11 @@ export async function signIn(
 }
 
 /** An operator's token names a session, so that signing out or removal ends it at once. */
-export async function operatorOfSession(db: Db, sessionId: string): Promise<string | undefined> {
-  const [session] = await db
-    .select()
-    .from(operatorSessions)
-    .where(eq(operatorSessions.id, sessionId));
-  return session?.operatorId;
+export function createSessionCheck({ db }: Context): SessionCheck {
+  return async (id) => {
+    const [session] = await db.select().from(operatorSessions).where(eq(operatorSessions.id, id));
+    return session?.operatorId;
+  };
 }
 
 export async function endSessionsOf(db: Db, operatorId: string): Promise<void> {

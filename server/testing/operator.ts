@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+
+import { api } from '@bogosa/contract';
+
+import { addOperator } from '../src/features/operators';
+import { type Client, createClient } from './client';
+import type { Shop } from './shop';
+
+export interface TestOperator extends Client {
+  name: string;
+  password: string;
+  /** Good for twelve hours of the test clock. */
+  token: string;
+}
+
+/** Makes an operator as the command does, and signs them in. */
+export async function createOperator(shop: Shop): Promise<TestOperator> {
+  const body = { name: `operator-${randomUUID().slice(0, 8)}`, password: randomUUID() };
+  await addOperator(shop.context, body.name, body.password);
+  const { token } = await shop.nobody.call(api.signInOperator, { body });
+  return {
+    ...createClient(
+      () => shop.url,
+      () => token,
+    ),
+    ...body,
+    token,
+  };
+}
