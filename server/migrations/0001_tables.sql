@@ -142,13 +142,105 @@ CREATE TABLE "stock_moves" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attributed_sales" (
+	"line_id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"unit_price_krw" integer NOT NULL,
+	"qty" integer NOT NULL,
+	"day" date NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "creator_sale_days" (
+	"creator_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"orders" integer NOT NULL,
+	"sales_krw" bigint NOT NULL,
+	"earned_krw" bigint NOT NULL,
+	CONSTRAINT "creator_sale_days_creator_id_day_pk" PRIMARY KEY("creator_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "earning_history" (
+	"earning_id" uuid NOT NULL,
+	"step" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "earning_history_earning_id_step_pk" PRIMARY KEY("earning_id","step")
+);
+--> statement-breakpoint
+CREATE TABLE "earning_totals" (
+	"creator_id" uuid PRIMARY KEY NOT NULL,
+	"pending_krw" bigint NOT NULL,
+	"settled_krw" bigint DEFAULT 0 NOT NULL,
+	"paid_out_krw" bigint DEFAULT 0 NOT NULL,
+	"version" bigint DEFAULT 1 NOT NULL,
+	CONSTRAINT "totals_in_range" CHECK ("earning_totals"."pending_krw" >= 0 and "earning_totals"."paid_out_krw" between 0 and "earning_totals"."settled_krw")
+);
+--> statement-breakpoint
+CREATE TABLE "earnings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"line_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"amount_krw" bigint NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"settles_by" timestamp (3) with time zone,
+	"void_reason" text,
+	"payout_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_earning_per_line" UNIQUE("line_id"),
+	CONSTRAINT "earning_is_positive" CHECK ("earnings"."amount_krw" > 0),
+	CONSTRAINT "void_has_reason" CHECK (("earnings"."status" = 'voided') = ("earnings"."void_reason" is not null)),
+	CONSTRAINT "only_settled_is_paid" CHECK ("earnings"."payout_id" is null or "earnings"."status" = 'settled')
+);
+--> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"creator_id" uuid PRIMARY KEY NOT NULL,
+	"bank_name" text NOT NULL,
+	"holder_name" text NOT NULL,
+	"account_masked" text NOT NULL,
+	"account_sealed" text NOT NULL,
+	"verified" boolean NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"amount_krw" bigint NOT NULL,
+	"earning_count" integer NOT NULL,
+	"bank_name" text NOT NULL,
+	"account_masked" text NOT NULL,
+	"reference" text NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_is_positive" CHECK ("payouts"."amount_krw" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "video_sale_days" (
+	"video_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"orders" integer NOT NULL,
+	"sales_krw" bigint NOT NULL,
+	"earned_krw" bigint NOT NULL,
+	CONSTRAINT "video_sale_days_video_id_day_product_id_pk" PRIMARY KEY("video_id","day","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"bytes" bigint NOT NULL,
+	"content_type" text NOT NULL,
+	"clip" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"claimed_at" timestamp (3) with time zone
+	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "operator_actions" (
@@ -179,11 +271,40 @@ CREATE TABLE "likes" (
 	CONSTRAINT "likes_user_id_video_id_pk" PRIMARY KEY("user_id","video_id")
 );
 --> statement-breakpoint
+CREATE TABLE "presets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_ko" text NOT NULL,
+	"params" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "product_tags" (
 	"video_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
 	"position" smallint NOT NULL,
 	CONSTRAINT "product_tags_video_id_product_id_pk" PRIMARY KEY("video_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "recipes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_ko" text NOT NULL,
+	"slots" jsonb NOT NULL,
+	"preset_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "renders" (
+	"video_id" uuid PRIMARY KEY NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"request_key" text,
+	"request_hash" text NOT NULL,
+	"edit" jsonb NOT NULL,
+	"look" jsonb NOT NULL,
+	"cover_ms" integer NOT NULL,
+	"attempt_id" uuid,
+	"attempts" smallint DEFAULT 0 NOT NULL,
+	"lease_ends_at" timestamp (3) with time zone,
+	CONSTRAINT "renders_creatorId_requestKey_unique" UNIQUE("creator_id","request_key")
 );
 --> statement-breakpoint
 CREATE TABLE "video_stats" (
@@ -204,6 +325,10 @@ CREATE TABLE "videos" (
 	"visibility" text NOT NULL,
 	"status" text NOT NULL,
 	"duration_ms" integer NOT NULL,
+	"media_id" uuid,
+	"preset_id" uuid,
+	"recipe_id" uuid,
+	"failure" jsonb,
 	"published_at" timestamp (3) with time zone,
 	"premiere_id" uuid,
 	"premiere_ends_at" timestamp (3) with time zone,
@@ -236,6 +361,12 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk"
 ALTER TABLE "user_preferences" ADD CONSTRAINT "user_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earning_history" ADD CONSTRAINT "earning_history_earning_id_earnings_id_fk" FOREIGN KEY ("earning_id") REFERENCES "public"."earnings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earning_totals" ADD CONSTRAINT "earning_totals_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_line_id_attributed_sales_line_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."attributed_sales"("line_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -243,6 +374,8 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "likes" ADD CONSTRAINT "likes_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_tags" ADD CONSTRAINT "product_tags_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_tags" ADD CONSTRAINT "product_tags_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipes" ADD CONSTRAINT "recipes_preset_id_presets_id_fk" FOREIGN KEY ("preset_id") REFERENCES "public"."presets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "renders" ADD CONSTRAINT "renders_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_stats" ADD CONSTRAINT "video_stats_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "videos" ADD CONSTRAINT "videos_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -257,11 +390,21 @@ CREATE INDEX "products_seller_id_id_index" ON "products" USING btree ("seller_id
 CREATE INDEX "products_changed_in_index" ON "products" USING btree ("changed_in");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin (search_grams(search_text));--> statement-breakpoint
 CREATE INDEX "stock_moves_product_id_index" ON "stock_moves" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "attributed_sales_order_id_index" ON "attributed_sales" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_ending_per_earning" ON "earning_history" USING btree ("earning_id") WHERE step in ('settled', 'voided');--> statement-breakpoint
+CREATE INDEX "earnings_order_id_index" ON "earnings" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "earnings_creator_id_id_index" ON "earnings" USING btree ("creator_id","id");--> statement-breakpoint
+CREATE INDEX "earnings_creator_id_status_id_index" ON "earnings" USING btree ("creator_id","status","id");--> statement-breakpoint
+CREATE INDEX "payouts_creator_id_id_index" ON "payouts" USING btree ("creator_id","id");--> statement-breakpoint
 CREATE INDEX "media_files_owner_id_index" ON "media_files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_files_expires_at_index" ON "media_files" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "operator_sessions_operator_id_index" ON "operator_sessions" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "product_tags_product_id_video_id_index" ON "product_tags" USING btree ("product_id","video_id");--> statement-breakpoint
+CREATE INDEX "renders_lease_ends_at_index" ON "renders" USING btree ("lease_ends_at");--> statement-breakpoint
 CREATE INDEX "video_stats_changed_in_index" ON "video_stats" USING btree ("changed_in");--> statement-breakpoint
 CREATE INDEX "video_stats_slot_index" ON "video_stats" USING btree ("slot");--> statement-breakpoint
 CREATE INDEX "videos_creator_id_id_index" ON "videos" USING btree ("creator_id","id");--> statement-breakpoint
 CREATE INDEX "videos_search" ON "videos" USING gin (search_grams(search_text));--> statement-breakpoint
+CREATE INDEX "videos_failed" ON "videos" USING btree ("id") WHERE status = 'failed';--> statement-breakpoint
+CREATE INDEX "videos_to_delete" ON "videos" USING btree ("id") WHERE status = 'removed' and media_id is not null;--> statement-breakpoint
 CREATE INDEX "allowances_expires_at_index" ON "allowances" USING btree ("expires_at");
