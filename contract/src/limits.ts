@@ -2,6 +2,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MEGABYTE = 1024 * 1024;
 
 /** Every stated limit. Text lengths count code points. */
 export const limits = {
@@ -35,16 +36,15 @@ export const limits = {
     maxMs: 180 * SECOND_MS,
     subtitles: 200,
     subtitleText: 80,
-    renderingPerMember: 10,
     renderMs: 30 * MINUTE_MS,
     subtitleDraftMs: 5 * MINUTE_MS,
   },
   upload: {
-    /** Three minutes of 4K at 100 Mbit/s is 2.1 GiB. */
-    clipBytes: 2.5 * 1024 ** 3,
-    photoBytes: 50 * 1024 ** 2,
+    /** Three minutes of 4K at 100 Mbit/s is 2,150 MB. */
+    clipBytes: 2560 * MEGABYTE,
+    photoBytes: 50 * MEGABYTE,
     /** What one member may hold in photos and in clips that await their render. */
-    memberBytes: 10 * 1024 ** 3,
+    memberBytes: 10_240 * MEGABYTE,
     perTenMinutes: 200,
     unusedForMs: DAY_MS,
     /** How long a failed render's clips wait for its retry. */
@@ -61,6 +61,7 @@ export const limits = {
     autoDeliveryMs: 7 * DAY_MS,
     attributionMs: DAY_MS,
   },
+  payout: { name: 40, minAccountDigits: 8, maxAccountDigits: 16 },
   comment: { text: 500, perMinute: 10, repliesShown: 3 },
   chat: { text: 1000, liveGapMs: 2 * SECOND_MS, premiereMs: HOUR_MS },
   search: { query: 100, history: 20 },

@@ -3,9 +3,18 @@ import type { OrderStatus } from './orders';
 import type { EarningStatus, EarningTotals } from './studio';
 import type { VideoStatus } from './videos';
 
+/** What one video's earnings in one order or checkout have become. */
+export interface EarningChange {
+  status: EarningStatus;
+  amountKrw: number;
+  videoId: string;
+  /** The start of the video's caption. */
+  caption: string;
+}
+
 export interface EarningUpdate extends EarningTotals {
-  /** What moved the totals, for the toast. Empty after a payout. */
-  changes: { status: EarningStatus; amountKrw: number; videoId: string; caption: string }[];
+  /** What moved the totals, for the toast. Empty after a shipment or a payout. */
+  changes: EarningChange[];
 }
 
 export interface OrderUpdate {

@@ -1,21 +1,53 @@
 import * as yup from 'yup';
 
+import { productSummarySchema } from './catalog';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown, text } from './fields';
+import { limits } from './limits';
+import { VISIBILITIES } from './videos';
 
 export const EARNING_STATUSES = ['pending', 'settled', 'voided'] as const;
 export type EarningStatus = (typeof EARNING_STATUSES)[number];
 
+/** What can happen to an earning, in the order in which it can happen. */
+export const EARNING_STEPS = ['earned', 'shipped', 'settled', 'voided', 'paid_out'] as const;
+export type EarningStep = (typeof EARNING_STEPS)[number];
+
+export const VOID_REASONS = ['order_cancelled'] as const;
+export type VoidReason = (typeof VOID_REASONS)[number];
+
 export const STUDIO_PERIODS = [7, 30, 90] as const;
 export type StudioPeriod = (typeof STUDIO_PERIODS)[number];
 
+export const VIDEO_SORTS = [
+  'newest',
+  'earnedKrw',
+  'salesKrw',
+  'views',
+  'avgWatchMs',
+  'productClicks',
+] as const;
+export type VideoSort = (typeof VIDEO_SORTS)[number];
+
+/** A row of the statement. It says nothing of who bought. */
 export const earningSchema = yup.object({
   id: shown.id,
   creatorId: shown.id,
   orderId: shown.id,
   videoId: shown.id,
+  videoCaption: shown.text,
+  isVideoRemoved: shown.flag,
+  productId: shown.id,
+  productTitle: shown.text,
+  unitPriceKrw: shown.integer,
+  qty: shown.integer,
   amountKrw: shown.integer,
   status: choice(EARNING_STATUSES).required(),
+  /** Set once the order has shipped: the latest time at which the earning settles. */
+  settlesBy: shown.time.nullable(),
+  voidReason: choice(VOID_REASONS).nullable().defined(),
+  payoutId: shown.id.nullable(),
+  history: shown.list(yup.object({ step: choice(EARNING_STEPS).required(), at: shown.time })),
   createdAt: shown.time,
 });
 export type Earning = yup.InferType<typeof earningSchema>;
@@ -24,23 +56,76 @@ export type Earning = yup.InferType<typeof earningSchema>;
 export const earningTotalsSchema = yup.object({
   pendingKrw: shown.integer,
   settledKrw: shown.integer,
+  /** The part of `settledKrw` that has been transferred. */
   paidOutKrw: shown.integer,
   version: shown.integer,
 });
 export type EarningTotals = yup.InferType<typeof earningTotalsSchema>;
 
-const metricsSchema = yup.object({
-  views: shown.integer,
-  avgWatchMs: shown.integer,
+const salesSchema = yup.object({
   productClicks: shown.integer,
+  /** An order counts once for each attributed product in it. */
+  orders: shown.integer,
   salesKrw: shown.integer,
+  earnedKrw: shown.integer,
 });
 
+const metricsSchema = salesSchema.shape({ views: shown.integer, avgWatchMs: shown.integer });
+export type Metrics = yup.InferType<typeof metricsSchema>;
+
+const studioDaySchema = metricsSchema.shape({ date: shown.text });
+export type StudioDay = yup.InferType<typeof studioDaySchema>;
+
+const studioVideoSchema = metricsSchema.shape({
+  id: shown.id,
+  caption: shown.text,
+  coverUrl: shown.text.nullable(),
+  visibility: choice(VISIBILITIES).required(),
+  isRemoved: shown.flag,
+  products: shown.list(productSummarySchema),
+  createdAt: shown.time,
+});
+export type StudioVideo = yup.InferType<typeof studioVideoSchema>;
+
 export const studioSchema = earningTotalsSchema.shape({
-  daily: shown.list(metricsSchema.shape({ date: shown.text })),
-  videos: shown.list(metricsSchema.shape({ id: shown.id })),
+  /** The whole period. */
+  summary: metricsSchema,
+  daily: shown.list(studioDaySchema),
+  /** The newest page of videos. */
+  videos: shown.list(studioVideoSchema),
 });
 export type Studio = yup.InferType<typeof studioSchema>;
+
+const funnelProductSchema = salesSchema.shape({
+  product: productSummarySchema,
+  /** False for a product that has figures in the period but is no longer tagged. */
+  isTagged: shown.flag,
+});
+export type FunnelProduct = yup.InferType<typeof funnelProductSchema>;
+
+const funnelSchema = studioVideoSchema.shape({ byProduct: shown.list(funnelProductSchema) });
+export type Funnel = yup.InferType<typeof funnelSchema>;
+
+const { payout } = limits;
+const ACCOUNT_NUMBER = new RegExp(`^\\d{${payout.minAccountDigits},${payout.maxAccountDigits}}$`);
+
+export const payoutAccountInputSchema = yup.object({
+  bankName: text(payout.name).required(),
+  accountNumber: text(payout.name)
+    .transform((typed: unknown) =>
+      typeof typed === 'string' ? typed.normalize('NFKC').replace(/[\s\p{Dash}]/gu, '') : typed,
+    )
+    .required()
+    .matches(ACCOUNT_NUMBER, {
+      excludeEmptyString: true,
+      message: {
+        en: `Enter the ${payout.minAccountDigits} to ${payout.maxAccountDigits} digits of the account number`,
+        ko: `계좌번호를 숫자 ${payout.minAccountDigits}~${payout.maxAccountDigits}자리로 입력해 주세요`,
+      },
+    }),
+  holderName: text(payout.name).required(),
+});
+export type PayoutAccountInput = yup.InferType<typeof payoutAccountInputSchema>;
 
 export const payoutAccountSchema = yup.object({
   creatorId: shown.id,
@@ -51,33 +136,88 @@ export const payoutAccountSchema = yup.object({
 });
 export type PayoutAccount = yup.InferType<typeof payoutAccountSchema>;
 
+export const payoutSchema = yup.object({
+  id: shown.id,
+  amountKrw: shown.integer,
+  earningCount: shown.integer,
+  bankName: shown.text,
+  accountMasked: shown.text,
+  /** The bank's reference for the transfer. */
+  reference: shown.text,
+  createdAt: shown.time,
+});
+export type Payout = yup.InferType<typeof payoutSchema>;
+
+const periodQuery = yup.object({
+  days: yup.number<StudioPeriod>().oneOf(STUDIO_PERIODS, {
+    en: 'Choose a period of 7, 30 or 90 days',
+    ko: '기간은 7일, 30일, 90일 중에서 골라 주세요',
+  }),
+});
+const statusQuery = yup.object({ status: choice(EARNING_STATUSES) });
+
 export const studioCalls = {
   getStudio: endpoint({
-    summary: 'Read your totals, daily figures and videos',
+    summary: 'Read your totals, daily figures and newest videos',
     method: 'get',
     path: '/studio',
     access: 'creator',
-    query: yup.object({ days: yup.number<StudioPeriod>().oneOf(STUDIO_PERIODS) }),
+    query: periodQuery,
     response: studioSchema,
+  }),
+  listStudioVideos: endpoint({
+    summary: 'List your videos with their figures, highest first',
+    method: 'get',
+    path: '/studio/videos',
+    access: 'creator',
+    query: pageQuery.concat(periodQuery).shape({ sort: choice(VIDEO_SORTS) }),
+    response: page(studioVideoSchema),
+  }),
+  getFunnel: endpoint({
+    summary: "Read one of your videos' figures, product by product",
+    method: 'get',
+    path: '/studio/videos/:id',
+    access: 'creator',
+    query: periodQuery,
+    response: funnelSchema,
   }),
   listEarnings: endpoint({
     summary: 'List your earnings, newest first',
     method: 'get',
     path: '/studio/earnings',
     access: 'creator',
-    query: pageQuery.shape({ status: choice(EARNING_STATUSES) }),
+    query: pageQuery.concat(statusQuery),
     response: page(earningSchema),
   }),
+  exportEarnings: endpoint({
+    summary: 'Download your statement, with headings in the language of the request',
+    method: 'get',
+    path: '/studio/earnings.csv',
+    access: 'creator',
+    query: statusQuery,
+    produces: 'text/csv',
+  }),
+  getPayoutAccount: endpoint({
+    summary: 'Read the account that you are paid into',
+    method: 'get',
+    path: '/payout-account',
+    access: 'creator',
+    response: yup.object({ account: payoutAccountSchema.nullable() }),
+  }),
   savePayoutAccount: endpoint({
-    summary: 'Set the account that you are paid into',
+    summary: 'Set the account that you are paid into; it then awaits verification',
     method: 'put',
     path: '/payout-account',
     access: 'creator',
-    body: yup.object({
-      bankName: text(40).required(),
-      accountNumber: text(40).required(),
-      holderName: text(40).required(),
-    }),
+    body: payoutAccountInputSchema,
     response: payoutAccountSchema,
+  }),
+  listPayouts: endpoint({
+    summary: 'List the payouts made to you, newest first',
+    method: 'get',
+    path: '/studio/payouts',
+    access: 'creator',
+    query: pageQuery,
+    response: page(payoutSchema),
   }),
 };

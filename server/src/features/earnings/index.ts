@@ -1,0 +1,21 @@
+import type { Feature } from '../../platform/feature';
+import { payoutRoutes } from './routes';
+
+export { eraseEarningsOf } from './erase';
+export { expectSettlement, settleEarnings, voidEarnings } from './follow-order';
+export { payoutAccountColumns, revealPayoutAccount, verifyPayoutAccount } from './payout-accounts';
+export { owedKrw, recordPayout } from './payouts';
+export { type AttributedLine, recordEarnings } from './record';
+export {
+  attributedSales,
+  creatorSaleDays,
+  earningHistory,
+  earnings,
+  earningTotals,
+  payoutAccounts,
+  payouts,
+  videoSaleDays,
+} from './tables';
+export { readTotals, unpaidKrwOf } from './totals';
+
+export const creatorEarnings: Feature = (ctx) => ({ routes: payoutRoutes(ctx) });
