@@ -232,6 +232,15 @@ CREATE TABLE "video_sale_days" (
 	CONSTRAINT "video_sale_days_video_id_day_product_id_pk" PRIMARY KEY("video_id","day","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "feed_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"tab" text NOT NULL,
+	"video_ids" uuid[] NOT NULL,
+	"is_complete" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -263,6 +272,13 @@ CREATE TABLE "operators" (
 	"password_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "operators_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "search_queries" (
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "search_queries_user_id_text_pk" PRIMARY KEY("user_id","text")
 );
 --> statement-breakpoint
 CREATE TABLE "likes" (
@@ -396,6 +412,7 @@ CREATE INDEX "earnings_order_id_index" ON "earnings" USING btree ("order_id");--
 CREATE INDEX "earnings_creator_id_id_index" ON "earnings" USING btree ("creator_id","id");--> statement-breakpoint
 CREATE INDEX "earnings_creator_id_status_id_index" ON "earnings" USING btree ("creator_id","status","id");--> statement-breakpoint
 CREATE INDEX "payouts_creator_id_id_index" ON "payouts" USING btree ("creator_id","id");--> statement-breakpoint
+CREATE INDEX "feed_orders_expires_at_index" ON "feed_orders" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "media_files_owner_id_index" ON "media_files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_files_expires_at_index" ON "media_files" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "operator_sessions_operator_id_index" ON "operator_sessions" USING btree ("operator_id");--> statement-breakpoint
