@@ -3,3 +3,5 @@ export * from './goods';
 export type { TestMember, TestSocket } from './members';
 export * from './operator';
 export * from './shop';
+export * from './events';
+export * from './videos';

@@ -1,5 +1,8 @@
+import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import { limits, MEGABYTE } from '@bogosa/contract';
 import * as yup from 'yup';
 
 import { paths } from './paths';
@@ -27,6 +30,15 @@ export interface Settings {
   smtp: { url: string; from: string } | undefined;
   /** `local`, or the path of a module. */
   paymentProvider: string | undefined;
+  ffmpegPath: string;
+  ffprobePath: string;
+  /** How many videos this process renders at once. */
+  renderWorkers: number;
+  maxUploadBytes: number;
+  memberQuotaBytes: number;
+  /** The path of a module that drafts subtitles, in place of the built-in engines. */
+  transcriber: string | undefined;
+  whisper: { program: string; model: string } | undefined;
 }
 
 function wholeNumber(min: number, max: number, fallback: number) {
@@ -57,6 +69,16 @@ const environment = yup.object({
     .string()
     .when('SMTP_URL', ([url], from) => (url ? from.required('is needed with SMTP_URL') : from)),
   PAYMENT_PROVIDER: yup.string(),
+  FFMPEG_PATH: yup.string().default('ffmpeg'),
+  FFPROBE_PATH: yup.string().default('ffprobe'),
+  RENDER_WORKERS: wholeNumber(0, 256, Math.ceil(availableParallelism() / 4)),
+  MAX_UPLOAD_MB: wholeNumber(1, 1_000_000, limits.upload.clipBytes / MEGABYTE),
+  MEMBER_QUOTA_MB: wholeNumber(1, 100_000_000, limits.upload.memberBytes / MEGABYTE),
+  TRANSCRIBER: yup.string(),
+  WHISPER_PATH: yup.string().default('whisper-cli'),
+  WHISPER_MODEL: yup
+    .string()
+    .test('exists', 'must be the path of a model file', (file) => !file || existsSync(file)),
 });
 
 function readEnvironment(env: NodeJS.ProcessEnv): yup.InferType<typeof environment> {
@@ -71,6 +93,11 @@ function readEnvironment(env: NodeJS.ProcessEnv): yup.InferType<typeof environme
 
 function isLoopback(host: string): boolean {
   return host === 'localhost' || host === '::1' || /^127(\.\d+){3}$/.test(host);
+}
+
+/** A bare name is looked up on PATH. A path must hold from a render's scratch folder too. */
+function programPath(program: string): string {
+  return program === path.basename(program) ? program : path.resolve(program);
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
@@ -94,5 +121,14 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
         ? { url: given.SMTP_URL, from: given.MAIL_FROM }
         : undefined,
     paymentProvider: given.PAYMENT_PROVIDER,
+    ffmpegPath: programPath(given.FFMPEG_PATH),
+    ffprobePath: programPath(given.FFPROBE_PATH),
+    renderWorkers: given.RENDER_WORKERS,
+    maxUploadBytes: given.MAX_UPLOAD_MB * MEGABYTE,
+    memberQuotaBytes: given.MEMBER_QUOTA_MB * MEGABYTE,
+    transcriber: given.TRANSCRIBER,
+    whisper: given.WHISPER_MODEL
+      ? { program: given.WHISPER_PATH, model: path.resolve(given.WHISPER_MODEL) }
+      : undefined,
   };
 }

@@ -1,31 +1,87 @@
-import { api, type MediaKind, pathOf } from '@bogosa/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { rm } from 'node:fs/promises';
 
-import type { Tx } from '../../platform/db';
-import { Refusal } from '../../platform/refusal';
+import { api, limits, type MediaKind, pathOf } from '@bogosa/contract';
+import { and, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import type { Db, Tx } from '../../platform/db';
+import type { ClipFacts } from './probe';
+import { unusable } from './problems';
+import { storedPath } from './store';
 import { mediaFiles } from './tables';
+
+const CLEAN_UP_BATCH = 200;
+
+interface Uploads {
+  ownerId: string;
+  ids: string[];
+  now: Date;
+}
 
 export function imageUrl(imageId: string): string {
   return pathOf(api.getMedia, { id: imageId });
 }
 
-/** Marks a member's own uploads as in use, which keeps the clean-up away from them. */
-export async function claimMedia(
-  tx: Tx,
-  claim: { ownerId: string; ids: string[]; kind: MediaKind; now: Date },
-): Promise<void> {
-  const { ownerId, ids, kind, now } = claim;
+export function isKept(now: Date): SQL | undefined {
+  return or(isNull(mediaFiles.expiresAt), gt(mediaFiles.expiresAt, now));
+}
+
+function isAmong({ ownerId, ids, now }: Uploads, kind: MediaKind): SQL | undefined {
+  return and(
+    inArray(mediaFiles.id, ids),
+    eq(mediaFiles.ownerId, ownerId),
+    eq(mediaFiles.kind, kind),
+    isKept(now),
+  );
+}
+
+/** Marks a member's own uploads as in use: a photo for good, a clip for as long as a retry may come. */
+export async function claimMedia(tx: Tx, claim: Uploads & { kind: MediaKind }): Promise<void> {
+  const { ids, kind, now } = claim;
   if (ids.length === 0) return;
   const claimed = await tx
     .update(mediaFiles)
-    .set({ claimedAt: now })
-    .where(
-      and(inArray(mediaFiles.id, ids), eq(mediaFiles.ownerId, ownerId), eq(mediaFiles.kind, kind)),
-    )
+    .set({ expiresAt: kind === 'image' ? null : later(now, limits.upload.failedForMs) })
+    .where(isAmong(claim, kind))
     .returning({ id: mediaFiles.id });
-  if (claimed.length === new Set(ids).size) return;
-  throw new Refusal(400, 'media_missing', {
-    en: "A file isn't among your uploads. Add it again",
-    ko: '업로드한 파일을 찾을 수 없어요. 다시 추가해 주세요',
-  });
+  if (claimed.length !== new Set(ids).size) throw unusable('media_missing');
+}
+
+/** Makes clips unused uploads again, once no render needs them. */
+export async function releaseClips(tx: Tx, clips: Uploads): Promise<void> {
+  await tx
+    .update(mediaFiles)
+    .set({ expiresAt: later(clips.now, limits.upload.unusedForMs) })
+    .where(isAmong(clips, 'video'));
+}
+
+/** Gives a look-up of the member's own clips, which refuses any other id. */
+export async function findClips(db: Db, clips: Uploads): Promise<(id: string) => ClipFacts> {
+  const rows = await db.select().from(mediaFiles).where(isAmong(clips, 'video'));
+  return (id) => {
+    const facts = rows.find((row) => row.id === id)?.clip;
+    if (!facts) throw unusable('media_missing');
+    return facts;
+  };
+}
+
+/** Nothing of theirs is served from now on, and the next clean-up takes the files. */
+export async function eraseMediaOf(tx: Tx, memberId: string): Promise<void> {
+  await tx
+    .update(mediaFiles)
+    .set({ expiresAt: new Date(0) })
+    .where(eq(mediaFiles.ownerId, memberId));
+}
+
+export async function deleteExpiredMedia(ctx: Context): Promise<void> {
+  const expired = await ctx.db
+    .select({ id: mediaFiles.id })
+    .from(mediaFiles)
+    .where(lte(mediaFiles.expiresAt, ctx.clock.now()))
+    .limit(CLEAN_UP_BATCH);
+  for (const { id } of expired) {
+    await rm(storedPath(ctx.settings, id), { force: true });
+    await ctx.db.delete(mediaFiles).where(eq(mediaFiles.id, id));
+  }
 }

@@ -1,22 +1,20 @@
-import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
-import { decodeHeic } from './heic';
-import { UnusableMediaError } from './problems';
 
-const PHOTO_TYPES = ['jpg', 'png', 'webp', 'gif', 'avif', 'heic'];
+import { decodeHeic } from './heic';
+import { unusable } from './problems';
+
+/** SVG is left out, since it can refer to other files. */
+export const PHOTO_TYPES = ['jpeg', 'png', 'webp', 'gif', 'avif', 'heic', 'heif'].map(
+  (format) => `image/${format}`,
+);
 const MAX_SOURCE_PIXELS = 110_000_000;
 const MAX_SIDE = 1440;
-
-/** Judges by content, never by name, and leaves out SVG, which can refer to other files. */
-export async function isPhoto(file: string): Promise<boolean> {
-  return PHOTO_TYPES.includes((await fileTypeFromFile(file))?.ext ?? '');
-}
 
 /** An upright sRGB JPEG of screen size. sharp writes no metadata, so the location is gone. */
 export async function convertPhoto(file: string): Promise<Buffer> {
   const source = sharp(file, { limitInputPixels: false, failOn: 'error' });
   const { width, height, compression } = await source.metadata().catch(refuseAsDamaged);
-  if (width * height > MAX_SOURCE_PIXELS) throw new UnusableMediaError('too_many_pixels');
+  if (width * height > MAX_SOURCE_PIXELS) throw unusable('too_many_pixels');
   const picture =
     compression === 'hevc' ? await decodeHeic(file).catch(refuseAsDamaged) : source.autoOrient();
   return picture
@@ -28,5 +26,5 @@ export async function convertPhoto(file: string): Promise<Buffer> {
 }
 
 function refuseAsDamaged(): never {
-  throw new UnusableMediaError('cut_short');
+  throw unusable('cut_short');
 }

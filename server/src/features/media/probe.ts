@@ -1,4 +1,4 @@
-import { UnusableMediaError } from './problems';
+import { unusable } from './problems';
 import { isProgramFailure, plainInput, runProgram, type MediaPrograms } from './programs';
 
 /** What a render needs to know of a clip. */
@@ -53,10 +53,10 @@ function findPicture(streams: ProbedStream[]): ProbedStream {
   const picture = streams.find(
     (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic,
   );
-  if (!picture?.nb_read_packets) throw new UnusableMediaError('no_picture');
+  if (!picture?.nb_read_packets) throw unusable('no_picture');
   const { codec_name: codec = '', width = 0, height = 0 } = picture;
-  if (!PICTURE_CODECS.includes(codec) || !width) throw new UnusableMediaError('unknown_codec');
-  if (width * height > MAX_FRAME_PIXELS) throw new UnusableMediaError('too_many_pixels');
+  if (!PICTURE_CODECS.includes(codec) || !width) throw unusable('unknown_codec');
+  if (width * height > MAX_FRAME_PIXELS) throw unusable('too_many_pixels');
   return picture;
 }
 
@@ -80,8 +80,8 @@ async function ffprobe(programs: MediaPrograms, file: string, options: string): 
     { signal: AbortSignal.timeout(TIME_LIMIT_MS) },
   ).catch((error: unknown) => {
     if (!isProgramFailure(error)) throw error;
-    throw new UnusableMediaError(CUT_SHORT.test(error.stderr) ? 'cut_short' : 'not_media');
+    throw unusable(CUT_SHORT.test(error.stderr) ? 'cut_short' : 'not_media');
   });
-  if (CUT_SHORT.test(stderr)) throw new UnusableMediaError('cut_short');
+  if (CUT_SHORT.test(stderr)) throw unusable('cut_short');
   return stdout;
 }

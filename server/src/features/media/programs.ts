@@ -2,6 +2,8 @@ import { execFile } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 
+import { programMissing } from './problems';
+
 export interface MediaPrograms {
   ffmpegPath: string;
   ffprobePath: string;
@@ -28,18 +30,14 @@ export function runProgram(
     maxBuffer: MAX_OUTPUT_BYTES,
   });
   if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
-  return running;
+  return running.catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? programMissing(command) : error;
+  });
 }
 
 /** True when the program ran and gave up, as opposed to being absent or stopped by us. */
 export function isProgramFailure(error: unknown): error is Error & { stderr: string } {
   return error instanceof Error && 'code' in error && typeof error.code === 'number';
-}
-
-export function isProgramMissing(error: unknown): boolean {
-  return (
-    error instanceof Error && 'code' in error && error.code === 'ENOENT' && 'spawnargs' in error
-  );
 }
 
 /**

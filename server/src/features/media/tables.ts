@@ -1,8 +1,9 @@
 import type { MediaKind } from '@bogosa/contract';
-import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../../platform/db';
 import { users } from '../accounts/tables';
+import type { ClipFacts } from './probe';
 
 export const mediaFiles = pgTable(
   'media_files',
@@ -13,9 +14,12 @@ export const mediaFiles = pgTable(
       .references(() => users.id),
     kind: text().$type<MediaKind>().notNull(),
     bytes: bigint({ mode: 'number' }).notNull(),
+    contentType: text().notNull(),
+    /** Null for a photo. */
+    clip: jsonb().$type<ClipFacts>(),
     createdAt: moment().notNull(),
-    /** Null until a product, an avatar or a video uses it. */
-    claimedAt: moment(),
+    /** When the clean-up takes it. Null for a photo in use; a clip is only ever lent to a render. */
+    expiresAt: moment(),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [index().on(table.ownerId), index().on(table.expiresAt)],
 );

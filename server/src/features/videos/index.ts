@@ -1,2 +1,36 @@
+import type { Feature } from '../../platform/feature';
+import { deleteRemovedVideoFiles } from './files';
+import { openRenderQueue, requeueStalledRenders } from './render/queue';
+import { startRenderWorkers } from './render/worker';
+import { videoRoutes } from './routes';
+import { seedTemplates } from './templates';
+import { openTranscriber } from './transcribers/drafting';
+
+export { listVideos, loadVideos, readVideo } from './cards';
 export { addLikes, changeCounts, type CountChange, removeLikes } from './counts';
+export { operatorVideoUrls, videoUrls } from './files';
+export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
+export { addRenderedVideo, retryRender } from './publishing';
+export { encodeVideo, type Tuning } from './render/encode';
 export { likes, productTags, videos, videoStats } from './tables';
+export { listPresets, listRecipes, savePreset, saveRecipe } from './templates';
+export {
+  listedFor,
+  requireVisibleVideo,
+  videoNotFound,
+  type VideoRow,
+  visibleTo,
+} from './visibility';
+
+export const publishing: Feature = async (ctx) => {
+  await seedTemplates(ctx.db);
+  await openRenderQueue(ctx);
+  return {
+    routes: videoRoutes(ctx, await openTranscriber(ctx.settings)),
+    sweeps: [
+      { name: 'stalled renders', run: () => requeueStalledRenders(ctx) },
+      { name: 'removed videos', run: () => deleteRemovedVideoFiles(ctx) },
+    ],
+    stop: await startRenderWorkers(ctx),
+  };
+};

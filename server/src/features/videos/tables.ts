@@ -1,9 +1,42 @@
-import type { VideoStatus, Visibility } from '@bogosa/contract';
-import { index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import type {
+  Edit,
+  Localized,
+  PresetParams,
+  RecipeSlot,
+  VideoStatus,
+  Visibility,
+} from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { changeMark, moment, searchIndex } from '../../platform/db';
 import { users } from '../accounts/tables';
 import { products } from '../catalog/tables';
+
+export const presets = pgTable('presets', {
+  id: uuid().primaryKey(),
+  name: text().notNull(),
+  nameKo: text().notNull(),
+  params: jsonb().$type<PresetParams>().notNull(),
+});
+
+export const recipes = pgTable('recipes', {
+  id: uuid().primaryKey(),
+  name: text().notNull(),
+  nameKo: text().notNull(),
+  slots: jsonb().$type<RecipeSlot[]>().notNull(),
+  presetId: uuid().references(() => presets.id),
+});
 
 export const videos = pgTable(
   'videos',
@@ -17,19 +50,54 @@ export const videos = pgTable(
     visibility: text().$type<Visibility>().notNull(),
     status: text().$type<VideoStatus>().notNull(),
     durationMs: integer().notNull(),
+    /** Names the rendered file and its cover, for as long as they are on disk. */
+    mediaId: uuid(),
+    presetId: uuid(),
+    recipeId: uuid(),
+    failure: jsonb().$type<Localized>(),
     /** When others could first see it: published, and not a draft. It never moves again. */
     publishedAt: moment(),
     premiereId: uuid(),
     premiereEndsAt: moment(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.creatorId, table.id), searchIndex('videos_search')],
+  (table) => [
+    index().on(table.creatorId, table.id),
+    searchIndex('videos_search'),
+    index('videos_failed')
+      .on(table.id)
+      .where(sql`status = 'failed'`),
+    index('videos_to_delete')
+      .on(table.id)
+      .where(sql`status = 'removed' and media_id is not null`),
+  ],
 );
 
 const video = () =>
   uuid()
     .notNull()
     .references(() => videos.id);
+
+/** The edit list that a video is rendered from, and how that work stands. */
+export const renders = pgTable(
+  'renders',
+  {
+    videoId: video().primaryKey(),
+    creatorId: uuid().notNull(),
+    requestKey: text(),
+    requestHash: text().notNull(),
+    edit: jsonb().$type<Edit>().notNull(),
+    /** The preset as it was when the edit was checked against it. */
+    look: jsonb().$type<PresetParams>().notNull(),
+    coverMs: integer().notNull(),
+    /** The attempt under way. Null while the render waits for a worker. */
+    attemptId: uuid(),
+    attempts: smallint().notNull().default(0),
+    /** Past this, the sweep queues the render again. Null once it has ended. */
+    leaseEndsAt: moment(),
+  },
+  (table) => [unique().on(table.creatorId, table.requestKey), index().on(table.leaseEndsAt)],
+);
 
 export const productTags = pgTable(
   'product_tags',

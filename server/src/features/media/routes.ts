@@ -1,0 +1,26 @@
+import { api } from '@bogosa/contract';
+
+import type { Context } from '../../platform/context';
+import { route, type Route } from '../../platform/http/route';
+import { setAvatarUrl } from '../accounts';
+import { claimMedia, imageUrl } from './claim';
+import { multipartReceiver, sendStored } from './transfer';
+import { acceptUpload, findUpload } from './uploads';
+
+export function mediaRoutes(ctx: Context): Route[] {
+  return [
+    route(api.uploadMedia, ({ memberId, request, response }) =>
+      acceptUpload(ctx, memberId, multipartReceiver(request, response)),
+    ),
+    route(api.getMedia, async ({ params, query, response }) =>
+      sendStored(response, await findUpload(ctx, params.id, query.signature)),
+    ),
+    route(api.setAvatar, ({ memberId, body: { imageId } }) =>
+      ctx.transaction(async (tx) => {
+        const ids = imageId ? [imageId] : [];
+        await claimMedia(tx, { ownerId: memberId, ids, kind: 'image', now: ctx.clock.now() });
+        return setAvatarUrl(tx, memberId, imageId && imageUrl(imageId));
+      }),
+    ),
+  ];
+}

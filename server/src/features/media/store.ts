@@ -1,0 +1,54 @@
+import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+import { DAY_MS } from '@bogosa/contract';
+
+import type { Settings } from '../../platform/settings';
+
+/** Ids end in random digits, which spread the files evenly over 256 folders. */
+export function storedPath(settings: Settings, id: string, extension = ''): string {
+  return path.join(settings.dataDir, 'media', id.slice(-2), id + extension);
+}
+
+async function syncToDisk(fileOrFolder: string): Promise<void> {
+  const handle = await open(fileOrFolder);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Moves a scratch file into the store. It is on disk before any row can speak of it. */
+export async function keepFile(scratchFile: string, destination: string): Promise<void> {
+  await syncToDisk(scratchFile);
+  await mkdir(path.dirname(destination), { recursive: true });
+  await rename(scratchFile, destination);
+  await syncToDisk(path.dirname(destination));
+}
+
+async function openScratchRoot(settings: Settings): Promise<string> {
+  const root = path.join(settings.dataDir, 'scratch');
+  await mkdir(root, { recursive: true });
+  return root;
+}
+
+export async function withScratchFolder<Result>(
+  settings: Settings,
+  work: (folder: string) => Promise<Result>,
+): Promise<Result> {
+  const folder = await mkdtemp(path.join(await openScratchRoot(settings), 'work-'));
+  try {
+    return await work(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+  }
+}
+
+/** Clears what a killed process left behind. File times are the machine's, so its clock decides. */
+export async function clearAbandonedScratch(settings: Settings): Promise<void> {
+  const root = await openScratchRoot(settings);
+  for (const name of await readdir(root)) {
+    const folder = path.join(root, name);
+    const found = await stat(folder).catch(() => undefined);
+    if (found && found.mtimeMs < Date.now() - DAY_MS) {
+      await rm(folder, { recursive: true, force: true });
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import type { Request, Response } from 'express';
+import multer from 'multer';
+
+import { unusable } from './problems';
+import type { Receiver, StoredFile } from './uploads';
+
+const RANGE_NOT_SATISFIABLE = 416;
+/** Room for the multipart boundaries and headers around the file. */
+const ENVELOPE_BYTES = 64 * 1024;
+
+/** Streams the request's one file to disk. */
+export function multipartReceiver(request: Request, response: Response): Receiver {
+  return (folder, maxBytes) => {
+    // What announces itself as too large is read to its end, for the answer's sake, but not written.
+    const isHopeless = Number(request.get('Content-Length')) > maxBytes + ENVELOPE_BYTES;
+    const limits = { fileSize: isHopeless ? 1 : maxBytes, files: 1, fields: 8, fieldSize: 1024 };
+    return new Promise((resolve, reject) => {
+      multer({ dest: folder, limits }).single('file')(request, response, (error: unknown) => {
+        const { code, syscall } = (error ?? {}) as NodeJS.ErrnoException;
+        if (code === 'LIMIT_FILE_SIZE') resolve(null);
+        else if (!error && request.file) resolve(request.file.path);
+        // A failed system call, such as on a full disk, is our fault; anything else is the sender's.
+        else reject(syscall ? error : unusable('no_file'));
+      });
+    });
+  };
+}
+
+/** Sends a stored file, or the `Range` of it that was asked for. */
+export function sendStored(response: Response, stored: StoredFile): Promise<void> {
+  const headers = {
+    'Content-Type': stored.contentType,
+    // `no-cache` lets a client keep the bytes, but only on our word each time that it still may.
+    'Cache-Control': stored.isCacheable ? 'public, max-age=86400' : 'private, no-cache',
+  };
+  return new Promise((resolve, reject) => {
+    response.sendFile(stored.file, { headers, dotfiles: 'allow' }, (error) => {
+      const { code, status } = (error ?? {}) as { code?: string; status?: number };
+      if (status === RANGE_NOT_SATISFIABLE) response.status(status).end();
+      // Players hang up in the middle of a file all the time.
+      else if (error && code !== 'ECONNABORTED' && !response.headersSent) return reject(error);
+      resolve();
+    });
+  });
+}

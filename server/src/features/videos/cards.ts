@@ -1,0 +1,144 @@
+import { type Page, SECOND_MS, type Video } from '@bogosa/contract';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import { olderThan, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import { isFollowing, users, userSummaryColumns } from '../accounts';
+import {
+  products,
+  productSummaryColumns,
+  type ProductSummaryRow,
+  summarizeProduct,
+} from '../catalog';
+import { videoUrls } from './files';
+import { likes, productTags, videos, videoStats } from './tables';
+import { listedFor, videoNotFound, visibleTo } from './visibility';
+
+const productFields = sql.join(
+  Object.entries(productSummaryColumns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`),
+  sql`, `,
+);
+
+const taggedProducts = sql<ProductSummaryRow[] | null>`(
+  select json_agg(json_build_object(${productFields}) order by ${productTags.position})
+  from ${productTags} join ${products} on ${products.id} = ${productTags.productId}
+  where ${productTags.videoId} = ${videos.id})`;
+
+const findCards = prepared((db, { ids, viewerId }: Slots<{ ids: string[]; viewerId: string }>) =>
+  db
+    .select({
+      id: videos.id,
+      mediaId: videos.mediaId,
+      caption: videos.caption,
+      visibility: videos.visibility,
+      status: videos.status,
+      failure: videos.failure,
+      presetId: videos.presetId,
+      recipeId: videos.recipeId,
+      durationMs: videos.durationMs,
+      premiereId: videos.premiereId,
+      premiereEndsAt: videos.premiereEndsAt,
+      createdAt: videos.createdAt,
+      creator: userSummaryColumns,
+      tagged: taggedProducts,
+      viewCount: videoStats.views,
+      likeCount: videoStats.likes,
+      commentCount: videoStats.comments,
+      isLiked: sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewerId} and ${likes.videoId} = ${videos.id})`,
+      isFollowed: isFollowing(viewerId, videos.creatorId),
+    })
+    .from(videos)
+    .innerJoin(users, eq(users.id, videos.creatorId))
+    .innerJoin(videoStats, eq(videoStats.videoId, videos.id))
+    .where(and(sql`${videos.id} = any(${ids}::uuid[])`, visibleTo(viewerId))),
+);
+
+type CardRow = Awaited<ReturnType<typeof findCards>>[number];
+
+function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
+  const { durationMs, premiereId, premiereEndsAt, createdAt, tagged, ...asStored } = row;
+  // A withdrawn product has no chip, except for the creator, who may want to replace it.
+  const shown = tagged?.filter((product) => !product.hiddenBy || row.creator.id === viewerId);
+  return {
+    ...asStored,
+    ...videoUrls(ctx, viewerId, row),
+    creatorId: row.creator.id,
+    durationSec: Math.round(durationMs / SECOND_MS),
+    products: shown?.map(summarizeProduct) ?? [],
+    premiere:
+      premiereId && premiereEndsAt && premiereEndsAt > ctx.clock.now()
+        ? { conversationId: premiereId, endsAt: premiereEndsAt.toISOString() }
+        : null,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+/** The cards of those videos that the viewer may see, in the order given, read in one statement. */
+export async function loadVideos(ctx: Context, viewerId: string, ids: string[]): Promise<Video[]> {
+  if (ids.length === 0) return [];
+  const rows = new Map((await findCards(ctx.db, { ids, viewerId })).map((row) => [row.id, row]));
+  return ids.flatMap((id) => rows.get(id) ?? []).map((row) => presentCard(ctx, viewerId, row));
+}
+
+export async function readVideo(ctx: Context, viewerId: string, id: string): Promise<Video> {
+  const [video] = await loadVideos(ctx, viewerId, [id]);
+  if (!video) throw videoNotFound();
+  return video;
+}
+
+async function loadPage(
+  ctx: Context,
+  viewerId: string,
+  rows: { id: string }[],
+): Promise<Page<Video>> {
+  const { items, nextCursor } = pageOf(rows);
+  const ids = items.map((row) => row.id);
+  return { items: await loadVideos(ctx, viewerId, ids), nextCursor };
+}
+
+/** A page of the visible videos that meet a condition on `videos`, newest first. */
+export async function listVideos(
+  ctx: Context,
+  viewerId: string,
+  condition: SQL | undefined,
+  cursor?: string,
+): Promise<Page<Video>> {
+  const rows = await ctx.db
+    .select({ id: videos.id })
+    .from(videos)
+    .where(and(condition, visibleTo(viewerId), olderThan(videos.id, cursor)))
+    .orderBy(desc(videos.id))
+    .limit(PAGE_LIMIT);
+  return loadPage(ctx, viewerId, rows);
+}
+
+export function listMemberVideos(
+  ctx: Context,
+  viewerId: string,
+  creatorId: string,
+  cursor?: string,
+): Promise<Page<Video>> {
+  return listVideos(ctx, viewerId, eq(videos.creatorId, creatorId), cursor);
+}
+
+export async function listProductVideos(
+  ctx: Context,
+  viewerId: string,
+  productId: string,
+  cursor?: string,
+): Promise<Page<Video>> {
+  const rows = await ctx.db
+    .select({ id: productTags.videoId })
+    .from(productTags)
+    .innerJoin(videos, eq(videos.id, productTags.videoId))
+    .where(
+      and(
+        eq(productTags.productId, productId),
+        listedFor(viewerId),
+        olderThan(productTags.videoId, cursor),
+      ),
+    )
+    .orderBy(desc(productTags.videoId))
+    .limit(PAGE_LIMIT);
+  return loadPage(ctx, viewerId, rows);
+}

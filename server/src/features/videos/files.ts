@@ -1,0 +1,100 @@
+import { rm } from 'node:fs/promises';
+
+import { api, pathOf } from '@bogosa/contract';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import { prepared, type Slots } from '../../platform/db';
+import { keepFile, signedQueryFor, signedViewer, type StoredFile, storedPath } from '../media';
+import { videos } from './tables';
+import { isPublic, requireVisibleVideo, videoNotFound, type VideoRow } from './visibility';
+
+const PARTS = {
+  video: { extension: '.mp4', contentType: 'video/mp4' },
+  cover: { extension: '.jpg', contentType: 'image/jpeg' },
+};
+type Part = keyof typeof PARTS;
+
+/** Stands for the viewer in an address made for the operators' console. */
+const OPERATOR = 'operator';
+const DELETE_BATCH = 200;
+
+export interface VideoUrls {
+  url: string;
+  coverUrl: string;
+}
+
+function urlsOf(id: string, query: string): VideoUrls {
+  return {
+    url: pathOf(api.getVideoFile, { id }) + query,
+    coverUrl: pathOf(api.getVideoCover, { id }) + query,
+  };
+}
+
+/** A public video's addresses never change, because iOS caches by the whole address. */
+export function videoUrls(
+  ctx: Context,
+  viewerId: string,
+  video: Pick<VideoRow, 'id' | 'status' | 'visibility'>,
+): VideoUrls | { url: null; coverUrl: null } {
+  if (video.status !== 'published') return { url: null, coverUrl: null };
+  return urlsOf(video.id, isPublic(video) ? '' : signedQueryFor(ctx, video.id, viewerId));
+}
+
+/** Lets an operator watch a published video, whatever its visibility. */
+export function operatorVideoUrls(ctx: Context, videoId: string): VideoUrls {
+  return urlsOf(videoId, signedQueryFor(ctx, videoId, OPERATOR));
+}
+
+const findState = prepared((db, { id }: Slots<{ id: string }>) =>
+  db
+    .select({ status: videos.status, visibility: videos.visibility, mediaId: videos.mediaId })
+    .from(videos)
+    .where(eq(videos.id, id)),
+);
+
+/** A signature only says who is asking; the video's present state decides. */
+export async function findVideoPart(
+  ctx: Context,
+  id: string,
+  part: Part,
+  signature?: string,
+): Promise<StoredFile> {
+  const [video] = await findState(ctx.db, { id });
+  if (video?.status !== 'published' || !video.mediaId) throw videoNotFound();
+  if (!isPublic(video)) {
+    const viewerId = signedViewer(ctx, id, signature);
+    if (!viewerId) throw videoNotFound();
+    if (viewerId !== OPERATOR) await requireVisibleVideo(ctx.db, viewerId, id);
+  }
+  const { extension, contentType } = PARTS[part];
+  const file = storedPath(ctx.settings, video.mediaId, extension);
+  return { file, contentType, isCacheable: false };
+}
+
+export async function keepVideoFiles(
+  ctx: Context,
+  mediaId: string,
+  scratchFiles: Record<Part, string>,
+): Promise<void> {
+  await keepFile(scratchFiles.video, storedPath(ctx.settings, mediaId, PARTS.video.extension));
+  await keepFile(scratchFiles.cover, storedPath(ctx.settings, mediaId, PARTS.cover.extension));
+}
+
+export async function deleteVideoFiles(ctx: Context, mediaId: string): Promise<void> {
+  for (const { extension } of Object.values(PARTS)) {
+    await rm(storedPath(ctx.settings, mediaId, extension), { force: true });
+  }
+}
+
+export async function deleteRemovedVideoFiles(ctx: Context): Promise<void> {
+  const removed = await ctx.db
+    .select({ id: videos.id, mediaId: sql<string>`${videos.mediaId}` })
+    .from(videos)
+    .where(sql`${videos.status} = 'removed' and ${videos.mediaId} is not null`)
+    .limit(DELETE_BATCH);
+  for (const { id, mediaId } of removed) {
+    await deleteVideoFiles(ctx, mediaId);
+    await ctx.db.update(videos).set({ mediaId: null }).where(eq(videos.id, id));
+  }
+}

@@ -1,0 +1,157 @@
+import { VIDEO_TRANSITIONS, type VideoDetails, type VideoStatus } from '@bogosa/contract';
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import { type Db, searchKey, type Tx } from '../../platform/db';
+import { newId } from '../../platform/ids';
+import { Refusal } from '../../platform/refusal';
+import { products } from '../catalog';
+import { markForRanking, removeLikes } from './counts';
+import { productTags, renders, videos, videoStats } from './tables';
+import { lockOwnVideo, lockVideo, type VideoRow } from './visibility';
+
+type NewVideo = VideoDetails & Pick<VideoRow, 'creatorId' | 'durationMs'>;
+
+/** Writes to a video that the caller has locked, and lets the feed know. */
+async function changeVideo(tx: Tx, video: VideoRow, changes: Partial<VideoRow>): Promise<VideoRow> {
+  await tx.update(videos).set(changes).where(eq(videos.id, video.id));
+  await markForRanking(tx, [video.id]);
+  return { ...video, ...changes };
+}
+
+export async function moveVideo(
+  tx: Tx,
+  video: VideoRow,
+  status: VideoStatus,
+  changes: Partial<VideoRow> = {},
+): Promise<VideoRow> {
+  if (VIDEO_TRANSITIONS[video.status].includes(status)) {
+    return changeVideo(tx, video, { ...changes, status });
+  }
+  throw new Refusal(409, 'wrong_state', {
+    en: `This video is already ${video.status}`,
+    ko: '영상의 지금 상태에서는 할 수 없어요',
+  });
+}
+
+/** A video's age runs from when others could first see it, so hiding it does not renew it. */
+function firstPublication(video: VideoRow, now: Date): Date | null {
+  const isShown = video.status === 'published' && video.visibility !== 'draft';
+  return video.publishedAt ?? (isShown ? now : null);
+}
+
+/** A tag that a video already has may stay, even if its product has since been withdrawn. */
+async function setTags(tx: Tx, videoId: string, productIds: string[]): Promise<void> {
+  const before = await tx.delete(productTags).where(eq(productTags.videoId, videoId)).returning();
+  if (productIds.length === 0) return;
+  const wasTagged = inArray(
+    products.id,
+    before.map((tag) => tag.productId),
+  );
+  const isTaggable = and(
+    inArray(products.id, productIds),
+    or(isNull(products.hiddenBy), wasTagged),
+  );
+  if ((await tx.$count(products, isTaggable)) !== productIds.length) {
+    throw new Refusal(400, 'product_unavailable', {
+      en: 'A tagged product is no longer on sale. Remove its tag',
+      ko: '태그한 상품 중에 판매하지 않는 상품이 있어요. 태그를 지워 주세요',
+    });
+  }
+  await tx
+    .insert(productTags)
+    .values(productIds.map((productId, index) => ({ videoId, productId, position: index + 1 })));
+}
+
+/** Gives the new video, which is `processing`. */
+export async function insertVideo(tx: Tx, given: NewVideo, now: Date): Promise<VideoRow> {
+  const { creatorId, caption, visibility, durationMs } = given;
+  const id = newId();
+  await tx.insert(videos).values({
+    id,
+    creatorId,
+    caption,
+    searchText: searchKey(caption),
+    visibility,
+    status: 'processing',
+    durationMs,
+    createdAt: now,
+  });
+  await tx.insert(videoStats).values({ videoId: id });
+  await setTags(tx, id, given.productIds);
+  return lockVideo(tx, id);
+}
+
+export async function publishVideo(
+  tx: Tx,
+  video: VideoRow,
+  mediaId: string,
+  now: Date,
+): Promise<void> {
+  const publishedAt = firstPublication({ ...video, status: 'published' }, now);
+  await moveVideo(tx, video, 'published', { mediaId, publishedAt });
+}
+
+export function updateVideo(
+  ctx: Context,
+  memberId: string,
+  id: string,
+  edit: Partial<VideoDetails>,
+): Promise<void> {
+  return ctx.transaction(async (tx) => {
+    const video = await lockOwnVideo(tx, memberId, id);
+    const { caption = video.caption, visibility = video.visibility, productIds } = edit;
+    if (productIds) await setTags(tx, id, productIds);
+    await changeVideo(tx, video, {
+      caption,
+      searchText: searchKey(caption),
+      visibility,
+      publishedAt: firstPublication({ ...video, visibility }, ctx.clock.now()),
+    });
+  });
+}
+
+/** Safe to repeat. A render under way stops at its next heartbeat, and a sweep deletes the files. */
+export async function removeVideo(tx: Tx, id: string): Promise<void> {
+  const video = await lockVideo(tx, id);
+  if (video.status === 'removed') return;
+  await tx
+    .update(renders)
+    .set({ attemptId: null, leaseEndsAt: null })
+    .where(eq(renders.videoId, id));
+  await moveVideo(tx, video, 'removed', { searchText: '', premiereId: null, premiereEndsAt: null });
+}
+
+export function removeOwnVideo(ctx: Context, memberId: string, id: string): Promise<void> {
+  return ctx.transaction(async (tx) => {
+    await lockOwnVideo(tx, memberId, id);
+    await removeVideo(tx, id);
+  });
+}
+
+/** Puts the premiere badge on a video's card until `endsAt`, or with null takes it off. */
+export async function setPremiere(
+  db: Db,
+  videoId: string,
+  premiere: { conversationId: string; endsAt: Date } | null,
+): Promise<void> {
+  await db
+    .update(videos)
+    .set({ premiereId: premiere?.conversationId ?? null, premiereEndsAt: premiere?.endsAt ?? null })
+    .where(eq(videos.id, videoId));
+}
+
+/** The emptied rows stay, because orders and earnings point at them. */
+export async function eraseVideosOf(tx: Tx, memberId: string): Promise<void> {
+  const theirs = await tx
+    .update(videos)
+    .set({ status: 'removed', caption: '', searchText: '', premiereId: null, premiereEndsAt: null })
+    .where(eq(videos.creatorId, memberId))
+    .returning({ id: videos.id });
+  await tx.delete(renders).where(eq(renders.creatorId, memberId));
+  await markForRanking(
+    tx,
+    theirs.map((video) => video.id),
+  );
+  await removeLikes(tx, memberId);
+}

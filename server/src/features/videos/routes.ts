@@ -1,0 +1,56 @@
+import { api } from '@bogosa/contract';
+
+import type { Context } from '../../platform/context';
+import { languageOf } from '../../platform/http/failures';
+import { route, type Route } from '../../platform/http/route';
+import { sendStored } from '../media';
+import { listMemberVideos, listProductVideos, readVideo } from './cards';
+import { findVideoPart } from './files';
+import { removeOwnVideo, updateVideo } from './lifecycle';
+import { createVideo, retryOwnRender } from './publishing';
+import { listPresets, listRecipes } from './templates';
+import { draftSubtitles } from './transcribers/drafting';
+import type { Transcriber } from './transcribers/transcriber';
+
+export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
+  return [
+    route(api.createVideo, async ({ memberId, body, idempotencyKey }) =>
+      readVideo(ctx, memberId, await createVideo(ctx, memberId, body, idempotencyKey)),
+    ),
+    route(api.getVideo, ({ memberId, params }) => readVideo(ctx, memberId, params.id)),
+    route(api.updateVideo, async ({ memberId, params, body }) => {
+      await updateVideo(ctx, memberId, params.id, body);
+      return readVideo(ctx, memberId, params.id);
+    }),
+    route(api.retryVideo, async ({ memberId, params, body }) => {
+      await retryOwnRender(ctx, memberId, params.id, body);
+      return readVideo(ctx, memberId, params.id);
+    }),
+    route(api.removeVideo, ({ memberId, params }) => removeOwnVideo(ctx, memberId, params.id)),
+    route(api.getVideoFile, async ({ params, query, response }) =>
+      sendStored(response, await findVideoPart(ctx, params.id, 'video', query.signature)),
+    ),
+    route(api.getVideoCover, async ({ params, query, response }) =>
+      sendStored(response, await findVideoPart(ctx, params.id, 'cover', query.signature)),
+    ),
+    route(api.listMemberVideos, ({ memberId, params, query }) =>
+      listMemberVideos(ctx, memberId, params.id, query.cursor),
+    ),
+    route(api.listProductVideos, ({ memberId, params, query }) =>
+      listProductVideos(ctx, memberId, params.id, query.cursor),
+    ),
+    route(api.listPresets, () => listPresets(ctx.db)),
+    route(api.listRecipes, () => listRecipes(ctx.db)),
+    route(api.draftSubtitles, async ({ memberId, body, request, response }) => {
+      const abandoned = new AbortController();
+      response.once('close', () => abandoned.abort());
+      const subtitles = await draftSubtitles(ctx, transcriber, {
+        creatorId: memberId,
+        edit: body.edit,
+        language: body.language ?? languageOf(request),
+        signal: abandoned.signal,
+      });
+      return { subtitles };
+    }),
+  ];
+}
