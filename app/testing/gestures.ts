@@ -5,7 +5,7 @@ import { navigationRef } from '@/navigation';
 
 export async function press(name: string | RegExp, role = 'button') {
   await waitFor(() => screen.getByRole(role, { name, disabled: false }));
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await act(async () => void fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export async function typeInto(label: string | RegExp, text: string) {

@@ -26,8 +26,8 @@ export const currentRoute = () => navigationRef.getCurrentRoute();
 
 async function renderSettled(element: ReactElement) {
   const rendered = render(element);
-  await act(async () => {});
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await act(async () => {});
   return rendered;
 }
 

@@ -1,5 +1,6 @@
+import { DAY_MS } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { useDeviceSettings } from '@/context';
@@ -14,6 +15,13 @@ import { videoPlayers } from './fakeVideo';
 setUpTests();
 // Query results then reach React inside `act`, however late they come.
 notifyManager.setNotifyFunction((notify) => act(notify));
+// Old answers are forgotten after days, and those timers would keep Jest waiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => (delay > DAY_MS ? 0 : Number(setTimeout(callback, delay))),
+  setInterval: (callback, delay) => Number(setInterval(callback, delay)),
+  clearTimeout: (id) => clearTimeout(id),
+  clearInterval: (id) => clearInterval(id),
+});
 configure({ asyncUtilTimeout: 10_000 });
 http.defaults.adapter = fakeServer.adapter;
 queryClient.setDefaultOptions({

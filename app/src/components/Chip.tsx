@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, space, tint, TOUCH_TARGET } from '@/constants';
+import { radius, space, TOUCH_TARGET, wash } from '@/constants';
 import { makeStyles } from '@/context';
 import { haptics } from '@/services/haptics';
 import { Icon, type IconName } from './Icon';
@@ -74,7 +74,7 @@ const useStyles = makeStyles((colors) => ({
   },
   selected: {
     borderColor: colors.primary,
-    backgroundColor: tint(colors.primary, 0.08),
+    backgroundColor: wash(colors, 'primary'),
     boxShadow: `inset 0 0 0 1px ${colors.primary}`,
   },
   label: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, space, tint, type Tone } from '@/constants';
+import { radius, space, tint, wash, type Tone } from '@/constants';
 import { Surface, useTheme } from '@/context';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -14,10 +14,14 @@ interface TagProps {
 
 /** A tinted status pill. */
 export function Tag({ label, tone = 'muted', icon, style }: TagProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   return (
     <View
-      style={[styles.tag, { backgroundColor: tint(colors[tone], isDark ? 0.14 : 0.08) }, style]}
+      style={[
+        styles.tag,
+        { backgroundColor: wash(colors, tone), borderColor: tint(colors[tone], 0.25) },
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="caption" tone={tone} weight="600" numberOfLines={1} style={styles.label}>
@@ -48,9 +52,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: radius.round,
   },
-  overMedia: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.tag },
+  overMedia: { paddingHorizontal: 6, paddingVertical: 2, borderWidth: 0, borderRadius: radius.tag },
   label: { flexShrink: 1 },
 });

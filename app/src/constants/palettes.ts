@@ -79,8 +79,17 @@ export const palettes: Record<SurfaceName, Palette> = {
   },
 };
 
-/** A see-through wash of a `#RRGGBB` colour, for discs, tags and chosen options. */
+/** A see-through wash of a `#RRGGBB` colour, for discs and notices. */
 export function tint(color: string, opacity = 0.1): string {
   const alpha = Math.round(opacity * 255).toString(16);
   return color + alpha.padStart(2, '0');
+}
+
+/** An opaque wash of a tone over the card colour, faint enough to carry text in that tone. */
+export function wash(colors: Palette, tone: Tone): string {
+  const channel = (color: string, at: number): number => parseInt(color.slice(at, at + 2), 16);
+  const mixed = [1, 3, 5].map((at) =>
+    Math.round(channel(colors.card, at) * 0.93 + channel(colors[tone], at) * 0.07),
+  );
+  return `rgb(${mixed.join(', ')})`;
 }
