@@ -34,4 +34,5 @@ export * from './Touchable';
 export * from './useBottomInset';
 export * from './useDiscardGuard';
 export * from './usePullToRefresh';
+export * from './useSearchText';
 export * from './VideoTile';

@@ -1,0 +1,2 @@
+export { Availability } from './parts/Availability';
+export { TagPicker } from './parts/TagPicker';

@@ -1,0 +1,39 @@
+import { commissionKrw, formatWon, type ProductSummary } from '@bogosa/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { Column, Picture, Row, Text } from '@/components';
+import { useMessages } from '@/context';
+import { messages } from '../messages';
+import { Availability } from './Availability';
+
+interface OfferProps {
+  product: ProductSummary;
+  trailing: ReactNode;
+}
+
+/** A product as a creator weighs it: its price, and what one sale earns. */
+export function Offer({ product, trailing }: OfferProps): ReactElement {
+  const text = useMessages(messages);
+  const earnedKrw = commissionKrw({ unitPriceKrw: product.priceKrw, qty: 1 });
+  return (
+    <Row gap="md">
+      <Picture uri={product.imageUrl} size={56} />
+      <Column grow gap="none">
+        <Text variant="label" numberOfLines={2}>
+          {product.title}
+        </Text>
+        <Row wrap>
+          <Text variant="secondary" tone="muted">
+            {formatWon(product.priceKrw)}
+          </Text>
+          <Availability status={product.status} />
+        </Row>
+        {product.status === 'active' && (
+          <Text variant="caption" tone="gold" weight="600">
+            {text.earns(formatWon(earnedKrw))}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
