@@ -142,6 +142,103 @@ CREATE TABLE "stock_moves" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cart_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"option" text,
+	"qty" smallint NOT NULL,
+	"unit_price_krw" integer NOT NULL,
+	CONSTRAINT "cart_line" UNIQUE NULLS NOT DISTINCT("user_id","product_id","option")
+);
+--> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"from_cart" boolean NOT NULL,
+	"total_krw" bigint NOT NULL,
+	"address" jsonb,
+	"status" text NOT NULL,
+	"payment_ref" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "checkout_key" UNIQUE("buyer_id","idempotency_key"),
+	CONSTRAINT "paid_has_payment" CHECK ("checkouts"."status" <> 'paid' or "checkouts"."payment_ref" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "local_payments" (
+	"checkout_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"payment_ref" text NOT NULL,
+	"amount_krw" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	CONSTRAINT "local_payments_checkout_id_status_pk" PRIMARY KEY("checkout_id","status")
+);
+--> statement-breakpoint
+CREATE TABLE "local_refunds" (
+	"idempotency_key" text PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"amount_krw" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_history" (
+	"order_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"move" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_history_order_id_status_pk" PRIMARY KEY("order_id","status")
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"image_id" uuid,
+	"option" text,
+	"qty" smallint NOT NULL,
+	"unit_price_krw" integer NOT NULL,
+	"preference_item_ids" smallint[] NOT NULL,
+	"attributed_video_id" uuid,
+	"creator_id" uuid,
+	CONSTRAINT "line_is_positive" CHECK ("order_lines"."qty" > 0 and "order_lines"."unit_price_krw" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"shop_name" text NOT NULL,
+	"status" text NOT NULL,
+	"total_krw" bigint NOT NULL,
+	"carrier" text,
+	"tracking_no" text,
+	"paid_at" timestamp (3) with time zone,
+	"delivers_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"order_id" uuid,
+	"payment_ref" text NOT NULL,
+	"amount_krw" bigint NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"last_error" text,
+	"refunded_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_orderId_unique" UNIQUE("order_id"),
+	CONSTRAINT "owed_or_refunded" CHECK (("refunds"."due_at" is null) <> ("refunds"."refunded_at" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "attributed_sales" (
 	"line_id" uuid PRIMARY KEY NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -377,6 +474,14 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk"
 ALTER TABLE "user_preferences" ADD CONSTRAINT "user_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_items" ADD CONSTRAINT "cart_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_history" ADD CONSTRAINT "order_history_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earning_history" ADD CONSTRAINT "earning_history_earning_id_earnings_id_fk" FOREIGN KEY ("earning_id") REFERENCES "public"."earnings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earning_totals" ADD CONSTRAINT "earning_totals_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earnings" ADD CONSTRAINT "earnings_line_id_attributed_sales_line_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."attributed_sales"("line_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -406,6 +511,18 @@ CREATE INDEX "products_seller_id_id_index" ON "products" USING btree ("seller_id
 CREATE INDEX "products_changed_in_index" ON "products" USING btree ("changed_in");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin (search_grams(search_text));--> statement-breakpoint
 CREATE INDEX "stock_moves_product_id_index" ON "stock_moves" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "checkouts_buyer_id_id_index" ON "checkouts" USING btree ("buyer_id","id");--> statement-breakpoint
+CREATE INDEX "checkouts_pending" ON "checkouts" USING btree ("buyer_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "checkouts_due_at_index" ON "checkouts" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "local_payments_due_at_index" ON "local_payments" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "order_lines_order_id_index" ON "order_lines" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "orders_checkout_id_index" ON "orders" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_id_index" ON "orders" USING btree ("buyer_id","id");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_id_index" ON "orders" USING btree ("seller_id","id") WHERE paid_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_seller_id_status_id_index" ON "orders" USING btree ("seller_id","status","id");--> statement-breakpoint
+CREATE INDEX "orders_delivers_at_index" ON "orders" USING btree ("delivers_at") WHERE delivers_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "stray_payment" ON "refunds" USING btree ("checkout_id","payment_ref") WHERE order_id is null;--> statement-breakpoint
+CREATE INDEX "refunds_due_at_index" ON "refunds" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "attributed_sales_order_id_index" ON "attributed_sales" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_ending_per_earning" ON "earning_history" USING btree ("earning_id") WHERE step in ('settled', 'voided');--> statement-breakpoint
 CREATE INDEX "earnings_order_id_index" ON "earnings" USING btree ("order_id");--> statement-breakpoint
