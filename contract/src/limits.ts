@@ -60,10 +60,19 @@ export const limits = {
     paymentMs: 30 * MINUTE_MS,
     autoDeliveryMs: 7 * DAY_MS,
     attributionMs: DAY_MS,
+    /** How long the payment provider has to answer one call. */
+    providerMs: 10 * SECOND_MS,
   },
+  refund: { firstRetryMs: 2 * SECOND_MS, longestRetryMs: 5 * MINUTE_MS },
   payout: { name: 40, minAccountDigits: 8, maxAccountDigits: 16 },
   comment: { text: 500, perMinute: 10, repliesShown: 3 },
-  chat: { text: 1000, liveGapMs: 2 * SECOND_MS, premiereMs: HOUR_MS },
+  chat: {
+    text: 1000,
+    clientId: 100,
+    liveGapMs: 2 * SECOND_MS,
+    roomPerSecond: 20,
+    premiereMs: HOUR_MS,
+  },
   search: { query: 100, history: 20 },
   report: { reason: 500 },
   operator: {

@@ -1,4 +1,5 @@
-import type { Message, OutgoingMessage } from './chat';
+import type { Message, OutgoingMessage, Room } from './chat';
+import type { Localized } from './localized';
 import type { OrderStatus } from './orders';
 import type { EarningStatus, EarningTotals } from './studio';
 import type { VideoStatus } from './videos';
@@ -27,6 +28,8 @@ export interface OrderUpdate {
 export interface ServerEvents {
   'message:new': (message: Message) => void;
   'error:rate': (wait: { retryAfterMs: number }) => void;
+  /** The host ended a live chat before its hour was up. */
+  'premiere:end': (room: Room) => void;
   'earning:update': (update: EarningUpdate) => void;
   'order:update': (update: OrderUpdate) => void;
   /** The cart changed, perhaps on another device. */
@@ -35,7 +38,15 @@ export interface ServerEvents {
   'video:update': (update: { videoId: string; status: VideoStatus }) => void;
 }
 
+/** The answer to a client's event, for a client that asks for one. */
+export type Receipt<Result> =
+  { ok: true; result: Result } | { ok: false; code: string; message: Localized };
+
 export interface ClientEvents {
-  join: (room: { conversationId: string }) => void;
-  'message:send': (message: OutgoingMessage) => void;
+  join: (room: Room, acknowledge?: (receipt: Receipt<Room>) => void) => void;
+  leave: (room: Room, acknowledge?: (receipt: Receipt<Room>) => void) => void;
+  'message:send': (
+    message: OutgoingMessage,
+    acknowledge?: (receipt: Receipt<Message>) => void,
+  ) => void;
 }

@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './Choices';
+export * from './Composer';
 export * from './confirm';
 export * from './FormField';
 export * from './Header';

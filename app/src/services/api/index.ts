@@ -3,3 +3,4 @@ export { call } from './call';
 export * from './errors';
 export * from './hooks';
 export { persistOptions, queryClient } from './queryClient';
+export * from './rewrite';

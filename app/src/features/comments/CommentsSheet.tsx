@@ -1,0 +1,83 @@
+import { api, type Comment, type Reply } from '@bogosa/contract';
+import { useState, type ReactElement } from 'react';
+import { PagedList, Sheet } from '@/components';
+import { space } from '@/constants';
+import { useMessages } from '@/context';
+import { ReportSheet } from '@/features/reports';
+import { useAppNavigation } from '@/navigation';
+import { useApiList } from '@/services/api';
+import { messages } from './messages';
+import { CommentComposer } from './parts/CommentComposer';
+import type { CommentActions } from './parts/CommentRow';
+import { CommentThread } from './parts/CommentThread';
+
+interface CommentsSheetProps {
+  videoId: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function CommentsSheet({ visible, ...props }: CommentsSheetProps): ReactElement | null {
+  return visible ? <OpenComments key={props.videoId} {...props} /> : null;
+}
+
+function OpenComments({ videoId, onClose }: Omit<CommentsSheetProps, 'visible'>): ReactElement {
+  const text = useMessages(messages);
+  const navigation = useAppNavigation();
+  const comments = useApiList(api.listComments, { query: { videoId } });
+  const [replyingTo, setReplyingTo] = useState<Reply>();
+  const [reporting, setReporting] = useState<Reply>();
+  // The list starts anew under this key, so a new comment is in view however far one had scrolled.
+  const [latestOwnId, setLatestOwnId] = useState<string>();
+
+  const actions: CommentActions = {
+    onReply: setReplyingTo,
+    onReport: setReporting,
+    onOpenAuthor: ({ id }) => {
+      onClose();
+      navigation.push('Member', { id });
+    },
+  };
+  const showPosted = ({ id, parentId }: Comment): void => {
+    setReplyingTo(undefined);
+    if (!parentId) setLatestOwnId(id);
+    if (!comments.data || comments.isFetching) void comments.refetch();
+  };
+
+  return (
+    <Sheet
+      visible
+      scroll={false}
+      title={text.title}
+      onClose={onClose}
+      footer={
+        <CommentComposer
+          videoId={videoId}
+          replyingTo={replyingTo}
+          onCancelReply={() => setReplyingTo(undefined)}
+          onPosted={showPosted}
+        />
+      }
+    >
+      <PagedList
+        key={latestOwnId}
+        query={comments}
+        gap={0}
+        inset={space.md}
+        renderItem={(comment) => <CommentThread comment={comment} actions={actions} />}
+        empty={{
+          icon: 'chatbubble-ellipses-outline',
+          title: text.emptyTitle,
+          message: text.emptyMessage,
+        }}
+      />
+      {reporting && (
+        <ReportSheet
+          visible
+          target={{ type: 'comment', id: reporting.id }}
+          onClose={() => setReporting(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { api, type Comment, type Reply } from '@bogosa/contract';
+import { rewriteCached, updateCachedLists } from '@/services/api';
+
+// Writes are applied here and not refetched: a new reply past the first three would vanish.
+
+function changeCommentCount(videoId: string, by: number): void {
+  rewriteCached((record) =>
+    record.id === videoId && typeof record.commentCount === 'number'
+      ? { ...record, commentCount: Math.max(0, record.commentCount + by) }
+      : record,
+  );
+}
+
+function withReply(thread: Comment, reply: Reply): Comment {
+  return { ...thread, replies: [...thread.replies, reply], replyCount: thread.replyCount + 1 };
+}
+
+export function addToCache(added: Comment): void {
+  const { id, videoId, parentId } = added;
+  updateCachedLists(
+    api.listComments,
+    (threads, pageIndex) => {
+      if (parentId)
+        return threads.map((each) => (each.id === parentId ? withReply(each, added) : each));
+      return pageIndex === 0 ? [added, ...threads.filter((each) => each.id !== id)] : threads;
+    },
+    { query: { videoId } },
+  );
+  changeCommentCount(videoId, 1);
+}
+
+function without(thread: Comment, { id, parentId }: Reply): Comment {
+  if (thread.id === id) return { ...thread, deleted: true, text: '', author: null, authorId: null };
+  if (thread.id !== parentId) return thread;
+  const replies = thread.replies.filter((reply) => reply.id !== id);
+  return { ...thread, replies, replyCount: thread.replyCount - 1 };
+}
+
+export function removeFromCache(removed: Reply): void {
+  updateCachedLists(api.listReplies, (replies) => replies.filter(({ id }) => id !== removed.id));
+  updateCachedLists(api.listComments, (threads) =>
+    threads
+      .map((thread) => without(thread, removed))
+      .filter((thread) => !thread.deleted || thread.replyCount > 0),
+  );
+  changeCommentCount(removed.videoId, -1);
+}

@@ -1,0 +1,116 @@
+import type { Reply, UserSummary } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar, Column, IconDisc, Row, Text, Touchable } from '@/components';
+import { space, TOUCH_TARGET } from '@/constants';
+import { commonMessages, makeStyles, useFormats, useMessages } from '@/context';
+import { useMe } from '@/services/session';
+import { useDeleteComment } from '../hooks/useDeleteComment';
+import { messages } from '../messages';
+
+export interface CommentActions {
+  onReply: (comment: Reply) => void;
+  onReport: (comment: Reply) => void;
+  onOpenAuthor: (author: UserSummary) => void;
+}
+
+export function CommentRow({
+  comment,
+  actions,
+}: {
+  comment: Reply;
+  actions: CommentActions;
+}): ReactElement {
+  const styles = useStyles();
+  const text = useMessages(messages);
+  const common = useMessages(commonMessages);
+  const formats = useFormats();
+  const me = useMe();
+  const remove = useDeleteComment(comment);
+  const { author } = comment;
+
+  if (!author) {
+    return (
+      <Row style={styles.deleted}>
+        <View style={styles.avatar}>
+          <IconDisc name="trash-outline" tone="muted" size={36} />
+        </View>
+        <Text variant="secondary" tone="muted">
+          {text.deleted}
+        </Text>
+      </Row>
+    );
+  }
+
+  const name = author.displayName || author.handle;
+  return (
+    <Row align="flex-start" testID="comment">
+      <Touchable
+        aria-label={`@${author.handle}`}
+        onPress={() => actions.onOpenAuthor(author)}
+        style={styles.avatar}
+      >
+        <Avatar user={author} size={comment.parentId ? 28 : 36} />
+      </Touchable>
+      <Column grow gap="none" align="flex-start">
+        <View style={styles.bubble}>
+          <Row>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {formats.ago(comment.createdAt)}
+            </Text>
+          </Row>
+          <Text>{comment.text}</Text>
+        </View>
+        <Row gap="none" style={styles.actions}>
+          <Action label={text.reply} onPress={() => actions.onReply(comment)} />
+          {author.id === me.id ? (
+            <Action label={common.delete} onPress={remove} />
+          ) : (
+            <Action label={text.report} onPress={() => actions.onReport(comment)} />
+          )}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+function Action({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={styles.action}>
+      <Text variant="caption" tone="muted" weight="600">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  avatar: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  deleted: { paddingBottom: space.sm },
+  bubble: {
+    maxWidth: '100%',
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 18,
+    backgroundColor: colors.field,
+  },
+  name: { flexShrink: 1 },
+  // The targets keep their full height, and reach a little into the bubble to do so.
+  actions: { marginTop: -space.sm },
+  action: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: 14,
+  },
+}));
