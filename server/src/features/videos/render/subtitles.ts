@@ -65,8 +65,9 @@ export async function prepareSubtitles(
   };
 }
 
+/** A moment early, since ffmpeg takes the frame at 200 ms for one at 199.99. */
 function clock(ms: number): string {
-  return new Date(ms).toISOString().slice(12, 22);
+  return new Date(Math.max(0, ms - 1)).toISOString().slice(12, 22);
 }
 
 function asText(text: string): string {

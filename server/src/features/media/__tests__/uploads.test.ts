@@ -1,0 +1,155 @@
+import { existsSync } from 'node:fs';
+import { appendFile, readdir, readFile, writeFile } from 'node:fs/promises';
+
+import { api, DAY_MS, MEGABYTE } from '@bogosa/contract';
+import sharp from 'sharp';
+import { afterAll, describe, expect, test } from 'vitest';
+
+import { listProduct, openShop } from '../../../../testing';
+import { ffmpeg, openFixtures } from '../../../../testing/clips';
+import { eraseMediaOf, storedPath } from '..';
+
+const [shop, fixtures] = await Promise.all([
+  openShop({ env: { RENDER_WORKERS: '0', MAX_UPLOAD_MB: '2', MEMBER_QUOTA_MB: '3' } }),
+  openFixtures(),
+]);
+afterAll(() => Promise.all([shop.close(), fixtures.remove()]));
+
+const member = await shop.seller();
+const clip = await fixtures.clip('가로 영상 (1).mp4', {
+  encoding: '-c:v libx264 -preset ultrafast -movflags +faststart',
+});
+const photo = fixtures.path('photo.mp4');
+await sharp({ create: { width: 3000, height: 2000, channels: 3, background: 'red' } })
+  .withMetadata({ orientation: 6 })
+  .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '37/1 33/1 59/1' } })
+  .jpeg()
+  .toFile(photo);
+
+const statusOf = async (address) => (await fetch(shop.url + address)).status;
+
+function refusalOf(content, sender = member, field = 'file') {
+  const body = new FormData();
+  body.set(field, new Blob([content], { type: 'video/mp4' }), 'clip.mp4');
+  return sender.refusal(api.uploadMedia, { body });
+}
+
+describe('photos', () => {
+  test('are known by their content, and come out upright, resized and with no location', async () => {
+    const { kind, url } = await member.upload(photo);
+    const served = await sharp(await (await fetch(shop.url + url)).arrayBuffer()).metadata();
+    expect((await sharp(photo).metadata()).exif).toBeDefined();
+    expect([kind, served.width, served.height, served.exif]).toEqual([
+      'image',
+      960,
+      1440,
+      undefined,
+    ]);
+  });
+
+  test("become one's own avatar, and nobody else's", async () => {
+    const { id, url } = await member.upload(photo);
+    expect(await member.call(api.setAvatar, { body: { imageId: id } })).toMatchObject({
+      avatarUrl: url,
+    });
+    expect(
+      await (await shop.member()).refusal(api.setAvatar, { body: { imageId: id } }),
+    ).toMatchObject({ status: 400 });
+    expect(
+      await member.refusal(api.setAvatar, { body: { imageId: (await member.upload(clip)).id } }),
+    ).toMatchObject({ status: 400 });
+    expect(await member.call(api.setAvatar, { body: { imageId: null } })).toMatchObject({
+      avatarUrl: null,
+    });
+  });
+});
+
+describe('clips', () => {
+  test("are probed, and are their owner's alone", async () => {
+    const { id, kind, url, durationMs } = await member.upload(clip);
+    expect([kind, Math.round(durationMs / 100)]).toEqual(['video', 30]);
+    expect(
+      Buffer.from(await (await fetch(shop.url + url)).arrayBuffer()).equals(await readFile(clip)),
+    ).toBe(true);
+    expect(await statusOf(`/media/${id}`)).toBe(404);
+    expect(await statusOf(url.replace(member.id, (await shop.member()).id))).toBe(404);
+  });
+
+  test('a file that cannot be used is refused with its cause', async () => {
+    const [whole, jpeg] = [await readFile(clip), await readFile(photo)];
+    await ffmpeg('-i', clip, '-vn', '-c', 'copy', fixtures.path('sound.mp4'));
+    const soundOnly = await readFile(fixtures.path('sound.mp4'));
+    for (const [content, code] of [
+      [soundOnly, 'no_picture'],
+      [soundOnly.subarray(0, 4000), 'cut_short'],
+      [whole.subarray(0, whole.length / 2), 'cut_short'],
+      [jpeg.subarray(0, jpeg.length / 2), 'cut_short'],
+      ['', 'not_media'],
+      ['Just a note', 'not_media'],
+      ['<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 'not_media'],
+    ]) {
+      expect(await refusalOf(content)).toMatchObject({ status: 400, code });
+    }
+    expect(await refusalOf(whole, member, 'upload')).toMatchObject({
+      status: 400,
+      code: 'no_file',
+    });
+    expect(await member.refusal(api.uploadMedia, { body: {} })).toMatchObject({
+      status: 400,
+      code: 'no_file',
+    });
+  });
+
+  test('a playlist that points at a good clip is not followed', async () => {
+    const playlist = `#EXTM3U\n#EXT-X-TARGETDURATION:3\n#EXTINF:3,\n${clip}\n#EXT-X-ENDLIST\n`;
+    for (const content of [playlist, `ffconcat version 1.0\nfile '${clip}'\n`]) {
+      expect(await refusalOf(content)).toMatchObject({ status: 400, code: 'not_media' });
+    }
+  });
+});
+
+describe('limits and clean-up', () => {
+  test('an oversized file is refused, not cut short and kept', async () => {
+    const [sender, whole] = [await shop.member(), await readFile(clip)];
+    for (const bytes of [2 * MEGABYTE + 1, 5 * MEGABYTE]) {
+      expect(await refusalOf(Buffer.concat([whole], bytes), sender)).toMatchObject({
+        status: 413,
+        message: 'This file is too large. The limit is 2 MB',
+      });
+    }
+    expect(await readdir(`${shop.env.DATA_DIR}/scratch`)).toEqual([]);
+  });
+
+  test('the quota holds against simultaneous uploads, and frees up with time', async () => {
+    const [sender, large] = [await shop.member(), fixtures.path('large.mp4')];
+    await writeFile(large, await readFile(clip));
+    await appendFile(large, Buffer.alloc(1.7 * MEGABYTE));
+    const outcomes = await Promise.allSettled([1, 2, 3].map(() => sender.upload(large)));
+    expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+    expect(await refusalOf(await readFile(large), sender)).toMatchObject({
+      status: 413,
+      code: 'quota_full',
+    });
+    await shop.pass(DAY_MS);
+    expect(await sender.upload(large)).toMatchObject({ kind: 'video' });
+  });
+
+  test("unused uploads go after a day; a product's photo stays until its owner is erased", async () => {
+    const [used, unused] = [await member.upload(photo), await member.upload(photo)];
+    const onDisk = () =>
+      [used, unused].map(({ id }) => existsSync(storedPath(shop.context.settings, id)));
+    await listProduct(member, { imageIds: [used.id] });
+    await shop.pass(DAY_MS);
+    expect([await statusOf(used.url), await statusOf(unused.url), ...onDisk()]).toEqual([
+      200,
+      404,
+      true,
+      false,
+    ]);
+
+    await shop.context.transaction((tx) => eraseMediaOf(tx, member.id));
+    expect(await statusOf(used.url)).toBe(404);
+    await shop.sweep();
+    expect(onDisk()).toEqual([false, false]);
+  });
+});
