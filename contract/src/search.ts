@@ -17,8 +17,8 @@ export interface SearchResults {
 }
 export type SearchResult = SearchResults[SearchType];
 
-const resultSchema = yup.lazy((result: object) => {
-  if ('caption' in result) return videoSchema;
+const resultSchema = yup.lazy((result?: object) => {
+  if (!result || 'caption' in result) return videoSchema;
   return 'priceKrw' in result ? productSchema : userSchema;
 });
 
@@ -26,7 +26,7 @@ const queryField = text(limits.search.query);
 
 export const searchCalls = {
   search: endpoint({
-    summary: 'Find videos (by caption or tagged product), products or creators, newest first',
+    summary: 'Find videos by caption, products by title or creators by name, newest first',
     method: 'get',
     path: '/search',
     access: 'member',

@@ -5,3 +5,4 @@ export * from './operator';
 export * from './shop';
 export * from './events';
 export * from './videos';
+export * from './orders';

@@ -1,9 +1,13 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
+import { activity } from './activity';
 import { catalog } from './catalog';
+import { checkout } from './checkout';
 import { creatorEarnings } from './earnings';
+import { feed } from './feed';
 import { media } from './media';
 import { operators } from './operators';
+import { search } from './search';
 import { publishing } from './videos';
 
 /** In the order in which they may depend on one another. */
@@ -13,5 +17,9 @@ export const features: Feature[] = [
   media,
   catalog,
   publishing,
+  activity,
   creatorEarnings,
+  checkout,
+  feed,
+  search,
 ];

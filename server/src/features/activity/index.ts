@@ -1,1 +1,14 @@
+import { MINUTE_MS } from '@bogosa/contract';
+
+import type { Feature } from '../../platform/feature';
+import { forgetOldEvents } from './forgetting';
+import { activityRoutes } from './routes';
+
+export { recordImpliedView } from './events';
+export { eraseActivityOf } from './forgetting';
 export { chipDays, lastTaps, videoDays, viewings } from './tables';
+
+export const activity: Feature = (ctx) => ({
+  routes: activityRoutes(ctx),
+  sweeps: [{ name: 'old events', everyMs: MINUTE_MS, run: () => forgetOldEvents(ctx) }],
+});

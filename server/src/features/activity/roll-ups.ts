@@ -1,0 +1,43 @@
+import { sql } from 'drizzle-orm';
+
+import { seoulDay } from '../../platform/clock';
+import { preparedSql, type Tx } from '../../platform/db';
+
+/** Something to add to a video's figures for the day of `at`. */
+export interface Tally {
+  videoId: string;
+  creatorId: string;
+  at: Date;
+  views?: number;
+  watchMs?: number;
+  /** Set for a tap on that product's chip. */
+  productId?: string;
+}
+
+const addTallies = preparedSql<{ tallies: string }>(
+  ({ tallies }) => sql`
+    with tally as (
+      select * from jsonb_to_recordset(${tallies}::jsonb)
+        as tally("videoId" uuid, "creatorId" uuid, day date, views int, "watchMs" int, "productId" uuid)
+    ), chips as (
+      insert into chip_days (video_id, day, product_id, product_clicks)
+      select "videoId", day, "productId", count(*) from tally where "productId" is not null
+      group by 1, 2, 3 order by 1, 2, 3
+      on conflict (video_id, day, product_id) do update
+        set product_clicks = chip_days.product_clicks + excluded.product_clicks
+    )
+    insert into video_days (video_id, day, creator_id, views, watch_ms, product_clicks)
+    select "videoId", day, "creatorId", coalesce(sum(views), 0), coalesce(sum("watchMs"), 0), count("productId")
+    from tally group by 1, 2, 3 order by 1, 2
+    on conflict (video_id, day) do update set
+      views = video_days.views + excluded.views,
+      watch_ms = video_days.watch_ms + excluded.watch_ms,
+      product_clicks = video_days.product_clicks + excluded.product_clicks`,
+);
+
+/** Call it last in a transaction: everyone who watches a popular video waits for its row. */
+export async function rollUp(tx: Tx, tallies: Tally[]): Promise<void> {
+  if (tallies.length === 0) return;
+  const dated = tallies.map(({ at, ...tally }) => ({ ...tally, day: seoulDay(at) }));
+  await addTallies(tx, { tallies: JSON.stringify(dated) });
+}

@@ -1,0 +1,22 @@
+import { sql } from 'drizzle-orm';
+
+import { preparedSql, type Tx } from '../../platform/db';
+import type { AcceptedEvent } from './accept';
+
+const keepLatest = preparedSql<{ memberId: string; taps: string }>(
+  ({ memberId, taps }) => sql`
+    insert into last_taps (user_id, product_id, video_id, creator_id, at)
+    select ${memberId}, tap.* from jsonb_to_recordset(${taps}::jsonb)
+      as tap("productId" uuid, "videoId" uuid, "creatorId" uuid, at timestamptz)
+    order by "productId"
+    on conflict (user_id, product_id) do update
+      set video_id = excluded.video_id, creator_id = excluded.creator_id, at = excluded.at
+      where excluded.at >= last_taps.at`,
+);
+
+/** Takes taps oldest first. One that was made offline and arrives late never beats a newer one. */
+export async function recordTaps(tx: Tx, memberId: string, taps: AcceptedEvent[]): Promise<void> {
+  if (taps.length === 0) return;
+  const latestByProduct = new Map(taps.map((tap) => [tap.productId, tap]));
+  await keepLatest(tx, { memberId, taps: JSON.stringify([...latestByProduct.values()]) });
+}

@@ -1,0 +1,81 @@
+import { engagementOf } from './score';
+import { MASK_PARTS, splitMask } from './taste';
+
+/** Who may find a video in a feed. */
+export const NOBODY = 0;
+export const FOLLOWERS = 1;
+export const EVERYONE = 2;
+
+/** All that the ranking needs to know of one video. */
+export interface IndexRow {
+  slot: number;
+  id: string;
+  creatorId: string;
+  audience: typeof NOBODY | typeof FOLLOWERS | typeof EVERYONE;
+  itemMask: number;
+  publishedAtMs: number;
+  views: number;
+  reactions: number;
+}
+
+const ID_BYTES = 16;
+
+function copiedInto<Column extends { set(values: Column): void }>(
+  larger: Column,
+  column: Column,
+): Column {
+  larger.set(column);
+  return larger;
+}
+
+/** The whole catalogue as columns of numbers, 43 bytes a video, each at its slot. */
+export class VideoIndex {
+  /** One past the highest slot in use. */
+  size = 0;
+  audiences = new Uint8Array();
+  creators = new Uint32Array();
+  itemMasks = new Uint16Array();
+  publishedAtMs = new Float64Array();
+  engagements = new Float64Array();
+  private ids = Buffer.alloc(0);
+  /** Creators are numbered as they are met. */
+  readonly creatorNumbers = new Map<string, number>();
+
+  put(row: IndexRow): void {
+    const { slot, creatorId } = row;
+    if (slot >= this.audiences.length) this.reserve(Math.ceil((slot + 1) * 1.25));
+    this.size = Math.max(this.size, slot + 1);
+    const creator = this.creatorNumbers.get(creatorId) ?? this.creatorNumbers.size;
+    this.creatorNumbers.set(creatorId, creator);
+
+    this.audiences[slot] = row.audience;
+    this.creators[slot] = creator;
+    this.itemMasks.set(splitMask(row.itemMask), slot * MASK_PARTS);
+    this.publishedAtMs[slot] = row.publishedAtMs;
+    this.engagements[slot] = engagementOf(row.reactions, row.views);
+    this.ids.write(row.id.replaceAll('-', ''), slot * ID_BYTES, 'hex');
+  }
+
+  idAt(slot: number): string {
+    const hex = this.ids.toString('hex', slot * ID_BYTES, (slot + 1) * ID_BYTES);
+    return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  }
+
+  compareIds = (slot: number, other: number): number => {
+    const { ids } = this;
+    for (let byte = 0; byte < ID_BYTES; byte++) {
+      const difference = (ids[slot * ID_BYTES + byte] ?? 0) - (ids[other * ID_BYTES + byte] ?? 0);
+      if (difference !== 0) return difference;
+    }
+    return 0;
+  };
+
+  private reserve(slots: number): void {
+    this.audiences = copiedInto(new Uint8Array(slots), this.audiences);
+    this.creators = copiedInto(new Uint32Array(slots), this.creators);
+    this.itemMasks = copiedInto(new Uint16Array(slots * MASK_PARTS), this.itemMasks);
+    this.publishedAtMs = copiedInto(new Float64Array(slots), this.publishedAtMs);
+    this.engagements = copiedInto(new Float64Array(slots), this.engagements);
+    this.ids = copiedInto(Buffer.alloc(slots * ID_BYTES), this.ids);
+  }
+}

@@ -1,0 +1,61 @@
+import type { Page, Product, SearchResult, SearchType, User, Video } from '@bogosa/contract';
+import { and, desc, not } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import { containsText, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
+import { isHiddenFrom, presentUser, users } from '../accounts';
+import { listProducts } from '../catalog';
+import { listedFor, loadVideos, videos } from '../videos';
+
+interface Search {
+  q: string;
+  cursor?: string;
+}
+
+type Finder<Result> = (ctx: Context, viewerId: string, search: Search) => Promise<Page<Result>>;
+
+const findVideos: Finder<Video> = async (ctx, viewerId, { q, cursor }) => {
+  const found = await ctx.db
+    .select({ id: videos.id })
+    .from(videos)
+    .where(
+      and(containsText(videos.searchText, q), listedFor(viewerId), olderThan(videos.id, cursor)),
+    )
+    .orderBy(desc(videos.id))
+    .limit(PAGE_LIMIT);
+  const { items, nextCursor } = pageOf(found);
+  return {
+    items: await loadVideos(
+      ctx,
+      viewerId,
+      items.map(({ id }) => id),
+    ),
+    nextCursor,
+  };
+};
+
+const findProducts: Finder<Product> = (ctx, viewerId, search) =>
+  listProducts(ctx.db, viewerId, search);
+
+const findCreators: Finder<User> = async (ctx, viewerId, { q, cursor }) => {
+  const found = await ctx.db
+    .select()
+    .from(users)
+    .where(
+      and(
+        users.isCreator,
+        containsText(users.searchText, q.replace(/^@(?=.)/, '')),
+        not(isHiddenFrom(viewerId, users.id)),
+        olderThan(users.id, cursor),
+      ),
+    )
+    .orderBy(desc(users.id))
+    .limit(PAGE_LIMIT);
+  return pageOf(found.map(presentUser));
+};
+
+export const finders: Record<SearchType, Finder<SearchResult>> = {
+  videos: findVideos,
+  products: findProducts,
+  creators: findCreators,
+};
