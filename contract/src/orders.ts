@@ -178,6 +178,13 @@ export const orderCalls = {
     body: yup.object({ checkoutId: id().required(), outcome: choice(PAYMENT_OUTCOMES).required() }),
     response: paymentResultSchema,
   }),
+  receivePaymentCallback: endpoint({
+    summary: "Take the payment provider's signed word that a payment has changed",
+    method: 'post',
+    path: '/payment-callbacks',
+    access: 'public',
+    consumes: '*/*',
+  }),
   listOrders: endpoint({
     summary: 'List what you bought, newest first',
     method: 'get',

@@ -8,6 +8,8 @@ export interface Sweep {
   /** 5 s unless given. */
   everyMs?: number;
   run(): Promise<unknown>;
+  /** Is given a way to run the sweep now, for work that should not wait for the timer. */
+  onStart?(wake: () => void): void;
 }
 
 export interface Sweeper {
@@ -23,8 +25,10 @@ function repeat(sweep: Sweep, log: Log): { runNow(): Promise<void>; stop(): Prom
   let latest = Promise.resolve();
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;
+  let isQueued = false;
 
   const runOnce = async (): Promise<void> => {
+    isQueued = false;
     if (isStopped) return;
     try {
       await sweep.run();
@@ -34,8 +38,14 @@ function repeat(sweep: Sweep, log: Log): { runNow(): Promise<void>; stop(): Prom
     clearTimeout(timer);
     if (!isStopped) timer = setTimeout(runNow, sweep.everyMs ?? DEFAULT_EVERY_MS);
   };
-  const runNow = (): Promise<void> => (latest = latest.then(runOnce));
+  // A run that has yet to begin serves everyone who asks before it does.
+  const runNow = (): Promise<void> => {
+    if (!isQueued) latest = latest.then(runOnce);
+    isQueued = true;
+    return latest;
+  };
 
+  sweep.onStart?.(() => void runNow());
   void runNow();
   return {
     runNow,

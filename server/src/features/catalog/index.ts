@@ -10,6 +10,7 @@ export {
   summarizeProduct,
 } from './reading';
 export { eraseProductsOf, hideProductAsOperator } from './selling';
+export { ProductChanged, releaseStock, reserveStock } from './stock';
 export { products, stockMoves } from './tables';
 
 export const catalog: Feature = (ctx) => ({ routes: catalogRoutes(ctx) });

@@ -1,0 +1,40 @@
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
+
+import type { Tx } from '../../platform/db';
+import { cartItems, checkouts, orders, refunds } from './tables';
+
+/**
+ * Whether an order that the member bought or sold is pending, paid, shipped or owed a refund. With
+ * the member's `users` row locked FOR UPDATE, no new order can name them until the commit.
+ */
+export async function hasOpenOrders(tx: Tx, memberId: string): Promise<boolean> {
+  const owed = tx.select({ id: refunds.orderId }).from(refunds).where(isNotNull(refunds.dueAt));
+  const open = await tx
+    .select({ id: orders.id })
+    .from(orders)
+    .where(
+      and(
+        or(eq(orders.buyerId, memberId), eq(orders.sellerId, memberId)),
+        or(
+          inArray(orders.status, ['pending_payment', 'paid', 'shipped']),
+          inArray(orders.id, owed),
+        ),
+      ),
+    )
+    .limit(1);
+  return open.length > 0;
+}
+
+/** Keeps the orders and their amounts, without what would tell who the member was. */
+export async function eraseCheckoutOf(tx: Tx, memberId: string): Promise<void> {
+  await tx.delete(cartItems).where(eq(cartItems.userId, memberId));
+  await tx
+    .update(checkouts)
+    .set({ address: null, requestHash: '' })
+    .where(eq(checkouts.buyerId, memberId));
+  await tx
+    .update(orders)
+    .set({ trackingNo: null })
+    .where(and(eq(orders.buyerId, memberId), isNotNull(orders.trackingNo)));
+  await tx.update(orders).set({ shopName: '' }).where(eq(orders.sellerId, memberId));
+}
