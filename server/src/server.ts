@@ -7,6 +7,7 @@ import { createAccessCheck } from './features/accounts';
 import { createSessionCheck } from './features/operators';
 import type { Clock } from './platform/clock';
 import { type Context, openContext } from './platform/context';
+import { refuseDemoInProduction } from './platform/demo-mark';
 import type { RunningFeature } from './platform/feature';
 import { createGate } from './platform/gate';
 import { housekeeping } from './platform/housekeeping';
@@ -45,6 +46,7 @@ export async function startServer(
   };
 
   try {
+    await refuseDemoInProduction(ctx);
     for (const feature of features) running.push(await feature(ctx));
     const gate = createGate(ctx.tokens, createAccessCheck(ctx), createSessionCheck(ctx));
     const routes = running.flatMap((feature) => feature.routes);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { api, type VideoEvent } from '@bogosa/contract';
 
-import type { Client } from './client';
+import type { Client } from '../src/platform/http/client';
 
 export function sendEvents(member: Client, ...events: Omit<VideoEvent, 'id'>[]): Promise<void> {
   return member.call(api.sendEvents, {

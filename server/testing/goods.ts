@@ -1,6 +1,6 @@
 import { api, type NewProduct, type Product } from '@bogosa/contract';
 
-import type { Client } from './client';
+import type { Client } from '../src/platform/http/client';
 
 export function listProduct(seller: Client, details: Partial<NewProduct> = {}): Promise<Product> {
   return seller.call(api.createProduct, {

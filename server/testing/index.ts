@@ -1,4 +1,4 @@
-export * from './client';
+export * from '../src/platform/http/client';
 export * from './goods';
 export type { TestMember, TestSocket } from './members';
 export * from './operator';

@@ -5,7 +5,7 @@ import { io, type Socket } from 'socket.io-client';
 
 import { findOrCreateMember, issueAccessToken } from '../src/features/accounts';
 import type { Context } from '../src/platform/context';
-import { type Client, createClient } from './client';
+import { type Client, createClient } from '../src/platform/http/client';
 
 export type TestSocket = Socket<ServerEvents, ClientEvents> & {
   /** The payloads of that event so far. Wait for one with `expect.poll`. */

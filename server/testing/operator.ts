@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { api } from '@bogosa/contract';
 
 import { addOperator } from '../src/features/operators';
-import { type Client, createClient } from './client';
+import { type Client, createClient } from '../src/platform/http/client';
 import type { Shop } from './shop';
 
 export interface TestOperator extends Client {

@@ -6,7 +6,7 @@ import { api } from '@bogosa/contract';
 import type { Context } from '../src/platform/context';
 import { readSettings } from '../src/platform/settings';
 import { type RunningServer, startServer } from '../src/server';
-import { type Client, createClient } from './client';
+import { type Client, createClient } from '../src/platform/http/client';
 import { createTestClock, type TestClock } from './clock';
 import { createMember, type MemberHost, type TestMember } from './members';
 import { createStorage } from './storage';

@@ -21,7 +21,7 @@ export interface RawInput {
 
 export type Refused = RefusalBody & { status: number } & Record<string, unknown>;
 
-/** Talks to a server over HTTP, as one caller. */
+/** Talks to a server over HTTP, as one caller. The demo shop's history and the tests use it. */
 export interface Client {
   /** The answer, checked against the contract. A refusal throws. */
   call<E extends Endpoint>(endpoint: E, ...input: ArgumentsOf<E>): Promise<ResponseOf<E>>;
