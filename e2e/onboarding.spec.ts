@@ -138,6 +138,10 @@ test('a shopper completes their profile, becomes a creator and signs out', async
   await page.reload();
   await expect(button(page, 'Get started')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);
+
+  await askForCode(page, member.contact);
+  await field(page, 'Code').fill(await shop.codeSentTo(member.contact));
+  await expect(page).toHaveURL('/app/feed');
 });
 
 test('a member is followed, blocked and unblocked', async ({ shop, openApp }) => {

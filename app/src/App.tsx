@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useDeviceSettings } from '@/context';
+import { useDeclaredLanguage } from '@/context/useDeclaredLanguage';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { awaitedLink } from '@/navigation/linking';
 import { onOnlineChange } from '@/services/online';
@@ -10,6 +11,8 @@ import { AppProviders } from './AppProviders';
 
 export function App(): ReactElement | null {
   const [isReady, setReady] = useState(false);
+
+  useDeclaredLanguage();
 
   useEffect(() => {
     // None of these is worth refusing to start over.

@@ -17,7 +17,7 @@ class Refusal {
   ) {}
 }
 
-class LostReply {}
+class LostReply extends Error {}
 
 /** Call inside a handler to answer with a refusal. */
 export function refuse(status: number, code: string, message: string, extra = {}): never {

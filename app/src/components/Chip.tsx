@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { radius, space, TOUCH_TARGET, wash } from '@/constants';
 import { makeStyles } from '@/context';
 import { haptics } from '@/services/haptics';
@@ -57,7 +57,13 @@ export function Chip({
   );
 }
 
+/** Wraps chips onto lines. Their touch targets already space the lines apart. */
+export function ChipRow(props: ViewProps): ReactElement {
+  return <View style={useStyles().row} {...props} />;
+}
+
 const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     minWidth: TOUCH_TARGET,

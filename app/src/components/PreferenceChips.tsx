@@ -1,10 +1,8 @@
 import type { PreferenceItem } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '@/constants';
 import { useLocalize } from '@/context';
-import { Chip } from './Chip';
-import { Column, Row } from './Stack';
+import { Chip, ChipRow } from './Chip';
+import { Column } from './Stack';
 import { Text } from './Text';
 
 interface PreferenceChipsProps {
@@ -28,7 +26,7 @@ export function PreferenceChips({ items, value, onChange }: PreferenceChipsProps
           <Text role="heading" variant="label" tone="muted">
             {localize({ en, ko })}
           </Text>
-          <Row wrap gap="none" style={styles.chips}>
+          <ChipRow>
             {active
               .filter((item) => item.category === en)
               .map(({ id, emoji, label, labelKo }) => (
@@ -40,11 +38,9 @@ export function PreferenceChips({ items, value, onChange }: PreferenceChipsProps
                   onPress={() => toggle(id)}
                 />
               ))}
-          </Row>
+          </ChipRow>
         </Column>
       ))}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: space.sm } });

@@ -20,7 +20,7 @@ export function Column({
   ...rest
 }: StackProps): ReactElement {
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : space[gap],
+    gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
     flex: grow ? 1 : undefined,

@@ -114,6 +114,8 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: 360,
     padding: space.xl,
     borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
 }));

@@ -35,12 +35,14 @@ function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.page },
   };
-  const [linking] = useState(() => linkingFor(stage));
+  const [linking] = useState(() => linkingFor(stage, isLaunch));
   // At launch the address decides.
   const [initialState] = useState(() => (isLaunch ? undefined : entryState(stage)));
   useEffect(() => {
-    if (stage === 'member') awaitedLink.setState({ path: null });
-  }, [stage]);
+    // The screen that someone signed out from is not where the next member should land.
+    const hasSignedOut = stage === 'visitor' && !isLaunch;
+    if (stage === 'member' || hasSignedOut) awaitedLink.setState({ path: null });
+  }, [stage, isLaunch]);
 
   const names = Object.keys(addresses[stage].screens) as (keyof StackRoutes)[];
   return (

@@ -24,10 +24,12 @@ const firstScreen = (stage: Stage): LinkedState => ({
   routes: [{ name: addresses[stage].initialRouteName }],
 });
 
-export function linkingFor(stage: Stage): LinkingOptions<StackRoutes> {
+export function linkingFor(stage: Stage, isLaunch: boolean): LinkingOptions<StackRoutes> {
   return {
     prefixes: [createURL('/')],
     config: addresses[stage],
+    // A phone keeps reporting the link that launched the app, long after it was followed.
+    getInitialURL: isLaunch ? undefined : () => null,
     getStateFromPath: (path) => {
       const state = stateAt(stage, path);
       if (!state && stateAt('member', path)) awaitedLink.setState({ path });

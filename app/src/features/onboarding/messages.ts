@@ -21,7 +21,7 @@ export const messages = defineMessages({
     sendCode: 'Send code',
 
     codeTitle: 'Enter your code',
-    codeHint: `It has ${digits} digits and works for ${minutes} minutes. We sent it to`,
+    codeHint: `Within ${minutes} minutes, enter the ${digits} digits sent to`,
     code: 'Code',
     verify: 'Verify',
     resend: 'Resend code',

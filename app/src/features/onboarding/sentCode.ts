@@ -31,3 +31,8 @@ export function forgetSentCode(): void {
 export function resendWaitMs({ sentAt }: SentCode, now: number): number {
   return Math.max(0, Math.min(limits.code.resendAfterMs, sentAt + limits.code.resendAfterMs - now));
 }
+
+export function hasFreshCode(contact: string): boolean {
+  const { sent } = useSentCode.getState();
+  return sent?.contact === contact && resendWaitMs(sent, Date.now()) > 0;
+}

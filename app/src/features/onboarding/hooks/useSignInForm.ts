@@ -4,7 +4,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { useAppNavigation } from '@/navigation';
 import { useApiMutation } from '@/services/api';
 import { haptics } from '@/services/haptics';
-import { rememberSentCode, resendWaitMs, useSentCode } from '../sentCode';
+import { hasFreshCode, rememberSentCode } from '../sentCode';
 
 type Values = BodyOf<typeof api.requestCode>;
 
@@ -33,10 +33,8 @@ export function useSignInForm(): SignInForm {
   });
 
   const submit = handleSubmit((body) => {
-    const { sent } = useSentCode.getState();
     // Someone who stepped back still has a good code, and would be refused another so soon.
-    const hasFreshCode = sent?.contact === body.contact && resendWaitMs(sent, Date.now()) > 0;
-    if (hasFreshCode) navigation.navigate('Code');
+    if (hasFreshCode(body.contact)) navigation.navigate('Code');
     else if (!requestCode.isPending) requestCode.mutate({ body });
   }, haptics.error);
 

@@ -1,3 +1,4 @@
+import { channelOf, formatPhone } from '@bogosa/contract';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, FormField, Screen, Text } from '@/components';
@@ -25,7 +26,7 @@ function CodeForm({ sent }: { sent: SentCode }): ReactElement {
     <Screen>
       <Intro icon="chatbox-ellipses" title={text.codeTitle} hint={text.codeHint}>
         <Text variant="strong" tone="info">
-          {sent.contact}
+          {channelOf(sent.contact) === 'phone' ? formatPhone(sent.contact) : sent.contact}
         </Text>
       </Intro>
       <FormField

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button, Column, IconDisc, Row, Screen, Text } from '@/components';
-import { MOTION_MS, radius, space } from '@/constants';
+import { MOTION_MS, palettes, radius, space } from '@/constants';
 import { useDeviceSettings, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { messages } from '../messages';
@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     >
       <Animated.View entering={FadeIn.duration(MOTION_MS)} style={styles.pitch}>
         <Image
-          source={require('../../../../assets/icon.png')}
+          source={require('../../../../assets/adaptive-icon.png')}
           accessibilityLabel=""
           style={styles.logo}
         />
@@ -77,6 +77,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 const styles = StyleSheet.create({
   page: { padding: space.xxl, paddingTop: 0 },
   pitch: { flexGrow: 1, justifyContent: 'center', gap: space.xxl, paddingBottom: space.lg },
-  logo: { width: 90, height: 90, borderRadius: radius.round },
+  logo: { width: 90, height: 90, borderRadius: radius.round, backgroundColor: palettes.light.card },
   start: { borderRadius: radius.round },
 });

@@ -2,6 +2,7 @@ import type { Profile } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Button, Notice, Row } from '@/components';
 import { useMessages } from '@/context';
+import { useStartConversation } from '@/features/chat';
 import { useBlocking } from '../hooks/useBlocking';
 import { useFollow } from '../hooks/useFollow';
 import { messages } from '../messages';
@@ -9,7 +10,7 @@ import { messages } from '../messages';
 export function MemberActions({ profile }: { profile: Profile }): ReactElement {
   const text = useMessages(messages);
   const setFollowed = useFollow(profile.id);
-  const startConversation = (_: string): void => {};
+  const startConversation = useStartConversation();
   const { unblock, isPending } = useBlocking(profile);
   const { isFollowed, isBlocked } = profile;
 

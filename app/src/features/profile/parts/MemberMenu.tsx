@@ -2,6 +2,7 @@ import type { Profile } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
 import { IconButton, ListRow, Sheet } from '@/components';
 import { useMessages } from '@/context';
+import { ReportSheet } from '@/features/reports';
 import { useBlocking } from '../hooks/useBlocking';
 import { messages } from '../messages';
 
@@ -27,7 +28,11 @@ export function MemberMenu({ profile }: { profile: Profile }): ReactElement {
         />
         <ListRow icon="flag" tone="warning" title={text.report} onPress={() => setOpen('report')} />
       </Sheet>
-      {/*REPORT*/}
+      <ReportSheet
+        target={{ type: 'user', id: profile.id }}
+        visible={open === 'report'}
+        onClose={close}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { api } from '@bogosa/contract';
+import { api, type Video } from '@bogosa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList, SectionTitle, VideoTile, type EmptyStateProps } from '@/components';
@@ -19,6 +19,9 @@ export function VideoGrid({ memberId, empty, children }: VideoGridProps): ReactE
   const text = useMessages(messages);
   const navigation = useAppNavigation();
   const videos = useApiList(api.listMemberVideos, { params: { id: memberId } });
+  // Only its owner sees a video that cannot play yet, and Drafts is where they deal with it.
+  const open = ({ id, status }: Video): void =>
+    status === 'published' ? navigation.push('Video', { id }) : navigation.navigate('Drafts');
   return (
     <PagedList
       query={videos}
@@ -33,9 +36,7 @@ export function VideoGrid({ memberId, empty, children }: VideoGridProps): ReactE
           </View>
         </>
       }
-      renderItem={(video) => (
-        <VideoTile video={video} onPress={() => navigation.push('Video', { id: video.id })} />
-      )}
+      renderItem={(video) => <VideoTile video={video} onPress={() => open(video)} />}
       empty={{ icon: 'videocam-outline', title: text.noVideos, ...empty }}
     />
   );

@@ -2,6 +2,7 @@ import { api } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Button, IconButton, Screen } from '@/components';
 import { useMessages } from '@/context';
+import { InboxButton } from '@/features/chat';
 import { useAppNavigation } from '@/navigation';
 import { invalidate, useApiQuery } from '@/services/api';
 import { useMe } from '@/services/session';
@@ -28,11 +29,14 @@ export function ProfileScreen(): ReactElement {
       title={text.profile}
       scroll={false}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label={text.settings}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <InboxButton />
+          <IconButton
+            icon="settings-outline"
+            label={text.settings}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <VideoGrid

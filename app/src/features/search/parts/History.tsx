@@ -1,8 +1,6 @@
 import { api } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Chip, Column, Row, SectionTitle } from '@/components';
-import { space } from '@/constants';
+import { Button, Chip, ChipRow, Column, SectionTitle } from '@/components';
 import { useMessages } from '@/context';
 import { setCached, useApiMutation, useApiQuery } from '@/services/api';
 import { messages } from '../messages';
@@ -28,13 +26,11 @@ export function History({ onPick }: { onPick: (query: string) => void }): ReactE
   return (
     <Column gap="none">
       <SectionTitle icon="time-outline" tone="muted" title={text.recent} action={clearButton} />
-      <Row wrap gap="none" style={styles.chips}>
+      <ChipRow>
         {history.data.items.map((entry) => (
           <Chip key={entry.text} label={entry.text} onPress={() => onPick(entry.text)} />
         ))}
-      </Row>
+      </ChipRow>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: space.sm } });
