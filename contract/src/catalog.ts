@@ -32,15 +32,17 @@ export const productSchema = productSummarySchema.shape({
 export type Product = yup.InferType<typeof productSchema>;
 
 const { product } = limits;
-const stockField = integer(0, product.stock);
+export const priceField = integer(product.minPriceKrw, product.maxPriceKrw);
+export const stockField = integer(0, product.stock);
+export const optionField = text(product.option);
 
 export const newProductSchema = yup.object({
   title: text(product.title).required(),
   description: text(product.description).defined(),
-  priceKrw: integer(product.minPriceKrw, product.maxPriceKrw).required(),
+  priceKrw: priceField.required(),
   stock: stockField.required(),
   imageIds: list(id().required(), product.images).transform(withoutRepeats).required(),
-  options: list(text(product.option).required(), product.options).required(),
+  options: list(optionField.required(), product.options).required(),
   preferenceItemIds: preferenceItemIdsField.required(),
 });
 export type NewProduct = yup.InferType<typeof newProductSchema>;

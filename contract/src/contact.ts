@@ -50,3 +50,10 @@ export const phoneField = normalized(normalizePhone, 40, {
   en: 'Enter a phone number, such as 010-1234-5678',
   ko: '010-1234-5678처럼 전화번호를 입력해 주세요',
 });
+
+/** A stored number as people write it: `010-1234-5678`, or with its country code from abroad. */
+export function formatPhone(stored: string): string {
+  const number = parsePhoneNumberFromString(stored);
+  if (!number) return stored;
+  return number.country === 'KR' ? number.formatNational() : number.formatInternational();
+}

@@ -1,3 +1,7 @@
 import type { Feature } from '@/navigation';
+import { CheckoutScreen } from './screens/CheckoutScreen';
+import { OrderResultScreen } from './screens/OrderResultScreen';
 
-export const checkoutFeature: Feature = { screens: {} };
+export const checkoutFeature: Feature = {
+  screens: { Checkout: CheckoutScreen, OrderResult: OrderResultScreen },
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '@/navigation';
+import { ProductScreen } from './screens/ProductScreen';
 
-export const productFeature: Feature = { screens: {} };
+export const productFeature: Feature = { screens: { Product: ProductScreen } };

@@ -41,3 +41,7 @@ export function isRefusal(error: unknown): error is ApiError {
 export function errorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : commonMessages[currentLanguage()].unexpected;
 }
+
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}

@@ -4,3 +4,4 @@ export * from './errors';
 export * from './hooks';
 export { persistOptions, queryClient } from './queryClient';
 export * from './rewrite';
+export { serverNow } from './serverTime';

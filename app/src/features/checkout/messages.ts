@@ -1,0 +1,95 @@
+import { limits, MINUTE_MS } from '@bogosa/contract';
+import { defineMessages } from '@/context';
+
+const HOLD_MINUTES = limits.checkout.paymentMs / MINUTE_MS;
+
+export const messages = defineMessages({
+  en: {
+    checkout: 'Checkout',
+    shipTo: 'Ship to',
+    change: 'Change',
+    changeAddress: 'Change address',
+    recipient: 'Recipient',
+    phone: 'Phone',
+    postcode: 'Postcode',
+    line1: 'Street address',
+    line2: 'Unit or floor (optional)',
+    remembered: "We'll remember this address for next time.",
+    pay: (amount: string) => `Pay ${amount}`,
+    reassurance: 'Cancel for a full refund at any time before it ships.',
+    safeToRetry: "You haven't been charged, and trying again won't order twice.",
+    alreadyOpen: 'You have an unfinished payment that includes this.',
+    result: 'Order result',
+    outcome: {
+      paying: { title: 'Paying', detail: 'This takes a moment.' },
+      unpaid: {
+        title: 'Waiting for your payment',
+        detail: "If you've already paid, this updates by itself. You won't be charged twice.",
+      },
+      unsettled: {
+        title: 'Still confirming your payment',
+        detail:
+          "This updates by itself once the payment provider answers. You won't be charged twice.",
+      },
+      paid: { title: 'Payment complete', detail: 'The seller has your order.' },
+      failed: {
+        title: 'Payment failed',
+        detail: "You weren't charged, and the order is cancelled.",
+      },
+      expired: {
+        title: 'The time to pay ran out',
+        detail: `No payment came within ${HOLD_MINUTES} minutes, so the order is cancelled.`,
+      },
+      refunding: {
+        title: 'Your refund is on its way',
+        detail: 'The order is cancelled, so you get everything back.',
+      },
+      refunded: {
+        title: 'Payment refunded',
+        detail: 'The order was cancelled, and you got everything back.',
+      },
+    },
+    keepWatching: 'Keep watching',
+    viewOrder: 'View order',
+    tryAgain: 'Try again',
+  },
+  ko: {
+    checkout: '주문/결제',
+    shipTo: '배송지',
+    change: '변경',
+    changeAddress: '배송지 변경',
+    recipient: '받는 사람',
+    phone: '연락처',
+    postcode: '우편번호',
+    line1: '주소',
+    line2: '상세 주소 (선택)',
+    remembered: '다음 주문에도 이 배송지를 쓸게요.',
+    pay: (amount) => `${amount} 결제하기`,
+    reassurance: '발송 전에는 언제든 취소하고 전액 환불받을 수 있어요.',
+    safeToRetry: '아직 결제되지 않았고, 다시 눌러도 두 번 주문되지 않아요.',
+    alreadyOpen: '이 상품이 담긴 결제가 아직 끝나지 않았어요.',
+    result: '주문 결과',
+    outcome: {
+      paying: { title: '결제하고 있어요', detail: '잠시만 기다려 주세요.' },
+      unpaid: {
+        title: '결제를 기다리고 있어요',
+        detail: '이미 결제했다면 곧 자동으로 반영돼요. 두 번 결제되지 않아요.',
+      },
+      unsettled: {
+        title: '결제를 확인하고 있어요',
+        detail: '결제사에서 답이 오면 자동으로 반영돼요. 두 번 결제되지 않아요.',
+      },
+      paid: { title: '결제가 완료됐어요', detail: '판매자에게 주문을 전달했어요.' },
+      failed: { title: '결제에 실패했어요', detail: '돈은 나가지 않았고, 주문은 취소됐어요.' },
+      expired: {
+        title: '결제 시간이 지났어요',
+        detail: `${HOLD_MINUTES}분 안에 결제되지 않아 주문이 취소됐어요.`,
+      },
+      refunding: { title: '환불하고 있어요', detail: '주문이 취소되어 전액을 돌려드려요.' },
+      refunded: { title: '환불이 완료됐어요', detail: '주문이 취소되어 전액을 돌려드렸어요.' },
+    },
+    keepWatching: '계속 보기',
+    viewOrder: '주문 보기',
+    tryAgain: '다시 주문하기',
+  },
+});

@@ -1,0 +1,41 @@
+import { api, type BodyOf, type Checkout } from '@bogosa/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { isPayable } from '@/features/orders';
+import { call } from '@/services/api';
+import { flushEvents } from '@/services/events';
+import { onSignOut } from '@/services/session';
+
+export type OrderRequest = BodyOf<typeof api.placeOrder>;
+
+interface Attempt {
+  idempotencyKey: string;
+  body: OrderRequest;
+}
+
+const LAST_ATTEMPT = 'last-order-attempt';
+
+onSignOut(() => AsyncStorage.removeItem(LAST_ATTEMPT));
+
+async function findAttempt(body: OrderRequest): Promise<Attempt | undefined> {
+  const saved = await AsyncStorage.getItem(LAST_ATTEMPT);
+  const attempt: Attempt | undefined = saved ? JSON.parse(saved) : undefined;
+  return JSON.stringify(attempt?.body) === JSON.stringify(body) ? attempt : undefined;
+}
+
+/** Saved before it is sent, so that its key outlives a lost reply and a restart. */
+async function saveAttempt(body: OrderRequest): Promise<Attempt> {
+  const attempt = { idempotencyKey: randomUUID(), body };
+  await AsyncStorage.setItem(LAST_ATTEMPT, JSON.stringify(attempt));
+  return attempt;
+}
+
+/** The same request leads to the same checkout, for as long as that one can still be paid. */
+export async function placeOrder(body: OrderRequest): Promise<Checkout> {
+  // The server credits a creator from the taps that it has at this moment.
+  await flushEvents();
+  const earlier = await findAttempt(body);
+  const checkout = earlier && (await call(api.placeOrder, earlier));
+  if (checkout && isPayable(checkout)) return checkout;
+  return call(api.placeOrder, await saveAttempt(body));
+}

@@ -1,0 +1,13 @@
+import { api, type Order } from '@bogosa/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useApiQuery } from '@/services/api';
+import { findListedOrder } from '../orderCache';
+
+/** An order opens at once, and offline, from the copy in a list. */
+export function useOrder(id: string): { order: Order | undefined; query: UseQueryResult<Order> } {
+  const query = useApiQuery(api.getOrder, { params: { id } }, { persist: true });
+  const listed = findListedOrder(id);
+  // History only grows, so the longer one is the newer copy.
+  const isListNewer = (listed?.history.length ?? 0) > (query.data?.history.length ?? 0);
+  return { order: isListNewer ? listed : query.data, query };
+}

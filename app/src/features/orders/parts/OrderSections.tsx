@@ -1,0 +1,119 @@
+import type { Order } from '@bogosa/contract';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import {
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  IconDisc,
+  Row,
+  SectionTitle,
+  Text,
+  toast,
+  Touchable,
+} from '@/components';
+import { useFormats, useMessages } from '@/context';
+import { useAppNavigation } from '@/navigation';
+import { messages } from '../messages';
+import { proceedsOf } from '../progress';
+import { addressLines, AddressText } from './AddressText';
+import { Proceeds, Totals } from './Amounts';
+import { LineSummary } from './LineSummary';
+import { STATUS_LOOKS, StatusTag } from './StatusTag';
+import { Timeline } from './Timeline';
+
+// An id begins with its time, so its end is the part that tells orders apart.
+const orderNumber = (id: string): string => id.slice(-8).toUpperCase();
+
+function CopyButton({ label, value }: { label: string; value: string }): ReactElement {
+  const text = useMessages(messages);
+  const copy = async (): Promise<void> => {
+    if (await setStringAsync(value)) toast.success(text.copied);
+  };
+  return <IconButton icon="copy-outline" size={20} tone="info" label={label} onPress={copy} />;
+}
+
+export function OrderHeading({ order }: { order: Order }): ReactElement {
+  const text = useMessages(messages);
+  const formats = useFormats();
+  return (
+    <Row gap="lg">
+      <IconDisc name="receipt-outline" size={60} tone={STATUS_LOOKS[order.status].tone} />
+      <Column grow gap="xs">
+        <Text selectable variant="section">
+          {text.orderNumber(orderNumber(order.id))}
+        </Text>
+        <Row wrap>
+          <StatusTag status={order.status} />
+          <Text variant="secondary" tone="muted">
+            {formats.date(order.createdAt)}
+          </Text>
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+export function ProgressSection({ order }: { order: Order }): ReactElement {
+  const text = useMessages(messages);
+  return (
+    <Card>
+      <Timeline order={order} />
+      {order.trackingNo ? (
+        <>
+          <Divider />
+          <Row>
+            <Column grow gap="none">
+              <Text variant="secondary" tone="muted">
+                {order.carrier}
+              </Text>
+              <Text selectable variant="strong">
+                {order.trackingNo}
+              </Text>
+            </Column>
+            <CopyButton label={text.copyTrackingNo} value={order.trackingNo} />
+          </Row>
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+export function ItemsSection({ order }: { order: Order }): ReactElement {
+  const navigation = useAppNavigation();
+  const proceeds = proceedsOf(order);
+  return (
+    <Card>
+      <SectionTitle icon="storefront-outline" title={order.shopName} />
+      {order.items.map((line, index) => (
+        <Touchable key={index} onPress={() => navigation.push('Product', { id: line.productId })}>
+          <LineSummary line={line} />
+        </Touchable>
+      ))}
+      <Divider />
+      {proceeds ? <Proceeds proceeds={proceeds} /> : <Totals totalKrw={order.totalKrw} />}
+    </Card>
+  );
+}
+
+export function AddressSection({ order: { address } }: { order: Order }): ReactElement {
+  const text = useMessages(messages);
+  return (
+    <Card>
+      <SectionTitle icon="location-outline" title={text.shipTo} />
+      {address ? (
+        <Row>
+          <Column grow>
+            <AddressText address={address} />
+          </Column>
+          <CopyButton label={text.copyAddress} value={addressLines(address).join('\n')} />
+        </Row>
+      ) : (
+        <Text variant="secondary" tone="muted">
+          {text.addressErased}
+        </Text>
+      )}
+    </Card>
+  );
+}

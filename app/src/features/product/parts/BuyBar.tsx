@@ -1,0 +1,68 @@
+import type { Product } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Column, IconButton, Row } from '@/components';
+import { space } from '@/constants';
+import { useMessages } from '@/context';
+import { useStartConversation } from '@/features/chat';
+import { ResumePayment } from '@/features/orders';
+import { useOnline } from '@/services/online';
+import { useMe } from '@/services/session';
+import type { Purchase } from '../hooks/usePurchase';
+import { messages } from '../messages';
+
+export function BuyBar({
+  product,
+  purchase,
+}: {
+  product: Product;
+  purchase: Purchase;
+}): ReactElement {
+  const text = useMessages(messages);
+  const isOnline = useOnline();
+  const isOwn = useMe().id === product.sellerId;
+  const startConversation = useStartConversation();
+  const disabled = !purchase.isAvailable || !isOnline;
+  return (
+    <Row align="flex-end">
+      {!isOwn && (
+        <IconButton
+          icon="chatbubble-ellipses-outline"
+          label={text.messageSeller}
+          disabled={!isOnline}
+          onPress={() => startConversation(product.sellerId, product.id)}
+          style={styles.message}
+        />
+      )}
+      {purchase.ownHold ? (
+        <Column grow>
+          <ResumePayment checkout={purchase.ownHold} />
+        </Column>
+      ) : (
+        <>
+          <Button
+            grow
+            variant="outlined"
+            label={text.addToCart}
+            disabled={disabled}
+            loading={purchase.isAdding}
+            onPress={() => purchase.start('addToCart')}
+            style={styles.button}
+          />
+          <Button
+            grow
+            label={text.buyNow}
+            disabled={disabled}
+            onPress={() => purchase.start('buyNow')}
+            style={styles.button}
+          />
+        </>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { height: 50, marginLeft: -space.xs },
+  button: { paddingHorizontal: space.xs },
+});

@@ -1,0 +1,83 @@
+import type { Product } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Column, IconButton, ListRow, RowGroup, Screen } from '@/components';
+import { space } from '@/constants';
+import { useMessages } from '@/context';
+import { useCartCount } from '@/features/cart';
+import { openTab, useAppNavigation } from '@/navigation';
+import { useMe } from '@/services/session';
+import { usePurchase } from '../hooks/usePurchase';
+import { messages } from '../messages';
+import { BuyBar } from './BuyBar';
+import { Choice, ChoiceSheet } from './Choice';
+import { Description } from './Description';
+import { Gallery } from './Gallery';
+import { Offer } from './Offer';
+import { VideoRail } from './VideoRail';
+
+interface ProductViewProps {
+  product: Product;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ProductView({ product, onRefresh }: ProductViewProps): ReactElement {
+  const text = useMessages(messages);
+  const navigation = useAppNavigation();
+  const cartCount = useCartCount();
+  const purchase = usePurchase(product);
+  const { id, seller } = product;
+  const isEditable = useMe().id === seller.id && product.status !== 'hidden';
+
+  return (
+    <Screen
+      title={seller.shopName}
+      padded={false}
+      onRefresh={onRefresh}
+      actions={
+        <>
+          {isEditable && (
+            <IconButton
+              icon="create-outline"
+              label={text.edit}
+              onPress={() => navigation.push('ProductForm', { id })}
+            />
+          )}
+          <IconButton
+            icon="cart-outline"
+            label={text.cart}
+            badge={cartCount}
+            onPress={() => openTab('Cart')}
+          />
+        </>
+      }
+      footer={<BuyBar product={product} purchase={purchase} />}
+    >
+      <Gallery photos={product.images} />
+      <Column gap="lg" style={styles.details}>
+        <Offer product={product} isHeld={purchase.ownHold !== undefined} />
+        {purchase.isAvailable && (
+          <Card style={styles.choice}>
+            <Choice product={product} purchase={purchase} />
+          </Card>
+        )}
+        <RowGroup>
+          <ListRow
+            leading={<Avatar user={seller} />}
+            title={seller.shopName}
+            subtitle={`@${seller.handle}`}
+            onPress={() => navigation.push('Member', { id: seller.id })}
+          />
+        </RowGroup>
+        <Description description={product.description} />
+        <VideoRail productId={id} />
+      </Column>
+      <ChoiceSheet product={product} purchase={purchase} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { padding: space.lg },
+  choice: { paddingVertical: space.sm },
+});

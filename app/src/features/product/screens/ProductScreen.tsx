@@ -1,0 +1,30 @@
+import { api } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { Bone, QueryPlaceholder, Screen, Skeleton } from '@/components';
+import { useMessages } from '@/context';
+import type { ScreenProps } from '@/navigation';
+import { isNotFound, useApiQuery } from '@/services/api';
+import { messages } from '../messages';
+import { ProductView } from '../parts/ProductView';
+
+const skeleton = (
+  <Skeleton>
+    <Bone aspectRatio={1} />
+    <Bone width="80%" height={20} />
+    <Bone width="40%" height={28} />
+  </Skeleton>
+);
+
+export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
+  const text = useMessages(messages);
+  const query = useApiQuery(api.getProduct, { params: { id: route.params.id } });
+  // A cached copy must not go on selling what has since been withdrawn.
+  if (query.data && !isNotFound(query.error)) {
+    return <ProductView key={query.data.id} product={query.data} onRefresh={query.refetch} />;
+  }
+  return (
+    <Screen title={text.product} scroll={false}>
+      <QueryPlaceholder query={query} skeleton={skeleton} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { api, type Product } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { Button, QueryPlaceholder, Screen } from '@/components';
+import { commonMessages, useMessages } from '@/context';
+import type { ScreenProps } from '@/navigation';
+import { useApiQuery } from '@/services/api';
+import { useOnline } from '@/services/online';
+import { useProductForm } from '../hooks/useProductForm';
+import { messages } from '../messages';
+import { PhotoRail } from '../parts/PhotoRail';
+import { AudienceFields, DetailFields, OptionFields } from '../parts/ProductFields';
+
+export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactElement {
+  const id = route.params?.id;
+  return id ? <ExistingProduct key={id} id={id} /> : <ProductEditor />;
+}
+
+/** The form starts from a fresh read, so that saving does not bring old values back. */
+function ExistingProduct({ id }: { id: string }): ReactElement {
+  const text = useMessages(messages);
+  const query = useApiQuery(api.getProduct, { params: { id } }, { refetchOnMount: 'always' });
+  if (query.data && query.isFetchedAfterMount) return <ProductEditor product={query.data} />;
+  return (
+    <Screen title={text.editProduct} scroll={false}>
+      <QueryPlaceholder query={query} />
+    </Screen>
+  );
+}
+
+function ProductEditor({ product }: { product?: Product }): ReactElement {
+  const text = useMessages(messages);
+  const common = useMessages(commonMessages);
+  const isOnline = useOnline();
+  const { control, photos, submit, isSaving } = useProductForm(product);
+  return (
+    <Screen
+      title={product ? text.editProduct : text.addProduct}
+      footer={
+        <Button
+          label={photos.isUploading ? text.waitingForPhotos : common.save}
+          disabled={!isOnline}
+          loading={isSaving || photos.isUploading}
+          onPress={submit}
+        />
+      }
+    >
+      <PhotoRail photos={photos} />
+      <DetailFields control={control} />
+      <OptionFields control={control} />
+      <AudienceFields control={control} />
+    </Screen>
+  );
+}
