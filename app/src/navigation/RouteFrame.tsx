@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SurfaceName } from '@/constants';
 import { makeStyles, Surface, useTheme } from '@/context';
+import { CrashBoundary } from './CrashBoundary';
 import type { RouteName } from './routes';
 
 /** Screens that keep one look whatever the theme: video is dark, and business is navy. */
@@ -44,7 +45,7 @@ function Page({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.page}>
       {useIsFocused() && <StatusBar style={isDark ? 'light' : 'dark'} />}
-      {children}
+      <CrashBoundary>{children}</CrashBoundary>
     </View>
   );
 }
