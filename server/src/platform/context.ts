@@ -52,8 +52,7 @@ export async function openContext(
     jobs,
     async close() {
       await jobs.stop({ graceful: false });
-      realtime.flush();
-      await realtime.io.of('/').adapter.close();
+      await realtime.close();
       await database.close();
     },
   };

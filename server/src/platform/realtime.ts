@@ -1,11 +1,9 @@
-import type { Socket as NetSocket } from 'node:net';
-
 import type { ClientEvents, ServerEvents } from '@bogosa/contract';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import pg, { type Pool } from 'pg';
+import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 
-import { describeError, type Log } from './log';
+import type { Log } from './log';
+import { linkProcesses } from './process-link';
 
 type Delivery = [room: string, event: keyof ServerEvents, ...payload: unknown[]];
 
@@ -28,8 +26,8 @@ export interface Realtime {
     event: Event,
     ...payload: Parameters<ServerEvents[Event]>
   ): void;
-  /** Passes on what is still waiting for the other processes. */
-  flush(): void;
+  /** Passes on what is still waiting for the other processes, and takes leave of them. */
+  close(): Promise<void>;
 }
 
 export function memberRoom(memberId: string): string {
@@ -62,20 +60,6 @@ function createRelay(io: SocketServer): { add(delivery: Delivery): void; flush()
   };
 }
 
-/**
- * The adapter never gives back a listening connection that has dropped, which would use up the
- * pool one database restart at a time. So it listens on a connection of its own.
- */
-function withOwnListener(pool: Pool, onError: (error: Error) => void): Pool {
-  const connect = async (): Promise<pg.Client> => {
-    const client = new pg.Client(pool.options).on('error', onError);
-    await client.connect();
-    (client.connection.stream as NetSocket).unref();
-    return Object.assign(client, { release: () => client.end() });
-  };
-  return { query: pool.query.bind(pool), connect } as unknown as Pool;
-}
-
 export function createRealtime(pool: Pool | undefined, corsOrigins: string[], log: Log): Realtime {
   const io: SocketServer = new Server({
     serveClient: false,
@@ -85,12 +69,8 @@ export function createRealtime(pool: Pool | undefined, corsOrigins: string[], lo
   const deliver = ([room, event, ...payload]: Delivery): void =>
     void io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
 
-  if (pool) {
-    const errorHandler = (error: Error): unknown =>
-      log.warn('Realtime relay failed', { error: describeError(error) });
-    io.adapter(createAdapter(withOwnListener(pool, errorHandler), { errorHandler }));
-    io.on('relay', (deliveries) => deliveries.forEach(deliver));
-  }
+  const unlink = pool && linkProcesses(io, pool, log);
+  io.on('relay', (deliveries) => deliveries.forEach(deliver));
   const relay = pool && createRelay(io);
 
   return {
@@ -99,6 +79,9 @@ export function createRealtime(pool: Pool | undefined, corsOrigins: string[], lo
       deliver(delivery);
       relay?.add(delivery);
     },
-    flush: () => relay?.flush(),
+    async close() {
+      relay?.flush();
+      await unlink?.();
+    },
   };
 }
