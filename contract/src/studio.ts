@@ -4,10 +4,17 @@ import { productSummarySchema } from './catalog';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown, text } from './fields';
 import { limits } from './limits';
+import type { Localized } from './localized';
 import { VISIBILITIES } from './videos';
 
 export const EARNING_STATUSES = ['pending', 'settled', 'voided'] as const;
 export type EarningStatus = (typeof EARNING_STATUSES)[number];
+
+export const EARNING_STATUS_NAMES: Record<EarningStatus, Localized> = {
+  pending: { en: 'Pending', ko: '확정 대기' },
+  settled: { en: 'Settled', ko: '확정' },
+  voided: { en: 'Voided', ko: '취소' },
+};
 
 /** What can happen to an earning, in the order in which it can happen. */
 export const EARNING_STEPS = ['earned', 'shipped', 'settled', 'voided', 'paid_out'] as const;
@@ -15,6 +22,13 @@ export type EarningStep = (typeof EARNING_STEPS)[number];
 
 export const VOID_REASONS = ['order_cancelled'] as const;
 export type VoidReason = (typeof VOID_REASONS)[number];
+
+export const VOID_REASON_TEXTS: Record<VoidReason, Localized> = {
+  order_cancelled: {
+    en: 'The buyer cancelled before it shipped',
+    ko: '구매자가 배송 전에 주문을 취소했어요',
+  },
+};
 
 export const STUDIO_PERIODS = [7, 30, 90] as const;
 export type StudioPeriod = (typeof STUDIO_PERIODS)[number];

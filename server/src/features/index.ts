@@ -8,6 +8,7 @@ import { feed } from './feed';
 import { media } from './media';
 import { operators } from './operators';
 import { search } from './search';
+import { studio } from './studio';
 import { publishing } from './videos';
 
 /** In the order in which they may depend on one another. */
@@ -22,4 +23,5 @@ export const features: Feature[] = [
   checkout,
   feed,
   search,
+  studio,
 ];

@@ -24,3 +24,8 @@ export function seoulDay(time: Date, daysBefore = 0): string {
     .toISOString()
     .slice(0, 10);
 }
+
+/** What a clock in Seoul shows at a moment, as YYYY-MM-DD HH:mm. */
+export function seoulMinute(time: Date): string {
+  return later(time, SEOUL_OFFSET_MS).toISOString().slice(0, 16).replace('T', ' ');
+}

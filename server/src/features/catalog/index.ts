@@ -5,6 +5,7 @@ export {
   listProducts,
   productNotFound,
   productSummaryColumns,
+  productSummaryJson,
   type ProductSummaryRow,
   readProduct,
   summarizeProduct,

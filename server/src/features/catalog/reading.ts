@@ -1,5 +1,5 @@
 import type { Page, Product, ProductStatus, ProductSummary } from '@bogosa/contract';
-import { and, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import {
   containsText,
@@ -28,6 +28,12 @@ export type ProductSummaryRow = Pick<
   typeof products.$inferSelect,
   keyof typeof productSummaryColumns
 >;
+
+/** The same columns as one JSON object, for subqueries that gather several products. */
+export const productSummaryJson: SQL<ProductSummaryRow> = sql`json_build_object(${sql.join(
+  Object.entries(productSummaryColumns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`),
+  sql`, `,
+)})`;
 
 function statusOf({ hiddenBy, stock }: ProductSummaryRow): ProductStatus {
   if (hiddenBy) return 'hidden';
