@@ -13,6 +13,7 @@ export const FIXED_SURFACES: Partial<Record<RouteName, SurfaceName>> = {
   SignIn: 'navy',
   Code: 'navy',
   Studio: 'navy',
+  StudioVideos: 'navy',
   StudioVideo: 'navy',
   Statement: 'navy',
   Payouts: 'navy',

@@ -34,6 +34,7 @@ export const addresses = {
       SellerHub: 'seller',
       ProductForm: 'seller/product/:id?',
       Studio: 'studio',
+      StudioVideos: { path: 'studio/videos', parse: { days: Number } },
       StudioVideo: { path: 'studio/videos/:id', parse: { days: Number } },
       Statement: 'studio/statement',
       Payouts: 'studio/payouts',

@@ -29,6 +29,7 @@ export type StackRoutes = {
   ProductForm: { id?: string } | undefined;
 
   Studio: undefined;
+  StudioVideos: { days?: number } | undefined;
   StudioVideo: { id: string; days?: number };
   Statement: undefined;
   Payouts: undefined;

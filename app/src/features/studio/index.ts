@@ -1,3 +1,25 @@
-import type { Feature } from '@/navigation';
+import { navigationRef, type Feature } from '@/navigation';
+import { EarningsListener } from './parts/EarningsListener';
+import { PayoutsScreen } from './screens/PayoutsScreen';
+import { StatementScreen } from './screens/StatementScreen';
+import { StudioScreen } from './screens/StudioScreen';
+import { StudioVideoScreen } from './screens/StudioVideoScreen';
+import { StudioVideosScreen } from './screens/StudioVideosScreen';
 
-export const studioFeature: Feature = { screens: {} };
+export { describeUpdate } from './describeUpdate';
+
+export const studioFeature: Feature = {
+  screens: {
+    Studio: StudioScreen,
+    StudioVideos: StudioVideosScreen,
+    StudioVideo: StudioVideoScreen,
+    Statement: StatementScreen,
+    Payouts: PayoutsScreen,
+  },
+  Background: EarningsListener,
+};
+
+/** The studio's screens announce earnings themselves. */
+export function isStudioOpen(): boolean {
+  return (navigationRef.getCurrentRoute()?.name ?? '') in studioFeature.screens;
+}

@@ -21,3 +21,12 @@ export function call<E extends Endpoint>(
 ): Promise<ResponseOf<E>> {
   return request(endpoint, { ...input, ...options });
 }
+
+/** The exact bytes of a call that `produces` a file. Read as text, it would lose its BOM. */
+export function download<E extends Endpoint & { produces: string }>(
+  endpoint: E,
+  ...[input, options]: InputAnd<E, Pick<Request, 'signal' | 'timeout'>>
+): Promise<ArrayBuffer> {
+  const answer = request(endpoint, { ...input, ...options, responseType: 'arraybuffer' });
+  return answer as Promise<ArrayBuffer>;
+}

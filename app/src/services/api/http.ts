@@ -9,7 +9,7 @@ export const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
 
 export interface Request extends Pick<
   AxiosRequestConfig,
-  'signal' | 'timeout' | 'onUploadProgress'
+  'signal' | 'timeout' | 'onUploadProgress' | 'responseType'
 > {
   params?: Record<string, string>;
   query?: unknown;

@@ -1,5 +1,5 @@
 export * from './cache';
-export { call } from './call';
+export { call, download } from './call';
 export * from './errors';
 export * from './hooks';
 export { persistOptions, queryClient } from './queryClient';

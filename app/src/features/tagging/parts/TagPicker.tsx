@@ -7,11 +7,16 @@ import { messages } from '../messages';
 import { Offer } from './Offer';
 import { ProductSearchSheet } from './ProductSearchSheet';
 
+interface TagPickerProps extends TagsProps {
+  /** Opens with the search showing. */
+  startsSearching?: boolean;
+}
+
 /** A video's product tags, with a search to add more. It has its own heading, and no padding. */
-export function TagPicker(tags: TagsProps): ReactElement {
+export function TagPicker({ startsSearching = false, ...tags }: TagPickerProps): ReactElement {
   const text = useMessages(messages);
   const { toggle } = useTagging(tags);
-  const [isSearching, setSearching] = useState(false);
+  const [isSearching, setSearching] = useState(startsSearching);
 
   return (
     <Column>

@@ -1,0 +1,22 @@
+import type { EarningTotals } from '@bogosa/contract';
+import { create } from 'zustand';
+import { onSignOut } from '@/services/session';
+
+/** The newest totals heard of, whether by socket or by request. */
+export const useLiveTotals = create<{ totals?: EarningTotals }>(() => ({}));
+
+export function newerOf<Totals extends EarningTotals | undefined>(
+  held: EarningTotals | undefined,
+  heard: Totals,
+): EarningTotals | Totals {
+  return held && held.version >= (heard?.version ?? 0) ? held : heard;
+}
+
+/** Answers and updates overtake one another, so anything older than what is held is dropped. */
+export function acceptTotals({ pendingKrw, settledKrw, paidOutKrw, version }: EarningTotals): void {
+  useLiveTotals.setState(({ totals }) => ({
+    totals: newerOf(totals, { pendingKrw, settledKrw, paidOutKrw, version }),
+  }));
+}
+
+onSignOut(() => useLiveTotals.setState({ totals: undefined }));

@@ -1,0 +1,55 @@
+import { formatWon, type FunnelProduct } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { Button, Card, Column, Notice, Picture, Row, Tag, Text } from '@/components';
+import { useMessages } from '@/context';
+import { Availability } from '@/features/tagging';
+import { messages } from '../messages';
+import { Stats } from './Stats';
+
+interface ProductFiguresProps {
+  figures: FunnelProduct;
+  /** Absent once the video is removed. */
+  onReplace?: () => void;
+}
+
+export function ProductFigures({ figures, onReplace }: ProductFiguresProps): ReactElement {
+  const text = useMessages(messages);
+  const { product, isTagged } = figures;
+  return (
+    <Card>
+      <Row gap="md">
+        <Picture uri={product.imageUrl} size={48} />
+        <Column grow gap="none">
+          <Text variant="label" numberOfLines={2}>
+            {product.title}
+          </Text>
+          <Row wrap>
+            <Text variant="secondary" tone="muted">
+              {formatWon(product.priceKrw)}
+            </Text>
+            {isTagged ? (
+              <Availability status={product.status} />
+            ) : (
+              <Tag label={text.noLongerTagged} />
+            )}
+          </Row>
+        </Column>
+      </Row>
+      <Stats names={['productClicks', 'orders', 'earnedKrw']} of={figures} />
+      {onReplace && isTagged && product.status !== 'active' && (
+        <Notice
+          tone="warning"
+          message={text.cannotEarn}
+          action={
+            <Button
+              compact
+              label={text.replace}
+              aria-label={text.replaceProduct(product.title)}
+              onPress={onReplace}
+            />
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { formatWon, type StudioPeriod, type StudioVideo } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { Card, Column, Divider, Icon, Row, Text } from '@/components';
+import { space } from '@/constants';
+import { useMessages } from '@/context';
+import { useAppNavigation } from '@/navigation';
+import { useMetricText } from '../hooks/useMetricText';
+import { METRIC_LOOKS, type MetricName } from '../looks';
+import { messages } from '../messages';
+import { VideoIdentity } from './VideoIdentity';
+
+const SHOWN: MetricName[] = ['views', 'avgWatchMs', 'productClicks', 'salesKrw'];
+
+interface VideoCardProps {
+  video: StudioVideo;
+  days: StudioPeriod;
+}
+
+export function VideoCard({ video, days }: VideoCardProps): ReactElement {
+  const text = useMessages(messages);
+  const metricText = useMetricText();
+  const navigation = useAppNavigation();
+  const earned = (
+    <Column gap="none" align="flex-end">
+      <Text variant="strong" weight="800" tone={video.earnedKrw > 0 ? 'gold' : 'muted'}>
+        {formatWon(video.earnedKrw)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {text.metrics.earnedKrw}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <Card
+      style={{ padding: space.md }}
+      onPress={() => navigation.navigate('StudioVideo', { id: video.id, days })}
+    >
+      <VideoIdentity video={video} trailing={earned} />
+      <Divider />
+      <Row wrap justify="space-between">
+        {SHOWN.map((metric) => {
+          const { name, exact, short } = metricText(metric);
+          return (
+            <Row key={metric} gap="xs" role="img" aria-label={`${name} ${exact(video[metric])}`}>
+              <Icon name={METRIC_LOOKS[metric].icon} size={14} tone={METRIC_LOOKS[metric].tone} />
+              <Text variant="label">{short(video[metric])}</Text>
+            </Row>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}

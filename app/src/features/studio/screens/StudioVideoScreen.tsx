@@ -1,0 +1,53 @@
+import { api } from '@bogosa/contract';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { IconButton, QueryView, SectionTitle } from '@/components';
+import { useMessages } from '@/context';
+import type { ScreenProps } from '@/navigation';
+import { useApiQuery } from '@/services/api';
+import { usePolling } from '../hooks/useFreshness';
+import { usePeriod } from '../hooks/useStudio';
+import { messages } from '../messages';
+import { ByProduct } from '../parts/ByProduct';
+import { FunnelCard } from '../parts/FunnelCard';
+import { PeriodPicker } from '../parts/PeriodPicker';
+import { PeriodView } from '../parts/PeriodView';
+import { StudioFrame } from '../parts/StudioFrame';
+import { VideoIdentity } from '../parts/VideoIdentity';
+
+export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVideo'>): ReactElement {
+  const text = useMessages(messages);
+  const { id } = route.params;
+  const [days, setDays] = usePeriod(route.params.days);
+  const query = useApiQuery(
+    api.getFunnel,
+    { params: { id }, query: { days } },
+    { ...usePolling(), placeholderData: keepPreviousData },
+  );
+  const watch = (
+    <IconButton
+      filled
+      icon="play"
+      size={20}
+      tone="primary"
+      label={text.watch}
+      onPress={() => navigation.push('Video', { id })}
+    />
+  );
+
+  return (
+    <StudioFrame title={text.videoFigures}>
+      {query.data && <VideoIdentity video={query.data} trailing={!query.data.isRemoved && watch} />}
+      <PeriodPicker value={days} onChange={setDays} />
+      <QueryView query={query}>
+        {(funnel) => (
+          <PeriodView query={query}>
+            <SectionTitle icon="funnel" tone="info" title={text.funnel} />
+            <FunnelCard metrics={funnel} />
+            <ByProduct funnel={funnel} />
+          </PeriodView>
+        )}
+      </QueryView>
+    </StudioFrame>
+  );
+}
