@@ -142,6 +142,40 @@ CREATE TABLE "stock_moves" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"pair" text,
+	"video_id" uuid,
+	"ends_at" timestamp (3) with time zone,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "conversations_pair_unique" UNIQUE("pair"),
+	CONSTRAINT "dm_or_live" CHECK (case kind when 'dm' then pair is not null else video_id is not null and ends_at is not null end)
+);
+--> statement-breakpoint
+CREATE TABLE "dm_sides" (
+	"conversation_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"peer_id" uuid NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_id" uuid,
+	CONSTRAINT "dm_sides_conversation_id_member_id_pk" PRIMARY KEY("conversation_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"text" text NOT NULL,
+	"product_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_in_order" UNIQUE("conversation_id","seq"),
+	CONSTRAINT "messages_sent_once" UNIQUE("sender_id","client_id","conversation_id")
+);
+--> statement-breakpoint
 CREATE TABLE "cart_items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -237,6 +271,18 @@ CREATE TABLE "refunds" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "refunds_orderId_unique" UNIQUE("order_id"),
 	CONSTRAINT "owed_or_refunded" CHECK (("refunds"."due_at" is null) <> ("refunds"."refunded_at" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"video_id" uuid NOT NULL,
+	"author_id" uuid,
+	"parent_id" uuid,
+	"text" text NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "deleted_is_erased" CHECK (not deleted or (text = '' and author_id is null))
 );
 --> statement-breakpoint
 CREATE TABLE "attributed_sales" (
@@ -474,6 +520,13 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk"
 ALTER TABLE "user_preferences" ADD CONSTRAINT "user_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dm_sides" ADD CONSTRAINT "dm_sides_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dm_sides" ADD CONSTRAINT "dm_sides_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dm_sides" ADD CONSTRAINT "dm_sides_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_items" ADD CONSTRAINT "cart_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_history" ADD CONSTRAINT "order_history_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -482,6 +535,8 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_checkout_id_checkouts_id_fk" FOREIGN
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earning_history" ADD CONSTRAINT "earning_history_earning_id_earnings_id_fk" FOREIGN KEY ("earning_id") REFERENCES "public"."earnings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earning_totals" ADD CONSTRAINT "earning_totals_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earnings" ADD CONSTRAINT "earnings_line_id_attributed_sales_line_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."attributed_sales"("line_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -511,6 +566,7 @@ CREATE INDEX "products_seller_id_id_index" ON "products" USING btree ("seller_id
 CREATE INDEX "products_changed_in_index" ON "products" USING btree ("changed_in");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin (search_grams(search_text));--> statement-breakpoint
 CREATE INDEX "stock_moves_product_id_index" ON "stock_moves" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "dm_sides_member_id_last_message_id_index" ON "dm_sides" USING btree ("member_id","last_message_id");--> statement-breakpoint
 CREATE INDEX "checkouts_buyer_id_id_index" ON "checkouts" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "checkouts_pending" ON "checkouts" USING btree ("buyer_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "checkouts_due_at_index" ON "checkouts" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
@@ -523,6 +579,9 @@ CREATE INDEX "orders_seller_id_status_id_index" ON "orders" USING btree ("seller
 CREATE INDEX "orders_delivers_at_index" ON "orders" USING btree ("delivers_at") WHERE delivers_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "stray_payment" ON "refunds" USING btree ("checkout_id","payment_ref") WHERE order_id is null;--> statement-breakpoint
 CREATE INDEX "refunds_due_at_index" ON "refunds" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "comments_top_level" ON "comments" USING btree ("video_id","id") WHERE parent_id is null;--> statement-breakpoint
+CREATE INDEX "comments_replies" ON "comments" USING btree ("parent_id","id") WHERE parent_id is not null;--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "attributed_sales_order_id_index" ON "attributed_sales" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_ending_per_earning" ON "earning_history" USING btree ("earning_id") WHERE step in ('settled', 'voided');--> statement-breakpoint
 CREATE INDEX "earnings_order_id_index" ON "earnings" USING btree ("order_id");--> statement-breakpoint
