@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
 import { accountCalls } from './accounts';
+import { backOfficeCalls } from './back-office';
 import { cartCalls } from './cart';
 import { catalogCalls } from './catalog';
 import { chatCalls } from './chat';
@@ -40,4 +41,5 @@ export const api = {
   ...reportCalls,
   ...operatorCalls,
   ...moderationCalls,
+  ...backOfficeCalls,
 };

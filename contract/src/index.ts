@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './api';
+export * from './back-office';
 export * from './cart';
 export * from './catalog';
 export * from './chat';

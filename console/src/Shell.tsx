@@ -1,0 +1,71 @@
+import { api } from '@bogosa/contract';
+import { type ReactNode, useSyncExternalStore } from 'react';
+
+import { ActionLog } from './pages/ActionLog';
+import { Payouts } from './pages/Payouts';
+import { Preferences } from './pages/Preferences';
+import { Presets } from './pages/Presets';
+import { Products } from './pages/Products';
+import { Recipes } from './pages/Recipes';
+import { Refunds } from './pages/Refunds';
+import { Renders } from './pages/Renders';
+import { Reports } from './pages/Reports';
+import { Action } from './parts/Action';
+import { LanguageSwitch } from './parts/LanguageSwitch';
+import { call, forgetSession } from './services/api';
+import { common } from './text/common';
+import { useTranslator } from './text/language';
+
+const PAGES = [
+  { hash: '#reports', Page: Reports, title: { en: 'Reports', ko: '신고' } },
+  { hash: '#products', Page: Products, title: { en: 'Products', ko: '상품' } },
+  { hash: '#payouts', Page: Payouts, title: { en: 'Payouts', ko: '정산' } },
+  { hash: '#refunds', Page: Refunds, title: { en: 'Stuck refunds', ko: '지연된 환불' } },
+  { hash: '#renders', Page: Renders, title: { en: 'Failed renders', ko: '실패한 영상 처리' } },
+  { hash: '#preferences', Page: Preferences, title: { en: 'Preference items', ko: '취향 항목' } },
+  { hash: '#presets', Page: Presets, title: { en: 'Presets', ko: '프리셋' } },
+  { hash: '#recipes', Page: Recipes, title: { en: 'Recipes', ko: '레시피' } },
+  { hash: '#log', Page: ActionLog, title: { en: 'Action log', ko: '작업 기록' } },
+] as const;
+
+function onHashChange(notify: () => void): () => void {
+  addEventListener('hashchange', notify);
+  return () => removeEventListener('hashchange', notify);
+}
+
+export function Shell(): ReactNode {
+  const { t } = useTranslator();
+  const hash = useSyncExternalStore(onHashChange, () => location.hash);
+  const current = PAGES.find((page) => page.hash === hash) ?? PAGES[0];
+
+  return (
+    <div className="shell">
+      <header className="sidebar">
+        <p className="brand">{t(common.brand)}</p>
+        <nav>
+          {PAGES.map((page) => (
+            <a
+              key={page.hash}
+              href={page.hash}
+              aria-current={page === current ? 'page' : undefined}
+            >
+              {t(page.title)}
+            </a>
+          ))}
+        </nav>
+        <div className="account">
+          <LanguageSwitch />
+          <Action
+            label={{ en: 'Sign out', ko: '로그아웃' }}
+            look="plain"
+            run={() => call(api.signOutOperator).finally(forgetSession)}
+          />
+        </div>
+      </header>
+      <main className="stack">
+        <h1>{t(current.title)}</h1>
+        <current.Page />
+      </main>
+    </div>
+  );
+}

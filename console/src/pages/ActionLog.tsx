@@ -1,0 +1,41 @@
+import { api, type Localized, type OperatorAction } from '@bogosa/contract';
+import type { ReactNode } from 'react';
+
+import { PagedList } from '../parts/PagedList';
+import { Summary } from '../parts/Summary';
+import { call } from '../services/api';
+import { common } from '../text/common';
+import { useTranslator } from '../text/language';
+
+const ACTIONS: Record<OperatorAction, Localized> = {
+  sign_in: { en: 'Signed in', ko: '로그인' },
+  resolve_report: { en: 'Resolved a report', ko: '신고 처리' },
+  remove_video: { en: 'Removed a video', ko: '영상 삭제' },
+  remove_comment: { en: 'Removed a comment', ko: '댓글 삭제' },
+  hide_product: { en: 'Hid a product', ko: '상품 숨김' },
+  edit_preference_item: { en: 'Edited a preference item', ko: '취향 항목 수정' },
+  save_preset: { en: 'Saved a preset', ko: '프리셋 저장' },
+  save_recipe: { en: 'Saved a recipe', ko: '레시피 저장' },
+  view_payout_account: { en: 'Viewed an account number', ko: '계좌번호 조회' },
+  verify_payout_account: { en: 'Verified a payout account', ko: '정산 계좌 확인' },
+  record_payout: { en: 'Recorded a payout', ko: '지급 기록' },
+  retry_refund: { en: 'Retried a refund', ko: '환불 재시도' },
+  retry_render: { en: 'Retried a render', ko: '영상 처리 재시도' },
+};
+
+export function ActionLog(): ReactNode {
+  const { time } = useTranslator();
+  return (
+    <PagedList
+      queryKey={['actions']}
+      load={(cursor) => call(api.listOperatorActions, { query: { cursor } })}
+      empty={common.none}
+    >
+      {({ action, operatorName, at, targetId }) => (
+        <Summary title={ACTIONS[action]} detail={`${operatorName} · ${time(at)}`}>
+          <code className="muted">{targetId}</code>
+        </Summary>
+      )}
+    </PagedList>
+  );
+}
