@@ -1,3 +1,4 @@
+export * from './chat';
 export * from '../src/platform/http/client';
 export * from './goods';
 export type { TestMember, TestSocket } from './members';

@@ -2,7 +2,9 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { activity } from './activity';
 import { catalog } from './catalog';
+import { chat } from './chat';
 import { checkout } from './checkout';
+import { commenting } from './comments';
 import { creatorEarnings } from './earnings';
 import { feed } from './feed';
 import { media } from './media';
@@ -19,6 +21,8 @@ export const features: Feature[] = [
   catalog,
   publishing,
   activity,
+  commenting,
+  chat,
   creatorEarnings,
   checkout,
   feed,

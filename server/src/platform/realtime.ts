@@ -7,6 +7,12 @@ import { linkProcesses } from './process-link';
 
 type Delivery = [room: string, event: keyof ServerEvents, ...payload: unknown[]];
 
+interface Diversion {
+  roomPrefix: string;
+  event: keyof ServerEvents;
+  take(room: string, ...payload: unknown[]): void;
+}
+
 interface ProcessEvents {
   relay: (deliveries: Delivery[]) => void;
 }
@@ -25,6 +31,12 @@ export interface Realtime {
     room: string,
     event: Event,
     ...payload: Parameters<ServerEvents[Event]>
+  ): void;
+  /** Hands that event, for rooms named with the prefix, to `take` on each process to send itself. */
+  divert<Event extends keyof ServerEvents>(
+    roomPrefix: string,
+    event: Event,
+    take: (room: string, ...payload: Parameters<ServerEvents[Event]>) => void,
   ): void;
   /** Passes on what is still waiting for the other processes, and takes leave of them. */
   close(): Promise<void>;
@@ -66,8 +78,14 @@ export function createRealtime(pool: Pool | undefined, corsOrigins: string[], lo
     maxHttpBufferSize: MAX_PACKET_BYTES,
     cors: { origin: corsOrigins },
   });
-  const deliver = ([room, event, ...payload]: Delivery): void =>
-    void io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
+  const diversions: Diversion[] = [];
+  const deliver = ([room, event, ...payload]: Delivery): void => {
+    const diversion = diversions.find(
+      (each) => each.event === event && room.startsWith(each.roomPrefix),
+    );
+    if (diversion) diversion.take(room, ...payload);
+    else io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
+  };
 
   const unlink = pool && linkProcesses(io, pool, log);
   io.on('relay', (deliveries) => deliveries.forEach(deliver));

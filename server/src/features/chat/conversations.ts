@@ -1,0 +1,120 @@
+import { type Closure, CLOSURE_TEXTS, type Conversation } from '@bogosa/contract';
+import { and, eq, isNotNull, isNull, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import type { Context } from '../../platform/context';
+import { type Db, onlyRow, prepared, type Slots } from '../../platform/db';
+import { newId } from '../../platform/ids';
+import { notFound, Refusal } from '../../platform/refusal';
+import { blocks, isHiddenFrom, requireMember, users, userSummaryColumns } from '../accounts';
+import { videos, visibleTo } from '../videos';
+import { conversations, dmSides } from './tables';
+
+type Id = string | SQLWrapper;
+
+const viewers = alias(users, 'viewers');
+
+function hasBlocked(blockerId: Id, blockedId: Id): SQL<boolean> {
+  return sql`exists (select from ${blocks} where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`;
+}
+
+function closureFor(viewerId: Id, now: Date | SQLWrapper): SQL<Closure | null> {
+  return sql`case
+    when ${conversations.kind} = 'live' then case when ${conversations.endsAt} <= ${now} then 'ended' end
+    when ${hasBlocked(viewerId, users.id)} then 'blocked'
+    when ${hasBlocked(users.id, viewerId)} or ${users.deletedAt} is not null then 'unreachable' end`;
+}
+
+/** The one access rule: a DM is its two members', and a live chat is whoever sees its video's. */
+export function selectConversations(
+  db: Db,
+  viewerId: Id,
+  now: Date | SQLWrapper,
+  condition: SQL | undefined,
+) {
+  return db
+    .select({
+      id: conversations.id,
+      kind: conversations.kind,
+      videoId: conversations.videoId,
+      endsAt: conversations.endsAt,
+      peer: userSummaryColumns,
+      closure: closureFor(viewerId, now),
+    })
+    .from(conversations)
+    .innerJoin(viewers, and(eq(viewers.id, viewerId), isNull(viewers.deletedAt)))
+    .leftJoin(
+      dmSides,
+      and(eq(dmSides.conversationId, conversations.id), eq(dmSides.memberId, viewerId)),
+    )
+    .leftJoin(videos, eq(videos.id, conversations.videoId))
+    .innerJoin(users, eq(users.id, sql`coalesce(${dmSides.peerId}, ${videos.creatorId})`))
+    .where(
+      and(
+        condition,
+        or(isNotNull(dmSides.memberId), visibleTo(viewerId)),
+        not(isHiddenFrom(viewerId, users.id)),
+      ),
+    );
+}
+
+type ConversationRow = Awaited<ReturnType<typeof selectConversations>>[number];
+
+export function presentConversation(viewerId: string, row: ConversationRow): Conversation {
+  const memberIds = row.kind === 'dm' ? [viewerId, row.peer.id].sort() : [row.peer.id];
+  return { ...row, memberIds, endsAt: row.endsAt?.toISOString() ?? null };
+}
+
+const findConversation = prepared(
+  (db, { viewerId, id, now }: Slots<{ viewerId: string; id: string; now: string }>) =>
+    selectConversations(db, viewerId, now, eq(conversations.id, id)),
+);
+
+export async function requireConversation(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  db: Db = ctx.db,
+): Promise<Conversation> {
+  const [row] = await findConversation(db, { viewerId, id, now: ctx.clock.now().toISOString() });
+  if (row) return presentConversation(viewerId, row);
+  throw notFound({ en: "This conversation isn't available", ko: '볼 수 없는 대화예요' });
+}
+
+export function refuseIfClosed({ closure }: Conversation): void {
+  if (closure) throw new Refusal(closure === 'ended' ? 409 : 403, closure, CLOSURE_TEXTS[closure]);
+}
+
+export async function startConversation(
+  ctx: Context,
+  memberId: string,
+  peerId: string,
+): Promise<Conversation> {
+  if (memberId === peerId) {
+    throw new Refusal(400, 'own_account', {
+      en: "You can't message yourself",
+      ko: '나에게는 메시지를 보낼 수 없어요',
+    });
+  }
+  await requireMember(ctx.db, peerId);
+  const pair = [memberId, peerId].sort().join();
+  return ctx.transaction(async (tx) => {
+    const { id } = onlyRow(
+      await tx
+        .insert(conversations)
+        .values({ id: newId(), kind: 'dm', pair, createdAt: ctx.clock.now() })
+        .onConflictDoUpdate({ target: conversations.pair, set: { kind: 'dm' } })
+        .returning({ id: conversations.id }),
+    );
+    await tx
+      .insert(dmSides)
+      .values([
+        { conversationId: id, memberId, peerId },
+        { conversationId: id, memberId: peerId, peerId: memberId },
+      ])
+      .onConflictDoNothing();
+    const conversation = await requireConversation(ctx, memberId, id, tx);
+    refuseIfClosed(conversation);
+    return conversation;
+  });
+}

@@ -1,0 +1,112 @@
+import type { Message, Page } from '@bogosa/contract';
+import { and, desc, eq, gt, isNull, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import { type Db, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import { notFound } from '../../platform/refusal';
+import { isHiddenFrom, users, userSummaryColumns } from '../accounts';
+import { products, productSummaryColumns, summarizeProduct } from '../catalog';
+import { requireConversation } from './conversations';
+import { conversations, messages } from './tables';
+
+const PAST_EVERY_SEQ = 2 ** 31 - 1;
+
+export function notReportedBy(viewerId: string | SQLWrapper): SQL {
+  return sql`not ${isHiddenFrom(viewerId, messages.id)} and not ${isHiddenFrom(viewerId, messages.senderId)}`;
+}
+
+const selectMessages = (db: Db) =>
+  db
+    .select({
+      id: messages.id,
+      conversationId: messages.conversationId,
+      kind: conversations.kind,
+      seq: messages.seq,
+      clientId: messages.clientId,
+      senderId: messages.senderId,
+      sender: userSummaryColumns,
+      text: messages.text,
+      product: productSummaryColumns,
+      createdAt: messages.createdAt,
+    })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .innerJoin(users, eq(users.id, messages.senderId))
+    .leftJoin(products, and(eq(products.id, messages.productId), isNull(products.hiddenBy)));
+
+function present(row: Awaited<ReturnType<typeof selectMessages>>[number]): Message {
+  const product = row.product && summarizeProduct(row.product);
+  return { ...row, product, createdAt: row.createdAt.toISOString() };
+}
+
+const findByIds = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+  selectMessages(db).where(sql`${messages.id} = any(${ids}::uuid[])`),
+);
+
+export async function loadMessages(db: Db, ids: string[]): Promise<Message[]> {
+  return (await findByIds(db, { ids })).map(present);
+}
+
+type Sent = Pick<Message, 'conversationId' | 'senderId' | 'clientId'>;
+
+const findSent = prepared((db, { conversationId, senderId, clientId }: Slots<Sent>) =>
+  selectMessages(db).where(
+    and(
+      eq(messages.senderId, senderId),
+      eq(messages.clientId, clientId),
+      eq(messages.conversationId, conversationId),
+    ),
+  ),
+);
+
+export async function loadSent(db: Db, sent: Sent): Promise<Message[]> {
+  return (await findSent(db, sent)).map(present);
+}
+
+const findBetween = prepared(
+  (
+    db,
+    {
+      viewerId,
+      id,
+      after,
+      before,
+    }: Slots<{ viewerId: string; id: string; after: number; before: number }>,
+  ) =>
+    selectMessages(db)
+      .where(
+        and(
+          eq(messages.conversationId, id),
+          gt(messages.seq, after),
+          lt(messages.seq, before),
+          notReportedBy(viewerId),
+        ),
+      )
+      .orderBy(desc(messages.seq))
+      .limit(PAGE_LIMIT),
+);
+
+export async function listMessages(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  { after, cursor }: { after?: string; cursor?: string },
+): Promise<Page<Message>> {
+  await requireConversation(ctx, viewerId, id);
+  const range = { after: Number(after ?? 0), before: Number(cursor ?? PAST_EVERY_SEQ) };
+  const rows = await findBetween(ctx.db, { viewerId, id, ...range });
+  const { items, nextCursor } = pageOf(rows.map(present));
+  return { items, nextCursor: nextCursor && String(items.at(-1)?.seq) };
+}
+
+export async function requireVisibleMessage(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  db: Db = ctx.db,
+): Promise<Message> {
+  const [row] = await selectMessages(db).where(and(eq(messages.id, id), notReportedBy(viewerId)));
+  if (!row) throw notFound();
+  await requireConversation(ctx, viewerId, row.conversationId, db);
+  return present(row);
+}

@@ -1,0 +1,88 @@
+import {
+  type Conversation,
+  limits,
+  type Message,
+  type OutgoingMessage,
+  SECOND_MS,
+} from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
+
+import { takeAllowance } from '../../platform/allowance';
+import type { Context } from '../../platform/context';
+import { onlyRow, preparedSql, type Tx } from '../../platform/db';
+import { newId } from '../../platform/ids';
+import { memberRoom } from '../../platform/realtime';
+import { isHiddenFrom } from '../accounts';
+import { refuseIfClosed, requireConversation } from './conversations';
+import { loadSent } from './history';
+import { liveRoom } from './live-rooms';
+
+const lockConversation = preparedSql<{ id: string }>(
+  ({ id }) => sql`select from conversations where id = ${id} for no key update`,
+);
+
+type NewMessage = Required<OutgoingMessage> & { id: string; senderId: string; createdAt: Date };
+
+/** Gives the members of a DM who are to hear of it: not one who has reported the sender. */
+const store = preparedSql<NewMessage, { member_id: string }>(
+  ({ id, conversationId, senderId, clientId, text, productId, createdAt }) => sql`
+    with numbered as (
+      update conversations set last_seq = last_seq + 1 where id = ${conversationId} returning last_seq
+    ), stored as (
+      insert into messages (id, conversation_id, seq, sender_id, client_id, text, product_id, created_at)
+      values (${id}, ${conversationId}, (select last_seq from numbered), ${senderId}, ${clientId},
+        ${text}, (select id from products where id = ${productId}), ${createdAt})
+    ), sides as (
+      update dm_sides set last_message_id = ${id},
+        read_seq = case when member_id = ${senderId} then (select last_seq from numbered) else read_seq end
+      where conversation_id = ${conversationId} returning member_id
+    )
+    select member_id from sides where not ${isHiddenFrom(sql`sides.member_id`, senderId)}`,
+);
+
+/** A refusal by the room rolls the transaction back, which returns the member's turn. */
+async function takeLiveTurn(
+  tx: Tx,
+  now: Date,
+  senderId: string,
+  room: Conversation,
+): Promise<void> {
+  const { liveGapMs, roomPerSecond } = limits.chat;
+  await takeAllowance(tx, now, { key: `live-sender:${senderId}`, limit: 1, windowMs: liveGapMs });
+  await takeAllowance(tx, now, {
+    key: `live-room:${room.id}`,
+    limit: roomPerSecond,
+    windowMs: SECOND_MS,
+  });
+}
+
+/** Stores a message, then delivers it. A repeated `clientId` gives the first and delivers nothing. */
+export async function sendMessage(
+  ctx: Context,
+  senderId: string,
+  outgoing: OutgoingMessage,
+): Promise<Message> {
+  const { conversationId, clientId, text } = outgoing;
+  const sent = { conversationId, senderId, clientId };
+  const conversation = await requireConversation(ctx, senderId, conversationId);
+  const isLive = conversation.kind === 'live';
+
+  return ctx.transaction(async (tx) => {
+    await lockConversation(tx, { id: conversationId });
+    const [earlier] = await loadSent(tx, sent);
+    if (earlier) return earlier;
+
+    refuseIfClosed(conversation);
+    const createdAt = ctx.clock.now();
+    if (isLive) await takeLiveTurn(tx, createdAt, senderId, conversation);
+    const productId = isLive ? null : (outgoing.productId ?? null);
+    const hearers = await store(tx, { ...sent, id: newId(), text, productId, createdAt });
+    const message = onlyRow(await loadSent(tx, sent));
+
+    const rooms = isLive
+      ? [liveRoom(conversationId)]
+      : hearers.map((side) => memberRoom(side.member_id));
+    tx.afterCommit(() => rooms.forEach((room) => ctx.realtime.emit(room, 'message:new', message)));
+    return message;
+  });
+}

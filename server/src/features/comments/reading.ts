@@ -1,0 +1,172 @@
+import { type Comment, limits, type Page, type Reply } from '@bogosa/contract';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lt,
+  not,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { MAX, NIL } from 'uuid';
+
+import { type Db, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import { notFound, type Refusal } from '../../platform/refusal';
+import { hiddenItems, isHiddenFrom, users, userSummaryColumns } from '../accounts';
+import { requireVisibleVideo, videos, visibleTo } from '../videos';
+import { comments } from './tables';
+
+type Id = string | SQLWrapper;
+type PageAfter = { viewerId: string; id: string; cursor: string };
+
+const replies = alias(comments, 'replies');
+
+export function commentNotFound(): Refusal {
+  return notFound({ en: 'This comment is no longer here', ko: '사라진 댓글이에요' });
+}
+
+function notReportedBy(viewerId: Id, row: { id: SQLWrapper; authorId: SQLWrapper }): SQL {
+  return sql`not ${isHiddenFrom(viewerId, row.id)} and not ${isHiddenFrom(viewerId, row.authorId)}`;
+}
+
+const repliesShownTo = (db: Db, viewerId: Id) =>
+  db
+    .select({ id: replies.id })
+    .from(replies)
+    .where(and(eq(replies.parentId, comments.id), notReportedBy(viewerId, replies)));
+
+/** The stored count, unless the viewer has reported something that it might include. */
+function replyCountFor(db: Db, viewerId: Id): SQL<number> {
+  const reports = db
+    .select({ id: hiddenItems.targetId })
+    .from(hiddenItems)
+    .where(
+      and(eq(hiddenItems.userId, viewerId), inArray(hiddenItems.targetType, ['comment', 'user'])),
+    );
+  return sql`case when ${comments.replyCount} > 0 and exists ${reports}
+    then (select count(*)::int from ${repliesShownTo(db, viewerId)} shown)
+    else ${comments.replyCount} end`;
+}
+
+const commentColumns = {
+  id: comments.id,
+  videoId: comments.videoId,
+  authorId: comments.authorId,
+  author: userSummaryColumns,
+  parentId: comments.parentId,
+  text: comments.text,
+  deleted: comments.deleted,
+  createdAt: comments.createdAt,
+};
+const isAuthor = eq(users.id, comments.authorId);
+
+const selectComments = (db: Db) =>
+  db.select(commentColumns).from(comments).leftJoin(users, isAuthor);
+
+function present(row: Awaited<ReturnType<typeof selectComments>>[number]): Reply {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+const findThreads = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
+  db
+    .select({
+      ...commentColumns,
+      replyCount: replyCountFor(db, viewerId),
+      replyIds: sql<string[]>`array${repliesShownTo(db, viewerId)
+        .orderBy(asc(replies.id))
+        .limit(limits.comment.repliesShown)}::text[]`,
+    })
+    .from(comments)
+    .leftJoin(users, isAuthor)
+    .where(
+      and(
+        eq(comments.videoId, id),
+        isNull(comments.parentId),
+        lt(comments.id, cursor),
+        notReportedBy(viewerId, comments),
+        or(not(comments.deleted), sql`${replyCountFor(db, viewerId)} > 0`),
+      ),
+    )
+    .orderBy(desc(comments.id))
+    .limit(PAGE_LIMIT),
+);
+
+const findByIds = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+  selectComments(db)
+    .where(sql`${comments.id} = any(${ids}::uuid[])`)
+    .orderBy(asc(comments.id)),
+);
+
+export async function loadComments(db: Db, ids: string[]): Promise<Reply[]> {
+  return ids.length > 0 ? (await findByIds(db, { ids })).map(present) : [];
+}
+
+export async function listComments(
+  db: Db,
+  viewerId: string,
+  { videoId, cursor = MAX }: { videoId: string; cursor?: string },
+): Promise<Page<Comment>> {
+  await requireVisibleVideo(db, viewerId, videoId);
+  const { items, nextCursor } = pageOf(await findThreads(db, { viewerId, id: videoId, cursor }));
+  const firstReplies = await loadComments(
+    db,
+    items.flatMap((thread) => thread.replyIds),
+  );
+  return {
+    items: items.map(({ replyIds, replyCount, ...thread }) => ({
+      ...present(thread),
+      replyCount,
+      replies: firstReplies.filter((reply) => replyIds.includes(reply.id)),
+    })),
+    nextCursor,
+  };
+}
+
+const findVisible = prepared((db, { viewerId, id }: Slots<{ viewerId: string; id: string }>) =>
+  db
+    .select({
+      id: comments.id,
+      videoId: comments.videoId,
+      authorId: comments.authorId,
+      parentId: comments.parentId,
+    })
+    .from(comments)
+    .innerJoin(videos, eq(videos.id, comments.videoId))
+    .where(and(eq(comments.id, id), visibleTo(viewerId), notReportedBy(viewerId, comments))),
+);
+
+export async function requireVisibleComment(
+  db: Db,
+  viewerId: string,
+  id: string,
+): Promise<Pick<Reply, 'id' | 'videoId' | 'authorId' | 'parentId'>> {
+  const [comment] = await findVisible(db, { viewerId, id });
+  if (!comment) throw commentNotFound();
+  return comment;
+}
+
+const findReplies = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
+  selectComments(db)
+    .where(
+      and(eq(comments.parentId, id), gt(comments.id, cursor), notReportedBy(viewerId, comments)),
+    )
+    .orderBy(asc(comments.id))
+    .limit(PAGE_LIMIT),
+);
+
+export async function listReplies(
+  db: Db,
+  viewerId: string,
+  id: string,
+  cursor: string = NIL,
+): Promise<Page<Reply>> {
+  await requireVisibleComment(db, viewerId, id);
+  return pageOf((await findReplies(db, { viewerId, id, cursor })).map(present));
+}
