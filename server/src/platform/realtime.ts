@@ -93,6 +93,7 @@ export function createRealtime(pool: Pool | undefined, corsOrigins: string[], lo
 
   return {
     io,
+    divert: (roomPrefix, event, take) => void diversions.push({ roomPrefix, event, take }),
     emit(...delivery) {
       deliver(delivery);
       relay?.add(delivery);

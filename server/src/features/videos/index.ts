@@ -16,6 +16,7 @@ export { likes, productTags, videos, videoStats } from './tables';
 export { listPresets, listRecipes, savePreset, saveRecipe } from './templates';
 export {
   listedFor,
+  lockOwnVideo,
   requireVisibleVideo,
   videoNotFound,
   type VideoRow,
