@@ -7,3 +7,4 @@ export * from './shop';
 export * from './events';
 export * from './videos';
 export * from './orders';
+export * from './earnings';

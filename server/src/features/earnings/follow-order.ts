@@ -12,10 +12,18 @@ type Move =
   | { step: 'voided'; ending: 'voided'; reason: VoidReason };
 
 type MoveValues = Record<'orderId' | 'at' | 'step', string> &
-  Record<'ending' | 'settlesBy' | 'reason', string | null>;
+  Record<'ending' | 'settlesBy' | 'reason', string | null> & { creatorIds: string[] };
+
+// A statement of its own, so that the next one starts from the rows as they are once locked.
+const lockCreators = preparedSql<{ orderId: string }, { id: string }>(
+  ({ orderId }) => sql`
+    select creator_id as id from earning_totals
+    where creator_id = any(array(select creator_id from attributed_sales where order_id = ${orderId}))
+    order by creator_id for no key update`,
+);
 
 const moveStatement = preparedSql<MoveValues, CreatorUpdate>(
-  ({ orderId, at, step, ending, settlesBy, reason }) => sql`
+  ({ orderId, creatorIds, at, step, ending, settlesBy, reason }) => sql`
     with moved as (
       update earnings set status = coalesce(${ending}::text, status), void_reason = ${reason},
         settles_by = coalesce(settles_by, ${settlesBy}::timestamptz)
@@ -24,16 +32,12 @@ const moveStatement = preparedSql<MoveValues, CreatorUpdate>(
     ), history as (
       insert into earning_history (earning_id, step, at)
       select id, ${step}::text, ${at}::timestamptz from moved
-    ), locked as (
-      select creator_id from earning_totals
-      where creator_id = any(array(
-        select creator_id from attributed_sales where order_id = ${orderId}))
-      order by creator_id for no key update
     ), sums as (
       select creator_id,
         coalesce(sum(amount_krw) filter (where status <> 'pending'), 0) as ended_krw,
         coalesce(sum(amount_krw) filter (where status = 'settled'), 0) as settled_krw
-      from locked left join moved using (creator_id) group by creator_id
+      from unnest(${creatorIds}::uuid[]) as creator_id left join moved using (creator_id)
+      group by creator_id
     ), totals as (
       update earning_totals as totals set pending_krw = totals.pending_krw - sums.ended_krw,
         settled_krw = totals.settled_krw + sums.settled_krw, version = totals.version + 1
@@ -57,8 +61,10 @@ const takeSalesOff = preparedSql<{ orderId: string }>(
 );
 
 async function moveEarnings(ctx: Context, tx: Tx, orderId: string, move: Move): Promise<void> {
+  const creatorIds = (await lockCreators(tx, { orderId })).map(({ id }) => id);
+  if (creatorIds.length === 0) return;
   const at = ctx.clock.now().toISOString();
-  const values = { orderId, at, ending: null, settlesBy: null, reason: null, ...move };
+  const values = { orderId, creatorIds, at, ending: null, settlesBy: null, reason: null, ...move };
   announce(ctx, tx, await moveStatement(tx, values));
 }
 

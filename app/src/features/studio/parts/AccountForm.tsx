@@ -1,6 +1,6 @@
 import type { PayoutAccount } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Button, Chip, Column, FormField, Notice, Row } from '@/components';
+import { Button, Chip, ChipRow, Column, FormField, Notice, Row } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { moneyMessages } from '../moneyMessages';
@@ -27,7 +27,7 @@ export function AccountForm({ current, onDone }: AccountFormProps): ReactElement
       {current?.verified && <Notice tone="warning" message={text.changeWarning} />}
       <Column gap="xs">
         <FormField control={control} name="bankName" label={text.bank} autoCorrect={false} />
-        <Row wrap style={{ rowGap: 0 }}>
+        <ChipRow role="radiogroup">
           {text.banks.map((bank) => (
             <Chip
               key={bank}
@@ -37,7 +37,7 @@ export function AccountForm({ current, onDone }: AccountFormProps): ReactElement
               onPress={() => pickBank(bank)}
             />
           ))}
-        </Row>
+        </ChipRow>
       </Column>
       <FormField
         control={control}

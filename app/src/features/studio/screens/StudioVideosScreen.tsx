@@ -1,6 +1,6 @@
 import { api, VIDEO_SORTS, type VideoSort } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Chip, PagedList, Row } from '@/components';
+import { Chip, ChipRow, PagedList } from '@/components';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiList } from '@/services/api';
@@ -25,7 +25,7 @@ export function StudioVideosScreen({
   const header = (
     <ListHeader>
       <PeriodPicker value={days} onChange={setDays} />
-      <Row wrap role="radiogroup" aria-label={text.sortBy} style={{ rowGap: 0 }}>
+      <ChipRow role="radiogroup" aria-label={text.sortBy}>
         {VIDEO_SORTS.map((option) => (
           <Chip
             key={option}
@@ -36,7 +36,7 @@ export function StudioVideosScreen({
             onPress={() => setSort(option)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </ListHeader>
   );
 

@@ -1,0 +1,90 @@
+import { ORDER_STATUSES } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
+
+import { type Check, IS_CANCELLED } from './check';
+
+// An order only ever moves to a status further down this list.
+const STATUS_PLACE = sql`array_position(${`{${ORDER_STATUSES.join()}}`}::text[], status)`;
+
+export const stockChecks: Check[] = [
+  {
+    name: 'stock',
+    recorded: sql`select id, stock from products where stock <> 0`,
+    recomputed: sql`
+      select product_id, sum(units) from stock_moves group by product_id having sum(units) <> 0`,
+  },
+  {
+    name: 'units held by an order',
+    recorded: sql`
+      select concat_ws('/', order_id, product_id), -sum(units) from stock_moves
+      where order_id is not null group by order_id, product_id having sum(units) <> 0`,
+    recomputed: sql`
+      select concat_ws('/', order_id, product_id), sum(qty)
+      from order_lines join orders on orders.id = order_id
+      where not ${IS_CANCELLED} group by order_id, product_id`,
+  },
+];
+
+export const orderChecks: Check[] = [
+  {
+    name: 'order total',
+    recorded: sql`select id, total_krw from orders`,
+    recomputed: sql`
+      select order_id, sum(unit_price_krw::bigint * qty) from order_lines group by order_id`,
+  },
+  {
+    name: 'checkout total',
+    recorded: sql`select id, total_krw from checkouts`,
+    recomputed: sql`select checkout_id, sum(total_krw) from orders group by checkout_id`,
+  },
+  {
+    name: 'order status',
+    recorded: sql`select id, status from orders`,
+    recomputed: sql`
+      select distinct on (order_id) order_id, status from order_history
+      order by order_id, ${STATUS_PLACE} desc`,
+  },
+  {
+    name: 'paid order',
+    recorded: sql`select id, 'paid' from orders where paid_at is not null`,
+    recomputed: sql`
+      select orders.id, 'paid' from orders join checkouts on checkouts.id = checkout_id
+      where checkouts.status = 'paid'`,
+  },
+  {
+    name: 'refund',
+    recorded: sql`
+      select order_id, concat(amount_krw, case when refunded_at is null then ' owed' else ' made' end)
+      from refunds where order_id is not null`,
+    recomputed: sql`
+      select orders.id,
+        concat(orders.total_krw, case orders.status when 'cancelled' then ' owed' else ' made' end)
+      from orders join checkouts on checkouts.id = checkout_id
+      where ${IS_CANCELLED} and payment_ref is not null`,
+  },
+];
+
+/** The local provider's books against ours, leaving out what is still on its way between them. */
+export const testPaymentChecks: Check[] = [
+  {
+    name: 'test payment',
+    recorded: sql`
+      select checkouts.id, total_krw from checkouts join local_payments using (payment_ref)
+      where checkout_id = checkouts.id and local_payments.due_at is null`,
+    recomputed: sql`
+      select checkout_id, amount_krw from local_payments as taken
+      where status = 'success' and due_at is null and not exists (
+        select from refunds where order_id is null
+          and (checkout_id, payment_ref) = (taken.checkout_id, taken.payment_ref))`,
+  },
+  {
+    name: 'test refund',
+    recorded: sql`
+      select id::text, refunds.amount_krw
+      from refunds join local_payments using (checkout_id, payment_ref)
+      where refunded_at is not null`,
+    recomputed: sql`
+      select idempotency_key, amount_krw from local_refunds
+      where idempotency_key not in (select id::text from refunds where refunded_at is null)`,
+  },
+];
