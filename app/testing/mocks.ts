@@ -28,3 +28,4 @@ jest.mock('@expo/vector-icons/Ionicons', () =>
 );
 // React Navigation's stack trips a deprecation notice in React Native on every import.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
+jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: jest.fn() }));

@@ -1,25 +1,31 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { commonMessages, useMessages } from '@/context';
+import { commonMessages, currentLanguage } from '@/context';
 import { confirm } from './confirm';
+
+function confirmDiscard(): Promise<boolean> {
+  const text = commonMessages[currentLanguage()];
+  return confirm({
+    title: text.discardTitle,
+    message: text.discardMessage,
+    confirmLabel: text.discard,
+    cancelLabel: text.keepEditing,
+    destructive: true,
+  });
+}
+
+/** Closes a sheet, asking first if that would lose what was typed into it. */
+export async function closeUnlessUnsaved(unsaved: boolean, close: () => void): Promise<void> {
+  if (!unsaved || (await confirmDiscard())) close();
+}
 
 /** Asks before unsaved input is left behind. Call the result once saved, then leave freely. */
 export function useDiscardGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
-  const text = useMessages(commonMessages);
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const mayLeave =
-      released.current ||
-      (await confirm({
-        title: text.discardTitle,
-        message: text.discardMessage,
-        confirmLabel: text.discard,
-        cancelLabel: text.keepEditing,
-        destructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return useCallback(() => {

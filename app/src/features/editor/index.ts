@@ -1,3 +1,12 @@
 import type { Feature } from '@/navigation';
+import { RenderWatcher } from './parts/RenderWatcher';
+import { DraftsScreen } from './screens/DraftsScreen';
+import { EditorScreen } from './screens/EditorScreen';
+import { PublishScreen } from './screens/PublishScreen';
 
-export const editorFeature: Feature = { screens: {} };
+export { OwnVideoSheet } from './parts/OwnVideoSheet';
+
+export const editorFeature: Feature = {
+  screens: { Editor: EditorScreen, Publish: PublishScreen, Drafts: DraftsScreen },
+  Background: RenderWatcher,
+};

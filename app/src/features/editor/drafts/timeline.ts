@@ -1,0 +1,52 @@
+import { finishedMs, type Subtitle } from '@bogosa/contract';
+
+import { lengthOf, lookOf, type Draft, type DraftClip } from './draft';
+
+export interface Spot {
+  index: number;
+  clip: DraftClip;
+  /** The time within the clip's own file. */
+  sourceMs: number;
+}
+
+type Cut = Pick<Draft, 'clips' | 'preset'>;
+
+/** When the clip at `index` begins on the finished video. */
+export function offsetOf(cut: Cut, index: number): number {
+  return finishedMs(cut.clips.slice(0, index), lookOf(cut).speed);
+}
+
+/** Which frame of which clip the finished video shows at a moment. */
+export function spotAt(cut: Cut, ms: number): Spot | undefined {
+  const index = cut.clips.filter((_, each) => offsetOf(cut, each) <= ms).length - 1;
+  const clip = cut.clips[index];
+  if (!clip) return undefined;
+  const sourceMs = clip.startMs + (ms - offsetOf(cut, index)) * lookOf(cut).speed;
+  return { index, clip, sourceMs: Math.round(Math.min(sourceMs, clip.endMs)) };
+}
+
+const NEW_LINE_MS = 3000;
+
+/** An empty subtitle at the playhead, or after the lines that are already there. */
+export function newLineAt(draft: Draft, playheadMs: number): Subtitle {
+  const lengthMs = lengthOf(draft);
+  const freeMs = draft.subtitles.reduce(
+    (ms, line) => (line.startMs <= ms && ms < line.endMs ? line.endMs : ms),
+    Math.floor(playheadMs / 100) * 100,
+  );
+  const startMs = freeMs < lengthMs ? freeMs : Math.max(0, lengthMs - NEW_LINE_MS);
+  return { startMs, endMs: Math.min(startMs + NEW_LINE_MS, lengthMs), text: '' };
+}
+
+/** Seconds to a tenth, as the editor shows every time. */
+export function formatSeconds(ms: number): string {
+  return (ms / 1000).toFixed(1);
+}
+
+const TYPED_TIME = /^(?:(\d+):)?(\d+\.?\d*|\.\d+) ?(?:s|초)?$/;
+
+/** Reads `3`, `2.5`, `2,5`, `3초` or `1:05` as milliseconds, and anything else as NaN. */
+export function parseSeconds(typed: string): number {
+  const [, minutes = 0, seconds] = TYPED_TIME.exec(typed.trim().replace(',', '.')) ?? [];
+  return Math.round((Number(minutes) * 60 + Number(seconds)) * 1000);
+}

@@ -1,0 +1,74 @@
+import { create } from 'zustand';
+import { isRefusal } from '@/services/api';
+import { onSignOut } from '@/services/session';
+import { uploadMedia } from '@/services/upload';
+import { clipUri } from '../device/clipStore';
+import { withClip, type Draft, type DraftClip } from './draft';
+import { changeDraft, findDraft } from './store';
+
+/** The share of each draft's bytes that the server has, while its clips go up. */
+export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
+
+const underway = new Map<string, AbortController>();
+
+export function cancelUpload(draftId: string): void {
+  underway.get(draftId)?.abort();
+}
+
+onSignOut(() => underway.forEach((upload) => upload.abort()));
+
+export class Cancelled extends Error {}
+
+function bytesOf(clips: DraftClip[]): number {
+  return clips.reduce((sum, clip) => sum + clip.sizeBytes, 0);
+}
+
+function latest(draftId: string): Draft {
+  const draft = findDraft(draftId);
+  if (!draft) throw new Cancelled();
+  return draft;
+}
+
+/** Each clip's id is saved as soon as it is known, so nothing is sent twice, even after a restart. */
+async function uploadClips(draftId: string, signal: AbortSignal): Promise<Draft> {
+  for (;;) {
+    const draft = latest(draftId);
+    const next = draft.clips.find((clip) => !clip.mediaId);
+    const sentBytes = bytesOf(draft.clips.filter((clip) => clip.mediaId));
+    const onProgress = (fraction: number): void => {
+      const bytes = sentBytes + fraction * (next?.sizeBytes ?? 0);
+      useUploadProgress.setState({ [draftId]: bytes / bytesOf(draft.clips) });
+    };
+    onProgress(0);
+    if (!next) return draft;
+
+    const file = { uri: await clipUri(next.fileName), mimeType: next.mimeType };
+    const { id: mediaId } = await uploadMedia(file, { onProgress, signal });
+    changeDraft(draftId, ({ clips }) => ({ clips: withClip(clips, next.fileName, { mediaId }) }));
+  }
+}
+
+/** Makes a call that needs the draft's clips on the server. Rejects with `Cancelled` if called off. */
+export async function withUploadedClips<Answer>(
+  draftId: string,
+  send: (draft: Draft, signal: AbortSignal) => Promise<Answer>,
+): Promise<Answer> {
+  cancelUpload(draftId);
+  const upload = new AbortController();
+  underway.set(draftId, upload);
+  const { signal } = upload;
+  const attempt = async (): Promise<Answer> => send(await uploadClips(draftId, signal), signal);
+
+  try {
+    return await attempt().catch((error: unknown) => {
+      // The server clears clips that lie unused, so an old draft has to send them again.
+      if (!isRefusal(error) || error.code !== 'media_missing') throw error;
+      changeDraft(draftId, ({ clips }) => ({
+        clips: clips.map((clip) => ({ ...clip, mediaId: undefined })),
+      }));
+      return attempt();
+    });
+  } catch (error) {
+    throw signal.aborted ? new Cancelled() : error;
+  }
+}

@@ -1,0 +1,54 @@
+import { VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components';
+import { space } from '@/constants';
+import { useMessages } from '@/context';
+import { useClipPlayback, type Playback } from '../hooks/useClipPlayback';
+import { useClipUri } from '../hooks/useFootage';
+import { messages } from '../messages';
+
+interface ClipPlayerProps extends Omit<Playback, 'uri'> {
+  fileName: string;
+  /** The next clip waits unseen on its first frame, so that the cut to it is instant. */
+  isShown: boolean;
+}
+
+export function ClipPlayer({ fileName, isShown, ...playback }: ClipPlayerProps): ReactElement {
+  const text = useMessages(messages);
+  const uri = useClipUri(fileName);
+  return (
+    <View
+      aria-hidden={!isShown}
+      style={[StyleSheet.absoluteFill, styles.centred, !isShown && styles.unseen]}
+    >
+      {uri ? <Footage uri={uri} {...playback} /> : null}
+      {uri === null && (
+        <Text variant="caption" tone="onMedia" align="center" style={styles.lost}>
+          {text.clipLost}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Footage(playback: Playback): ReactElement {
+  return (
+    <VideoView
+      player={useClipPlayback(playback)}
+      contentFit="contain"
+      nativeControls={false}
+      playsInline
+      // Android's default surface can be neither stacked nor filtered.
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+  unseen: { opacity: 0 },
+  video: { width: '100%', height: '100%' },
+  lost: { padding: space.sm },
+});

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { radius, TOUCH_TARGET } from '@/constants';
+import { makeStyles, useMessages } from '@/context';
+import { formatSeconds } from '../drafts/timeline';
+import { messages } from '../messages';
+
+export interface Thumb {
+  label: string;
+  ms: number;
+  onChange: (ms: number) => void;
+}
+
+interface TimeSliderProps {
+  maxMs: number;
+  /** One picks a moment; two pick a range. */
+  thumbs: [Thumb] | [Thumb, Thumb];
+}
+
+const THUMB = 20;
+const STEP_MS = 100;
+const SCREEN_READER_STEP_MS = 500;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function TimeSlider({ maxMs, thumbs }: TimeSliderProps): ReactElement {
+  const styles = useStyles();
+  const text = useMessages(messages);
+  const [width, setWidth] = useState(0);
+  const travel = Math.max(1, width - THUMB);
+  const offsetOf = (ms: number): number => Math.min(1, ms / Math.max(1, maxMs)) * travel;
+  const move = (thumb: Thumb, ms: number): void => thumb.onChange(Math.max(0, Math.min(maxMs, ms)));
+  const [first, second] = thumbs;
+
+  const moveNearest = ({ x }: { x: number }): void => {
+    const ms = Math.round((((x - THUMB / 2) / travel) * maxMs) / STEP_MS) * STEP_MS;
+    move(second && ms > (first.ms + second.ms) / 2 ? second : first, ms);
+  };
+  const gesture = Gesture.Race(
+    Gesture.Pan().runOnJS(true).activeOffsetX([-3, 3]).failOffsetY([-12, 12]).onUpdate(moveNearest),
+    Gesture.Tap().runOnJS(true).onStart(moveNearest),
+  );
+  const adjust =
+    (thumb: Thumb) =>
+    ({ nativeEvent }: AccessibilityActionEvent): void =>
+      move(
+        thumb,
+        thumb.ms + (nativeEvent.actionName === 'increment' ? 1 : -1) * SCREEN_READER_STEP_MS,
+      );
+  const [fromMs, toMs] = second ? [first.ms, second.ms] : [0, first.ms];
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={styles.area}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.range,
+              { marginLeft: offsetOf(fromMs), width: offsetOf(toMs) - offsetOf(fromMs) },
+            ]}
+          />
+        </View>
+        {thumbs.map((thumb) => (
+          <View
+            key={thumb.label}
+            accessible
+            role="slider"
+            aria-label={thumb.label}
+            aria-valuemin={0}
+            aria-valuemax={maxMs}
+            aria-valuenow={Math.round(thumb.ms)}
+            aria-valuetext={text.seconds(formatSeconds(thumb.ms))}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={adjust(thumb)}
+            style={[styles.thumb, { left: offsetOf(thumb.ms) }]}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  area: { flexGrow: 1, height: TOUCH_TARGET, justifyContent: 'center' },
+  track: {
+    height: 4,
+    marginHorizontal: THUMB / 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
+  range: { height: 4, borderRadius: radius.round, backgroundColor: colors.primary },
+  thumb: {
+    position: 'absolute',
+    width: THUMB,
+    height: THUMB,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+}));

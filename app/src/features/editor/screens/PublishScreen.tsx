@@ -1,0 +1,115 @@
+import type { Video } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Column, EmptyState, LoadingState, Picture, Screen, Text } from '@/components';
+import { radius } from '@/constants';
+import { commonMessages, useMessages } from '@/context';
+import { openTab, useAppNavigation, type ScreenProps } from '@/navigation';
+import { isUnderway, type Draft } from '../drafts/draft';
+import { usePublished } from '../drafts/publishing';
+import { useDraft, useDraftStore } from '../drafts/store';
+import { cancelUpload } from '../drafts/uploading';
+import { messages } from '../messages';
+import { DraftCover } from '../parts/DraftCover';
+import { PublishForm } from '../parts/PublishForm';
+import { UploadProgress } from '../parts/UploadProgress';
+
+const COVER_HEIGHT = 280;
+const toProfile = (): void => openTab('Profile');
+
+export function PublishScreen({ route, navigation }: ScreenProps<'Publish'>): ReactElement {
+  const text = useMessages(messages);
+  const { draftId } = route.params;
+  const isLoaded = useDraftStore((store) => store.isLoaded);
+  const draft = useDraft(draftId);
+  const video = usePublished((published) => published[draftId]);
+
+  if (video) return <Published video={video} />;
+  if (draft) return isUnderway(draft) ? <Underway draft={draft} /> : <PublishForm draft={draft} />;
+  const action = { label: text.drafts, onPress: () => navigation.replace('Drafts') };
+  return (
+    <Screen title={text.publish}>
+      {isLoaded ? (
+        <EmptyState icon="film-outline" title={text.draftGone} action={action} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+function Underway({ draft }: { draft: Draft }): ReactElement {
+  const text = useMessages(messages);
+  const common = useMessages(commonMessages);
+  const isUploading = draft.stage === 'uploading';
+  return (
+    <Screen
+      title={text.publish}
+      back={toProfile}
+      contentStyle={styles.centred}
+      footer={
+        isUploading && (
+          <Button
+            variant="outlined"
+            tone="muted"
+            label={common.cancel}
+            onPress={() => cancelUpload(draft.id)}
+          />
+        )
+      }
+    >
+      <Column align="center">
+        <DraftCover draft={draft} height={COVER_HEIGHT} />
+      </Column>
+      <Column>
+        <UploadProgress draftId={draft.id} afterwards={text.stages.processing} />
+      </Column>
+      <Text variant="secondary" tone="muted" align="center">
+        {isUploading ? text.keepAppOpen : text.freeToLeave}
+      </Text>
+    </Screen>
+  );
+}
+
+function Published({ video }: { video: Video }): ReactElement {
+  const text = useMessages(messages);
+  const navigation = useAppNavigation();
+  const { done, hint } = text.visibility[video.visibility];
+  const watch = (): void => {
+    toProfile();
+    navigation.navigate('Video', { id: video.id });
+  };
+  return (
+    <Screen
+      title={text.publish}
+      back={toProfile}
+      contentStyle={styles.centred}
+      footer={
+        <>
+          <Button icon="play" label={text.watch} onPress={watch} />
+          <Button variant="outlined" label={text.toProfile} onPress={toProfile} />
+        </>
+      }
+    >
+      <Picture uri={video.coverUrl} style={styles.cover} />
+      <Column role="status" gap="xs">
+        <Text variant="title" align="center">
+          {done}
+        </Text>
+        <Text variant="secondary" tone="muted" align="center">
+          {hint}
+        </Text>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+  cover: {
+    alignSelf: 'center',
+    height: COVER_HEIGHT,
+    aspectRatio: 9 / 16,
+    borderRadius: radius.thumb,
+  },
+});
