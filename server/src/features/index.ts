@@ -6,8 +6,10 @@ import { chat } from './chat';
 import { checkout } from './checkout';
 import { commenting } from './comments';
 import { creatorEarnings } from './earnings';
+import { erasure } from './erasure';
 import { feed } from './feed';
 import { media } from './media';
+import { moderation } from './moderation';
 import { operators } from './operators';
 import { search } from './search';
 import { studio } from './studio';
@@ -28,4 +30,6 @@ export const features: Feature[] = [
   feed,
   search,
   studio,
+  moderation,
+  erasure,
 ];

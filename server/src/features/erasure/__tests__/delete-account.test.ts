@@ -1,0 +1,145 @@
+import path from 'node:path';
+
+import { api } from '@bogosa/contract';
+import { afterAll, expect, test } from 'vitest';
+
+import {
+  ADDRESS,
+  buy,
+  listProduct,
+  openShop,
+  placeOrder,
+  publishVideo,
+  sendEvents,
+  ship,
+  tap,
+} from '../../../../testing';
+import { paths } from '../../../platform/paths';
+import { runAudit } from '../../audit';
+
+const shop = await openShop();
+afterAll(() => shop.close());
+
+async function deliver(buyer, seller, order) {
+  await ship(seller, order);
+  await buyer.call(api.receiveOrder, { params: { id: order.id } });
+}
+
+/** The tables in which any of the texts can still be found. */
+async function tablesHolding(texts) {
+  const sql = async (text, values) =>
+    (await shop.context.database.db.executeSql(text, values)).rows;
+  const holding = [];
+  for (const { name } of await sql(
+    `select tablename as name from pg_tables where schemaname = 'public'`,
+  )) {
+    const patterns = texts.map((text) => `%${text}%`);
+    const rows = await sql(`select from "${name}" row where row::text like any($1::text[])`, [
+      patterns,
+    ]);
+    if (rows.length > 0) holding.push(name);
+  }
+  return holding;
+}
+
+test('nothing personal is left, and the books still add up', async () => {
+  const [member, seller, other] = [
+    await shop.creator('leaving_soon'),
+    await shop.seller(),
+    await shop.creator(),
+  ];
+  const product = await listProduct(seller);
+  const own = await publishVideo(shop, member, {
+    caption: 'private caption',
+    productIds: [product.id],
+  });
+  const liked = await publishVideo(shop, other);
+  const avatar = await member.upload(path.join(paths.demoMedia, 'avatars', 'glow_diary.jpg'));
+  await member.call(api.setAvatar, { body: { imageId: avatar.id } });
+  await member.call(api.updateMe, { body: { bio: 'private bio' } });
+  await member.call(api.follow, { params: { id: other.id } });
+  await member.call(api.saveSearch, { body: { text: 'private search' } });
+  await member.call(api.postComment, { body: { videoId: liked.id, text: 'private comment' } });
+  await member.call(api.report, {
+    body: { targetType: 'user', targetId: seller.id, reason: 'private reason' },
+  });
+  await member.call(api.savePayoutAccount, {
+    body: {
+      bankName: 'private bank',
+      accountNumber: '110-123-456789',
+      holderName: 'private holder',
+    },
+  });
+  await sendEvents(member, { type: 'like', videoId: liked.id });
+  const { id: conversationId } = await member.call(api.startConversation, {
+    body: { userId: other.id },
+  });
+  const socket = await member.connect();
+  await socket.emitWithAck('message:send', {
+    conversationId,
+    text: 'private message',
+    clientId: '1',
+  });
+  const order = await buy(member, product);
+  await deliver(member, seller, order);
+  const personal = ['private ', 'leaving_soon', member.contact, ADDRESS.line1];
+  expect((await tablesHolding(personal)).length).toBeGreaterThan(6);
+
+  await member.call(api.deleteAccount);
+
+  expect(await tablesHolding(personal)).toEqual([]);
+  expect(await member.refusal(api.getMe)).toMatchObject({ status: 401 });
+  await expect.poll(() => socket.connected).toBe(false);
+  expect(await other.refusal(api.getProfile, { params: { id: member.id } })).toMatchObject({
+    status: 404,
+  });
+  expect(await other.refusal(api.getVideo, { params: { id: own.id } })).toMatchObject({
+    status: 404,
+  });
+  expect(await other.refusal(api.getMedia, { params: { id: avatar.id } })).toMatchObject({
+    status: 404,
+  });
+  expect(await other.call(api.getVideo, { params: { id: liked.id } })).toMatchObject({
+    likeCount: 0,
+    commentCount: 0,
+  });
+  expect(await seller.call(api.getOrder, { params: { id: order.id } })).toMatchObject({
+    status: 'delivered',
+    totalKrw: 19_990,
+    address: null,
+  });
+  expect(await runAudit(shop.context.db)).toEqual([]);
+});
+
+test('an order under way keeps both its buyer and its seller', async () => {
+  const [buyer, seller] = [await shop.shopper(), await shop.seller()];
+  const product = await listProduct(seller);
+  const order = await buy(buyer, product);
+  for (const party of [buyer, seller]) {
+    expect(await party.refusal(api.deleteAccount)).toMatchObject({
+      status: 409,
+      code: 'open_orders',
+    });
+  }
+  await deliver(buyer, seller, order);
+  await seller.call(api.deleteAccount);
+  await expect(placeOrder(buyer, product)).rejects.toThrow('product_withdrawn');
+});
+
+test('unpaid earnings are forfeited only when the creator says so', async () => {
+  const [creator, buyer] = [await shop.creator(), await shop.shopper()];
+  const product = await listProduct(await shop.seller());
+  await tap(
+    buyer,
+    (await publishVideo(shop, creator, { productIds: [product.id] })).id,
+    product.id,
+  );
+  await buy(buyer, product, { qty: 3 });
+  expect(await creator.refusal(api.deleteAccount)).toMatchObject({
+    status: 409,
+    code: 'unpaid_earnings',
+    unpaidKrw: 2998,
+  });
+  await creator.call(api.deleteAccount, { query: { forfeitEarnings: true } });
+  expect(await runAudit(shop.context.db)).toEqual([]);
+});

@@ -1,0 +1,67 @@
+import { formatWon } from '@bogosa/contract';
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import type { Tx } from '../../platform/db';
+import { memberRoom } from '../../platform/realtime';
+import { Refusal } from '../../platform/refusal';
+import { eraseAccountOf, users } from '../accounts';
+import { eraseActivityOf } from '../activity';
+import { eraseProductsOf } from '../catalog';
+import { eraseMessagesOf } from '../chat';
+import { eraseCheckoutOf, hasOpenOrders } from '../checkout';
+import { eraseCommentsOf } from '../comments';
+import { eraseEarningsOf, unpaidKrwOf } from '../earnings';
+import { eraseFeedOf } from '../feed';
+import { eraseMediaOf } from '../media';
+import { eraseReportsOf } from '../moderation';
+import { eraseSearchesOf } from '../search';
+import { eraseVideosOf } from '../videos';
+
+const ERASERS: ((tx: Tx, memberId: string) => Promise<void>)[] = [
+  eraseProductsOf,
+  eraseMediaOf,
+  eraseVideosOf,
+  eraseActivityOf,
+  eraseCommentsOf,
+  eraseMessagesOf,
+  eraseEarningsOf,
+  eraseCheckoutOf,
+  eraseFeedOf,
+  eraseSearchesOf,
+  eraseReportsOf,
+];
+
+function openOrders(): Refusal {
+  return new Refusal(409, 'open_orders', {
+    en: 'You have orders under way. Delete your account once they are delivered or refunded',
+    ko: '진행 중인 주문이 있어요. 배송이나 환불이 끝난 뒤에 탈퇴할 수 있어요',
+  });
+}
+
+function unpaidEarnings(unpaidKrw: number): Refusal {
+  const text = {
+    en: `${formatWon(unpaidKrw)} of your earnings has not been paid out. Deleting your account forfeits it`,
+    ko: `아직 지급되지 않은 수익 ${formatWon(unpaidKrw)}이 있어요. 탈퇴하면 받을 수 없어요`,
+  };
+  return new Refusal(409, 'unpaid_earnings', text, { unpaidKrw });
+}
+
+/** Removes the member's personal data and content. Orders and earnings stay, without the identity. */
+export function deleteAccount(
+  ctx: Context,
+  memberId: string,
+  forfeitEarnings: boolean,
+): Promise<void> {
+  return ctx.transaction(async (tx) => {
+    // A new order's foreign key waits for this lock, so none can slip in after the check.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('update');
+    if (await hasOpenOrders(tx, memberId)) throw openOrders();
+    const unpaidKrw = await unpaidKrwOf(tx, memberId);
+    if (unpaidKrw > 0 && !forfeitEarnings) throw unpaidEarnings(unpaidKrw);
+
+    for (const erase of ERASERS) await erase(tx, memberId);
+    await eraseAccountOf(tx, memberId, ctx.clock.now());
+    tx.afterCommit(() => ctx.realtime.io.in(memberRoom(memberId)).disconnectSockets(true));
+  });
+}
