@@ -5,3 +5,4 @@ export { videoPlayers, type FakePlayer } from './fakeVideo';
 export * from './gestures';
 export * from './render';
 export * from './samples';
+export * from './orderSamples';

@@ -9,7 +9,7 @@ export const messages = defineMessages({
     enlarge: (position: number) => `Enlarge photo ${position}`,
     inStock: (count: string) => `${count} in stock`,
     onlyLeft: (count: number) => `Only ${count} left`,
-    heldForYou: 'Held for you',
+    heldForYou: 'Reserved for you',
     withdrawn: 'No longer on sale',
     freeShipping: 'Free shipping',
     freeCancellation: 'Cancel until it ships',
@@ -23,6 +23,7 @@ export const messages = defineMessages({
     buyNow: 'Buy now',
     addToCart: 'Add to cart',
     messageSeller: 'Message seller',
+    message: 'Message',
   },
   ko: {
     product: '상품',
@@ -32,7 +33,7 @@ export const messages = defineMessages({
     enlarge: (position) => `${position}번째 사진 크게 보기`,
     inStock: (count) => `재고 ${count}개`,
     onlyLeft: (count) => `${count}개 남았어요`,
-    heldForYou: '내 주문으로 맡아 뒀어요',
+    heldForYou: '내 주문으로 확보 중',
     withdrawn: '판매 종료',
     freeShipping: '무료 배송',
     freeCancellation: '발송 전 무료 취소',
@@ -46,5 +47,6 @@ export const messages = defineMessages({
     buyNow: '바로 구매',
     addToCart: '장바구니 담기',
     messageSeller: '판매자에게 문의',
+    message: '문의',
   },
 });

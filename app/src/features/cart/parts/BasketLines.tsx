@@ -68,7 +68,7 @@ function Line({
         >
           <Picture uri={imageUrl} size={80} />
         </Touchable>
-        <Column grow gap="xs">
+        <Column grow gap="sm">
           <Row align="flex-start" gap="none">
             <Column grow gap="none" style={styles.naming}>
               <Text variant="label" numberOfLines={2}>
@@ -115,6 +115,6 @@ function Line({
 }
 
 const styles = StyleSheet.create({
-  naming: { minHeight: TOUCH_TARGET - space.md },
+  naming: { minHeight: TOUCH_TARGET - space.lg },
   bin: { marginTop: -space.md, marginRight: -space.sm },
 });

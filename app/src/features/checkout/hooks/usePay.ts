@@ -1,14 +1,13 @@
 import type { Address } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
-import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useDiscardGuard } from '@/components';
 import { toWantedLine, type Basket } from '@/features/cart';
 import { payCheckout, refreshOrders } from '@/features/orders';
 import { useAppNavigation } from '@/navigation';
 import { isRefusal, queryClient } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { placeOrder } from '../placeOrder';
+import type { AddressForm } from './useAddressForm';
 
 interface Pay {
   pay: () => void;
@@ -23,11 +22,10 @@ const namesLine = (error: unknown): boolean => isRefusal(error) && 'productId' i
 
 export function usePay(
   basket: Basket,
-  addressForm: UseFormReturn<Address>,
+  { form, allowLeaving }: AddressForm,
   fromCart: boolean,
 ): Pay {
   const navigation = useAppNavigation();
-  const allowLeaving = useDiscardGuard(addressForm.formState.isDirty);
 
   const placing = useMutation({
     mutationKey,
@@ -59,7 +57,7 @@ export function usePay(
   };
 
   return {
-    pay: addressForm.handleSubmit(place, haptics.error),
+    pay: form.handleSubmit(place, haptics.error),
     isBusy: placing.isPending || placing.isSuccess,
     error: namesLine(placing.error) ? null : placing.error,
   };

@@ -56,7 +56,6 @@ export function AddressCard({ form, remembered }: AddressCardProps): ReactElemen
         control={control}
         name="phone"
         label={text.phone}
-        placeholder="010-1234-5678"
         inputMode="tel"
         autoComplete="tel"
         {...leadsTo('postcode')}

@@ -85,7 +85,7 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
         removable={fromCart}
         disabled={isBusy || !isOnline}
       />
-      <AddressCard form={addressForm} remembered={details.data.address} />
+      <AddressCard form={addressForm.form} remembered={details.data.address} />
       <Notice tone="primary" icon="shield-checkmark" message={text.reassurance} />
     </Screen>
   );

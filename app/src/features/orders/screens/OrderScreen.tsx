@@ -12,7 +12,7 @@ import {
   OrderHeading,
   ProgressSection,
 } from '../parts/OrderSections';
-import { ShipForm } from '../parts/ShipForm';
+import { OrderToShip } from '../parts/OrderToShip';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
   const text = useMessages(messages);
@@ -25,9 +25,9 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
       </Screen>
     );
   }
+  if (order.sellerId === me.id && order.status === 'paid') return <OrderToShip order={order} />;
 
   const isMineToMove = order.buyerId === me.id && OPEN_STATUSES.includes(order.status);
-  const isMineToShip = order.sellerId === me.id && order.status === 'paid';
   return (
     <Screen
       title={text.order}
@@ -35,10 +35,9 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
       footer={isMineToMove && <BuyerActions order={order} />}
     >
       <OrderHeading order={order} />
-      {!isMineToShip && <ProgressSection order={order} />}
+      <ProgressSection order={order} />
       <ItemsSection order={order} />
       <AddressSection order={order} />
-      {isMineToShip && <ShipForm orderId={order.id} />}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import type { Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, IconButton, Row } from '@/components';
-import { space } from '@/constants';
+import { Button, Column, Icon, Row, Text, Touchable } from '@/components';
+import { space, TOUCH_TARGET } from '@/constants';
 import { useMessages } from '@/context';
 import { useStartConversation } from '@/features/chat';
 import { ResumePayment } from '@/features/orders';
@@ -26,13 +26,17 @@ export function BuyBar({
   return (
     <Row align="flex-end">
       {!isOwn && (
-        <IconButton
-          icon="chatbubble-ellipses-outline"
-          label={text.messageSeller}
+        <Touchable
+          aria-label={text.messageSeller}
           disabled={!isOnline}
           onPress={() => startConversation(product.sellerId, product.id)}
           style={styles.message}
-        />
+        >
+          <Icon name="chatbubble-ellipses-outline" size={22} />
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+            {text.message}
+          </Text>
+        </Touchable>
       )}
       {purchase.ownHold ? (
         <Column grow>
@@ -63,6 +67,11 @@ export function BuyBar({
 }
 
 const styles = StyleSheet.create({
-  message: { height: 50, marginLeft: -space.xs },
+  message: {
+    minWidth: TOUCH_TARGET,
+    minHeight: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   button: { paddingHorizontal: space.xs },
 });

@@ -63,7 +63,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
         )}
         <RowGroup>
           <ListRow
-            leading={<Avatar user={seller} />}
+            leading={<Avatar user={{ ...seller, displayName: seller.shopName }} />}
             title={seller.shopName}
             subtitle={`@${seller.handle}`}
             onPress={() => navigation.push('Member', { id: seller.id })}

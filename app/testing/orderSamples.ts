@@ -1,0 +1,60 @@
+import type { Address, CartItem, Checkout, Order, Product } from '@bogosa/contract';
+import { randomUUID } from 'expo-crypto';
+
+export const ADDRESS: Address = {
+  recipient: '김보고',
+  phone: '+821012345678',
+  postcode: '04524',
+  line1: '서울 중구 세종대로 110',
+  line2: '',
+};
+
+export function aCheckout(product: Product, overrides: Partial<Order> = {}): Checkout {
+  const {
+    checkoutId = randomUUID(),
+    expiresAt = new Date(Date.now() + 30 * 60_000).toISOString(),
+  } = overrides;
+  const { id: productId, title, priceKrw, sellerId } = product;
+  const order: Order = {
+    id: randomUUID(),
+    checkoutId,
+    buyerId: randomUUID(),
+    sellerId,
+    shopName: product.seller.shopName,
+    items: [
+      {
+        productId,
+        title,
+        imageUrl: null,
+        option: null,
+        qty: 1,
+        unitPriceKrw: priceKrw,
+        attributedVideoId: null,
+      },
+    ],
+    totalKrw: priceKrw,
+    address: ADDRESS,
+    attributedVideoId: null,
+    status: 'pending_payment',
+    paymentRef: null,
+    carrier: null,
+    trackingNo: null,
+    expiresAt,
+    deliversAt: null,
+    isRefundOwed: false,
+    history: [],
+    createdAt: product.createdAt,
+    ...overrides,
+  };
+  return { checkoutId, totalKrw: priceKrw, expiresAt, orders: [order] };
+}
+
+export const aCartItem = (product: Product, overrides: Partial<CartItem> = {}): CartItem => ({
+  id: randomUUID(),
+  productId: product.id,
+  option: null,
+  qty: 1,
+  unitPriceKrw: product.priceKrw,
+  product: { ...product, shopName: product.seller.shopName },
+  ...overrides,
+});
