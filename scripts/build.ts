@@ -1,7 +1,7 @@
 // Builds the named targets into dist/, or all of them. One whose inputs are unchanged is skipped.
 import { existsSync } from 'node:fs';
 import { mkdir, open } from 'node:fs/promises';
-import { waitForLock } from 'fs-native-extensions';
+import locks from 'fs-native-extensions';
 import { fail } from './support/failure';
 import { fingerprint } from './support/fingerprint';
 import { TARGETS, type Target } from './support/targets';
@@ -13,7 +13,7 @@ async function buildIfStale(name: string, target: Target): Promise<void> {
   const stamp = await open(`${STAMPS}/${name}`, 'a+');
   try {
     // Several servers may be started from one checkout at the same moment.
-    await waitForLock(stamp.fd);
+    await locks.waitForLock(stamp.fd);
     const current = fingerprint(target.inputs);
     if (existsSync(target.output) && (await stamp.readFile('utf8')) === current) return;
 

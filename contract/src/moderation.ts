@@ -56,6 +56,12 @@ export const moderationCalls = {
     path: '/admin/api/comments/:id',
     access: 'operator',
   }),
+  takeDownMessage: endpoint({
+    summary: 'Remove a chat message for good, and resolve its reports',
+    method: 'delete',
+    path: '/admin/api/messages/:id',
+    access: 'operator',
+  }),
   reviewProducts: endpoint({
     summary: 'List the products on sale, newest first, by words in the title',
     method: 'get',

@@ -12,6 +12,7 @@ export const OPERATOR_ACTIONS = [
   'resolve_report',
   'remove_video',
   'remove_comment',
+  'remove_message',
   'hide_product',
   'edit_preference_item',
   'save_preset',

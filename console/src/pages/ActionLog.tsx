@@ -12,6 +12,7 @@ const ACTIONS: Record<OperatorAction, Localized> = {
   resolve_report: { en: 'Resolved a report', ko: '신고 처리' },
   remove_video: { en: 'Removed a video', ko: '영상 삭제' },
   remove_comment: { en: 'Removed a comment', ko: '댓글 삭제' },
+  remove_message: { en: 'Removed a message', ko: '메시지 삭제' },
   hide_product: { en: 'Hid a product', ko: '상품 숨김' },
   edit_preference_item: { en: 'Edited a preference item', ko: '취향 항목 수정' },
   save_preset: { en: 'Saved a preset', ko: '프리셋 저장' },

@@ -33,7 +33,7 @@ const TARGET = {
 const REMOVALS = {
   video: { endpoint: api.takeDownVideo, label: { en: 'Remove video', ko: '영상 삭제' } },
   comment: { endpoint: api.takeDownComment, label: { en: 'Remove comment', ko: '댓글 삭제' } },
-  message: undefined,
+  message: { endpoint: api.takeDownMessage, label: { en: 'Remove message', ko: '메시지 삭제' } },
   user: undefined,
 };
 

@@ -6,7 +6,7 @@ import { Button } from './Button';
 interface ChipsProps<Value extends string> {
   labels: Record<Value, Localized>;
   chosen: Value;
-  onChoose(value: Value): void;
+  onChoose(value: NoInfer<Value>): void;
 }
 
 export function Chips<Value extends string>(props: ChipsProps<Value>): ReactNode {

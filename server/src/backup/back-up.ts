@@ -5,7 +5,6 @@ import { pipeline } from 'node:stream/promises';
 
 import * as tar from 'tar';
 
-import { SECRET_FILE } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 import { StartupError } from '../platform/startup-error';
 import { DUMP_PREFIX, KEPT_FILES, totalRows, withDatabase } from './archive';
@@ -17,9 +16,6 @@ import { writeDump } from './dump';
  */
 export async function backUp(settings: Settings, file: string): Promise<number> {
   const { dataDir } = settings;
-  if (!existsSync(path.join(dataDir, SECRET_FILE))) {
-    throw new StartupError(`There is no shop in ${dataDir}. Set DATA_DIR to the server's.`);
-  }
   const output = await open(file, 'wx', 0o600).catch((error: Error) => {
     throw new StartupError(`The backup needs a new file: ${error.message}.`);
   });

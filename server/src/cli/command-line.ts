@@ -1,5 +1,10 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { type Context, openContext } from '../platform/context';
+import { SECRET_FILE } from '../platform/secrets';
 import { readSettings } from '../platform/settings';
+import { StartupError } from '../platform/startup-error';
 
 /** How this owner runs a command: through npm in a checkout, or by name once installed. */
 export function commandLine(args: string): string {
@@ -15,4 +20,11 @@ export async function withContext<T>(work: (ctx: Context) => Promise<T>): Promis
   } finally {
     await ctx.close();
   }
+}
+
+/** Without this, a mistyped DATA_DIR would be audited or backed up as a new, empty shop. */
+export function requireShop(): void {
+  const { dataDir } = readSettings(process.env);
+  if (existsSync(path.join(dataDir, SECRET_FILE))) return;
+  throw new StartupError(`There is no shop in ${dataDir}. Set DATA_DIR to the server's.`);
 }

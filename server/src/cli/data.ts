@@ -2,14 +2,28 @@ import type { Command } from 'commander';
 
 import { backUp } from '../backup/back-up';
 import { restore } from '../backup/restore';
+import { describeDifference, runAudit } from '../features/audit';
 import { readSettings } from '../platform/settings';
+import { requireShop, withContext } from './command-line';
 
 export function addDataCommands(program: Command): void {
+  program
+    .command('audit')
+    .description('recompute stock, orders, earnings and payouts, and print every difference')
+    .action(async () => {
+      requireShop();
+      const differences = await withContext((ctx) => runAudit(ctx.db));
+      for (const difference of differences) console.log(describeDifference(difference));
+      console.log(`Differences: ${differences.length}`);
+      if (differences.length > 0) process.exitCode = 1;
+    });
+
   program
     .command('backup')
     .description('write the database, the media and the secret key to one new file')
     .argument('<file>')
     .action(async (file: string) => {
+      requireShop();
       const rows = await backUp(readSettings(process.env), file);
       console.log(`Backed up ${rows} rows and the media to ${file}.`);
       console.log('It holds the secret key and personal data: keep it as safe as the server.');

@@ -50,7 +50,9 @@ function requestBodyOf({ body, consumes }: Endpoint): object | undefined {
   return body && { required: true, content: json(body) };
 }
 
-function successOf({ response, produces, status = 200 }: Endpoint): object {
+function successOf(endpoint: Endpoint): object {
+  const { response, produces } = endpoint;
+  const status = endpoint.status ?? 200;
   if (produces) return { [status]: { description: 'The file', content: { [produces]: {} } } };
   if (response) return { [status]: { description: 'Success', content: json(response) } };
   return { 204: { description: 'Done' } };

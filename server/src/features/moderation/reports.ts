@@ -1,0 +1,87 @@
+import type { api, BodyOf, Page, Report, ReportStatus, ReviewedReport } from '@bogosa/contract';
+import { and, desc, eq } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import { olderThan, onlyRow, PAGE_LIMIT, pageOf, type Tx } from '../../platform/db';
+import { newId } from '../../platform/ids';
+import { notFound, Refusal } from '../../platform/refusal';
+import { hideFromMember, users } from '../accounts';
+import { reports } from './tables';
+import { TARGETS } from './targets';
+
+const { id, reporterId, targetType, targetId, reason, status } = reports;
+const reportColumns = { id, reporterId, targetType, targetId, reason, status };
+
+/** Safe to repeat: the target is hidden by then, so the first report is the answer. */
+export async function fileReport(
+  ctx: Context,
+  memberId: string,
+  given: BodyOf<typeof api.report>,
+): Promise<Report> {
+  return ctx.transaction(async (tx) => {
+    // One report at a time for each member, so that a double tap finds its twin.
+    await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, memberId))
+      .for('no key update');
+    const [earlier] = await tx
+      .select(reportColumns)
+      .from(reports)
+      .where(and(eq(reporterId, memberId), eq(targetId, given.targetId)));
+    if (earlier) return earlier;
+
+    const authorId = await TARGETS[given.targetType].authorSeenBy(
+      ctx,
+      tx,
+      memberId,
+      given.targetId,
+    );
+    if (authorId === memberId) {
+      throw new Refusal(400, 'own_content', {
+        en: "You can't report yourself",
+        ko: '나를 신고할 수는 없어요',
+      });
+    }
+    await hideFromMember(tx, memberId, given);
+    const row = { ...given, id: newId(), reporterId: memberId, createdAt: ctx.clock.now() };
+    return onlyRow(await tx.insert(reports).values(row).returning(reportColumns));
+  });
+}
+
+export async function listReports(
+  ctx: Context,
+  query: { status: ReportStatus; cursor?: string },
+): Promise<Page<ReviewedReport>> {
+  const rows = await ctx.db
+    .select({ ...reportColumns, createdAt: reports.createdAt, reporterHandle: users.handle })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reporterId))
+    .where(and(eq(status, query.status), olderThan(id, query.cursor)))
+    .orderBy(desc(id))
+    .limit(PAGE_LIMIT);
+  const page = pageOf(rows);
+  const items: ReviewedReport[] = [];
+  for (const row of page.items) {
+    const content = (await TARGETS[row.targetType].content(ctx, row.targetId)) ?? null;
+    items.push({ ...row, createdAt: row.createdAt.toISOString(), content });
+  }
+  return { ...page, items };
+}
+
+export async function resolveReport(tx: Tx, reportId: string): Promise<void> {
+  const resolved = await tx
+    .update(reports)
+    .set({ status: 'resolved' })
+    .where(eq(id, reportId))
+    .returning({ id });
+  if (resolved.length === 0) throw notFound();
+}
+
+export async function resolveReportsOn(tx: Tx, removedId: string): Promise<void> {
+  await tx.update(reports).set({ status: 'resolved' }).where(eq(targetId, removedId));
+}
+
+export async function eraseReportsOf(tx: Tx, memberId: string): Promise<void> {
+  await tx.delete(reports).where(eq(reporterId, memberId));
+}

@@ -1,0 +1,38 @@
+import { api } from '@bogosa/contract';
+
+import type { Context } from '../../../platform/context';
+import { route, type Route } from '../../../platform/http/route';
+import { hideProductAsOperator, listProducts } from '../../catalog';
+import { removeMessage } from '../../chat';
+import { removeComment } from '../../comments';
+import { asOperator } from '../../operators';
+import { removeVideo } from '../../videos';
+import { fileReport, listReports, resolveReport, resolveReportsOn } from '../reports';
+
+const TAKE_DOWNS = [
+  { endpoint: api.takeDownVideo, action: 'remove_video', remove: removeVideo },
+  { endpoint: api.takeDownComment, action: 'remove_comment', remove: removeComment },
+  { endpoint: api.takeDownMessage, action: 'remove_message', remove: removeMessage },
+  { endpoint: api.takeDownProduct, action: 'hide_product', remove: hideProductAsOperator },
+] as const;
+
+export function reportRoutes(ctx: Context): Route[] {
+  return [
+    route(api.report, ({ memberId, body }) => fileReport(ctx, memberId, body)),
+    route(api.listReports, ({ query }) => listReports(ctx, query)),
+    route(api.resolveReport, ({ operatorId, params: { id } }) =>
+      asOperator(ctx, { operatorId, action: 'resolve_report', target: id }, (tx) =>
+        resolveReport(tx, id),
+      ),
+    ),
+    route(api.reviewProducts, ({ operatorId, query }) => listProducts(ctx.db, operatorId, query)),
+    ...TAKE_DOWNS.map(({ endpoint, action, remove }) =>
+      route(endpoint, ({ operatorId, params: { id } }) =>
+        asOperator(ctx, { operatorId, action, target: id }, async (tx) => {
+          await remove(tx, id);
+          await resolveReportsOn(tx, id);
+        }),
+      ),
+    ),
+  ];
+}
