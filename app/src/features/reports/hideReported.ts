@@ -1,5 +1,6 @@
 import { api, type ReportTarget } from '@bogosa/contract';
 import { invalidate, rewriteCached, type CachedRecord } from '@/services/api';
+import { videoCache } from '@/services/videoCache';
 
 export interface Reported {
   type: ReportTarget;
@@ -13,8 +14,9 @@ function namesTarget(record: CachedRecord, id: string): boolean {
 }
 
 /** Takes the target off every screen now, without waiting for each to ask the server again. */
-export function hideReported({ id }: Reported): void {
+export function hideReported({ type, id }: Reported): void {
   rewriteCached((record) => (namesTarget(record, id) ? null : record));
+  if (type === 'video') void videoCache.forget(id);
   // These hold counts and previews that only the server can redo.
   void invalidate(api.listComments, api.listConversations, api.countUnread);
 }

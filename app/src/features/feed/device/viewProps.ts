@@ -1,0 +1,17 @@
+import type { ViewProps, ViewStyle } from 'react-native';
+
+/** Takes an off-screen card out of reach of touches and screen readers. */
+export const OFF_SCREEN: ViewProps = { 'aria-hidden': true, pointerEvents: 'none' };
+
+/** For a sideways scroller inside the pager, which must leave vertical drags alone. */
+export const SIDEWAYS_ONLY: ViewStyle = {};
+
+/** Lets a slider be moved without dragging. */
+export function adjustable(onAdjust: (direction: -1 | 1) => void): ViewProps {
+  return {
+    accessible: true,
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) =>
+      onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { REFRESH_PULL, resisted, stepOf, within, type Step } from '../logic/paging';
+
+interface PagerOptions {
+  index: number;
+  count: number;
+  height: number;
+  onIndexChange: (index: number) => void;
+  onPull?: () => void;
+}
+
+/**
+ * Pages are counted by turns, not by index in the list. The list can then lose or gain cards on
+ * either side, even in mid-swipe, and nothing on screen moves.
+ */
+export interface Pager {
+  /** The page of the card at index 0. */
+  firstPage: number;
+  /** The page at the top of the screen: a fraction while moving. */
+  position: SharedValue<number>;
+  /** Where a drag in progress is committed to. */
+  leaning: Step;
+  gesture: PanGesture;
+  step: (step: Step) => void;
+}
+
+const SNAP = { mass: 1, stiffness: 420, damping: 40, overshootClamping: true };
+
+export function usePager({ index, count, height, onIndexChange, onPull }: PagerOptions): Pager {
+  const [page, setPage] = useState(0);
+  const [leaning, setLeaning] = useState<Step>(0);
+  const position = useSharedValue(0);
+  // The UI thread's own copies, since a second swipe may begin before React has seen the first.
+  const target = useSharedValue(0);
+  const drag = useSharedValue<{ from: number; step: Step }>({ from: 0, step: 0 });
+
+  const firstPage = page - index;
+  const bounds = { first: firstPage, last: firstPage + count - 1 };
+
+  const arrive = (arrivedAt: number): void => {
+    setLeaning(0);
+    setPage(arrivedAt);
+    onIndexChange(arrivedAt - firstPage);
+  };
+
+  const slide = (step: Step, velocity: number): number => {
+    'worklet';
+    const destination = within(target.get() + step, bounds);
+    target.set(destination);
+    position.set(withSpring(destination, { ...SNAP, velocity }));
+    return destination;
+  };
+
+  const gesture = Gesture.Pan()
+    .withTestId('pager')
+    .activeOffsetY([-8, 8])
+    .failOffsetX([-24, 24])
+    .onStart(() => drag.set({ from: position.get(), step: 0 }))
+    .onUpdate(({ translationY, velocityY }) => {
+      const { from, step: before } = drag.get();
+      const distance = -translationY / height;
+      const reach = { first: target.get() - 1, last: target.get() + 1 };
+      position.set(resisted(within(from + distance, reach), bounds));
+
+      const step = stepOf({ distance, velocity: -velocityY / height }, before);
+      if (step === before) return;
+      drag.set({ from, step });
+      scheduleOnRN(setLeaning, step);
+    })
+    .onEnd(({ translationY, velocityY }, wasReleased) => {
+      const release = { distance: -translationY / height, velocity: -velocityY / height };
+      const step = wasReleased ? stepOf(release, drag.get().step) : 0;
+      const isPulled = wasReleased && bounds.first - position.get() >= REFRESH_PULL;
+      const isMoving = within(target.get() + step, bounds) !== target.get();
+      scheduleOnRN(arrive, slide(step, isMoving ? release.velocity : 0));
+      if (isPulled && onPull) scheduleOnRN(onPull);
+    });
+
+  return {
+    firstPage,
+    position,
+    leaning: within(page + leaning, bounds) === page ? 0 : leaning,
+    gesture,
+    step: (step) => arrive(slide(step, 0)),
+  };
+}

@@ -1,0 +1,32 @@
+import type { Step } from './paging';
+import type { Need } from './PlayerPool';
+
+export interface Scene {
+  /** No other screen or tab covers this one. */
+  isFocused: boolean;
+  isForeground: boolean;
+  preloads: boolean;
+  leaning: Step;
+}
+
+export interface Cue {
+  need: Need | null;
+  /** The card that the pager rests on. */
+  isCurrent: boolean;
+  /** The one card that may play. */
+  isLive: boolean;
+}
+
+/** What the card `offset` places after the current one should do. */
+export function cueFor(offset: number, { isFocused, isForeground, preloads, leaning }: Scene): Cue {
+  const isCurrent = offset === 0;
+  if (!isFocused) return { need: isCurrent ? 'covered' : null, isCurrent, isLive: false };
+
+  const isPreloaded = preloads && Math.abs(offset) === 1;
+  const neighbourNeed = isPreloaded ? 'neighbour' : null;
+  return {
+    need: isCurrent ? 'showing' : neighbourNeed,
+    isCurrent,
+    isLive: isForeground && offset === leaning,
+  };
+}

@@ -1,0 +1,108 @@
+import { VideoView } from 'expo-video';
+import { useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Picture } from '@/components';
+import { radius, space } from '@/constants';
+import { commonMessages, makeStyles, useMessages, useTheme } from '@/context';
+import type { OpenClip } from '@/services/videoCache';
+import { useClipPlayer } from '../hooks/useClipPlayer';
+import { useHasLasted } from '../hooks/useHasLasted';
+import { useOpenClip } from '../hooks/useOpenClip';
+import type { Playback } from '../hooks/usePlayback';
+
+interface ClipProps {
+  videoId: string;
+  url: string;
+  coverUrl: string | null;
+  playback: Playback;
+  onFirstFrame: () => void;
+}
+
+const SPINNER_AFTER_MS = 500;
+
+/** The picture of a card: its own cover, until its own player has a frame to show. */
+export function Clip({ coverUrl, onFirstFrame, ...props }: ClipProps): ReactElement {
+  const styles = useStyles();
+  // A signed address changes with each read, and loading the cover again would blink.
+  const [cover] = useState(coverUrl);
+  const [hasFrame, setHasFrame] = useState(false);
+  const { hasPlayer } = props.playback;
+  if (hasFrame && !hasPlayer) setHasFrame(false);
+
+  const [isLoading, setLoading] = useState(false);
+  const isWaiting = props.playback.isPlaying && (isLoading || !hasFrame);
+  const showsSpinner = useHasLasted(isWaiting, SPINNER_AFTER_MS);
+  const showFrame = (): void => {
+    setHasFrame(true);
+    onFirstFrame();
+  };
+
+  return (
+    <View style={styles.clip}>
+      {hasPlayer && <Source {...props} onFirstFrame={showFrame} onLoadingChange={setLoading} />}
+      <Picture uri={cover} style={[StyleSheet.absoluteFill, hasFrame && styles.lifted]} />
+      {showsSpinner && <Spinner />}
+    </View>
+  );
+}
+
+interface PlayerProps extends Pick<ClipProps, 'playback' | 'onFirstFrame'> {
+  onLoadingChange: (isLoading: boolean) => void;
+}
+
+function Source({
+  videoId,
+  url,
+  ...props
+}: PlayerProps & Pick<ClipProps, 'videoId' | 'url'>): ReactElement | null {
+  const clip = useOpenClip(videoId, url);
+  return clip && <Player clip={clip} {...props} />;
+}
+
+function Player({
+  clip,
+  playback,
+  onFirstFrame,
+  onLoadingChange,
+}: PlayerProps & { clip: OpenClip }): ReactElement {
+  const styles = useStyles();
+  const view = useRef<VideoView>(null);
+  const player = useClipPlayer(clip, view, playback, onLoadingChange);
+  return (
+    <VideoView
+      ref={view}
+      player={player}
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      contentFit="cover"
+      playsInline
+      // Android's default surface cannot slide, or lie under the cover.
+      surfaceType="textureView"
+      onFirstFrameRender={onFirstFrame}
+      style={styles.video}
+    />
+  );
+}
+
+function Spinner(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { loading } = useMessages(commonMessages);
+  return (
+    <View style={styles.spinner}>
+      <ActivityIndicator size="large" color={colors.onMedia} aria-label={loading} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  clip: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  lifted: { opacity: 0 },
+  spinner: { padding: space.md, borderRadius: radius.round, backgroundColor: colors.scrim },
+}));

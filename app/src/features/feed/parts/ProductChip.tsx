@@ -1,0 +1,81 @@
+import { formatWon, type ProductSummary } from '@bogosa/contract';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Column, Icon, Picture, Row, Text, Touchable } from '@/components';
+import { radius, space, tint } from '@/constants';
+import { commonMessages, makeStyles, useMessages } from '@/context';
+import { messages } from '../messages';
+
+interface ProductChipProps {
+  product: ProductSummary;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** At or under this, the chip says how many are left. */
+const FEW = 10;
+
+export function ProductChip({ product, onPress, style }: ProductChipProps): ReactElement {
+  const styles = useStyles();
+  const text = useMessages(messages);
+  const { soldOut } = useMessages(commonMessages);
+  const { title, stock, status } = product;
+  const price = formatWon(product.priceKrw);
+  const isOnSale = stock > 0 && status !== 'hidden';
+  const absence = status === 'hidden' ? text.withdrawn : soldOut;
+  const note = isOnSale ? stock <= FEW && text.left(stock) : absence;
+
+  return (
+    <Touchable
+      aria-label={[title, price, note].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={[styles.chip, style]}
+    >
+      <Picture uri={product.imageUrl} size={48} style={!isOnSale && styles.faded} />
+      <Column grow gap="none">
+        <Text variant="secondary" weight="500" tone="onMedia" numberOfLines={1}>
+          {title}
+        </Text>
+        <Row wrap gap="none" align="baseline" style={styles.figures}>
+          <Text weight="800" tone={isOnSale ? 'price' : 'muted'}>
+            {price}
+          </Text>
+          {note && (
+            <Text variant="caption" weight="700" tone={isOnSale ? 'warning' : 'onMedia'}>
+              {note}
+            </Text>
+          )}
+        </Row>
+      </Column>
+      {isOnSale && (
+        <View style={styles.go}>
+          <Icon name="bag-handle" size={18} tone="onAccent" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 6,
+    paddingRight: space.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: tint(colors.onMedia, 0.16),
+    backgroundColor: colors.mediaLabel,
+  },
+  faded: { opacity: 0.5 },
+  figures: { columnGap: space.sm },
+  go: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+}));

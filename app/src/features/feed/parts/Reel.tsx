@@ -1,0 +1,136 @@
+import type { Video } from '@bogosa/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useForeground } from '@/services/foreground';
+import { PagerInput } from '../device/PagerInput';
+import { OFF_SCREEN } from '../device/viewProps';
+import { usePager } from '../hooks/usePager';
+import { cueFor } from '../logic/cues';
+import { usePlaybackSettings } from '../playbackSettings';
+import { PullIndicator } from './PullIndicator';
+import { VideoCard } from './VideoCard';
+import { useVideoSheets, VideoSheets } from './VideoSheets';
+
+interface ReelProps {
+  videos: Video[];
+  index: number;
+  onIndexChange: (index: number) => void;
+  /** One more card, after the last video. */
+  ending?: ReactNode;
+  refreshing?: { isRefreshing: boolean; refresh: () => void };
+  onRemoved?: () => void;
+}
+
+/** Full-screen videos, one above another. Only the cards near the one on screen exist. */
+export function Reel({
+  videos,
+  index,
+  onIndexChange,
+  ending,
+  refreshing,
+  onRemoved,
+}: ReelProps): ReactElement {
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const count = videos.length + (ending ? 1 : 0);
+  const pager = usePager({ index, count, height, onIndexChange, onPull: refreshing?.refresh });
+  const sheets = useVideoSheets();
+
+  // The first video has the network to itself until it shows.
+  const [hasStarted, setStarted] = useState(false);
+  const onLoaded = useCallback(() => setStarted(true), []);
+  const savesData = usePlaybackSettings((settings) => settings.savesData);
+  const scene = {
+    isFocused: useIsFocused(),
+    isForeground: useForeground(),
+    preloads: hasStarted && !savesData,
+    leaning: pager.leaning,
+  };
+
+  // The card after next is built once the swipe's own render is done, so that it delays nothing.
+  const page = pager.firstPage + index;
+  const hasSettled = useDeferredValue(page) >= page;
+  const nearby = (hasSettled ? [-1, 0, 1, 2] : [-1, 0, 1]).map((offset) => index + offset);
+
+  const cardAt = (at: number): ReactElement | null => {
+    const video = videos[at];
+    if (at < 0 || at >= count) return null;
+    return (
+      <Slot
+        key={video?.id ?? 'ending'}
+        page={pager.firstPage + at}
+        position={pager.position}
+        height={height}
+        isCurrent={at === index}
+      >
+        {video ? (
+          <VideoCard
+            video={video}
+            {...cueFor(at - index, scene)}
+            onLoaded={onLoaded}
+            onStep={pager.step}
+            openSheet={sheets.open}
+          />
+        ) : (
+          ending
+        )}
+      </Slot>
+    );
+  };
+
+  return (
+    <>
+      <PagerInput isEnabled={scene.isFocused && !sheets.shown} onStep={pager.step}>
+        <GestureDetector gesture={pager.gesture}>
+          <View
+            // A browser lays out a covered screen at no height.
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.height > 0 && setHeight(layout.height)
+            }
+            style={styles.reel}
+          >
+            {nearby.map(cardAt)}
+            {refreshing && (
+              <PullIndicator
+                position={pager.position}
+                firstPage={pager.firstPage}
+                isRefreshing={refreshing.isRefreshing}
+              />
+            )}
+          </View>
+        </GestureDetector>
+      </PagerInput>
+      <VideoSheets sheets={sheets} videos={videos} onRemoved={onRemoved} />
+    </>
+  );
+}
+
+interface SlotProps {
+  page: number;
+  position: SharedValue<number>;
+  height: number;
+  isCurrent: boolean;
+  children: ReactNode;
+}
+
+function Slot({ page, position, height, isCurrent, children }: SlotProps): ReactElement {
+  const place = useAnimatedStyle(() => ({
+    transform: [{ translateY: (page - position.get()) * height }],
+  }));
+  return (
+    <Animated.View
+      testID={isCurrent ? 'current-card' : 'card'}
+      {...(!isCurrent && OFF_SCREEN)}
+      style={[styles.slot, place]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reel: { flex: 1, overflow: 'hidden' },
+  slot: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+});

@@ -1,0 +1,101 @@
+import type { Video } from '@bogosa/contract';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Column, Icon, Text } from '@/components';
+import { radius, space } from '@/constants';
+import { commonMessages, makeStyles, useMessages } from '@/context';
+import { useOnline } from '@/services/online';
+import { usePlayback } from '../hooks/usePlayback';
+import type { Cue } from '../logic/cues';
+import type { Step } from '../logic/paging';
+import { messages } from '../messages';
+import { CardDetails } from './CardDetails';
+import { Clip } from './Clip';
+import { TapSurface } from './TapSurface';
+import type { OpenSheet } from './VideoSheets';
+
+interface VideoCardProps extends Cue {
+  video: Video;
+  /** Its player has shown a frame, or has given up. */
+  onLoaded: () => void;
+  onStep: (step: Step) => void;
+  openSheet: OpenSheet;
+}
+
+export function VideoCard({
+  video,
+  onLoaded,
+  onStep,
+  openSheet,
+  ...cue
+}: VideoCardProps): ReactElement {
+  const playback = usePlayback(video, cue);
+  const { hasFailed } = playback;
+  useEffect(() => void (hasFailed && onLoaded()), [hasFailed, onLoaded]);
+
+  return (
+    <>
+      {video.url && (
+        <Clip
+          videoId={video.id}
+          url={video.url}
+          coverUrl={video.coverUrl}
+          playback={playback}
+          onFirstFrame={onLoaded}
+        />
+      )}
+      <TapSurface
+        video={video}
+        isPaused={playback.isPaused && !hasFailed}
+        onPausedChange={playback.setPaused}
+        onStep={onStep}
+      />
+      {hasFailed && <PlayFailure onRetry={playback.retry} />}
+      <CardDetails
+        video={video}
+        playhead={playback.playhead}
+        isScrubbing={playback.isScrubbing}
+        onScrubbingChange={playback.setScrubbing}
+        openSheet={openSheet}
+      />
+    </>
+  );
+}
+
+function PlayFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const styles = useStyles();
+  const text = useMessages(messages);
+  const { retry } = useMessages(commonMessages);
+  const isOnline = useOnline();
+  return (
+    <View style={styles.veil}>
+      <Column align="center" style={styles.panel}>
+        <Icon
+          name={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
+          size={32}
+          tone="onMedia"
+        />
+        <Text variant="label" tone="onMedia" align="center">
+          {isOnline ? text.playFailed : text.notSaved}
+        </Text>
+        <Button compact icon="refresh" label={retry} onPress={onRetry} />
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  veil: {
+    ...StyleSheet.absoluteFill,
+    bottom: '20%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    width: 208,
+    padding: space.xl,
+    borderRadius: radius.panel,
+    backgroundColor: colors.mediaLabel,
+  },
+}));

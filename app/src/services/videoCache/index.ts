@@ -1,0 +1,2 @@
+export { videoCache } from './cache';
+export type { OpenClip } from './types';
