@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { connect } from 'node:net';
+import { text as readText } from 'node:stream/consumers';
+
+import { api, limits, pathOf, SECOND_MS } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
+import { afterAll, describe, expect, test } from 'vitest';
+
+import { createClient, createOperator, isPostgres, openShop } from '../../testing';
+import { startServerProcess } from '../../testing/process';
+import { runAudit } from '../features/audit';
+import { CALLS, OK } from './calls';
+import { mutationsOf } from './mutations';
+import { createWorld, NO_RENDERS } from './world';
+
+const shop = await openShop({ env: NO_RENDERS });
+// On PostgreSQL the requests go to a second process, which dies if any of them needs much memory.
+const capped =
+  isPostgres &&
+  (await startServerProcess({ ...shop.env, NODE_OPTIONS: '--max-old-space-size=128' }));
+const url = capped ? capped.url : shop.url;
+const operator = await createOperator(shop);
+afterAll(async () => {
+  if (capped) await capped.stop();
+  await shop.close();
+});
+
+// Tables that only a request adds to, never a sweep or a render.
+const TABLES =
+  'users products stock_moves videos product_tags checkouts orders order_lines cart_items comments conversations messages reports payouts presets recipes media_files';
+const countRows = sql.raw(
+  `select ${TABLES.split(' ').map((table) => `(select count(*) from ${table}) as ${table}`)}`,
+);
+const rowCounts = async () => (await shop.context.db.execute(countRows)).rows;
+
+/** A valid input, and a way to send others as a caller who may make the call. */
+async function setUp(name) {
+  const [expected, prepare = () => undefined] = CALLS[name];
+  const world = await createWorld(shop, operator);
+  const valid = (await prepare(world)) ?? {};
+  const role = ['owner', 'party', 'operator'].find((one) => expected[one] === OK) ?? 'owner';
+  const { token } = world[api[name].access === 'operator' ? 'operator' : role];
+  const bearer = typeof token === 'string' ? token : token();
+  const client = createClient(
+    () => url,
+    () => bearer,
+  );
+
+  async function send(changes) {
+    for (;;) {
+      const reply = await client.send(api[name], {
+        ...valid,
+        idempotencyKey: randomUUID(),
+        ...changes,
+      });
+      const text = await reply.text();
+      const isFloodLimit = reply.status === 429 && JSON.parse(text).retryAfterMs === SECOND_MS;
+      if (!isFloodLimit) return { status: reply.status, text };
+    }
+  }
+  return { valid, send, bearer };
+}
+
+function expectClearRefusal({ status, text }, sent) {
+  const about = `${JSON.stringify(sent).slice(0, 300)} → ${status} ${text}`;
+  expect(status, about).toBeLessThan(500);
+  expect(JSON.parse(text), about).toMatchObject({
+    code: expect.any(String),
+    message: expect.stringMatching(/\w/),
+  });
+}
+
+const callsWith = (has) => Object.keys(api).filter((name) => has(api[name]));
+
+describe('input generated from the schemas', () => {
+  test.each(callsWith((call) => call.body ?? call.query))('%s', async (name) => {
+    const { valid, send } = await setUp(name);
+    const inputs = ['body', 'query'].flatMap((part) =>
+      api[name][part]
+        ? mutationsOf(api[name][part].describe(), valid[part] ?? {}).map((value) => ({
+            [part]: value,
+          }))
+        : [],
+    );
+    expect(inputs.length).toBeGreaterThan(0);
+
+    let before = await rowCounts();
+    for (const input of inputs) {
+      const reply = await send(input);
+      if (reply.status >= 400) expectClearRefusal(reply, input);
+      // What a schema turns away never reaches the database.
+      if (reply.text.includes('"invalid_input"')) continue;
+      const after = await rowCounts();
+      if (reply.status >= 400) expect(after, JSON.stringify(input).slice(0, 300)).toEqual(before);
+      before = after;
+    }
+  });
+});
+
+describe('ids in a path', () => {
+  test.each(callsWith((call) => call.path.includes(':id')))('%s', async (name) => {
+    const { send } = await setUp(name);
+    for (const id of ['1', 'a\0b', '../health', `${randomUUID()}'`]) {
+      expect((await send({ params: { id } })).status).toBe(404);
+    }
+    expect((await send({ params: { id: randomUUID() } })).status).toBeLessThan(500);
+  });
+});
+
+describe('bodies that are not what they should be', async () => {
+  const { bearer } = await setUp('createProduct');
+  const post = (call, body, type = 'application/json') =>
+    fetch(url + pathOf(call), {
+      method: 'POST',
+      body,
+      headers: { Authorization: `Bearer ${bearer}`, 'Content-Type': type },
+    });
+  const nested = '['.repeat(100_000) + ']'.repeat(100_000);
+
+  test.each([
+    ['broken JSON', api.createProduct, '{"title":', 400],
+    ['a bare value', api.createProduct, '"text"', 400],
+    ['a list', api.createProduct, '[]', 400],
+    ['deep nesting', api.createProduct, `{"title":${nested},"options":[]}`, 400],
+    ['a deeply nested event', api.sendEvents, `{"events":[${nested}]}`, 204],
+    ['a very long list', api.createVideo, `{"edit":{"clips":[${Array(80_000).fill('{}')}]}}`, 400],
+    ['a number past all bounds', api.createProduct, '{"priceKrw":1e999}', 400],
+    [
+      'too many bytes',
+      api.createProduct,
+      JSON.stringify({ title: 'a'.repeat(limits.request.bodyBytes) }),
+      413,
+    ],
+    [
+      'too many bytes for a callback',
+      api.receivePaymentCallback,
+      'a'.repeat(limits.request.bodyBytes + 1),
+      413,
+    ],
+    ['JSON in place of a file', api.uploadMedia, '{}', 400],
+  ])('%s', async (_what, call, body, status) => {
+    expect((await post(call, body)).status).toBe(status);
+  });
+
+  test.each([
+    [
+      'a form that is cut short',
+      '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nab',
+      'multipart/form-data; boundary=x',
+    ],
+    ['a form with no boundary', 'ab', 'multipart/form-data'],
+  ])('%s', async (_what, body, type) => {
+    expect((await post(api.uploadMedia, body, type)).status).toBe(400);
+  });
+});
+
+test("a member's flood is refused, and nobody else is", async () => {
+  const [flooder, other] = [await shop.member(), (await shop.member()).at(url)];
+  // Pipelined, and to a path that needs no database, so that a slow machine too gets past the limit in a second.
+  const request = `GET /products/1 HTTP/1.1\r\nHost: shop\r\nAuthorization: Bearer ${flooder.token()}\r\n`;
+  const flood =
+    `${request}\r\n`.repeat(3 * limits.request.perMemberPerSecond) +
+    `${request}Connection: close\r\n\r\n`;
+  const connection = connect(Number(new URL(url).port), '127.0.0.1');
+  connection.write(flood);
+  expect(await readText(connection)).toContain('HTTP/1.1 429');
+  expect((await other.call(api.getMe)).id).toBe(other.id);
+});
+
+test('the books add up after all of it', async () => {
+  expect(await runAudit(shop.context.db)).toEqual([]);
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import { api } from '@bogosa/contract';
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+
+import { buy, listProduct, placeOrder, publishVideo, say, ship, tap } from '../../testing';
+import { users } from '../features/accounts';
+import { paths } from '../platform/paths';
+
+export const PHOTO = path.join(paths.demoMedia, 'avatars', 'glow_diary.jpg');
+const CLIP = path.join(paths.demoMedia, 'videos', 'vanity-top-five.mp4');
+
+/** Every render fails at once, which costs nothing and leaves videos to retry. */
+export const NO_RENDERS = { FFMPEG_PATH: 'false', LOG_LEVEL: 'error' };
+
+export const ACCOUNT = {
+  bankName: '국민은행',
+  accountNumber: '110-123-456789',
+  holderName: '보고사',
+};
+
+/** Holds every role, so that a refusal is about whose the thing is. */
+async function person(shop) {
+  const member = await shop.member();
+  await shop.context.db
+    .update(users)
+    .set({ isCreator: true, shopName: 'Shop', hasChosenHandle: true, displayName: 'Name' })
+    .where(eq(users.id, member.id));
+  return member;
+}
+
+/**
+ * Three members and things that belong to the first. The other party follows the owner, sells to
+ * them and writes to them; the stranger has nothing to do with either.
+ */
+export async function createWorld(shop, operator) {
+  const [owner, party, stranger] = [await person(shop), await person(shop), await person(shop)];
+  await party.call(api.follow, { params: { id: owner.id } });
+
+  const world = {
+    shop,
+    owner,
+    party,
+    stranger,
+    operator,
+    nobody: shop.nobody,
+    product: () => listProduct(owner),
+    wares: () => listProduct(party),
+    video: (visibility = 'followers') => publishVideo(shop, owner, { visibility }),
+    checkout: async () => placeOrder(owner, await world.wares()),
+    order: async () => buy(owner, await world.wares()),
+    shippedOrder: async () => ship(party, await world.order()),
+    conversation: () => owner.call(api.startConversation, { body: { userId: party.id } }),
+    edit: async () => ({
+      clips: [{ mediaId: (await owner.upload(CLIP)).id, startMs: 0, endMs: 4000 }],
+      subtitles: [{ startMs: 0, endMs: 1000, text: '안녕' }],
+    }),
+    async comment() {
+      return owner.call(api.postComment, {
+        body: { videoId: (await world.video()).id, text: 'Hi' },
+      });
+    },
+    async message() {
+      return (await say(await owner.connect(), (await world.conversation()).id, 'Hi')).result;
+    },
+    async failedVideo() {
+      const body = { caption: '', visibility: 'public', productIds: [], edit: await world.edit() };
+      const params = { id: (await owner.call(api.createVideo, { body })).id };
+      await expect
+        .poll(async () => (await owner.call(api.getVideo, { params })).status)
+        .toBe('failed');
+      return params;
+    },
+    async payoutAccount() {
+      await owner.call(api.savePayoutAccount, { body: ACCOUNT });
+      return operator.call(api.revealPayoutAccount, { params: { id: owner.id } });
+    },
+    /** Leaves the owner verified and owed ₩999. */
+    async moneyOwed() {
+      const product = await world.wares();
+      await tap(
+        stranger,
+        (await publishVideo(shop, owner, { productIds: [product.id] })).id,
+        product.id,
+      );
+      const { id } = await ship(party, await buy(stranger, product));
+      await stranger.call(api.receiveOrder, { params: { id } });
+      const { revision } = await world.payoutAccount();
+      await operator.call(api.verifyPayoutAccount, {
+        params: { id: owner.id },
+        body: { revision },
+      });
+      return 999;
+    },
+    async code() {
+      const contact = `${randomUUID()}@example.test`;
+      await shop.nobody.call(api.requestCode, { body: { contact } });
+      return { contact, code: await shop.codeSentTo(contact) };
+    },
+  };
+  return world;
+}
