@@ -30,6 +30,9 @@ export interface CommandResult {
   stderr: string;
 }
 
+/** The line that `bogosa serve` prints once it is ready, with its address and its port. */
+export const SERVING = /running at (http:\S+:(\d+))\s/;
+
 const BUNDLE = path.join(paths.root, '.cache', 'bogosa.js');
 let bundling: Promise<void> | undefined;
 
@@ -44,7 +47,7 @@ export async function startServerProcess(
   args: string[] = [],
 ): Promise<ServerProcess> {
   const child = await spawnCommand(['serve', ...args], { PORT: '0', ...env });
-  const running = await superviseChild(child, /running at (http:\S+:(\d+))\s/, 'SIGKILL');
+  const running = await superviseChild(child, SERVING, 'SIGKILL');
   const [, url = '', port] = running.ready;
   return {
     url,

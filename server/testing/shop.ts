@@ -1,6 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { api } from '@bogosa/contract';
 
 import type { Context } from '../src/platform/context';
@@ -9,6 +6,7 @@ import { type RunningServer, startServer } from '../src/server';
 import { type Client, createClient } from '../src/platform/http/client';
 import { createTestClock, type TestClock } from './clock';
 import { createMember, type MemberHost, type TestMember } from './members';
+import { codeSentTo } from './sign-in';
 import { createStorage } from './storage';
 
 /** A real server on fresh data, in this process, with a clock that the test moves. */
@@ -85,16 +83,7 @@ export async function openShop(options: ShopOptions = {}): Promise<Shop> {
       await member.call(api.setUpSeller, { body: { shopName } });
       return member;
     },
-    async codeSentTo(contact) {
-      const outbox = await readFile(path.join(env.DATA_DIR, 'outbox.jsonl'), 'utf8');
-      const letter = outbox
-        .trim()
-        .split('\n')
-        .map((line) => JSON.parse(line) as { to: string; code: string })
-        .findLast(({ to }) => to === contact);
-      if (!letter) throw new Error(`No code was sent to ${contact}`);
-      return letter.code;
-    },
+    codeSentTo: (contact) => codeSentTo(env.DATA_DIR, contact),
     sweep: () => server.sweep(),
     pass(ms) {
       clock.advance(ms);

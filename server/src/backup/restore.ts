@@ -26,11 +26,12 @@ async function requireEmptyDatabase(tx: Tx): Promise<void> {
 
 /** Unpacks the backup into the data folder, and gives the folder that holds its tables. */
 async function unpack(file: string, dataDir: string): Promise<string> {
-  await tar
-    .extract({ file, cwd: dataDir, strict: true, preserveOwner: false })
-    .catch((error: Error) => {
-      throw new StartupError(`${file} could not be read as a backup: ${error.message}.`);
-    });
+  try {
+    // The asynchronous form goes on writing after it has rejected.
+    tar.extract({ file, cwd: dataDir, strict: true, preserveOwner: false, sync: true });
+  } catch (error) {
+    throw new StartupError(`${file} could not be read as a backup: ${(error as Error).message}.`);
+  }
   const unpacked = await readdir(dataDir);
   const dumpFolder = unpacked.find((name) => name.startsWith(DUMP_PREFIX));
   if (dumpFolder && unpacked.includes(SECRET_FILE)) return path.join(dataDir, dumpFolder);

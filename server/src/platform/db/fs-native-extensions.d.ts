@@ -1,5 +1,8 @@
 // Pinned to 1.5.0, which ships no types: 1.6 crashes Node 20 as it loads.
 declare module 'fs-native-extensions' {
-  const locks: { tryLock(descriptor: number): boolean };
+  const locks: {
+    tryLock(descriptor: number): boolean;
+    waitForLock(descriptor: number): Promise<void>;
+  };
   export default locks;
 }
