@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { containsText, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
 import { isHiddenFrom, presentUser, users } from '../accounts';
 import { listProducts } from '../catalog';
-import { listedFor, loadVideos, videos } from '../videos';
+import { listedFor, listVideos, videos } from '../videos';
 
 interface Search {
   q: string;
@@ -14,25 +14,8 @@ interface Search {
 
 type Finder<Result> = (ctx: Context, viewerId: string, search: Search) => Promise<Page<Result>>;
 
-const findVideos: Finder<Video> = async (ctx, viewerId, { q, cursor }) => {
-  const found = await ctx.db
-    .select({ id: videos.id })
-    .from(videos)
-    .where(
-      and(containsText(videos.searchText, q), listedFor(viewerId), olderThan(videos.id, cursor)),
-    )
-    .orderBy(desc(videos.id))
-    .limit(PAGE_LIMIT);
-  const { items, nextCursor } = pageOf(found);
-  return {
-    items: await loadVideos(
-      ctx,
-      viewerId,
-      items.map(({ id }) => id),
-    ),
-    nextCursor,
-  };
-};
+const findVideos: Finder<Video> = (ctx, viewerId, { q, cursor }) =>
+  listVideos(ctx, viewerId, and(containsText(videos.searchText, q), listedFor(viewerId)), cursor);
 
 const findProducts: Finder<Product> = (ctx, viewerId, search) =>
   listProducts(ctx.db, viewerId, search);
