@@ -35,8 +35,8 @@ class FakeSocket extends Emitter {
     return this;
   }
 
-  emit(event: string, payload: unknown) {
-    void this.emitWithAck(event, payload).catch(() => {});
+  emit(event: string, payload: unknown, acknowledge?: (answer: unknown) => void) {
+    this.emitWithAck(event, payload).then(acknowledge, () => {});
     return this;
   }
 

@@ -3,6 +3,7 @@ import { chatFeature } from '@/features/chat';
 import { checkoutFeature } from '@/features/checkout';
 import { editorFeature } from '@/features/editor';
 import { feedFeature } from '@/features/feed';
+import { notificationsFeature } from '@/features/notifications';
 import { onboardingFeature } from '@/features/onboarding';
 import { ordersFeature } from '@/features/orders';
 import { productFeature } from '@/features/product';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   editorFeature,
   profileFeature,
   chatFeature,
+  notificationsFeature,
 ];
 
 export const screens: Screens = Object.assign({}, ...features.map((feature) => feature.screens));

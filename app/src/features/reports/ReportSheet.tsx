@@ -3,7 +3,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
-import { Button, Chip, Column, FormField, Notice, Row, Sheet, Text, toast } from '@/components';
+import { Button, Chip, ChipRow, Column, FormField, Notice, Sheet, Text, toast } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import { errorMessage, useApiMutation } from '@/services/api';
 import { useOnline } from '@/services/online';
@@ -71,7 +71,7 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'visible'>): Rea
     >
       <Column gap="xs">
         <Text variant="label">{text.question}</Text>
-        <Row wrap role="radiogroup" aria-label={text.question} style={{ rowGap: 0 }}>
+        <ChipRow role="radiogroup" aria-label={text.question}>
           {Object.values(text.reasons).map((label) => (
             <Chip
               key={label}
@@ -81,7 +81,7 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'visible'>): Rea
               onPress={() => setReason(label)}
             />
           ))}
-        </Row>
+        </ChipRow>
       </Column>
       <FormField
         multiline

@@ -1,0 +1,34 @@
+import { api, type Conversation, type Message } from '@bogosa/contract';
+import type { QueryKey } from '@tanstack/react-query';
+import { invalidate, keyOf, queryClient, rewriteCached } from '@/services/api';
+import { withArrival, type Thread } from './thread';
+
+export function threadKey(id: string): QueryKey {
+  return keyOf(api.listMessages, 'one', { params: { id } });
+}
+
+export function updateThread(id: string, update: (thread: Thread) => Thread): void {
+  queryClient.setQueryData<Thread>(threadKey(id), (thread) => thread && update(thread));
+}
+
+export function addToThread(message: Message): void {
+  updateThread(message.conversationId, (thread) => withArrival(thread, message));
+}
+
+/** An answer that is still on its way may be older than the change, so it is dropped first. */
+export async function refreshInbox(): Promise<void> {
+  const endpoints = [api.listConversations, api.countUnread];
+  await Promise.all(endpoints.map(({ path }) => queryClient.cancelQueries({ queryKey: [path] })));
+  await invalidate(...endpoints);
+}
+
+/** Puts a premiere's badge on every cached card of its video, or takes it off. */
+export function showPremiereOnCards({ id, videoId, endsAt, closure }: Conversation): void {
+  const premiere = closure ? null : { conversationId: id, endsAt };
+  rewriteCached((record) => {
+    if (record.id !== videoId || !('premiere' in record)) return record;
+    const shown = record.premiere as { conversationId: string } | null;
+    // That an old chat has ended says nothing of a newer one on the same video.
+    return premiere || shown?.conversationId === id ? { ...record, premiere } : record;
+  });
+}

@@ -1,0 +1,143 @@
+import { api, type Comment } from '@bogosa/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  aPage,
+  aUser,
+  aVideo,
+  fakeServer,
+  press,
+  refuse,
+  renderScreen,
+  setOnline,
+  typeInto,
+} from '@testing';
+import { randomUUID } from 'expo-crypto';
+import { Text } from '@/components';
+import { ReportSheet } from '@/features/reports';
+import { useApiList } from '@/services/api';
+import { CommentsSheet } from '..';
+
+const me = aUser();
+const bo = aUser({ handle: 'bo', displayName: 'Bo' });
+const video = aVideo({ commentCount: 5 });
+let made = 0;
+
+function aComment(text: string, overrides: Partial<Comment> = {}): Comment {
+  const { author = bo, replies = [] } = overrides;
+  const id = `comment-${String(++made).padStart(4, '0')}`;
+  return {
+    id,
+    videoId: video.id,
+    authorId: author?.id ?? null,
+    author,
+    parentId: null,
+    text,
+    deleted: false,
+    createdAt: new Date().toISOString(),
+    replyCount: replies.length,
+    ...overrides,
+    replies: replies.map((reply) => ({ ...reply, parentId: id })),
+  };
+}
+
+function Cards() {
+  const feed = useApiList(
+    api.getFeed,
+    { query: { tab: 'for_you' } },
+    { persist: true, staleTime: Infinity },
+  );
+  return feed.data?.map(({ id, caption, commentCount }) => (
+    <Text key={id}>{`${caption}: ${commentCount}`}</Text>
+  ));
+}
+
+async function openComments(...threads: Comment[]) {
+  fakeServer.on(api.getFeed, aPage([video]));
+  fakeServer.on(api.listComments, aPage(threads));
+  fakeServer.on(api.deleteComment);
+  await renderScreen(
+    () => (
+      <>
+        <Cards />
+        <CommentsSheet visible videoId={video.id} onClose={() => {}} />
+      </>
+    ),
+    { me },
+  );
+}
+
+const cardText = (text: string) => screen.findByText(text, { includeHiddenElements: true });
+
+it('posts a comment, and counts it on the video', async () => {
+  fakeServer.on(api.postComment, ({ body }) => aComment(body.text, { author: me }));
+  await openComments();
+  await screen.findByText('No comments yet');
+  await typeInto('Add a comment', 'So pretty');
+  await press('Send');
+  expect(await screen.findByText('So pretty')).toBeTruthy();
+  expect(await cardText('Morning routine: 6')).toBeTruthy();
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+});
+
+it('keeps a refused comment in the box with the reason, and cannot send offline', async () => {
+  fakeServer.on(api.postComment, () => refuse(429, 'too_fast', 'Try again in 30 s'));
+  await openComments();
+  await typeInto('Add a comment', 'Eleventh');
+  await press('Send');
+  expect(await screen.findByText('Try again in 30 s')).toBeTruthy();
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Eleventh');
+  await setOnline(false);
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('shows a deleted comment as deleted while it has a reply', async () => {
+  await openComments(aComment('Regrettable', { author: me, replies: [aComment('Indeed')] }));
+  await press('Delete');
+  await screen.findByText('Delete this comment?');
+  fireEvent.press(
+    within(screen.getByLabelText('Delete this comment?')).getByRole('button', { name: 'Delete' }),
+  );
+  expect(await screen.findByText('deleted')).toBeTruthy();
+  expect(screen.queryByText('Regrettable')).toBeNull();
+  expect(screen.getByText('Indeed')).toBeTruthy();
+});
+
+it('loads the rest of the replies when asked', async () => {
+  const replies = ['r1', 'r2', 'r3', 'r4', 'r5'].map((text) => aComment(text));
+  fakeServer.on(api.listReplies, aPage(replies));
+  await openComments(aComment('Top', { replies: replies.slice(0, 3), replyCount: 5 }));
+  await press('View 2 more replies');
+  await screen.findByText('r5');
+  expect(screen.getAllByText(/^r\d$/)).toHaveLength(5);
+  expect(screen.queryByText(/more repl/)).toBeNull();
+});
+
+it("takes a reported member's videos out of the cache, on the device too", async () => {
+  const saved = async () => (await AsyncStorage.getItem('server-cache')) ?? '';
+  const scam = aVideo({ caption: 'Scam', creator: bo });
+  fakeServer.on(api.getFeed, aPage([scam, video]));
+  fakeServer.on(api.report, ({ body }) => ({
+    ...body,
+    id: randomUUID(),
+    reporterId: me.id,
+    status: 'open' as const,
+  }));
+  await renderScreen(() => (
+    <>
+      <Cards />
+      <ReportSheet visible target={{ type: 'user', id: bo.id }} onClose={() => {}} />
+    </>
+  ));
+  await waitFor(async () => expect(await saved()).toContain(scam.id));
+  expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+  await press('Scam or fake goods', 'radio');
+  await typeInto('Details (optional)', 'Fake logo');
+  await press('Send report');
+
+  await waitFor(async () => expect(await saved()).not.toContain(scam.id));
+  expect(await saved()).toContain(video.id);
+  expect(screen.queryByText('Scam: 0', { includeHiddenElements: true })).toBeNull();
+  expect(fakeServer.calls(api.getFeed)).toHaveLength(1);
+  expect(fakeServer.calls(api.report)[0]?.body.reason).toBe('Scam or fake goods: Fake logo');
+});

@@ -1,0 +1,5 @@
+import { createLocalNotifier } from './local';
+
+export type { Notification, Notifier } from './types';
+
+export const notifier = createLocalNotifier();
