@@ -84,6 +84,9 @@
   display: flex;
   flex-direction: column;
   gap: 12px;
+}
+
+ul {
   padding: 0;
   list-style: none;
 }

@@ -61,6 +61,10 @@ h2 {
   font-size: 18px;
 }
 
+code {
+  display: inline-block;
+}
+
 :focus-visible {
   outline: 2px solid var(--link);
   outline-offset: 2px;

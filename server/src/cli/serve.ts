@@ -37,7 +37,9 @@ export async function serve({ demo }: { demo?: boolean }): Promise<void> {
   const settings = readSettings(process.env);
   // Before the demo, so that a bad setting is not reported only after the wait.
   requireNamedPlugins(settings);
-  if (demo && (await canTakeDemo(settings))) {
+  if (demo && (settings.databaseUrl || settings.isProduction)) {
+    console.log('The demo shop is left out: it is for the embedded database, outside production.');
+  } else if (demo && (await canTakeDemo(settings))) {
     console.log('Loading the demo shop (once)…');
     await loadDemoShop(settings);
   }
