@@ -12,7 +12,7 @@ import { makeDueRefunds } from './payments/refunds';
 import { checkoutRoutes } from './routes';
 
 export { eraseCheckoutOf, hasOpenOrders } from './erase';
-export type { Payment, PaymentProvider } from './payments/provider';
+export type { Payment, PaymentNotice, PaymentProvider, RefundRequest } from './payments/provider';
 export { listStuckRefunds, retryRefund, type StuckRefund } from './payments/refunds';
 export {
   checkouts,

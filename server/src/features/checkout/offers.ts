@@ -34,7 +34,8 @@ const findOffers = prepared(
         ),
       )
       .leftJoin(creators, and(eq(creators.id, lastTaps.creatorId), isNull(creators.deletedAt)))
-      .where(sql`${products.id} = any(${given.productIds}::uuid[])`),
+      // The subquery hides the list's length, or PostgreSQL would plan these joins anew every time.
+      .where(sql`${products.id} = any((select ${given.productIds}::uuid[])::uuid[])`),
 );
 
 /** A product as it stands for one buyer now, with the video that led them to it. */

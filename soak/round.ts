@@ -1,0 +1,99 @@
+import { SECOND_MS } from '@bogosa/contract';
+
+import type { PostgresCluster } from '../server/testing/postgres';
+import { runCommand } from '../server/testing/process';
+import { createStorage } from '../server/testing/storage';
+import { type Caller, createCaller, type Hardships } from './caller';
+import { createSharedClock } from './clock';
+import { createDice } from './dice';
+import { injectFaults, type Plan } from './faults';
+import { startFleet } from './fleet';
+import { startProvider } from './provider';
+import { comeToRest, type Ending, findProblems } from './reckoning';
+import { foundTown } from './town';
+import { shopUntil } from './trading';
+import type { World } from './world';
+
+const BUYERS = 16;
+
+export interface Findings {
+  figures: Record<string, number>;
+  problems: string[];
+}
+
+function figuresOf(
+  world: World,
+  plan: Plan,
+  hardships: Hardships,
+  { orders, videos }: Ending,
+): Findings['figures'] {
+  const count = (move: string): number =>
+    orders.filter(({ history }) => history.some((step) => step.move === move)).length;
+  return {
+    purchases: world.acknowledged.purchases,
+    kills: plan.kills,
+    'database restarts': plan.databaseRestarts,
+    'dropped replies': hardships.droppedReplies,
+    'retried requests': hardships.retries,
+    'failed provider calls': world.provider.failedCalls,
+    'orders shipped': count('ship'),
+    'orders cancelled': count('cancel'),
+    'orders expired': count('expire'),
+    'orders refunded': count('refund'),
+    'videos published': videos.filter(({ status }) => status === 'published').length,
+    'videos failed': videos.filter(({ status }) => status === 'failed').length,
+  };
+}
+
+/** Trades under faults: two processes on the cluster, or with none, one on the embedded database. */
+export async function runRound(
+  plan: Plan,
+  seed: string,
+  cluster?: PostgresCluster,
+): Promise<Findings> {
+  const startedAt = performance.now();
+  const diceOf = (actor: string) => createDice(`${seed} ${actor}`);
+  const storage = await createStorage(cluster?.url);
+  const town = await foundTown(storage, BUYERS);
+  const clock = createSharedClock(storage.env.DATA_DIR);
+  const provider = await startProvider(clock, diceOf('provider'));
+  const env = { ...storage.env, ...clock.env, ...provider.env, LOG_LEVEL: 'warn' };
+  const fleet = await startFleet(cluster ? 2 : 1, env);
+
+  const hardships = { droppedReplies: 0, retries: 0 };
+  const callers = new Map(
+    [...town.buyers, ...town.traders].map(({ id, token }, place) => [
+      id,
+      createCaller(fleet.urls, token, diceOf(`line ${place}`), hardships),
+    ]),
+  );
+  const world: World = {
+    town,
+    clock,
+    provider,
+    acknowledged: { taps: 0, checkouts: [], statuses: [], videos: [], purchases: 0 },
+    as: (memberId) => callers.get(memberId) as Caller,
+    callbacks: [],
+  };
+
+  let isOver = false;
+  await Promise.all([
+    injectFaults(world, plan, diceOf('faults'), { fleet, cluster }).then(() => (isOver = true)),
+    ...town.buyers.map(({ id }, place) =>
+      shopUntil(world, id, diceOf(`buyer ${place}`), () => isOver),
+    ),
+  ]);
+  console.log('  The faults are over. Waiting for renders, expiries, deliveries and refunds…');
+  const ending = await comeToRest(world);
+  const problems = await findProblems(world, ending);
+
+  const log = await fleet.stop();
+  provider.close();
+  problems.push(...log.split('\n').filter((line) => line.includes('deadlock detected')));
+  const audit = await runCommand(['audit'], storage.env);
+  if (audit.exitCode !== 0)
+    problems.push(`The audit is not clean:\n${audit.stdout}${audit.stderr}`);
+  await storage.remove();
+  const seconds = Math.round((performance.now() - startedAt) / SECOND_MS);
+  return { figures: { ...figuresOf(world, plan, hardships, ending), seconds }, problems };
+}

@@ -1,0 +1,27 @@
+import type { Checkout, OrderStatus } from '@bogosa/contract';
+
+import type { Caller } from './caller';
+import type { SharedClock } from './clock';
+import type { OutsideProvider } from './provider';
+import type { Town } from './town';
+
+/** What the servers have acknowledged, all of which must be there at the end. */
+export interface Acknowledged {
+  taps: number;
+  checkouts: Checkout[];
+  statuses: { orderId: string; status: OrderStatus }[];
+  videos: { id: string; creatorId: string }[];
+  /** Checkouts for which the provider took money. */
+  purchases: number;
+}
+
+/** One run against one kind of database. */
+export interface World {
+  town: Town;
+  clock: SharedClock;
+  provider: OutsideProvider;
+  acknowledged: Acknowledged;
+  as(memberId: string): Caller;
+  /** The provider's callbacks, each sent until a server acknowledges it. */
+  callbacks: Promise<unknown>[];
+}
