@@ -1,8 +1,7 @@
-import { api, type CartItem, type Checkout, type Order, type Product } from '@bogosa/contract';
+import { api, type Checkout, type Order, type Product } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  aCartItem,
   aCheckout,
   ADDRESS,
   aPage,
@@ -18,14 +17,13 @@ import {
   signIn,
   typeInto,
 } from '@testing';
-import { navigationRef, openTab } from '@/navigation';
+import { navigationRef } from '@/navigation';
 import { recordEvent } from '@/services/events';
 import { outcomeOf } from '../outcome';
 
 const PAY = /^Pay ₩/;
 let product: Product;
 let checkout: Checkout;
-let cart: CartItem[];
 
 const keysSent = () =>
   fakeServer.calls(api.placeOrder).map(({ headers }) => headers['Idempotency-Key']);
@@ -37,10 +35,9 @@ const moveOrder = (changes: Partial<Order>) => {
 beforeEach(async () => {
   product = aProduct({ title: 'Cream', priceKrw: 19_990, stock: 3 });
   checkout = aCheckout(product);
-  cart = [];
   fakeServer.on(api.getFeed, aPage([]));
   fakeServer.on(api.getProduct, () => product);
-  fakeServer.on(api.getCart, () => ({ items: cart }));
+  fakeServer.on(api.getCart, { items: [] });
   fakeServer.on(api.getCheckoutDetails, { address: ADDRESS, pending: [] });
   fakeServer.on(api.placeOrder, () => checkout);
   fakeServer.on(api.getCheckout, () => checkout);
@@ -60,9 +57,11 @@ async function openCheckout() {
   await screen.findByRole('button', { name: PAY });
 }
 
-async function openCart() {
-  await renderApp();
-  await act(async () => openTab('Cart'));
+async function typeAddress() {
+  await typeInto('Recipient', ' 김보고'.normalize('NFD'));
+  await typeInto('Phone', '010 1234 5678');
+  await typeInto('Postcode', '045 24');
+  await typeInto('Street address', ADDRESS.line1);
 }
 
 describe('checkout', () => {
@@ -78,10 +77,7 @@ describe('checkout', () => {
       await screen.findByText('Enter a phone number, such as 010-1234-5678'),
     ).toBeOnTheScreen();
 
-    await typeInto('Recipient', ' 김보고'.normalize('NFD'));
-    await typeInto('Phone', '010 1234 5678');
-    await typeInto('Postcode', '045 24');
-    await typeInto('Street address', ADDRESS.line1);
+    await typeAddress();
     await press(PAY);
     await screen.findByText(/You haven't been charged/);
     expect(keysSent()).toEqual([]);
@@ -236,6 +232,31 @@ describe('checkout', () => {
   });
 });
 
+describe('an unfinished payment', () => {
+  test('is offered at the next launch, and cannot be resumed once its time has run out', async () => {
+    moveOrder({ expiresAt: new Date(Date.now() - 1000).toISOString() });
+    fakeServer.on(api.getCheckoutDetails, { address: ADDRESS, pending: [checkout] });
+    await renderApp();
+    fireEvent.press(await screen.findByText('You have an unfinished payment'));
+    await screen.findByText('The time to pay has run out');
+    expect(screen.getByRole('button', { name: 'Resume payment' })).toBeDisabled();
+  });
+
+  test('is resumed from a checkout whose reply was lost, with no question about the address', async () => {
+    fakeServer.on(api.getCheckoutDetails, { address: null, pending: [] });
+    fakeServer.on(api.placeOrder, () => {
+      fakeServer.on(api.getCheckoutDetails, { address: ADDRESS, pending: [checkout] });
+      return loseReply();
+    });
+    await openCheckout();
+    await typeAddress();
+    await press(PAY);
+    await press('Resume payment');
+    await arriveAt('OrderResult');
+    expect(await screen.findByText('Test payment')).toBeOnTheScreen();
+  });
+});
+
 describe('product', () => {
   test('sold out disables buying, unless the last unit is held by the shopper', async () => {
     product = { ...product, stock: 0, status: 'soldout' };
@@ -249,58 +270,5 @@ describe('product', () => {
     await press('Approve payment');
     await screen.findByText('Payment complete');
     expect(keysSent()).toEqual([]);
-  });
-
-  test('an option is asked for, and adding counts what the cart already has', async () => {
-    product = { ...product, options: ['50ml', '100ml'] };
-    await openProduct();
-    cart = [aCartItem(product, { option: '100ml', qty: 2 })];
-    fakeServer.on(api.putCartItem, () => ({ items: cart }));
-    await press('Add to cart');
-    await screen.findByText('Choose an option');
-    await act(async () =>
-      screen.getAllByRole('radio', { name: '100ml' }).forEach((chip) => fireEvent.press(chip)),
-    );
-    await press('Add to cart · ₩19,990');
-    await screen.findByText('Added to your cart');
-    expect(fakeServer.calls(api.putCartItem)).toMatchObject([
-      { body: { option: '100ml', qty: 3 } },
-    ]);
-  });
-});
-
-describe('cart', () => {
-  test("options share their product's stock, and a line that is gone blocks checkout until removed", async () => {
-    product = { ...product, options: ['S', 'M'] };
-    cart = ['S', 'M', 'XL'].map((option) => aCartItem(product, { option, qty: 2 }));
-    fakeServer.on(api.removeCartItem, ({ params }) => ({
-      items: (cart = cart.filter(({ id }) => id !== params.id)),
-    }));
-    fakeServer.on(api.putCartItem, ({ body }) => ({
-      items: (cart = cart.map((item) =>
-        item.option === body.option ? { ...item, qty: body.qty } : item,
-      )),
-    }));
-    await openCart();
-    await screen.findByText("This option isn't on sale");
-    await press('Remove');
-    expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
-    await press('Take 1');
-    await press('Check out');
-    expect(await screen.findByRole('button', { name: 'Pay ₩59,970' })).toBeEnabled();
-  });
-
-  test('a step shows at once, and is taken back when it cannot be saved', async () => {
-    cart = [aCartItem(product)];
-    let answer = () => {};
-    fakeServer.on(api.putCartItem, () =>
-      new Promise<void>((resolve) => (answer = resolve)).then(loseReply),
-    );
-    await openCart();
-    await press('Increase quantity');
-    expect(screen.getAllByText('₩39,980')).toHaveLength(2);
-    await act(async () => answer());
-    await screen.findByText(/Couldn't reach the server/);
-    expect(screen.getAllByText('₩19,990')).toHaveLength(2);
   });
 });

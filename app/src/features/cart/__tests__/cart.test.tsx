@@ -1,0 +1,79 @@
+import { api, type CartItem, type Product } from '@bogosa/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  aCartItem,
+  ADDRESS,
+  aPage,
+  aProduct,
+  fakeServer,
+  loseReply,
+  press,
+  renderApp,
+  signIn,
+} from '@testing';
+import { navigationRef, openTab } from '@/navigation';
+
+let product: Product;
+let cart: CartItem[];
+
+beforeEach(async () => {
+  product = aProduct({ priceKrw: 19_990, stock: 3 });
+  cart = [];
+  fakeServer.on(api.getFeed, aPage([]));
+  fakeServer.on(api.getProduct, () => product);
+  fakeServer.on(api.getCart, () => ({ items: cart }));
+  fakeServer.on(api.getCheckoutDetails, { address: ADDRESS, pending: [] });
+  await signIn();
+  await renderApp();
+});
+
+const openCart = () => act(async () => openTab('Cart'));
+
+test('an option is asked for, and adding counts what the cart already has', async () => {
+  product = { ...product, options: ['50ml', '100ml'] };
+  await act(async () => navigationRef.navigate('Product', { id: product.id }));
+  cart = [aCartItem(product, { option: '100ml', qty: 2 })];
+  fakeServer.on(api.putCartItem, () => ({ items: cart }));
+  await press('Add to cart');
+  await screen.findByText('Choose an option');
+  await act(async () =>
+    screen.getAllByRole('radio', { name: '100ml' }).forEach((chip) => fireEvent.press(chip)),
+  );
+  await press('Add to cart · ₩19,990');
+  await screen.findByText('Added to your cart');
+  expect(fakeServer.calls(api.putCartItem)).toMatchObject([{ body: { option: '100ml', qty: 3 } }]);
+});
+
+test("options share their product's stock, and a line that is gone blocks checkout until removed", async () => {
+  product = { ...product, options: ['S', 'M'] };
+  cart = ['S', 'M', 'XL'].map((option) => aCartItem(product, { option, qty: 2 }));
+  fakeServer.on(api.removeCartItem, ({ params }) => ({
+    items: (cart = cart.filter(({ id }) => id !== params.id)),
+  }));
+  fakeServer.on(api.putCartItem, ({ body }) => ({
+    items: (cart = cart.map((item) =>
+      item.option === body.option ? { ...item, qty: body.qty } : item,
+    )),
+  }));
+  await openCart();
+  await screen.findByText("This option isn't on sale");
+  await press('Remove');
+  expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
+  await press('Take 1');
+  await press('Check out');
+  expect(await screen.findByRole('button', { name: 'Pay ₩59,970' })).toBeEnabled();
+});
+
+test('a step shows at once, and is taken back when it cannot be saved', async () => {
+  cart = [aCartItem(product)];
+  let answer = () => {};
+  fakeServer.on(api.putCartItem, () =>
+    new Promise<void>((resolve) => (answer = resolve)).then(loseReply),
+  );
+  await openCart();
+  await press('Increase quantity');
+  expect(screen.getAllByText('₩39,980')).toHaveLength(2);
+  await act(async () => answer());
+  await screen.findByText(/Couldn't reach the server/);
+  expect(screen.getAllByText('₩19,990')).toHaveLength(2);
+});
