@@ -435,6 +435,15 @@ CREATE TABLE "search_queries" (
 	CONSTRAINT "search_queries_user_id_text_pk" PRIMARY KEY("user_id","text")
 );
 --> statement-breakpoint
+CREATE TABLE "closed_days" (
+	"creator_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"views" integer NOT NULL,
+	"watch_ms" bigint NOT NULL,
+	"product_clicks" integer NOT NULL,
+	CONSTRAINT "closed_days_creator_id_day_pk" PRIMARY KEY("creator_id","day")
+);
+--> statement-breakpoint
 CREATE TABLE "likes" (
 	"user_id" uuid NOT NULL,
 	"video_id" uuid NOT NULL,
