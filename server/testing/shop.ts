@@ -28,7 +28,7 @@ export interface Shop {
   sweep(): Promise<void>;
   /** Moves the clock, then acts on the deadlines that have passed. */
   pass(ms: number): Promise<void>;
-  restart(): Promise<void>;
+  restart(whileDown?: () => Promise<void>): Promise<void>;
   /** A second server on the same data and clock. PostgreSQL only. */
   addServer(): Promise<RunningServer>;
   close(): Promise<void>;
@@ -89,8 +89,9 @@ export async function openShop(options: ShopOptions = {}): Promise<Shop> {
       clock.advance(ms);
       return server.sweep();
     },
-    async restart() {
+    async restart(whileDown) {
       await server.stop();
+      await whileDown?.();
       server = await start(new URL(server.url).port);
     },
     async addServer() {

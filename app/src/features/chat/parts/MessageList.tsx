@@ -40,7 +40,7 @@ export function MessageList({ conversation, live, empty }: MessageListProps): Re
   const [reportedId, setReportedId] = useState<string>();
   const isLive = conversation.kind === 'live';
 
-  const list = useRef(null) as unknown as ListRef;
+  const list = useRef<ListRef['current']>(null) as ListRef;
   const justTypedId = lines.find((line) => !line.stored)?._id;
   useEffect(() => {
     if (justTypedId) list.current?.scrollToOffset({ offset: 0 });

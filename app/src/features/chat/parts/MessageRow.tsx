@@ -49,7 +49,7 @@ export function MessageRow({
     </View>
   );
   const time = (endsRun || !stored) && (
-    <Text variant="caption" tone="muted">
+    <Text variant="caption" tone="muted" style={styles.time}>
       {stored ? formats.time(line.createdAt) : text.sending}
     </Text>
   );
@@ -135,8 +135,9 @@ const useStyles = makeStyles((colors) => ({
   gutter: { width: TOUCH_TARGET },
   avatar: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   bounded: { maxWidth: '100%' },
-  ownLine: { maxWidth: '92%' },
+  ownLine: { maxWidth: '88%' },
   shrink: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   hostTag: { paddingVertical: 0, paddingHorizontal: 6 },
   bubble: {
     flexShrink: 1,

@@ -54,17 +54,15 @@ export function CommentRow({
       </Touchable>
       <Column grow gap="none" align="flex-start">
         <View style={styles.bubble}>
-          <Row>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {formats.ago(comment.createdAt)}
-            </Text>
-          </Row>
+          <Text variant="label" numberOfLines={1}>
+            {name}
+          </Text>
           <Text>{comment.text}</Text>
         </View>
-        <Row gap="none" style={styles.actions}>
+        <Row wrap gap="none" style={styles.actions}>
+          <Text variant="caption" tone="muted">
+            {formats.ago(comment.createdAt)}
+          </Text>
           <Action label={text.reply} onPress={() => actions.onReply(comment)} />
           {author.id === me.id ? (
             <Action label={common.delete} onPress={remove} />
@@ -104,9 +102,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: 18,
     backgroundColor: colors.field,
   },
-  name: { flexShrink: 1 },
   // The targets keep their full height, and reach a little into the bubble to do so.
-  actions: { marginTop: -space.sm },
+  actions: { marginTop: -space.sm, paddingLeft: 14 },
   action: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
