@@ -4,6 +4,7 @@ import { DraftsScreen } from './screens/DraftsScreen';
 import { EditorScreen } from './screens/EditorScreen';
 import { PublishScreen } from './screens/PublishScreen';
 
+export { useOwnVideo } from './hooks/useOwnVideo';
 export { OwnVideoSheet } from './parts/OwnVideoSheet';
 
 export const editorFeature: Feature = {

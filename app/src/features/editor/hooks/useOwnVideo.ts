@@ -16,14 +16,14 @@ const invalidates = [api.listMemberVideos, api.listProductVideos, api.getVideo];
 
 export function useOwnVideo(
   video: Video,
-  onDone: () => void,
+  onDone?: () => void,
   onRemoved?: () => void,
 ): OwnVideoActions {
   const text = useMessages(messages);
   const params = { id: video.id };
   const finishWith = (message: string) => (): void => {
     toast.success(message);
-    onDone();
+    onDone?.();
   };
   const update = useApiMutation(api.updateVideo, {
     invalidates,

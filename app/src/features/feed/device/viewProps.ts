@@ -1,4 +1,4 @@
-import type { ViewProps, ViewStyle } from 'react-native';
+import type { SwitchProps, ViewProps, ViewStyle } from 'react-native';
 
 /** Takes an off-screen card out of reach of touches and screen readers. */
 export const OFF_SCREEN: ViewProps = { 'aria-hidden': true, pointerEvents: 'none' };
@@ -15,3 +15,5 @@ export function adjustable(onAdjust: (direction: -1 | 1) => void): ViewProps {
       onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
   };
 }
+
+export const switchThumb = (color: string): SwitchProps => ({ thumbColor: color });

@@ -15,3 +15,8 @@ export function adjustable(onAdjust: (direction: -1 | 1) => void): DomProps {
     },
   };
 }
+
+export const switchThumb = (color: string): object => ({
+  thumbColor: color,
+  activeThumbColor: color,
+});

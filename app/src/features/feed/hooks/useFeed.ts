@@ -2,8 +2,6 @@ import type { FeedTab, Video } from '@bogosa/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useIsRestoring, useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { ApiError } from '@/services/api';
-import { isOnline } from '@/services/online';
 import { indexOf, nextCursorOf, placeAt, videosOf, type Place } from '../logic/ranking';
 import { useHasLasted } from './useHasLasted';
 import { startOver, useNextPage, useRanking } from './useRanking';
@@ -32,8 +30,9 @@ export function useFeed(tab: FeedTab, isSelected: boolean): Feed {
 
   const query = useRanking(tab, isSelected, () => latestPlace.current);
   const isSaved = query.data !== undefined && query.data.rankedAt < openedAt;
-  const isSlow = useHasLasted(isSelected, PATIENCE_MS);
-  const ranking = !isSaved || isSlow || query.isPaused || place ? query.data : undefined;
+  const isSlow = useHasLasted(isSelected, PATIENCE_MS) || query.isPaused || query.isError;
+  const showsSaved = (isSlow || place !== null) && query.data && videosOf(query.data).length > 0;
+  const ranking = !isSaved || showsSaved ? query.data : undefined;
 
   const videos = ranking && videosOf(ranking);
   const index = ranking ? indexOf(place, ranking) : 0;
@@ -55,9 +54,7 @@ export function useFeed(tab: FeedTab, isSelected: boolean): Feed {
   useEffect(() => void (isReady && rankAnewIf('selected')), [isReady]);
   useEffect(() => void (isReady && isFocused && rankAnewIf('focused')), [isReady, isFocused]);
 
-  const refreshing = useMutation({
-    mutationFn: () => (isOnline() ? startOver(tab) : Promise.reject(ApiError.unanswered())),
-  });
+  const refreshing = useMutation({ mutationFn: () => startOver(tab) });
 
   return {
     videos,

@@ -1,16 +1,16 @@
-import { api, type FeedTab } from '@bogosa/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api, type FeedTab, type Page, type Video } from '@bogosa/contract';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { ApiError, call, keyOf, PERSISTED_FOR_MS, queryClient } from '@/services/api';
 import { nextCursorOf, upTo, withPage, type Place, type Ranking } from '../logic/ranking';
 
-const keyOfFeed = (tab: FeedTab): ReturnType<typeof keyOf> =>
-  keyOf(api.getFeed, 'list', { query: { tab } });
+const keyOfFeed = (tab: FeedTab): QueryKey => keyOf(api.getFeed, 'list', { query: { tab } });
 
-/**
- * A feed's order. Fetching it again ranks anew what lies beyond the shopper's place; only
- * invalidating it starts over from the top.
- */
+function beginningWith(page: Page<Video>): Ranking {
+  return { id: randomUUID(), rankedAt: Date.now(), pages: [page] };
+}
+
+/** A feed's order. Fetching it again ranks anew only what lies beyond the shopper's place. */
 export function useRanking(
   tab: FeedTab,
   enabled: boolean,
@@ -25,20 +25,20 @@ export function useRanking(
     // It compares by position, so it would copy every card after one that left.
     structuralSharing: false,
     queryFn: async ({ queryKey, signal }): Promise<Ranking> => {
-      const startsOver = queryClient.getQueryState(queryKey)?.isInvalidated;
       const page = await call(api.getFeed, { query: { tab } }, { signal });
       const held = queryClient.getQueryData<Ranking>(queryKey);
       const place = currentPlace();
-      const rankedAt = Date.now();
-      return held && place && !startsOver
-        ? withPage({ ...upTo(place, held), rankedAt }, page)
-        : { id: randomUUID(), rankedAt, pages: [page] };
+      return held && place
+        ? withPage({ ...upTo(place, held), rankedAt: Date.now() }, page)
+        : beginningWith(page);
     },
   });
 }
 
-export function startOver(tab: FeedTab): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: keyOfFeed(tab) }, { throwOnError: true });
+export async function startOver(tab: FeedTab): Promise<void> {
+  const page = await call(api.getFeed, { query: { tab } });
+  await queryClient.cancelQueries({ queryKey: keyOfFeed(tab) });
+  queryClient.setQueryData(keyOfFeed(tab), beginningWith(page));
 }
 
 async function appendPage(tab: FeedTab, cursor: string): Promise<void> {

@@ -1,13 +1,13 @@
 import type { Video } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable, type IconName } from '@/components';
-import { radius, space, TOUCH_TARGET, tint, type Tone } from '@/constants';
-import { makeStyles, useFormats, useMessages } from '@/context';
+import { space, TOUCH_TARGET, type Tone } from '@/constants';
+import { useFormats, useMessages } from '@/context';
 import { useLike } from '../hooks/useLike';
 import { useShare } from '../hooks/useShare';
 import { messages } from '../messages';
-import { READABLE } from './Shade';
+import { Glass } from './Glass';
 import type { OpenSheet } from './VideoSheets';
 
 export const RAIL_WIDTH = 52;
@@ -19,7 +19,6 @@ export function ActionRail({
   video: Video;
   openSheet: OpenSheet;
 }): ReactElement {
-  const styles = useStyles();
   const text = useMessages(messages);
   const { count } = useFormats();
   const setLiked = useLike(video);
@@ -27,7 +26,15 @@ export function ActionRail({
   const { isLiked, products } = video;
 
   return (
-    <View style={styles.rail}>
+    <Glass style={styles.rail}>
+      {products.length > 1 && (
+        <Action
+          icon="bag-handle"
+          label={text.allProducts}
+          figure={count(products.length)}
+          onPress={() => openSheet('products', video)}
+        />
+      )}
       {video.visibility !== 'draft' && (
         <>
           <Action
@@ -46,20 +53,12 @@ export function ActionRail({
           <Action icon="arrow-redo" label={text.share} onPress={share} />
         </>
       )}
-      {products.length > 1 && (
-        <Action
-          icon="bag-handle"
-          label={text.allProducts}
-          figure={count(products.length)}
-          onPress={() => openSheet('products', video)}
-        />
-      )}
       <Action
         icon="ellipsis-horizontal"
         label={text.more}
         onPress={() => openSheet('options', video)}
       />
-    </View>
+    </Glass>
   );
 }
 
@@ -72,7 +71,6 @@ interface ActionProps {
 }
 
 function Action({ icon, label, figure, tone = 'onMedia', onPress }: ActionProps): ReactElement {
-  const styles = useStyles();
   return (
     <Touchable
       aria-label={figure ? `${label}, ${figure}` : label}
@@ -95,17 +93,12 @@ function Action({ icon, label, figure, tone = 'onMedia', onPress }: ActionProps)
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  rail: {
-    width: RAIL_WIDTH,
-    paddingVertical: space.xs,
-    borderRadius: radius.round,
-    backgroundColor: tint(colors.mediaBackdrop, READABLE),
-  },
+const styles = StyleSheet.create({
+  rail: { width: RAIL_WIDTH, paddingVertical: space.xs },
   action: {
     minHeight: TOUCH_TARGET,
     paddingVertical: 6,
     alignItems: 'center',
     justifyContent: 'center',
   },
-}));
+});

@@ -9,7 +9,7 @@ import { Byline, Caption } from './Byline';
 import { Marks } from './Marks';
 import { CommissionLabel, ProductRail } from './ProductRail';
 import { Scrubber } from './Scrubber';
-import { Shade } from './Shade';
+import { TextShade } from './Shade';
 import type { OpenSheet } from './VideoSheets';
 
 interface CardDetailsProps {
@@ -33,7 +33,7 @@ export const CardDetails = memo(function CardDetails({
   return (
     <View style={styles.details}>
       <View style={[styles.through, { paddingBottom: useBottomInset() }]}>
-        <Shade edge="bottom" fade={120} />
+        <TextShade />
         <Column style={[styles.through, whileScrubbing]}>
           <View style={styles.through}>
             <Column gap="xs" style={styles.words}>

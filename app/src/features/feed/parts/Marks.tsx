@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button, Icon, MediaTag, Row, Text, Touchable } from '@/components';
 import { radius, space, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
+import { useOwnVideo } from '@/features/editor';
 import { useAppNavigation } from '@/navigation';
 import { serverNow } from '@/services/api';
 import { useHasLasted } from '../hooks/useHasLasted';
-import { useOwnerActions } from '../hooks/useOwnerActions';
 import { messages } from '../messages';
 
 /** What sets a video apart: an open premiere, or a narrower audience than everyone. */
@@ -49,15 +49,15 @@ function PremiereBadge({
 
 function DraftMark({ video }: { video: Video }): ReactElement {
   const text = useMessages(messages);
-  const { setVisibility, isPending } = useOwnerActions(video);
+  const { save, isBusy } = useOwnVideo(video);
   return (
     <Row wrap>
       <Button
         compact
         icon="earth"
         label={text.publish}
-        loading={isPending}
-        onPress={() => setVisibility('public')}
+        loading={isBusy}
+        onPress={() => save({ ...video, visibility: 'public' })}
       />
       <View>
         <MediaTag icon="lock-closed" label={text.marks.draft} />

@@ -1,14 +1,14 @@
-import { VISIBILITIES, type Video } from '@bogosa/contract';
+import type { Video } from '@bogosa/contract';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
-import { Column, Divider, ListRow, Segmented, Sheet, Text } from '@/components';
-import { space } from '@/constants';
+import { Switch } from 'react-native';
+import { Divider, ListRow, Sheet } from '@/components';
 import { useMessages, useTheme } from '@/context';
+import { useOwnVideo } from '@/features/editor';
 import { useStartPremiere } from '@/features/chat';
 import { useMe } from '@/services/session';
 import { appLinkTo } from '../device/share';
-import { useOwnerActions } from '../hooks/useOwnerActions';
+import { switchThumb } from '../device/viewProps';
 import { pathOfVideo } from '../hooks/useShare';
 import { messages } from '../messages';
 import { usePlaybackSettings } from '../playbackSettings';
@@ -18,22 +18,14 @@ interface OptionsSheetProps {
   video: Video;
   openSheet: OpenSheet;
   onClose: () => void;
-  onRemoved?: () => void;
+  onRemoved: () => void;
 }
 
-export function OptionsSheet({
-  video,
-  openSheet,
-  onClose,
-  onRemoved,
-}: OptionsSheetProps): ReactElement {
+export function OptionsSheet(props: OptionsSheetProps): ReactElement {
+  const { video, openSheet, onClose } = props;
   const text = useMessages(messages);
   const isOwn = useMe().id === video.creatorId;
   const appLink = appLinkTo?.(pathOfVideo(video));
-  const afterRemoval = (): void => {
-    onClose();
-    onRemoved?.();
-  };
 
   return (
     <Sheet visible padded={false} title={text.options} onClose={onClose}>
@@ -54,7 +46,7 @@ export function OptionsSheet({
         />
       )}
       {isOwn ? (
-        <OwnerRows video={video} onRemoved={afterRemoval} />
+        <OwnerRows {...props} />
       ) : (
         <ListRow
           icon="flag"
@@ -80,7 +72,7 @@ function DataSaverRow(): ReactElement {
         <Switch
           aria-label={text.dataSaver}
           value={savesData}
-          thumbColor={colors.onMedia}
+          {...switchThumb(colors.onMedia)}
           trackColor={{ true: colors.primary, false: colors.muted }}
           onValueChange={(isOn) => void usePlaybackSettings.setState({ savesData: isOn })}
         />
@@ -89,24 +81,13 @@ function DataSaverRow(): ReactElement {
   );
 }
 
-function OwnerRows({ video, onRemoved }: { video: Video; onRemoved: () => void }): ReactElement {
+function OwnerRows({ video, openSheet, onClose, onRemoved }: OptionsSheetProps): ReactElement {
   const text = useMessages(messages);
   const startPremiere = useStartPremiere();
-  const { setVisibility, remove, isPending } = useOwnerActions(video, onRemoved);
+  const { remove, isBusy } = useOwnVideo(video, onClose, onRemoved);
   return (
     <>
       <Divider />
-      <Column gap="sm" style={styles.audience}>
-        <Text variant="label" tone="muted">
-          {text.audience}
-        </Text>
-        <Segmented
-          label={text.audience}
-          options={VISIBILITIES.map((value) => ({ value, label: text.visibilities[value] }))}
-          value={video.visibility}
-          onChange={(chosen) => chosen !== video.visibility && setVisibility(chosen)}
-        />
-      </Column>
       {video.visibility !== 'draft' && !video.premiere && (
         <ListRow
           icon="radio"
@@ -117,16 +98,12 @@ function OwnerRows({ video, onRemoved }: { video: Video; onRemoved: () => void }
         />
       )}
       <ListRow
-        icon="trash"
-        tone="danger"
-        title={text.remove}
-        disabled={isPending}
-        onPress={() => void remove()}
+        icon="create"
+        title={text.edit}
+        subtitle={text.editHint}
+        onPress={() => openSheet('edit', video)}
       />
+      <ListRow icon="trash" tone="danger" title={text.remove} disabled={isBusy} onPress={remove} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  audience: { paddingHorizontal: space.lg, paddingVertical: space.md },
-});

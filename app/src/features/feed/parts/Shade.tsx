@@ -1,5 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '@/context';
 
@@ -9,23 +10,24 @@ export const READABLE = 0.56;
 /** Eases out, since a straight fade ends in a visible line. */
 const FADE = [1, 0.93, 0.76, 0.52, 0.28, 0.1, 0.02, 0].map((share) => share * READABLE);
 
-interface ShadeProps {
-  /** The edge of the screen that its parent lies along. */
-  edge: 'top' | 'bottom';
-  /** How far past its parent it fades into the picture. */
-  fade: number;
-}
-
-/** Darkens all of its parent, however tall that grows, so that text on it stays readable. */
-export function Shade({ edge, fade }: ShadeProps): ReactElement {
-  const isTop = edge === 'top';
-  const beyond = isTop ? { top: '100%' as const } : { bottom: '100%' as const };
+/** Darkens all of its parent, however tall that grows, and fades into the picture above it. */
+export function TextShade(): ReactElement {
   return (
     <View aria-hidden style={styles.shade}>
-      <Gradient opacities={isTop ? [READABLE, READABLE] : [READABLE, 0.8]} />
-      <View style={[styles.fade, beyond, { height: fade }]}>
-        <Gradient opacities={isTop ? FADE : [...FADE].reverse()} />
+      <Gradient opacities={[READABLE, 0.8]} />
+      <View style={styles.fade}>
+        <Gradient opacities={[...FADE].reverse()} />
       </View>
+    </View>
+  );
+}
+
+/** Keeps the status bar's white figures visible over a pale video. */
+export function StatusBarShade(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View aria-hidden style={[styles.shade, { height: top * 2 }]}>
+      <Gradient opacities={FADE} />
     </View>
   );
 }
@@ -54,5 +56,5 @@ function Gradient({ opacities }: { opacities: number[] }): ReactElement {
 
 const styles = StyleSheet.create({
   shade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  fade: { position: 'absolute', left: 0, right: 0 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: '100%', height: 104 },
 });

@@ -77,6 +77,7 @@ const useStyles = makeStyles((colors) => ({
   paused: {
     width: 76,
     height: 76,
+    marginBottom: '25%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

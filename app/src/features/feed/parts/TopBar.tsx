@@ -7,22 +7,21 @@ import { radius, space, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
 import { messages } from '../messages';
 import { usePlaybackSettings } from '../playbackSettings';
-import { Shade } from './Shade';
+import { Glass } from './Glass';
+import { StatusBarShade } from './Shade';
 
-export const TOP_BAR_HEIGHT = 48;
+export const TOP_BAR_HEIGHT = 60;
 
 /** Floats over the video, with its children spread from edge to edge. */
 export function TopBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={styles.bar}>
-      <View style={[styles.through, { paddingTop: top }]}>
-        <Shade edge="top" fade={72} />
-        <Row justify="space-between" style={styles.row}>
-          {children}
-        </Row>
-      </View>
+    <View style={[styles.bar, { paddingTop: top }]}>
+      <StatusBarShade />
+      <Row justify="space-between" style={styles.row}>
+        {children}
+      </Row>
       <OfflineBanner style={styles.banner} />
     </View>
   );
@@ -32,12 +31,14 @@ export function MuteButton(): ReactElement {
   const text = useMessages(messages);
   const isMuted = usePlaybackSettings((settings) => settings.isMuted);
   return (
-    <IconButton
-      icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
-      tone="onMedia"
-      label={isMuted ? text.unmute : text.mute}
-      onPress={() => usePlaybackSettings.setState({ isMuted: !isMuted })}
-    />
+    <Glass>
+      <IconButton
+        icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
+        tone="onMedia"
+        label={isMuted ? text.unmute : text.mute}
+        onPress={() => usePlaybackSettings.setState({ isMuted: !isMuted })}
+      />
+    </Glass>
   );
 }
 
@@ -51,7 +52,7 @@ export function FeedTabs({
   const styles = useStyles();
   const text = useMessages(messages);
   return (
-    <Row role="tablist" aria-label={text.feeds} gap="none">
+    <Glass role="tablist" aria-label={text.feeds} style={styles.tabs}>
       {FEED_TABS.map((tab) => (
         <Touchable
           key={tab}
@@ -60,38 +61,33 @@ export function FeedTabs({
           onPress={() => onPress(tab)}
           style={styles.tab}
         >
-          <Text tone="onMedia" weight={tab === value ? '800' : '400'} maxFontSizeMultiplier={1.3}>
-            {text.tabs[tab]}
-          </Text>
-          {tab === value && <View style={styles.underline} />}
+          <View style={[styles.pill, tab === value && styles.chosen]}>
+            <Text
+              variant="label"
+              weight="700"
+              tone={tab === value ? 'onAccent' : 'onMedia'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {text.tabs[tab]}
+            </Text>
+          </View>
         </Touchable>
       ))}
-    </Row>
+    </Glass>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  through: { pointerEvents: 'box-none' },
-  row: { height: TOP_BAR_HEIGHT, paddingHorizontal: space.sm, pointerEvents: 'box-none' },
-  banner: {
-    alignSelf: 'center',
-    marginTop: space.sm,
-    borderRadius: radius.round,
-    pointerEvents: 'none',
-  },
-  tab: {
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.md,
-    alignItems: 'center',
+  row: { height: TOP_BAR_HEIGHT, paddingHorizontal: space.md, pointerEvents: 'box-none' },
+  banner: { alignSelf: 'center', borderRadius: radius.round, pointerEvents: 'none' },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
+  tab: { height: TOUCH_TARGET, paddingVertical: space.xs },
+  pill: {
+    flex: 1,
     justifyContent: 'center',
-  },
-  underline: {
-    position: 'absolute',
-    bottom: 3,
-    width: 24,
-    height: 3,
+    paddingHorizontal: space.lg,
     borderRadius: radius.round,
-    backgroundColor: colors.primary,
   },
+  chosen: { backgroundColor: colors.onMedia },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState } from '@/components';
 import { commonMessages, useLocalize, useMessages } from '@/context';
-import { useOwnerActions } from '../hooks/useOwnerActions';
+import { useOwnVideo } from '@/features/editor';
 import { messages } from '../messages';
 
 /** One's own video while it renders, or after its render has failed. Nobody else can open it. */
@@ -15,9 +15,9 @@ export function Unfinished({
   onRemoved: () => void;
 }): ReactElement {
   const text = useMessages(messages);
-  const { retry } = useMessages(commonMessages);
+  const common = useMessages(commonMessages);
   const localize = useLocalize();
-  const { retryRender, remove, isPending } = useOwnerActions(video, onRemoved);
+  const { retry, remove, isBusy } = useOwnVideo(video, undefined, onRemoved);
   const hasFailed = video.status === 'failed';
 
   return (
@@ -40,14 +40,14 @@ export function Unfinished({
         )}
       </View>
       {hasFailed && (
-        <Button label={retry} loading={isPending} onPress={retryRender} style={styles.action} />
+        <Button label={common.retry} loading={isBusy} onPress={retry} style={styles.action} />
       )}
       <Button
         variant="plain"
         tone="danger"
         label={text.remove}
-        disabled={isPending}
-        onPress={() => void remove()}
+        disabled={isBusy}
+        onPress={remove}
         style={styles.action}
       />
     </Column>

@@ -4,7 +4,9 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Column, Sheet } from '@/components';
 import { useMessages } from '@/context';
 import { CommentsSheet } from '@/features/comments';
+import { OwnVideoSheet } from '@/features/editor';
 import { ReportSheet } from '@/features/reports';
+import { dropVideo } from '../cachedVideos';
 import { useOpenProduct } from '../hooks/useOpenProduct';
 import { messages } from '../messages';
 import { OptionsSheet } from './OptionsSheet';
@@ -12,7 +14,7 @@ import { ProductChip } from './ProductChip';
 import { CommissionLabel } from './ProductRail';
 import { WhySheet } from './WhySheet';
 
-export type SheetName = 'comments' | 'products' | 'options' | 'why' | 'report';
+export type SheetName = 'comments' | 'products' | 'options' | 'why' | 'edit' | 'report';
 export type OpenSheet = (name: SheetName, video: Video) => void;
 
 interface Sheets {
@@ -44,6 +46,10 @@ export function VideoSheets({
 }: VideoSheetsProps): ReactElement | null {
   if (!shown) return null;
   const video = videos.find(({ id }) => id === shown.video.id) ?? shown.video;
+  const afterRemoval = (): void => {
+    onRemoved?.();
+    dropVideo(video.id);
+  };
 
   switch (shown.name) {
     case 'comments':
@@ -54,8 +60,12 @@ export function VideoSheets({
       return <WhySheet video={video} onClose={close} />;
     case 'products':
       return <ProductsSheet video={video} onClose={close} />;
+    case 'edit':
+      return <OwnVideoSheet video={video} onClose={close} onRemoved={afterRemoval} />;
     case 'options':
-      return <OptionsSheet video={video} openSheet={open} onClose={close} onRemoved={onRemoved} />;
+      return (
+        <OptionsSheet video={video} openSheet={open} onClose={close} onRemoved={afterRemoval} />
+      );
   }
 }
 

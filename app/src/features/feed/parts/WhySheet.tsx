@@ -54,7 +54,7 @@ function Terms({ terms, readAt, handle }: TermsProps): ReactElement {
         icon="heart"
         tone="primary"
         title={text.match}
-        detail={terms.matchingItemIds.length > 0 ? matches.join('  ') : text.noMatch}
+        detail={terms.matchingItemIds.length > 0 ? matches.join(' · ') : text.noMatch}
         {...weighted(RANKING.match, terms.cosine)}
       />
       <Term
@@ -98,7 +98,7 @@ function useItemNames(itemIds: number[]): string[] {
   const items = useApiQuery(api.listPreferenceItems).data?.items ?? [];
   return itemIds
     .flatMap((id) => items.filter((item) => item.id === id))
-    .map(({ emoji, label, labelKo }) => `${emoji} ${localize({ en: label, ko: labelKo })}`);
+    .map(({ label, labelKo }) => localize({ en: label, ko: labelKo }));
 }
 
 interface TermProps {

@@ -6,6 +6,7 @@ import { InboxButton } from '@/features/chat';
 import type { TabRoutes } from '@/navigation';
 import { useFeed } from '../hooks/useFeed';
 import { FeedBody } from '../parts/FeedBody';
+import { Glass } from '../parts/Glass';
 import { FeedTabs, MuteButton, TopBar } from '../parts/TopBar';
 
 export function FeedScreen(): ReactElement {
@@ -29,7 +30,9 @@ export function FeedScreen(): ReactElement {
           value={tab}
           onPress={(pressed) => (pressed === tab ? feed.refresh() : setTab(pressed))}
         />
-        <InboxButton tone="onMedia" />
+        <Glass>
+          <InboxButton tone="onMedia" />
+        </Glass>
       </TopBar>
       <FeedBody key={tab} tab={tab} feed={feed} />
     </>

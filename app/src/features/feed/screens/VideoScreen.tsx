@@ -5,6 +5,7 @@ import { openTab, type ScreenProps } from '@/navigation';
 import { isNotFound } from '@/services/api';
 import { useFreshVideo } from '../hooks/useFreshVideo';
 import { messages } from '../messages';
+import { Glass } from '../parts/Glass';
 import { Reel } from '../parts/Reel';
 import { MuteButton, TopBar } from '../parts/TopBar';
 import { Unfinished } from '../parts/Unfinished';
@@ -40,7 +41,9 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactE
   return (
     <>
       <TopBar>
-        <BackButton tone="onMedia" />
+        <Glass>
+          <BackButton tone="onMedia" />
+        </Glass>
         {video?.url && <MuteButton />}
       </TopBar>
       {body()}
