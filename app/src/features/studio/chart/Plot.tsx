@@ -6,14 +6,14 @@ import { Row, Text } from '@/components';
 import { space, typography } from '@/constants';
 import { useTheme } from '@/context';
 import { Area, Bars } from './marks';
-import { axisTicks, labelledDays, scalesFor } from './scales';
+import { axisTicks, labelledDays, scalesFor, type Shape } from './scales';
 import { useWidth } from './useWidth';
 
 export interface PlotProps {
   /** What a screen reader says in place of the picture. */
   summary: string;
   values: number[];
-  shape: 'area' | 'bars';
+  shape: Shape;
   color: string;
   smallestStep: number;
   formatValue: (value: number) => string;
@@ -42,7 +42,7 @@ export function Plot({
   const ticks = axisTicks(Math.max(...values), smallestStep);
   const top = Math.max(...ticks);
   const days = values.length;
-  const scales = scalesFor({ days, top, width, height: HEIGHT, margin: LABEL_HEIGHT / 2 });
+  const scales = scalesFor({ shape, days, top, width, height: HEIGHT, margin: LABEL_HEIGHT / 2 });
   const { x, y } = scales;
 
   const choose = (touch: { x: number }): void => onChoose(scales.dayAt(touch.x));
@@ -51,8 +51,9 @@ export function Plot({
     .runOnJS(true)
     .activeOffsetX([-space.xs, space.xs])
     .failOffsetY([-space.md, space.md])
-    .onBegin(choose)
+    .onStart(choose)
     .onUpdate(choose);
+  const tap = Gesture.Tap().runOnJS(true).onEnd(choose);
 
   return (
     <Row accessible role="img" aria-label={summary} align="flex-start">
@@ -61,7 +62,7 @@ export function Plot({
           <AxisLabel key={tick} label={formatValue(tick)} />
         ))}
       </View>
-      <GestureDetector gesture={scrub} touchAction="pan-y">
+      <GestureDetector gesture={Gesture.Race(scrub, tap)} touchAction="pan-y">
         <View collapsable={false} onLayout={onLayout} style={styles.plot}>
           <Svg width={width} height={HEIGHT}>
             {ticks.map((tick) => (
@@ -118,6 +119,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     alignItems: 'flex-end',
   },
-  plot: { flex: 1, height: HEIGHT + LABEL_HEIGHT },
+  plot: { flex: 1, height: HEIGHT + LABEL_HEIGHT, marginRight: space.xs },
   date: { position: 'absolute', bottom: 0, width: DATE_WIDTH, alignItems: 'center' },
 });

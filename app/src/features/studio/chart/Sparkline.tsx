@@ -10,7 +10,14 @@ const HEIGHT = 28;
 export function Sparkline({ values, color }: { values: number[]; color: string }): ReactElement {
   const [width, onLayout] = useWidth();
   const top = Math.max(1, ...values);
-  const scales = scalesFor({ days: values.length, top, width, height: HEIGHT, margin: 2 });
+  const scales = scalesFor({
+    shape: 'area',
+    days: values.length,
+    top,
+    width,
+    height: HEIGHT,
+    margin: 2,
+  });
   return (
     <View aria-hidden onLayout={onLayout} style={styles.frame}>
       <Svg width={width} height={HEIGHT}>

@@ -22,33 +22,37 @@ export function labelledDays(days: number): number[] {
 export interface Scales {
   width: number;
   height: number;
-  /** The width that each day has to itself. */
+  /** From one day to the next. */
   band: number;
-  /** The middle of a day's band. */
   x: (day: number) => number;
   y: (value: number) => number;
   /** The day under a finger, which may have slid off either end. */
   dayAt: (x: number) => number;
 }
 
+export type Shape = 'area' | 'bars';
+
 interface Extent {
+  shape: Shape;
   days: number;
   top: number;
   width: number;
   height: number;
-  /** Kept free above the top and below zero, so that strokes and dots are not cut. */
+  /** Kept free on every side, so that strokes and dots are not cut. */
   margin: number;
 }
 
-export function scalesFor({ days, top, width, height, margin }: Extent): Scales {
-  const band = width / days;
+export function scalesFor({ shape, days, top, width, height, margin }: Extent): Scales {
+  // A line runs from edge to edge, while a bar needs room on both sides of its day.
+  const side = shape === 'bars' ? Math.max(margin, width / days / 2) : margin;
+  const band = Math.max(0, width - 2 * side) / (days - 1);
   return {
     width,
     height,
     band,
-    x: (day) => (day + 0.5) * band,
+    x: (day) => side + day * band,
     y: (value) => height - margin - (value / top) * (height - 2 * margin),
-    dayAt: (x) => Math.max(0, Math.min(days - 1, Math.floor(x / band))),
+    dayAt: (x) => Math.max(0, Math.min(days - 1, Math.round((x - side) / band))),
   };
 }
 

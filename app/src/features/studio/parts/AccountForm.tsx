@@ -24,6 +24,7 @@ export function AccountForm({ current, onDone }: AccountFormProps): ReactElement
 
   return (
     <StudioFrame title={text.account} actions={null} onRefresh={undefined} footer={footer}>
+      {!current && <Notice icon="wallet" message={text.formIntro} />}
       {current?.verified && <Notice tone="warning" message={text.changeWarning} />}
       <Column gap="xs">
         <FormField control={control} name="bankName" label={text.bank} autoCorrect={false} />

@@ -1,6 +1,6 @@
 import { SECOND_MS, type StudioDay } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Column, IconButton, Row, Text } from '@/components';
 import { useFormats, useMessages, useTheme } from '@/context';
 import { haptics } from '@/services/haptics';
@@ -86,7 +86,7 @@ function DayTable({ rows }: { rows: [day: string, value: string][] }): ReactElem
   return (
     <View role="list">
       {[...rows].reverse().map(([day, value]) => (
-        <Row key={day} accessible role="listitem" justify="space-between" style={ROW}>
+        <Row key={day} accessible role="listitem" justify="space-between" style={styles.row}>
           <Text variant="secondary" tone="muted">
             {day}
           </Text>
@@ -97,4 +97,4 @@ function DayTable({ rows }: { rows: [day: string, value: string][] }): ReactElem
   );
 }
 
-const ROW = { minHeight: 32 };
+const styles = StyleSheet.create({ row: { minHeight: 32 } });

@@ -2,6 +2,7 @@ import {
   COMMISSION_PERCENT,
   EARNING_STATUS_NAMES,
   formatWon,
+  lineTotalKrw,
   VOID_REASON_TEXTS,
   type Earning,
 } from '@bogosa/contract';
@@ -21,6 +22,7 @@ export function EarningCard({ earning }: { earning: Earning }): ReactElement {
   const localize = useLocalize();
   const { status, unitPriceKrw, qty, amountKrw } = earning;
   const isVoided = status === 'voided';
+  const isRounded = amountKrw * 100 < lineTotalKrw(earning) * COMMISSION_PERCENT;
   const caption = earning.videoCaption || untitled;
 
   return (
@@ -39,12 +41,19 @@ export function EarningCard({ earning }: { earning: Earning }): ReactElement {
         </Column>
         <Tag {...STATUS_LOOKS[status]} label={localize(EARNING_STATUS_NAMES[status])} />
       </Row>
-      <Text variant="secondary" tone="muted" style={styles.sum}>
-        {`${formatWon(unitPriceKrw)} × ${qty} × ${COMMISSION_PERCENT}% = `}
-        <Text weight="800" tone={isVoided ? 'muted' : 'gold'} style={isVoided && styles.struck}>
-          {formatWon(amountKrw)}
+      <Row wrap gap="none" justify="space-between" style={styles.sum}>
+        <Text variant="secondary" tone="muted">
+          {`${formatWon(unitPriceKrw)} × ${qty} × ${COMMISSION_PERCENT}% = `}
+          <Text weight="800" tone={isVoided ? 'muted' : 'gold'} style={isVoided && styles.struck}>
+            {formatWon(amountKrw)}
+          </Text>
         </Text>
-      </Text>
+        {isRounded && (
+          <Text variant="caption" tone="muted">
+            {text.roundedDown}
+          </Text>
+        )}
+      </Row>
       <History earning={earning} />
     </Card>
   );
@@ -110,7 +119,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.thumb,
     backgroundColor: colors.page,
-    fontVariant: ['tabular-nums'],
+    columnGap: space.sm,
   },
   struck: { textDecorationLine: 'line-through' },
 }));

@@ -46,7 +46,7 @@ export function PayoutsScreen(): ReactElement {
               amountKrw={totals.settledKrw - totals.paidOutKrw}
               tone="primary"
             />
-            <Amount label={text.paidOut} amountKrw={totals.paidOutKrw} tone="gold" />
+            <Amount label={text.paidOut} amountKrw={totals.paidOutKrw} tone="muted" />
           </Row>
         </Card>
       )}

@@ -1,6 +1,8 @@
 import { api, VIDEO_SORTS, type VideoSort } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipRow, PagedList } from '@/components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, PagedList } from '@/components';
+import { space } from '@/constants';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiList } from '@/services/api';
@@ -25,7 +27,14 @@ export function StudioVideosScreen({
   const header = (
     <ListHeader>
       <PeriodPicker value={days} onChange={setDays} />
-      <ChipRow role="radiogroup" aria-label={text.sortBy}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={text.sortBy}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.sorts}
+      >
         {VIDEO_SORTS.map((option) => (
           <Chip
             key={option}
@@ -36,7 +45,7 @@ export function StudioVideosScreen({
             onPress={() => setSort(option)}
           />
         ))}
-      </ChipRow>
+      </ScrollView>
     </ListHeader>
   );
 
@@ -56,3 +65,8 @@ export function StudioVideosScreen({
     </StudioFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.lg, marginVertical: -space.xs },
+  sorts: { gap: space.sm, paddingHorizontal: space.lg },
+});

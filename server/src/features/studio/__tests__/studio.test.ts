@@ -1,4 +1,11 @@
-import { api, DAY_MS, type Earning, type EarningStatus, type VideoSort } from '@bogosa/contract';
+import {
+  api,
+  DAY_MS,
+  type Earning,
+  type EarningStatus,
+  MINUTE_MS,
+  type VideoSort,
+} from '@bogosa/contract';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
 import {
@@ -81,6 +88,20 @@ describe('the studio', () => {
       expect(studio).toMatchObject({ pendingKrw: 2998, summary: figures, videos: [figures] });
       expect(studio.daily.at(-1)).toMatchObject(week);
     }
+  });
+
+  test('a day takes late events for as long as they are accepted, and then keeps its figures', async () => {
+    const { creator, buyer, video } = await setScene(shop);
+    const viewsInMonth = async () =>
+      (await creator.call(api.getStudio, { query: { days: 30 } })).summary.views;
+    await shop.pass(7 * DAY_MS);
+    expect(await viewsInMonth()).toBe(0);
+
+    await sendEvents(buyer, { type: 'view', videoId: video.id, ageMs: 7 * DAY_MS - MINUTE_MS });
+    expect(await viewsInMonth()).toBe(1);
+    await shop.pass(10 * DAY_MS);
+    expect(await Promise.all([viewsInMonth(), viewsInMonth()])).toEqual([1, 1]);
+    expect(await viewsInMonth()).toBe(1);
   });
 
   test('it is for creators, about their own videos, over the three periods', async () => {

@@ -1,0 +1,381 @@
+import {
+  api,
+  type Earning,
+  type EarningUpdate,
+  type Metrics,
+  type Studio,
+  type StudioVideo,
+} from '@bogosa/contract';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import {
+  aPage,
+  aProduct,
+  arriveAt,
+  fakeServer,
+  fakeSocket,
+  loseReply,
+  press,
+  renderScreen,
+  setOnline,
+  typeInto,
+} from '@testing';
+import { haptics } from '@/services/haptics';
+import { axisTicks, labelledDays, scalesFor } from '../chart/scales';
+import { describeUpdate } from '../describeUpdate';
+import { POLL_MS } from '../hooks/useFreshness';
+import { EarningsListener } from '../parts/EarningsListener';
+import { PayoutsScreen } from '../screens/PayoutsScreen';
+import { StatementScreen } from '../screens/StatementScreen';
+import { StudioScreen } from '../screens/StudioScreen';
+import { StudioVideoScreen } from '../screens/StudioVideoScreen';
+import { StudioVideosScreen } from '../screens/StudioVideosScreen';
+
+const mockWrite = jest.fn();
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function (folder: string, name: string) {
+    return { uri: `${folder}/${name}`, create: () => {}, write: mockWrite };
+  },
+}));
+
+const NOTHING: Metrics = {
+  views: 0,
+  avgWatchMs: 0,
+  productClicks: 0,
+  orders: 0,
+  salesKrw: 0,
+  earnedKrw: 0,
+};
+const SOLD_AT = '2026-03-02T12:00:00.000Z';
+
+const aStudioVideo = (overrides: Partial<StudioVideo> = {}): StudioVideo => ({
+  ...NOTHING,
+  id: 'video-1',
+  caption: 'Morning routine',
+  coverUrl: null,
+  visibility: 'public',
+  isRemoved: false,
+  products: [],
+  createdAt: SOLD_AT,
+  ...overrides,
+});
+
+/** A week from March 1, with these views. */
+const aStudio = (overrides: Partial<Studio> = {}, views = [0, 0, 0, 0, 0, 0, 0]): Studio => ({
+  pendingKrw: 0,
+  settledKrw: 0,
+  paidOutKrw: 0,
+  version: 0,
+  summary: { ...NOTHING, views: views.reduce((sum, day) => sum + day) },
+  daily: views.map((count, day) => ({ ...NOTHING, date: `2026-03-0${day + 1}`, views: count })),
+  videos: [],
+  ...overrides,
+});
+
+const anEarning = (overrides: Partial<Earning> = {}): Earning => ({
+  id: 'earning-1',
+  creatorId: 'creator-1',
+  orderId: 'order-1',
+  videoId: 'video-1',
+  videoCaption: 'Morning routine',
+  isVideoRemoved: false,
+  productId: 'product-1',
+  productTitle: '수분크림',
+  unitPriceKrw: 19_990,
+  qty: 3,
+  amountKrw: 2998,
+  status: 'pending',
+  settlesBy: null,
+  voidReason: null,
+  payoutId: null,
+  history: [{ step: 'earned', at: SOLD_AT }],
+  createdAt: SOLD_AT,
+  ...overrides,
+});
+
+const anUpdate = (
+  version: number,
+  pendingKrw: number,
+  ...changes: Partial<EarningUpdate['changes'][number]>[]
+): EarningUpdate => ({
+  version,
+  pendingKrw,
+  settledKrw: 0,
+  paidOutKrw: 0,
+  changes: changes.map((change) => ({
+    status: 'pending',
+    amountKrw: 2998,
+    videoId: 'video-1',
+    caption: 'Morning routine',
+    ...change,
+  })),
+});
+
+const LiveStudio = () => (
+  <>
+    <EarningsListener />
+    <StudioScreen />
+  </>
+);
+const push = (update: EarningUpdate) => act(async () => fakeSocket.push('earning:update', update));
+const seeTotal = (amount: string) => screen.findByLabelText(`Total earnings ${amount}`);
+const elapse = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function openStudio(studio: Studio) {
+  fakeServer.on(api.getStudio, studio);
+  await renderScreen(LiveStudio);
+  await screen.findByRole('radio', { name: /^Views/ });
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+  focusManager.setFocused(undefined);
+});
+
+describe('the live total', () => {
+  test('moves with an update, which a toast and a haptic announce', async () => {
+    await openStudio(aStudio({ pendingKrw: 1000, settledKrw: 0, version: 1 }));
+    const buzz = jest.spyOn(haptics, 'success');
+    await push(anUpdate(2, 3998, {}));
+
+    await seeTotal('₩3,998');
+    expect(screen.getByRole('alert')).toHaveTextContent('You earned ₩2,998Morning routine');
+    expect(buzz).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Live')).toBeVisible();
+  });
+
+  test('never goes back, for a late update or for a late answer', async () => {
+    await openStudio(aStudio({ pendingKrw: 1000, version: 1 }));
+    fakeServer.on(api.getStudio, aStudio({ pendingKrw: 2000, version: 2 }, [0, 0, 0, 0, 0, 0, 9]));
+    await push(anUpdate(4, 4000));
+    await push(anUpdate(3, 3000));
+
+    await screen.findByRole('radio', { name: 'Views, 9' });
+    await seeTotal('₩4,000');
+  });
+
+  test('polls while the socket is down, says so, and catches up on reconnecting', async () => {
+    await openStudio(aStudio({ pendingKrw: 1000, version: 1 }));
+    jest.useFakeTimers();
+    await act(async () => fakeSocket.drop());
+    expect(screen.getByText('Checking every 5 s')).toBeVisible();
+    fakeServer.on(api.getStudio, aStudio({ pendingKrw: 2000, version: 2 }));
+    await elapse(POLL_MS);
+    await seeTotal('₩2,000');
+
+    fakeServer.on(api.getStudio, aStudio({ pendingKrw: 3000, version: 3 }));
+    await act(async () => void fakeSocket.connect());
+    await elapse(100);
+    expect(screen.getByLabelText('Total earnings ₩3,000')).toBeVisible();
+    const asked = fakeServer.calls(api.getStudio).length;
+    await elapse(2 * POLL_MS);
+    expect(fakeServer.calls(api.getStudio)).toHaveLength(asked);
+  });
+
+  test('is read again when the app returns to the front', async () => {
+    await openStudio(aStudio({ pendingKrw: 1000, version: 1 }));
+    jest.useFakeTimers();
+    await act(async () => focusManager.setFocused(false));
+    fakeServer.on(api.getStudio, aStudio({ pendingKrw: 2000, version: 2 }));
+    await elapse(POLL_MS);
+    await act(async () => focusManager.setFocused(true));
+    await elapse(100);
+    expect(screen.getByLabelText('Total earnings ₩2,000')).toBeVisible();
+  });
+
+  test("stays offline, where one period's figures never pass for another's", async () => {
+    await openStudio(aStudio({ pendingKrw: 1000, version: 1 }));
+    await setOnline(false);
+    await press('90 days', 'radio');
+
+    await screen.findByText("This will load once you're back online.");
+    expect(screen.getByText('Last saved figures')).toBeVisible();
+    expect(screen.queryByRole('radio', { name: /^Views/ })).toBeNull();
+    await seeTotal('₩1,000');
+  });
+
+  test('one order from two videos is one piece of news, and a shipment is none', () => {
+    const voided = anUpdate(2, 0, { status: 'voided' }, { status: 'voided', amountKrw: 2 });
+    expect(describeUpdate(voided, 'en')).toMatchObject({
+      title: '₩3,000 voided: the order was cancelled',
+      detail: 'Morning routine and 1 more',
+    });
+    expect(describeUpdate(anUpdate(3, 0), 'en')).toBeNull();
+  });
+});
+
+describe('the studio', () => {
+  test('offers a retry after a failure, then shows a creator with no sales what to do next', async () => {
+    fakeServer.on(api.getStudio, loseReply);
+    await renderScreen(StudioScreen);
+    await screen.findByText("Couldn't load this");
+    fakeServer.on(api.getStudio, aStudio({ videos: [aStudioVideo()] }));
+    await press('Retry');
+
+    await press(/Tag its products/);
+    expect(await arriveAt('StudioVideo')).toEqual({ id: 'video-1' });
+  });
+
+  test('a chart is also there in words, and as a table', async () => {
+    await openStudio(aStudio({}, [3, 1250, 0, 7, 7, 7, 40]));
+    expect(
+      screen.getByLabelText('Views by day over 7 days. Highest: 1,250 on Mar 2.'),
+    ).toBeVisible();
+
+    await press('Show as a table');
+    expect(screen.getAllByRole('listitem')[0]).toHaveTextContent('Today40');
+    await press('30 days', 'radio');
+    await waitFor(() =>
+      expect(fakeServer.calls(api.getStudio).at(-1)?.query).toEqual({ days: 30 }),
+    );
+  });
+
+  test('videos are sorted by the server, for the period that the link names', async () => {
+    fakeServer.on(api.listStudioVideos, ({ query }) =>
+      aPage([aStudioVideo({ caption: `By ${query.sort} in ${query.days}` })]),
+    );
+    await renderScreen(StudioVideosScreen, { params: { days: 90 } });
+    await screen.findByText('By earnedKrw in 90');
+    await press('Views', 'radio');
+    await screen.findByText('By views in 90');
+  });
+
+  test('a sold-out tag is flagged and can be replaced', async () => {
+    const [kept, dead, successor] = [
+      aProduct(),
+      aProduct({ title: 'Toner', status: 'soldout' }),
+      aProduct({ title: 'Serum' }),
+    ];
+    const video = aStudioVideo({ products: [kept, dead], views: 200, productClicks: 25 });
+    const byProduct = video.products.map((product) => ({ ...NOTHING, product, isTagged: true }));
+    fakeServer.on(api.getFunnel, { ...video, byProduct });
+    fakeServer.on(api.listProducts, aPage([successor]));
+    fakeServer.on(api.updateVideo);
+    await renderScreen(StudioVideoScreen, { params: { id: video.id } });
+    await screen.findByText("1 tag can't sell");
+    expect(screen.getByText('12.5% of views')).toBeVisible();
+
+    await press('Replace Toner');
+    await press(/Serum/, 'checkbox');
+    await press('Done');
+    await press('Save');
+    await screen.findByText('Tags saved');
+    expect(fakeServer.calls(api.updateVideo)[0]?.body).toEqual({
+      productIds: [kept.id, successor.id],
+    });
+  });
+});
+
+describe('the statement', () => {
+  beforeEach(() => fakeServer.on(api.getStudio, aStudio({ pendingKrw: 2998, version: 1 })));
+
+  test('shows each sum, when it settles and why it was voided', async () => {
+    const shipped = anEarning({ settlesBy: '2026-03-09T12:00:00.000Z' });
+    const voided = anEarning({
+      id: 'earning-2',
+      status: 'voided',
+      voidReason: 'order_cancelled',
+      history: [{ step: 'voided', at: SOLD_AT }],
+    });
+    fakeServer.on(api.listEarnings, ({ query }) => aPage([query.status ? voided : shipped]));
+    await renderScreen(StatementScreen);
+
+    await screen.findByText('₩19,990 × 3 × 5% = ₩2,998');
+    expect(screen.getByText('rounded down')).toBeVisible();
+    expect(screen.getByText(/^Settles by Mar (9|10) at the latest$/)).toBeVisible();
+    await press('Voided', 'radio');
+    await screen.findByText('The buyer cancelled before it shipped');
+  });
+
+  test("hands the server's exact bytes to the share sheet", async () => {
+    const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x41]);
+    fakeServer.on(api.listEarnings, aPage([anEarning()]));
+    fakeServer.on(api.exportEarnings, bytes.buffer as never);
+    await renderScreen(StatementScreen);
+    await press('Export CSV');
+
+    await waitFor(() =>
+      expect(shareAsync).toHaveBeenCalledWith(
+        expect.stringMatching(/\.csv$/),
+        expect.objectContaining({ mimeType: 'text/csv' }),
+      ),
+    );
+    expect(mockWrite).toHaveBeenCalledWith(bytes);
+  });
+});
+
+test('the payout form names a bad number, keeps it through a failure, then awaits verification', async () => {
+  fakeServer.on(api.getStudio, aStudio());
+  fakeServer.on(api.getPayoutAccount, { account: null });
+  fakeServer.on(api.listPayouts, aPage([]));
+  fakeServer.on(api.savePayoutAccount, loseReply);
+  await renderScreen(PayoutsScreen);
+  await press('Shinhan', 'radio');
+  await typeInto('Account holder', '김보고');
+  await typeInto('Account number', '110-123');
+  await press('Save account');
+  await screen.findByText('Enter the 8 to 16 digits of the account number');
+
+  await typeInto('Account number', '110-123 456789');
+  await press('Save account');
+  await screen.findByText(/Couldn't reach the server/);
+  fakeServer.on(api.savePayoutAccount, ({ body }) => ({
+    ...body,
+    creatorId: 'creator-1',
+    accountMasked: '********6789',
+    verified: false,
+  }));
+  await press('Save account');
+
+  await screen.findByText('Awaiting verification');
+  expect(fakeServer.calls(api.savePayoutAccount).at(-1)?.body).toEqual({
+    bankName: 'Shinhan',
+    accountNumber: '110123456789',
+    holderName: '김보고',
+  });
+});
+
+describe('chart scales', () => {
+  test.each([
+    [0, 1, [0, 1]],
+    [3, 1, [0, 1, 2, 3]],
+    [13, 1, [0, 5, 10, 15]],
+    [400, 1000, [0, 1000]],
+    [59_970, 1000, [0, 20_000, 40_000, 60_000]],
+  ])('a peak of %i with steps of at least %i gets round ticks', (peak, smallestStep, ticks) => {
+    expect(axisTicks(peak, smallestStep)).toEqual(ticks);
+  });
+
+  test('every axis covers its peak in at most five whole ticks', () => {
+    for (let peak = 1; peak < 1e12; peak = Math.ceil(peak * 1.07)) {
+      const ticks = axisTicks(peak, 1);
+      expect(ticks.at(-1)).toBeGreaterThanOrEqual(peak);
+      expect(ticks.length).toBeLessThanOrEqual(5);
+      expect(ticks.every(Number.isInteger)).toBe(true);
+    }
+  });
+
+  test.each(['area', 'bars'] as const)(
+    'a finger on the %s chart finds the day drawn under it',
+    (shape) => {
+      for (const days of [7, 30, 90]) {
+        const { x, y, dayAt } = scalesFor({
+          shape,
+          days,
+          top: 50,
+          width: 280,
+          height: 116,
+          margin: 8,
+        });
+        const everyDay = Array.from({ length: days }, (_, day) => day);
+        expect(everyDay.map((day) => dayAt(x(day) + 1))).toEqual(everyDay);
+        expect([dayAt(-40), dayAt(400)]).toEqual([0, days - 1]);
+        expect([y(0), y(25), y(50)]).toEqual([108, 58, 8]);
+        expect(labelledDays(days)).toEqual(expect.arrayContaining([0, days - 1]));
+      }
+    },
+  );
+});
