@@ -1,4 +1,5 @@
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 
 import type { Clock } from './clock';
 import type { Secrets } from './secrets';
@@ -19,6 +20,21 @@ export interface Tokens {
 
 export function createTokens(secrets: Secrets, clock: Clock): Tokens {
   const nowSeconds = (): number => Math.floor(clock.now().getTime() / 1000);
+  // A client sends the same token with every request, and its signature need be checked only once.
+  const verified = new LRUCache<string, Claims>({ max: 20_000 });
+
+  function verify(audience: Audience, token: string): Claims | null {
+    try {
+      const { sub, exp } = jwt.verify(token, secrets.keyFor(`${audience} token`), {
+        algorithms: ['HS256'],
+        clockTimestamp: nowSeconds(),
+      }) as { sub: string; exp: number };
+      return { subject: sub, expiresAt: new Date(exp * 1000) };
+    } catch {
+      return null;
+    }
+  }
+
   return {
     issue: (audience, subject, lifetimeMs) =>
       jwt.sign({ iat: nowSeconds() }, secrets.keyFor(`${audience} token`), {
@@ -26,15 +42,11 @@ export function createTokens(secrets: Secrets, clock: Clock): Tokens {
         expiresIn: Math.ceil(lifetimeMs / 1000),
       }),
     read(audience, token) {
-      try {
-        const { sub, exp } = jwt.verify(token, secrets.keyFor(`${audience} token`), {
-          algorithms: ['HS256'],
-          clockTimestamp: nowSeconds(),
-        }) as { sub: string; exp: number };
-        return { subject: sub, expiresAt: new Date(exp * 1000) };
-      } catch {
-        return null;
-      }
+      const key = `${audience} ${token}`;
+      const claims = verified.get(key) ?? verify(audience, token);
+      if (!claims || claims.expiresAt <= clock.now()) return null;
+      verified.set(key, claims);
+      return claims;
     },
   };
 }
