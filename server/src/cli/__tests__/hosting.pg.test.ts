@@ -46,6 +46,12 @@ describe('the command', () => {
     }
   });
 
+  it('serves without ffmpeg, and says what that costs', async () => {
+    const server = await startServerProcess({ ...shop.env, FFMPEG_PATH: 'not-installed' });
+    expect(await server.stop()).toBe(0);
+    expect(server.output()).toContain('ffmpeg is missing');
+  });
+
   it('makes an operator with a generated password, beside a running server', async () => {
     const { stdout } = await runCommand(['operator', 'add', 'jun'], shop.env);
     const password = /this once: (\S+)/.exec(stdout)?.[1] ?? '';
