@@ -21,6 +21,7 @@ const STEPS: Step[] = [
     cwd: 'app',
     env: EXPO_ENV,
   },
+  { name: 'soak', command: 'tsx soak/run.ts --quick' },
   { name: 'lint', command: 'npm run --silent lint' },
   { name: 'types', command: 'npm run --silent typecheck' },
   { name: 'format', command: 'prettier --check --log-level warn .' },
