@@ -3,17 +3,16 @@ import { lte } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
-import { releaseStock } from '../catalog';
 import { expectSettlement, settleEarnings, voidEarnings } from '../earnings';
 import type { CheckoutContext } from './context';
 import { actOnEach, BATCH_SIZE, inBatches } from './deadlines';
 import type { OrderRecord } from './order-records';
-import { oweRefundsFor } from './payments/refunds';
 import { presentOrder } from './presenting';
 import { requireOrder } from './reading';
 import { onlyFor, wrongStatus } from './refusals';
 import { orders } from './tables';
 import { moveOrder, type Shipment } from './transitions';
+import { unwind } from './unwinding';
 
 interface Action {
   party: 'buyer' | 'seller';
@@ -66,8 +65,7 @@ export function cancelOrder(
     party: 'buyer',
     move: 'cancel',
     async follow(tx, order) {
-      await oweRefundsFor(ctx, tx, [order]);
-      await releaseStock(tx, order.lines, ctx.clock.now());
+      await unwind(ctx, tx, [order]);
       await voidEarnings(ctx, tx, orderId, 'order_cancelled');
     },
   });

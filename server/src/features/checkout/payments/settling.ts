@@ -2,7 +2,6 @@ import { eq, sql } from 'drizzle-orm';
 
 import { type Db, prepared, preparedSql, type Slots, type Tx } from '../../../platform/db';
 import { learnFrom } from '../../accounts';
-import { releaseStock } from '../../catalog';
 import { recordEarnings } from '../../earnings';
 import { removePaidLines } from '../cart';
 import type { CheckoutContext } from '../context';
@@ -10,6 +9,7 @@ import { findOrdersOf, type OrderRecord } from '../order-records';
 import { checkoutNotFound } from '../refusals';
 import { checkouts } from '../tables';
 import { moveOrdersOf } from '../transitions';
+import { unwind } from '../unwinding';
 import { oweRefundsFor, oweStrayPayments } from './refunds';
 import { type CheckoutState, judge, type Statement, type Verdict } from './verdict';
 
@@ -57,7 +57,7 @@ async function markPaid(
       ? { ...line, lineId: id, creatorId, videoId: attributedVideoId }
       : [],
   );
-  if (attributed.length > 0) await recordEarnings(ctx, tx, attributed);
+  await recordEarnings(ctx, tx, attributed);
   return orders;
 }
 
@@ -74,15 +74,14 @@ async function carryOut(
   if ((await updateIfUnchanged(tx, { id, from, to, paymentRef })).length === 0) return undefined;
   await oweStrayPayments(ctx, tx, id, strays);
   if (move === 'pay') return markPaid(ctx, tx, checkout);
-
-  const orders = await (move ? moveOrdersOf(ctx, tx, id, move) : findOrdersOf(tx, id));
+  if (move) {
+    const cancelled = await moveOrdersOf(ctx, tx, id, move);
+    await unwind(ctx, tx, cancelled);
+    return cancelled;
+  }
+  // Money for orders that were cancelled earlier.
+  const orders = await findOrdersOf(tx, id);
   await oweRefundsFor(ctx, tx, orders);
-  if (move)
-    await releaseStock(
-      tx,
-      orders.flatMap((order) => order.lines),
-      ctx.clock.now(),
-    );
   return orders;
 }
 
