@@ -1,8 +1,8 @@
 import type { Message, Page } from '@bogosa/contract';
-import { and, desc, eq, gt, isNull, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { notFound } from '../../platform/refusal';
 import { isHiddenFrom, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryColumns, summarizeProduct } from '../catalog';
@@ -63,27 +63,14 @@ export async function loadSent(db: Db, sent: Sent): Promise<Message[]> {
   return (await findSent(db, sent)).map(present);
 }
 
-const findBetween = prepared(
-  (
-    db,
-    {
-      viewerId,
-      id,
-      after,
-      before,
-    }: Slots<{ viewerId: string; id: string; after: number; before: number }>,
-  ) =>
+const findBefore = prepared(
+  (db, { viewerId, id, before }: Slots<{ viewerId: string; id: string; before: number }>) =>
     selectMessages(db)
       .where(
-        and(
-          eq(messages.conversationId, id),
-          gt(messages.seq, after),
-          lt(messages.seq, before),
-          notReportedBy(viewerId),
-        ),
+        and(eq(messages.conversationId, id), lt(messages.seq, before), notReportedBy(viewerId)),
       )
       .orderBy(desc(messages.seq))
-      .limit(PAGE_LIMIT),
+      .limit(fixedLimit(PAGE_LIMIT)),
 );
 
 export async function listMessages(
@@ -93,9 +80,11 @@ export async function listMessages(
   { after, cursor }: { after?: string; cursor?: string },
 ): Promise<Page<Message>> {
   await requireConversation(ctx, viewerId, id);
-  const range = { after: Number(after ?? 0), before: Number(cursor ?? PAST_EVERY_SEQ) };
-  const rows = await findBetween(ctx.db, { viewerId, id, ...range });
-  const { items, nextCursor } = pageOf(rows.map(present));
+  const rows = await findBefore(ctx.db, { viewerId, id, before: Number(cursor ?? PAST_EVERY_SEQ) });
+  // Cut here: with both bounds in the query, PostgreSQL expects few rows and sorts them all.
+  const { items, nextCursor } = pageOf(
+    rows.filter(({ seq }) => seq > Number(after ?? 0)).map(present),
+  );
   return { items, nextCursor: nextCursor && String(items.at(-1)?.seq) };
 }
 

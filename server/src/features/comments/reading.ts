@@ -17,7 +17,7 @@ import {
 import { alias } from 'drizzle-orm/pg-core';
 import { MAX, NIL } from 'uuid';
 
-import { type Db, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
 import { hiddenItems, isHiddenFrom, users, userSummaryColumns } from '../accounts';
 import { requireVisibleVideo, videos, visibleTo } from '../videos';
@@ -81,7 +81,7 @@ const findThreads = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
       replyCount: replyCountFor(db, viewerId),
       replyIds: sql<string[]>`array${repliesShownTo(db, viewerId)
         .orderBy(asc(replies.id))
-        .limit(limits.comment.repliesShown)}::text[]`,
+        .limit(fixedLimit(limits.comment.repliesShown))}::text[]`,
     })
     .from(comments)
     .leftJoin(users, isAuthor)
@@ -95,7 +95,7 @@ const findThreads = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
       ),
     )
     .orderBy(desc(comments.id))
-    .limit(PAGE_LIMIT),
+    .limit(fixedLimit(PAGE_LIMIT)),
 );
 
 const findByIds = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
@@ -158,7 +158,7 @@ const findReplies = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
       and(eq(comments.parentId, id), gt(comments.id, cursor), notReportedBy(viewerId, comments)),
     )
     .orderBy(asc(comments.id))
-    .limit(PAGE_LIMIT),
+    .limit(fixedLimit(PAGE_LIMIT)),
 );
 
 export async function listReplies(

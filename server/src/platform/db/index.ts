@@ -2,7 +2,7 @@ export { deleteInBatches } from './batches';
 export { changeMark, moment, THIS_TRANSACTION, won } from './columns';
 export { violates } from './errors';
 export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';
-export { prepared, preparedSql, type Slots } from './prepared';
+export { fixedLimit, prepared, preparedSql, type Slots } from './prepared';
 export { containsText, searchIndex, searchKey } from './text-search';
 export type { Db, Tx } from './types';
 export { onlyRow } from './rows';

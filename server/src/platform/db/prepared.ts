@@ -45,3 +45,11 @@ export function preparedSql<Values extends object, Row = never>(
   }));
   return async (db, values) => (await run(db, values)).rows;
 }
+
+/**
+ * A limit written into the statement. Given as a parameter, PostgreSQL assumes that a tenth of the
+ * rows are wanted, and so plans anew on every run once the table is large.
+ */
+export function fixedLimit(count: number): Placeholder {
+  return sql.raw(String(count)) as unknown as Placeholder;
+}
