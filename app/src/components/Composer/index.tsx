@@ -59,7 +59,6 @@ export function Composer({
     // Taken from the store, so that two presses within one frame send once.
     const typed = canSend ? tidyText(takeUnsentText(textKey)) : '';
     if (typed) onSend(typed);
-    input.current?.focus();
   };
   const { style, ...keys } = inputProps(send);
 
@@ -94,7 +93,10 @@ export function Composer({
           tone="primary"
           label={text.send}
           disabled={!canSend}
-          onPress={send}
+          onPress={() => {
+            send();
+            input.current?.focus();
+          }}
         />
       </Row>
     </Column>

@@ -1,7 +1,7 @@
 import type { EarningUpdate, Message, OrderUpdate } from '@bogosa/contract';
 import { StackActions } from '@react-navigation/native';
 import type { IconName } from '@/components';
-import { currentLanguage } from '@/context';
+import { currentLanguage, nameOf } from '@/context';
 import { describeUpdate, isStudioOpen } from '@/features/studio';
 import { navigationRef, type StackRoutes } from '@/navigation';
 import type { Notification } from '@/services/notifier';
@@ -37,7 +37,7 @@ function forMessage(
   if (sender.id === memberId || isShowing('Inbox') || isShowing('Conversation', { id }))
     return null;
   return {
-    title: sender.displayName || sender.handle,
+    title: nameOf(sender),
     detail: text,
     icon: 'chatbubble-ellipses',
     onPress: opening('Conversation', { id }),

@@ -2,7 +2,7 @@ import type { InboxEntry } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Avatar, Badge, Column, Picture, Row, Text, Touchable } from '@/components';
 import { space, tint } from '@/constants';
-import { makeStyles, useFormats, useMessages } from '@/context';
+import { makeStyles, nameOf, useFormats, useMessages } from '@/context';
 import { messages } from '../messages';
 
 export function InboxRow({
@@ -16,7 +16,7 @@ export function InboxRow({
   const text = useMessages(messages);
   const formats = useFormats();
   const { peer, lastMessage, unreadCount } = entry;
-  const name = peer.displayName || peer.handle;
+  const name = nameOf(peer);
   const isUnread = unreadCount > 0;
   const preview =
     lastMessage &&

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Button, Column, Row, Tag, Text, Touchable } from '@/components';
 import { radius, space, TOUCH_TARGET } from '@/constants';
-import { makeStyles, useFormats, useMessages } from '@/context';
+import { makeStyles, nameOf, useFormats, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import type { ChatLine } from '../hooks/useChatLines';
 import { messages } from '../messages';
@@ -84,7 +84,7 @@ export function MessageRow({
               numberOfLines={1}
               style={styles.shrink}
             >
-              {sender.displayName || sender.handle}
+              {nameOf(sender)}
             </Text>
             {sender.id === hostId && (
               <Tag label={text.host} tone="primary" style={styles.hostTag} />

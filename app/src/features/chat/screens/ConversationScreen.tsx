@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconButton, QueryPlaceholder } from '@/components';
-import { useMessages } from '@/context';
+import { nameOf, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useConversation } from '../hooks/useConversation';
 import { messages } from '../messages';
@@ -18,7 +18,7 @@ export function ConversationScreen({
 
   return (
     <ChatScreen
-      title={peer ? peer.displayName || peer.handle : text.message}
+      title={peer ? nameOf(peer) : text.message}
       subtitle={peer?.displayName && `@${peer.handle}`}
       actions={
         peer && (

@@ -2,7 +2,7 @@ import { api, limits, type Comment, type Reply } from '@bogosa/contract';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Composer, Icon, IconButton, Notice, Row, Text, type ComposerHandle } from '@/components';
 import { space } from '@/constants';
-import { makeStyles, useMessages } from '@/context';
+import { makeStyles, nameOf, useMessages } from '@/context';
 import { errorMessage, useApiMutation } from '@/services/api';
 import { restoreUnsentText } from '@/services/unsentText';
 import { addToCache } from '../commentCache';
@@ -42,7 +42,7 @@ export function CommentComposer({
         <Row style={styles.strip}>
           <Icon name="return-down-forward" size={16} tone="primary" />
           <Text variant="secondary" tone="muted" numberOfLines={1} style={styles.addressee}>
-            {text.replyingTo(addressee.displayName || addressee.handle)}
+            {text.replyingTo(nameOf(addressee))}
           </Text>
           <IconButton
             icon="close"

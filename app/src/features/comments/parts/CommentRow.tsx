@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Column, IconDisc, Row, Text, Touchable } from '@/components';
 import { space, TOUCH_TARGET } from '@/constants';
-import { commonMessages, makeStyles, useFormats, useMessages } from '@/context';
+import { commonMessages, makeStyles, nameOf, useFormats, useMessages } from '@/context';
 import { useMe } from '@/services/session';
 import { useDeleteComment } from '../hooks/useDeleteComment';
 import { messages } from '../messages';
@@ -42,7 +42,7 @@ export function CommentRow({
     );
   }
 
-  const name = author.displayName || author.handle;
+  const name = nameOf(author);
   return (
     <Row align="flex-start" testID="comment">
       <Touchable

@@ -29,6 +29,7 @@ const order: OrderUpdate = {
 const earning: EarningUpdate = {
   pendingKrw: 999,
   settledKrw: 0,
+  paidOutKrw: 0,
   version: 1,
   changes: [{ status: 'pending', amountKrw: 999, videoId: 'video', caption: 'Dewy morning' }],
 };
