@@ -128,8 +128,10 @@ CREATE TABLE "products" (
 	"preference_item_ids" smallint[] NOT NULL,
 	"hidden_by" text,
 	"search_text" text NOT NULL,
+	"request_hash" text,
 	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "products_sellerId_requestHash_unique" UNIQUE("seller_id","request_hash"),
 	CONSTRAINT "stock_not_negative" CHECK ("products"."stock" >= 0)
 );
 --> statement-breakpoint
