@@ -69,6 +69,7 @@ export const catalogCalls = {
     method: 'post',
     path: '/products',
     access: 'seller',
+    idempotencyKey: 'optional',
     body: newProductSchema,
     response: productSchema,
     status: 201,

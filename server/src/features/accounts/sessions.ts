@@ -1,19 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { limits, type SignIn, type Tokens } from '@bogosa/contract';
 import { and, eq, gt, lt } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { digestOf } from '../../platform/digest';
 import { notSignedIn } from '../../platform/refusal';
 import { redeemCode } from './codes';
 import { findOrCreateMember } from './members';
 import { hasSavedPreferences } from './preferences';
 import { refreshTokens } from './tables';
-
-function hashOf(refreshToken: string): string {
-  return createHash('sha256').update(refreshToken).digest('hex');
-}
 
 export function issueAccessToken(ctx: Context, memberId: string): string {
   return ctx.tokens.issue('member', memberId, limits.token.accessMs);
@@ -22,7 +19,7 @@ export function issueAccessToken(ctx: Context, memberId: string): string {
 export async function startSession(ctx: Context, memberId: string): Promise<Tokens> {
   const refreshToken = randomBytes(32).toString('base64url');
   await ctx.db.insert(refreshTokens).values({
-    tokenHash: hashOf(refreshToken),
+    tokenHash: digestOf(refreshToken),
     userId: memberId,
     expiresAt: later(ctx.clock.now(), limits.token.refreshMs),
   });
@@ -42,14 +39,16 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
   const [session] = await ctx.db
     .update(refreshTokens)
     .set({ expiresAt: later(now, limits.token.refreshMs) })
-    .where(and(eq(refreshTokens.tokenHash, hashOf(refreshToken)), gt(refreshTokens.expiresAt, now)))
+    .where(
+      and(eq(refreshTokens.tokenHash, digestOf(refreshToken)), gt(refreshTokens.expiresAt, now)),
+    )
     .returning();
   if (!session) throw notSignedIn();
   return { accessToken: issueAccessToken(ctx, session.userId), refreshToken };
 }
 
 export async function endSession(ctx: Context, refreshToken: string): Promise<void> {
-  await ctx.db.delete(refreshTokens).where(eq(refreshTokens.tokenHash, hashOf(refreshToken)));
+  await ctx.db.delete(refreshTokens).where(eq(refreshTokens.tokenHash, digestOf(refreshToken)));
 }
 
 export async function forgetExpiredSessions(ctx: Context): Promise<void> {

@@ -9,7 +9,9 @@ export function catalogRoutes(ctx: Context): Route[] {
   return [
     route(api.getProduct, ({ memberId, params }) => readProduct(ctx.db, memberId, params.id)),
     route(api.listProducts, ({ memberId, query }) => listProducts(ctx.db, memberId, query)),
-    route(api.createProduct, ({ memberId, body }) => createProduct(ctx, memberId, body)),
+    route(api.createProduct, ({ memberId, body, idempotencyKey }) =>
+      createProduct(ctx, memberId, body, idempotencyKey),
+    ),
     route(api.updateProduct, ({ memberId, params, body }) =>
       editProduct(ctx, memberId, params.id, body),
     ),

@@ -1,30 +1,50 @@
 import type { NewProduct, Product, ProductEdit } from '@bogosa/contract';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, searchKey, THIS_TRANSACTION, type Tx } from '../../platform/db';
+import { type Db, onlyRow, searchKey, THIS_TRANSACTION, type Tx } from '../../platform/db';
+import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 import { claimMedia } from '../media';
 import { productNotFound, readProduct } from './reading';
 import { products, stockMoves } from './tables';
 
-export function createProduct(ctx: Context, sellerId: string, given: NewProduct): Promise<Product> {
-  const id = newId();
+/** The same request under the same key, as after a lost reply, gives the product it made before. */
+export function createProduct(
+  ctx: Context,
+  sellerId: string,
+  given: NewProduct,
+  idempotencyKey?: string,
+): Promise<Product> {
+  const freshId = newId();
   const now = ctx.clock.now();
+  const requestHash = idempotencyKey && digestOf([idempotencyKey, given]);
   return ctx.transaction(async (tx) => {
     await claimMedia(tx, { ownerId: sellerId, ids: given.imageIds, kind: 'image', now });
-    await tx.insert(products).values({
-      ...given,
-      id,
-      sellerId,
-      options: [...new Set(given.options)],
-      searchText: searchKey(given.title),
-      createdAt: now,
-    });
-    await tx
-      .insert(stockMoves)
-      .values({ id: newId(), productId: id, units: given.stock, reason: 'listed', at: now });
+    const { id } = onlyRow(
+      await tx
+        .insert(products)
+        .values({
+          ...given,
+          id: freshId,
+          sellerId,
+          options: [...new Set(given.options)],
+          searchText: searchKey(given.title),
+          requestHash,
+          createdAt: now,
+        })
+        .onConflictDoUpdate({
+          target: [products.sellerId, products.requestHash],
+          set: { requestHash: sql`excluded.request_hash` },
+        })
+        .returning({ id: products.id }),
+    );
+    if (id === freshId) {
+      await tx
+        .insert(stockMoves)
+        .values({ id: newId(), productId: id, units: given.stock, reason: 'listed', at: now });
+    }
     return readProduct(tx, sellerId, id);
   });
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { changeMark, moment, searchIndex } from '../../platform/db';
 import { users } from '../accounts/tables';
@@ -22,12 +22,15 @@ export const products = pgTable(
     /** Set once it is withdrawn from sale. */
     hiddenBy: text().$type<'seller' | 'operator'>(),
     searchText: text().notNull(),
+    /** A digest of the idempotency key and the body of the request that made it. */
+    requestHash: text(),
     /** Moves when what the product means to the ranking changes, and not with stock or price. */
     changedIn: changeMark(),
     createdAt: moment().notNull(),
   },
   (table) => [
     index().on(table.sellerId, table.id),
+    unique().on(table.sellerId, table.requestHash),
     index().on(table.changedIn),
     searchIndex('products_search'),
     check('stock_not_negative', sql`${table.stock} >= 0`),

@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import { type api, type BodyOf, type Checkout, limits } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { onlyRow, preparedSql, type Tx } from '../../platform/db';
+import { digestOf } from '../../platform/digest';
 import { ProductChanged, reserveStock } from '../catalog';
 import { lockBuyer } from './buyer-lock';
 import { draftCheckout, saveCheckout } from './drafting';
@@ -40,7 +39,7 @@ function hashOf({ items, address, fromCart = false }: OrderRequest): string {
     line.unitPriceKrw,
   ]);
   const meaning = [lines, recipient, phone, postcode, line1, line2, fromCart];
-  return createHash('sha256').update(JSON.stringify(meaning)).digest('base64url');
+  return digestOf(meaning);
 }
 
 async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promise<Checkout> {

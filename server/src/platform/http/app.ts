@@ -65,7 +65,8 @@ export function createHttpApp(ctx: Context, routes: Route[], gate: Gate): Expres
   app.set('etag', false);
 
   app.use(traceRequests(log), securityHeaders);
-  if (settings.corsOrigins.length > 0) app.use(cors({ origin: settings.corsOrigins }));
+  if (settings.corsOrigins.length > 0)
+    app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['Date'] }));
   mountRoutes(app, [healthRoute(ctx), ...routes], gate);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', singlePageApp(settings.webDir));

@@ -1,6 +1,7 @@
 import { api, type NewProduct, type Product } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, type Control, type Resolver } from 'react-hook-form';
 import { toast, useDiscardGuard } from '@/components';
@@ -35,6 +36,7 @@ export function useProductForm(product?: Product): ProductForm {
   const navigation = useAppNavigation();
   const photos = usePhotos(product);
   const [stockSeen, setStockSeen] = useState(product?.stock ?? 0);
+  const [idempotencyKey] = useState(randomUUID);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver,
     defaultValues: toTyped(product),
@@ -46,7 +48,7 @@ export function useProductForm(product?: Product): ProductForm {
     mutationFn: (body: NewProduct) =>
       product
         ? call(api.updateProduct, { params: { id: product.id }, body: toEdit(body, stockSeen) })
-        : call(api.createProduct, { body }),
+        : call(api.createProduct, { body, idempotencyKey }),
     onSuccess: (saved) => {
       setCached(api.getProduct, { params: { id: saved.id } }, saved);
       void invalidate(api.listProducts);

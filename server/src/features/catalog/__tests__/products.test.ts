@@ -4,6 +4,7 @@ import { api } from '@bogosa/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { listProduct, openShop, publishVideo } from '../../../../testing';
+import { runAudit } from '../../audit';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -39,6 +40,13 @@ describe('selling', () => {
     );
     expect(refusal).toMatchObject({ status: 400 });
     expect(await seller.call(api.getProduct, { params: { id: product.id } })).toEqual(product);
+  });
+
+  test('a request that is repeated under its key lists one product', async () => {
+    const input = { idempotencyKey: randomUUID(), body: await listProduct(seller) };
+    const made = await Promise.all([1, 2, 3].map(() => seller.call(api.createProduct, input)));
+    expect(new Set(made.map(({ id }) => id)).size).toBe(1);
+    expect(await runAudit(shop.context.db)).toEqual([]);
   });
 
   test('a stock edit must name the stock that the seller saw', async () => {
