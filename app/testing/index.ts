@@ -6,3 +6,4 @@ export * from './gestures';
 export * from './render';
 export * from './samples';
 export * from './orderSamples';
+export * from './studioSamples';

@@ -1,8 +1,16 @@
-import { api, type Earning, type NewProduct, type Product, type Video } from '@bogosa/contract';
+import {
+  api,
+  type Earning,
+  type NewProduct,
+  type Order,
+  type Product,
+  type Video,
+} from '@bogosa/contract';
 
 import { tap } from './events';
 import { listProduct } from './goods';
 import type { TestMember } from './members';
+import { buy, ship } from './orders';
 import type { Shop } from './shop';
 import { publishVideo } from './videos';
 
@@ -28,4 +36,14 @@ export async function setScene(shop: Shop, details: Partial<NewProduct> = {}): P
 
 export async function statementOf(creator: TestMember): Promise<Earning[]> {
   return (await creator.call(api.listEarnings)).items;
+}
+
+export async function sellAndDeliver(
+  { buyer, seller, product, tapChip }: Scene,
+  qty = 1,
+): Promise<Order> {
+  await tapChip();
+  const order = await buy(buyer, product, { qty });
+  await ship(seller, order);
+  return buyer.call(api.receiveOrder, { params: order });
 }

@@ -10,8 +10,9 @@ import { metricsOf, type Period, salesSums, type Sums, viewingSums, within } fro
 import { closedDays } from './tables';
 import { listStudioVideos } from './video-list';
 
-// An event may arrive this late. Two more days cover its whole day, and clocks that disagree.
-const OPEN_DAYS = limits.events.staleAfterMs / DAY_MS + 2;
+// An event may arrive this late, and watch time goes to the day of a view up to a day before it.
+// Two more days cover the rest of that day, and clocks that disagree.
+const OPEN_DAYS = (limits.events.staleAfterMs + limits.events.seenForMs) / DAY_MS + 2;
 
 type DaysWanted = Period & { creatorId: string; lastClosedDay: string };
 

@@ -1,16 +1,11 @@
-import {
-  api,
-  type Earning,
-  type EarningUpdate,
-  type Metrics,
-  type Studio,
-  type StudioVideo,
-} from '@bogosa/contract';
+import { api, type EarningUpdate, type Studio } from '@bogosa/contract';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
 import {
   aPage,
+  aStudio,
+  aStudioVideo,
+  NO_METRICS,
   aProduct,
   arriveAt,
   fakeServer,
@@ -19,82 +14,15 @@ import {
   press,
   renderScreen,
   setOnline,
-  typeInto,
 } from '@testing';
 import { haptics } from '@/services/haptics';
 import { axisTicks, labelledDays, scalesFor } from '../chart/scales';
 import { describeUpdate } from '../describeUpdate';
 import { POLL_MS } from '../hooks/useFreshness';
 import { EarningsListener } from '../parts/EarningsListener';
-import { PayoutsScreen } from '../screens/PayoutsScreen';
-import { StatementScreen } from '../screens/StatementScreen';
 import { StudioScreen } from '../screens/StudioScreen';
 import { StudioVideoScreen } from '../screens/StudioVideoScreen';
 import { StudioVideosScreen } from '../screens/StudioVideosScreen';
-
-const mockWrite = jest.fn();
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function (folder: string, name: string) {
-    return { uri: `${folder}/${name}`, create: () => {}, write: mockWrite };
-  },
-}));
-
-const NOTHING: Metrics = {
-  views: 0,
-  avgWatchMs: 0,
-  productClicks: 0,
-  orders: 0,
-  salesKrw: 0,
-  earnedKrw: 0,
-};
-const SOLD_AT = '2026-03-02T12:00:00.000Z';
-
-const aStudioVideo = (overrides: Partial<StudioVideo> = {}): StudioVideo => ({
-  ...NOTHING,
-  id: 'video-1',
-  caption: 'Morning routine',
-  coverUrl: null,
-  visibility: 'public',
-  isRemoved: false,
-  products: [],
-  createdAt: SOLD_AT,
-  ...overrides,
-});
-
-/** A week from March 1, with these views. */
-const aStudio = (overrides: Partial<Studio> = {}, views = [0, 0, 0, 0, 0, 0, 0]): Studio => ({
-  pendingKrw: 0,
-  settledKrw: 0,
-  paidOutKrw: 0,
-  version: 0,
-  summary: { ...NOTHING, views: views.reduce((sum, day) => sum + day) },
-  daily: views.map((count, day) => ({ ...NOTHING, date: `2026-03-0${day + 1}`, views: count })),
-  videos: [],
-  ...overrides,
-});
-
-const anEarning = (overrides: Partial<Earning> = {}): Earning => ({
-  id: 'earning-1',
-  creatorId: 'creator-1',
-  orderId: 'order-1',
-  videoId: 'video-1',
-  videoCaption: 'Morning routine',
-  isVideoRemoved: false,
-  productId: 'product-1',
-  productTitle: '수분크림',
-  unitPriceKrw: 19_990,
-  qty: 3,
-  amountKrw: 2998,
-  status: 'pending',
-  settlesBy: null,
-  voidReason: null,
-  payoutId: null,
-  history: [{ step: 'earned', at: SOLD_AT }],
-  createdAt: SOLD_AT,
-  ...overrides,
-});
 
 const anUpdate = (
   version: number,
@@ -250,7 +178,7 @@ describe('the studio', () => {
       aProduct({ title: 'Serum' }),
     ];
     const video = aStudioVideo({ products: [kept, dead], views: 200, productClicks: 25 });
-    const byProduct = video.products.map((product) => ({ ...NOTHING, product, isTagged: true }));
+    const byProduct = video.products.map((product) => ({ ...NO_METRICS, product, isTagged: true }));
     fakeServer.on(api.getFunnel, { ...video, byProduct });
     fakeServer.on(api.listProducts, aPage([successor]));
     fakeServer.on(api.updateVideo);
@@ -266,75 +194,6 @@ describe('the studio', () => {
     expect(fakeServer.calls(api.updateVideo)[0]?.body).toEqual({
       productIds: [kept.id, successor.id],
     });
-  });
-});
-
-describe('the statement', () => {
-  beforeEach(() => fakeServer.on(api.getStudio, aStudio({ pendingKrw: 2998, version: 1 })));
-
-  test('shows each sum, when it settles and why it was voided', async () => {
-    const shipped = anEarning({ settlesBy: '2026-03-09T12:00:00.000Z' });
-    const voided = anEarning({
-      id: 'earning-2',
-      status: 'voided',
-      voidReason: 'order_cancelled',
-      history: [{ step: 'voided', at: SOLD_AT }],
-    });
-    fakeServer.on(api.listEarnings, ({ query }) => aPage([query.status ? voided : shipped]));
-    await renderScreen(StatementScreen);
-
-    await screen.findByText('₩19,990 × 3 × 5% = ₩2,998');
-    expect(screen.getByText('rounded down')).toBeVisible();
-    expect(screen.getByText(/^Settles by Mar (9|10) at the latest$/)).toBeVisible();
-    await press('Voided', 'radio');
-    await screen.findByText('The buyer cancelled before it shipped');
-  });
-
-  test("hands the server's exact bytes to the share sheet", async () => {
-    const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x41]);
-    fakeServer.on(api.listEarnings, aPage([anEarning()]));
-    fakeServer.on(api.exportEarnings, bytes.buffer as never);
-    await renderScreen(StatementScreen);
-    await press('Export CSV');
-
-    await waitFor(() =>
-      expect(shareAsync).toHaveBeenCalledWith(
-        expect.stringMatching(/\.csv$/),
-        expect.objectContaining({ mimeType: 'text/csv' }),
-      ),
-    );
-    expect(mockWrite).toHaveBeenCalledWith(bytes);
-  });
-});
-
-test('the payout form names a bad number, keeps it through a failure, then awaits verification', async () => {
-  fakeServer.on(api.getStudio, aStudio());
-  fakeServer.on(api.getPayoutAccount, { account: null });
-  fakeServer.on(api.listPayouts, aPage([]));
-  fakeServer.on(api.savePayoutAccount, loseReply);
-  await renderScreen(PayoutsScreen);
-  await press('Shinhan', 'radio');
-  await typeInto('Account holder', '김보고');
-  await typeInto('Account number', '110-123');
-  await press('Save account');
-  await screen.findByText('Enter the 8 to 16 digits of the account number');
-
-  await typeInto('Account number', '110-123 456789');
-  await press('Save account');
-  await screen.findByText(/Couldn't reach the server/);
-  fakeServer.on(api.savePayoutAccount, ({ body }) => ({
-    ...body,
-    creatorId: 'creator-1',
-    accountMasked: '********6789',
-    verified: false,
-  }));
-  await press('Save account');
-
-  await screen.findByText('Awaiting verification');
-  expect(fakeServer.calls(api.savePayoutAccount).at(-1)?.body).toEqual({
-    bankName: 'Shinhan',
-    accountNumber: '110123456789',
-    holderName: '김보고',
   });
 });
 

@@ -99,7 +99,7 @@ describe('the studio', () => {
 
     await sendEvents(buyer, { type: 'view', videoId: video.id, ageMs: 7 * DAY_MS - MINUTE_MS });
     expect(await viewsInMonth()).toBe(1);
-    await shop.pass(10 * DAY_MS);
+    await shop.pass(14 * DAY_MS);
     expect(await Promise.all([viewsInMonth(), viewsInMonth()])).toEqual([1, 1]);
     expect(await viewsInMonth()).toBe(1);
   });

@@ -1,0 +1,94 @@
+import { api } from '@bogosa/contract';
+import { screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import {
+  aPage,
+  anEarning,
+  aStudio,
+  SOLD_AT,
+  fakeServer,
+  loseReply,
+  press,
+  renderScreen,
+  typeInto,
+} from '@testing';
+import { PayoutsScreen } from '../screens/PayoutsScreen';
+import { StatementScreen } from '../screens/StatementScreen';
+
+const mockWrite = jest.fn();
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function (folder: string, name: string) {
+    return { uri: `${folder}/${name}`, create: () => {}, write: mockWrite };
+  },
+}));
+
+describe('the statement', () => {
+  beforeEach(() => fakeServer.on(api.getStudio, aStudio({ pendingKrw: 2998, version: 1 })));
+
+  test('shows each sum, when it settles and why it was voided', async () => {
+    const shipped = anEarning({ settlesBy: '2026-03-09T12:00:00.000Z' });
+    const voided = anEarning({
+      id: 'earning-2',
+      status: 'voided',
+      voidReason: 'order_cancelled',
+      history: [{ step: 'voided', at: SOLD_AT }],
+    });
+    fakeServer.on(api.listEarnings, ({ query }) => aPage([query.status ? voided : shipped]));
+    await renderScreen(StatementScreen);
+
+    await screen.findByText('₩19,990 × 3 × 5% = ₩2,998');
+    expect(screen.getByText('rounded down')).toBeVisible();
+    expect(screen.getByText(/^Settles by Mar (9|10) at the latest$/)).toBeVisible();
+    await press('Voided', 'radio');
+    await screen.findByText('The buyer cancelled before it shipped');
+  });
+
+  test("hands the server's exact bytes to the share sheet", async () => {
+    const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x41]);
+    fakeServer.on(api.listEarnings, aPage([anEarning()]));
+    fakeServer.on(api.exportEarnings, bytes.buffer as never);
+    await renderScreen(StatementScreen);
+    await press('Export CSV');
+
+    await waitFor(() =>
+      expect(shareAsync).toHaveBeenCalledWith(
+        expect.stringMatching(/\.csv$/),
+        expect.objectContaining({ mimeType: 'text/csv' }),
+      ),
+    );
+    expect(mockWrite).toHaveBeenCalledWith(bytes);
+  });
+});
+
+test('the payout form names a bad number, keeps it through a failure, then awaits verification', async () => {
+  fakeServer.on(api.getStudio, aStudio());
+  fakeServer.on(api.getPayoutAccount, { account: null });
+  fakeServer.on(api.listPayouts, aPage([]));
+  fakeServer.on(api.savePayoutAccount, loseReply);
+  await renderScreen(PayoutsScreen);
+  await press('Shinhan', 'radio');
+  await typeInto('Account holder', '김보고');
+  await typeInto('Account number', '110-123');
+  await press('Save account');
+  await screen.findByText('Enter the 8 to 16 digits of the account number');
+
+  await typeInto('Account number', '110-123 456789');
+  await press('Save account');
+  await screen.findByText(/Couldn't reach the server/);
+  fakeServer.on(api.savePayoutAccount, ({ body }) => ({
+    ...body,
+    creatorId: 'creator-1',
+    accountMasked: '********6789',
+    verified: false,
+  }));
+  await press('Save account');
+
+  await screen.findByText('Awaiting verification');
+  expect(fakeServer.calls(api.savePayoutAccount).at(-1)?.body).toEqual({
+    bankName: 'Shinhan',
+    accountNumber: '110123456789',
+    holderName: '김보고',
+  });
+});
