@@ -582,6 +582,7 @@ CREATE INDEX "follows_followee_id_index" ON "follows" USING btree ("followee_id"
 CREATE INDEX "refresh_tokens_user_id_index" ON "refresh_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_search" ON "users" USING gin (search_grams(search_text)) WHERE is_creator;--> statement-breakpoint
+CREATE INDEX "creators" ON "users" USING btree ("id") WHERE is_creator;--> statement-breakpoint
 CREATE INDEX "video_days_creator_id_day_index" ON "video_days" USING btree ("creator_id","day");--> statement-breakpoint
 CREATE INDEX "video_events_at_index" ON "video_events" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "viewings_user_id_seen_at_index" ON "viewings" USING btree ("user_id","seen_at");--> statement-breakpoint
