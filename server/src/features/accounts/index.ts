@@ -18,7 +18,13 @@ export {
 } from './members';
 export { listPreferenceItems, updatePreferenceItem } from './preference-items';
 export { learnFrom } from './preferences';
-export { hideFromMember, isBlockedEitherWay, isFollowing, isHiddenFrom } from './relations';
+export {
+  hideFromMember,
+  isBlockedEitherWay,
+  isFollowing,
+  isHiddenFrom,
+  isShownTo,
+} from './relations';
 export { issueAccessToken, startSession } from './sessions';
 export { blocks, follows, hiddenItems, preferenceItems, userPreferences, users } from './tables';
 

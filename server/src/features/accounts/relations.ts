@@ -25,6 +25,12 @@ export function isHiddenFrom(memberId: Id, targetId: Id): SQL<boolean> {
   );
 }
 
+/** The member reported neither that comment or message nor its author. */
+export function isShownTo(memberId: Id, targetId: Id, authorId: Id): SQL {
+  // Written as two NOTs, this is planned as a join that reads all their reports again for each row.
+  return sql`not (${isHiddenFrom(memberId, targetId)} or ${isHiddenFrom(memberId, authorId)})`;
+}
+
 const isBlock = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 

@@ -33,7 +33,12 @@ export const users = pgTable(
     createdAt: moment().notNull(),
     deletedAt: moment(),
   },
-  () => [searchIndex('users_search').where(sql`is_creator`)],
+  (table) => [
+    searchIndex('users_search').where(sql`is_creator`),
+    index('creators')
+      .on(table.id)
+      .where(sql`is_creator`),
+  ],
 );
 
 const member = () =>

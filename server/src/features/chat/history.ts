@@ -4,7 +4,7 @@ import { and, desc, eq, isNull, lt, type SQL, sql, type SQLWrapper } from 'drizz
 import type { Context } from '../../platform/context';
 import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { notFound } from '../../platform/refusal';
-import { isHiddenFrom, users, userSummaryColumns } from '../accounts';
+import { isShownTo, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryColumns, summarizeProduct } from '../catalog';
 import { requireConversation } from './conversations';
 import { conversations, messages } from './tables';
@@ -12,7 +12,7 @@ import { conversations, messages } from './tables';
 const PAST_EVERY_SEQ = 2 ** 31 - 1;
 
 export function notReportedBy(viewerId: string | SQLWrapper): SQL {
-  return sql`not ${isHiddenFrom(viewerId, messages.id)} and not ${isHiddenFrom(viewerId, messages.senderId)}`;
+  return isShownTo(viewerId, messages.id, messages.senderId);
 }
 
 const selectMessages = (db: Db) =>

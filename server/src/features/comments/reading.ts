@@ -19,7 +19,7 @@ import { MAX, NIL } from 'uuid';
 
 import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
-import { hiddenItems, isHiddenFrom, users, userSummaryColumns } from '../accounts';
+import { hiddenItems, isShownTo, users, userSummaryColumns } from '../accounts';
 import { requireVisibleVideo, videos, visibleTo } from '../videos';
 import { comments } from './tables';
 
@@ -33,7 +33,7 @@ export function commentNotFound(): Refusal {
 }
 
 function notReportedBy(viewerId: Id, row: { id: SQLWrapper; authorId: SQLWrapper }): SQL {
-  return sql`not ${isHiddenFrom(viewerId, row.id)} and not ${isHiddenFrom(viewerId, row.authorId)}`;
+  return isShownTo(viewerId, row.id, row.authorId);
 }
 
 const repliesShownTo = (db: Db, viewerId: Id) =>

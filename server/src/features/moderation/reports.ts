@@ -7,7 +7,7 @@ import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
 import { hideFromMember, users } from '../accounts';
 import { reports } from './tables';
-import { TARGETS } from './targets';
+import { loadContents, TARGETS } from './targets';
 
 const { id, reporterId, targetType, targetId, reason, status } = reports;
 const reportColumns = { id, reporterId, targetType, targetId, reason, status };
@@ -61,11 +61,12 @@ export async function listReports(
     .orderBy(desc(id))
     .limit(PAGE_LIMIT);
   const page = pageOf(rows);
-  const items: ReviewedReport[] = [];
-  for (const row of page.items) {
-    const content = (await TARGETS[row.targetType].content(ctx, row.targetId)) ?? null;
-    items.push({ ...row, createdAt: row.createdAt.toISOString(), content });
-  }
+  const contents = await loadContents(ctx, page.items);
+  const items = page.items.map((row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    content: contents.get(row.targetId) ?? null,
+  }));
   return { ...page, items };
 }
 

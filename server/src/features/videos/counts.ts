@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { type Db, preparedSql, THIS_TRANSACTION, type Tx } from '../../platform/db';
 import { likes, videoStats } from './tables';
@@ -11,16 +11,39 @@ export interface CountChange {
   comments?: number;
 }
 
-const applyChange = preparedSql<Required<CountChange> & { memberId: string }>(
-  (change) => sql`
-    update video_stats set
-      views = views + ${change.views},
-      likes = likes + ${change.likes},
-      comments = comments + ${change.comments},
-      reactions = reactions + case when videos.creator_id = ${change.memberId} then 0
-        else ${change.likes}::int + ${change.comments}::int end,
-      changed_in = ${THIS_TRANSACTION}
+type Count = Exclude<keyof CountChange, 'videoId'>;
+
+const lockCounts = preparedSql<{ videoIds: string[] }>(
+  ({ videoIds }) => sql`
+    select from video_stats where video_id = any(${videoIds}::uuid[])
+    order by video_id for no key update`,
+);
+
+function addToCounts(change: Record<Count | 'memberId', SQLWrapper>): SQL {
+  return sql`update video_stats set
+    views = video_stats.views + ${change.views},
+    likes = video_stats.likes + ${change.likes},
+    comments = video_stats.comments + ${change.comments},
+    reactions = reactions + case when videos.creator_id = ${change.memberId} then 0
+      else ${change.likes}::int + ${change.comments}::int end,
+    changed_in = ${THIS_TRANSACTION}`;
+}
+
+const applyOne = preparedSql<Required<CountChange> & { memberId: string }>(
+  (change) => sql`${addToCounts(change)}
     from videos where videos.id = video_id and video_id = ${change.videoId}`,
+);
+
+const applyMany = preparedSql<{ memberId: string; videoIds: string[] } & Record<Count, number[]>>(
+  ({ memberId, videoIds, views, likes, comments }) => sql`
+    ${addToCounts({ memberId, views: sql`sums.views`, likes: sql`sums.likes`, comments: sql`sums.comments` })}
+    from videos join (
+      select id, sum(views) as views, sum(likes) as likes, sum(comments) as comments
+      from unnest(${videoIds}::uuid[], ${views}::int[], ${likes}::int[], ${comments}::int[])
+        as given (id, views, likes, comments)
+      group by id
+    ) sums using (id)
+    where videos.id = video_id`,
 );
 
 export async function changeCounts(
@@ -28,10 +51,23 @@ export async function changeCounts(
   memberId: string,
   changes: CountChange[],
 ): Promise<void> {
-  // In one order everywhere, so that two members' batches cannot deadlock.
-  for (const change of changes.toSorted((a, b) => a.videoId.localeCompare(b.videoId))) {
-    await applyChange(tx, { views: 0, likes: 0, comments: 0, ...change, memberId });
+  const [first, second] = changes;
+  if (!first) return;
+  if (!second) {
+    await applyOne(tx, { views: 0, likes: 0, comments: 0, ...first, memberId });
+    return;
   }
+  const videoIds = changes.map(({ videoId }) => videoId);
+  const each = (count: Count): number[] => changes.map((change) => change[count] ?? 0);
+  // In one order everywhere, so that two members' batches cannot deadlock.
+  await lockCounts(tx, { videoIds });
+  await applyMany(tx, {
+    memberId,
+    videoIds,
+    views: each('views'),
+    likes: each('likes'),
+    comments: each('comments'),
+  });
 }
 
 /** Tells every process's feed index that a video's status, visibility or tags changed. */
