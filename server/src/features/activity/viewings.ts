@@ -23,7 +23,7 @@ function isNewView({ countedAt }: Viewing, at: Date): boolean {
 function apply(viewing: Viewing, event: AcceptedEvent): Tally[] {
   const { videoId, creatorId, at } = event;
   if (event.type === 'watch') {
-    if (!viewing.countedAt) return [];
+    if (!viewing.countedAt || isNewView(viewing, at)) return [];
     const watchMs = Math.min(event.watchMs ?? 0, event.durationMs - viewing.watchedMs);
     viewing.watchedMs += watchMs;
     // On its view's day, so that a day's average is over that day's views.
