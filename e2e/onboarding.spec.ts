@@ -2,11 +2,9 @@ import { api, limits } from '@bogosa/contract';
 
 import { listProduct } from '../server/testing';
 import { expect, expectAccessible, type Page, test } from './support';
+import { button, field } from './support/locators';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function askForCode(page: Page, contact: string) {
   await button(page, 'Get started').click();

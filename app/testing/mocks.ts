@@ -29,3 +29,11 @@ jest.mock('@expo/vector-icons/Ionicons', () =>
 // React Navigation's stack trips a deprecation notice in React Native on every import.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
 jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: jest.fn() }));
+// Cards and toasts fade in, which would make what a test can see depend on timing.
+jest.mock('@/navigation/Stack', () => {
+  const actual = jest.requireActual('@/navigation/Stack');
+  return { ...actual, stackOptions: { ...actual.stackOptions, animation: 'none' } };
+});
+jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () => ({
+  AnimatedContainer: ({ children }: { children: unknown }) => children,
+}));

@@ -47,7 +47,7 @@ function SignedInStack({ Subject, params }: { Subject: ComponentType; params?: o
   const routes = [{ name: 'Tabs' }, { name: UNDER_TEST, params }];
   return (
     <NavigationContainer ref={navigationRef} initialState={{ routes }}>
-      <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name={UNDER_TEST} component={Subject} />
         {Object.keys(addresses.member.screens).map((name) => (
           <Stack.Screen key={name} name={name as keyof StackRoutes} component={Blank} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, type Tone } from '@/constants';
+import { HEADER_HEIGHT, space, type Tone } from '@/constants';
 import { commonMessages, makeStyles, useMessages, useTheme } from '@/context';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -58,6 +58,6 @@ export function Header({ title, subtitle, actions, back = true }: HeaderProps): 
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
-  row: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.sm },
+  row: { minHeight: HEADER_HEIGHT, paddingLeft: space.xs, paddingRight: space.sm },
   withoutBack: { paddingLeft: space.lg },
 }));

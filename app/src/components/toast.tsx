@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
-import { COLUMN_WIDTH, FLOATING_SHADOW, radius, space } from '@/constants';
+import { COLUMN_WIDTH, FLOATING_SHADOW, HEADER_HEIGHT, radius, space } from '@/constants';
 import { makeStyles, useTheme } from '@/context';
 import { haptics } from '@/services/haptics';
 import { Icon, type IconName } from './Icon';
@@ -82,7 +82,8 @@ const config: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + space.md} />;
+  // Below the header, so that a toast never covers the way back.
+  return <Toast config={config} topOffset={top + HEADER_HEIGHT + space.sm} />;
 }
 
 /** A modal covers the app's host, so it has its own, which hands its toast back on closing. */

@@ -18,6 +18,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 56;
 /** On tablets and wide browser windows the app keeps to a column this wide. */
 export const COLUMN_WIDTH = 480;
 export const MOTION_MS = 300;

@@ -54,15 +54,13 @@ function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }
       documentTitle={DOCUMENT_TITLE}
     >
       <Stack.Navigator screenLayout={frameRoute} screenOptions={stackOptions}>
-        {names
-          .filter((name) => name === 'Tabs' || screens[name])
-          .map((name) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={name === 'Tabs' ? Tabs : (screens[name] as ComponentType)}
-            />
-          ))}
+        {names.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={name === 'Tabs' ? Tabs : (screens[name] as ComponentType)}
+          />
+        ))}
       </Stack.Navigator>
       {stage === 'member' && <SignedInServices />}
     </NavigationContainer>

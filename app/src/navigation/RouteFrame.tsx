@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { SurfaceName } from '@/constants';
 import { makeStyles, Surface, useTheme } from '@/context';
 import { CrashBoundary } from './CrashBoundary';
+import { outOfSight } from './outOfSight';
 import type { RouteName } from './routes';
 
 /** Screens that keep one look whatever the theme: video is dark, and business is navy. */
@@ -43,9 +44,10 @@ export function frameRoute({
 function Page({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
+  const isFocused = useIsFocused();
   return (
-    <View style={styles.page}>
-      {useIsFocused() && <StatusBar style={isDark ? 'light' : 'dark'} />}
+    <View style={[styles.page, !isFocused && outOfSight]}>
+      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       <CrashBoundary>{children}</CrashBoundary>
     </View>
   );

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { LoadingState } from '@/components';
 import { Surface } from '@/context';
 import { BottomBar } from './BottomBar';
 import { screens } from './features';
@@ -28,7 +27,7 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={screens[name] ?? LoadingState} />
+        <Tab.Screen key={name} name={name} component={screens[name]} />
       ))}
     </Tab.Navigator>
   );

@@ -1,7 +1,7 @@
 import { api, type UserSummary } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Avatar, Button, ListRow, PagedList, RowGroup, Screen } from '@/components';
-import { useMessages } from '@/context';
+import { nameOf, useMessages } from '@/context';
 import { useApiList } from '@/services/api';
 import { useBlocking } from '../hooks/useBlocking';
 import { messages } from '../messages';
@@ -31,7 +31,7 @@ function BlockedMember({ member }: { member: UserSummary }): ReactElement {
     <RowGroup>
       <ListRow
         leading={<Avatar user={member} />}
-        title={member.displayName || member.handle}
+        title={nameOf(member)}
         subtitle={`@${member.handle}`}
         trailing={
           <Button
