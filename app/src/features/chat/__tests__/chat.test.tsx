@@ -89,7 +89,8 @@ async function measureList() {
 const expectLines = (...texts: string[]) =>
   waitFor(() => {
     const rows = screen.getAllByTestId('message').reverse();
-    expect(rows).toHaveLength(texts.length);
+    // A failed match on the rows themselves would print whole React trees on every try.
+    expect(rows.length).toBe(texts.length);
     rows.forEach((row, index) => expect(within(row).getByText(texts[index] ?? '')).toBeTruthy());
   });
 const arrive = (message: Message) => act(async () => fakeSocket.push('message:new', message));
