@@ -44,6 +44,7 @@ export function PagerInput({ isEnabled, onStep, children }: PagerInputProps): Re
 
   return (
     <div
+      ref={consumeDrags}
       style={FILL}
       onWheel={onWheel}
       onPointerDownCapture={({ clientY }) => (pressedAtY.current = clientY)}
@@ -55,6 +56,27 @@ export function PagerInput({ isEnabled, onStep, children }: PagerInputProps): Re
       <button tabIndex={-1} style={UNSEEN} aria-label={text.next} onClick={() => onStep(1)} />
     </div>
   );
+}
+
+/**
+ * Chromium starts a fling after any drag that the page does not consume, even with nothing to
+ * scroll, and swallows the next tap to stop it. Sideways drags are left for the chips to scroll.
+ */
+function consumeDrags(element: HTMLDivElement): () => void {
+  let start = { clientX: 0, clientY: 0 };
+  const listening = new AbortController();
+  const onStart = ({ touches }: TouchEvent): void => void (start = touches[0] ?? start);
+  const onMove = (event: TouchEvent): void => {
+    const { clientX, clientY } = event.touches[0] ?? start;
+    const travel = Math.abs(clientY - start.clientY);
+    const isUpright = travel > CLICK_SLOP && travel > Math.abs(clientX - start.clientX);
+    const isScrub = (event.target as Element).closest('[role=slider]') !== null;
+    const isOneFinger = event.touches.length === 1;
+    if (event.cancelable && isOneFinger && (isUpright || isScrub)) event.preventDefault();
+  };
+  element.addEventListener('touchstart', onStart, { passive: true, signal: listening.signal });
+  element.addEventListener('touchmove', onMove, { passive: false, signal: listening.signal });
+  return () => listening.abort();
 }
 
 const FILL: CSSProperties = { display: 'flex', flex: 1, minHeight: 0 };

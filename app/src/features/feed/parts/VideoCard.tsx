@@ -50,7 +50,6 @@ export function VideoCard({
         onPausedChange={playback.setPaused}
         onStep={onStep}
       />
-      {hasFailed && <PlayFailure onRetry={playback.retry} />}
       <CardDetails
         video={video}
         playhead={playback.playhead}
@@ -58,6 +57,7 @@ export function VideoCard({
         onScrubbingChange={playback.setScrubbing}
         openSheet={openSheet}
       />
+      {hasFailed && <PlayFailure onRetry={playback.retry} />}
     </>
   );
 }
@@ -87,7 +87,7 @@ function PlayFailure({ onRetry }: { onRetry: () => void }): ReactElement {
 const useStyles = makeStyles((colors) => ({
   veil: {
     ...StyleSheet.absoluteFill,
-    bottom: '20%',
+    bottom: '28%',
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
