@@ -14,7 +14,9 @@ export interface TestOperator extends Client {
 }
 
 /** Makes an operator as the command does, and signs them in. */
-export async function createOperator(shop: Shop): Promise<TestOperator> {
+export async function createOperator(
+  shop: Pick<Shop, 'url' | 'context' | 'nobody'>,
+): Promise<TestOperator> {
   const body = { name: `operator-${randomUUID().slice(0, 8)}`, password: randomUUID() };
   await addOperator(shop.context, body.name, body.password);
   const { token } = await shop.nobody.call(api.signInOperator, { body });

@@ -3,9 +3,10 @@ import { io } from 'socket.io-client';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { createOperator, heard, join, openShop, say } from '../../testing';
+import { CALLS } from '../../testing/calls';
+import { OK } from '../../testing/outcomes';
+import { createWorld, NO_RENDERS } from '../../testing/world';
 import { runAudit } from '../features/audit';
-import { CALLS, OK } from './calls';
-import { createWorld, NO_RENDERS } from './world';
 
 const shop = await openShop({ env: NO_RENDERS });
 afterAll(() => shop.close());

@@ -7,11 +7,12 @@ import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { createClient, createOperator, isPostgres, openShop } from '../../testing';
+import { CALLS } from '../../testing/calls';
+import { OK } from '../../testing/outcomes';
+import { createWorld, NO_RENDERS } from '../../testing/world';
 import { startServerProcess } from '../../testing/process';
 import { runAudit } from '../features/audit';
-import { CALLS, OK } from './calls';
 import { mutationsOf } from './mutations';
-import { createWorld, NO_RENDERS } from './world';
 
 const shop = await openShop({ env: NO_RENDERS });
 // On PostgreSQL the requests go to a second process, which dies if any of them needs much memory.

@@ -3,38 +3,40 @@ import { openAsBlob } from 'node:fs';
 
 import { api, NEUTRAL_PRESET } from '@bogosa/contract';
 
-import { createOperator, lineOf, orderInput, SHIPMENT } from '../../testing';
-import { startSession } from '../features/accounts';
-import { ACCOUNT, PHOTO } from './world';
+import { startSession } from '../src/features/accounts';
+import type { RawInput } from '../src/platform/http/client';
+import { createOperator } from './operator';
+import { lineOf, orderInput, SHIPMENT } from './orders';
+import {
+  ANYONE,
+  BOTH,
+  everyone,
+  members,
+  MEMBERS,
+  NOT_ONESELF,
+  OK,
+  OPERATORS,
+  type Outcomes,
+  OWNER,
+  PARTY,
+} from './outcomes';
+import { ACCOUNT, PHOTO, type World } from './world';
 
-export const OK = 'ok';
+export type CallName = keyof typeof api;
+export type Prepare = (world: World) => RawInput | undefined | Promise<RawInput | undefined>;
 
-// What each caller gets. An operator's token is no member's, and the other way round.
-const members = (stranger, party, owner) => ({
-  nobody: 401,
-  operator: 401,
-  stranger,
-  party,
-  owner,
+type Thing = { id: string } | undefined;
+
+async function at(thing: Thing | Promise<Thing>, more?: RawInput): Promise<RawInput> {
+  return { params: { id: String((await thing)?.id) }, ...more };
+}
+const withQuery = (query: object) => () => ({ query });
+const withBody = (body: object) => () => ({ body });
+const refreshToken: Prepare = async (w) => ({
+  body: await startSession(w.shop.context, w.owner.id),
 });
-const everyone = (outcome) => ({
-  ...members(outcome, outcome, outcome),
-  nobody: outcome,
-  operator: outcome,
-});
-const ANYONE = everyone(OK);
-const MEMBERS = members(OK, OK, OK);
-const OWNER = members(404, 404, OK);
-const PARTY = members(404, OK, 404);
-const BOTH = members(404, OK, OK);
-const NOT_ONESELF = members(OK, OK, 400);
-const OPERATORS = { ...everyone(401), operator: OK };
-
-const at = async (thing, more) => ({ params: { id: (await thing).id }, ...more });
-const withQuery = (query) => () => ({ query });
-const withBody = (body) => () => ({ body });
-const refreshToken = async (w) => ({ body: await startSession(w.shop.context, w.owner.id) });
-const first = async (w, call) => (await w.operator.call(call)).items[0];
+const first = async (w: World, call: typeof api.reviewPresets | typeof api.reviewRecipes) =>
+  (await w.operator.call(call)).items[0];
 
 const PRODUCT = {
   title: '크림',
@@ -62,7 +64,7 @@ const ITEM = {
 };
 
 /** Every call of the API: who may make it, and a valid input in a fresh world. */
-export const CALLS = {
+export const CALLS: Record<CallName, [expected: Outcomes, prepare?: Prepare]> = {
   getHealth: [ANYONE],
   requestCode: [ANYONE, () => ({ body: { contact: `${randomUUID()}@example.test` } })],
   verifyCode: [ANYONE, async (w) => ({ body: await w.code() })],
@@ -99,7 +101,7 @@ export const CALLS = {
     },
   ],
   // With no signature, a raw clip and a followers-only video are there for nobody.
-  getMedia: [everyone(404), async (w) => at({ id: (await w.edit()).clips[0].mediaId })],
+  getMedia: [everyone(404), (w) => at(w.clip())],
   getVideoFile: [everyone(404), (w) => at(w.video())],
   getVideoCover: [everyone(404), (w) => at(w.video())],
 

@@ -1,16 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 
-import { api } from '@bogosa/contract';
+import { api, type Visibility } from '@bogosa/contract';
 import { eq } from 'drizzle-orm';
-import { expect } from 'vitest';
 
-import { buy, listProduct, placeOrder, publishVideo, say, ship, tap } from '../../testing';
-import { users } from '../features/accounts';
-import { paths } from '../platform/paths';
+import { users } from '../src/features/accounts';
+import { paths } from '../src/platform/paths';
+import { say } from './chat';
+import { tap } from './events';
+import { listProduct } from './goods';
+import type { TestMember } from './members';
+import type { TestOperator } from './operator';
+import { buy, placeOrder, ship } from './orders';
+import type { Shop } from './shop';
+import { publishVideo } from './videos';
+
+export type WorldShop = Pick<Shop, 'url' | 'context' | 'nobody' | 'member' | 'codeSentTo'>;
+export type World = Awaited<ReturnType<typeof createWorld>>;
 
 export const PHOTO = path.join(paths.demoMedia, 'avatars', 'glow_diary.jpg');
-const CLIP = path.join(paths.demoMedia, 'videos', 'vanity-top-five.mp4');
+export const CLIP = path.join(paths.demoMedia, 'videos', 'vanity-top-five.mp4');
 
 /** Every render fails at once, which costs nothing and leaves videos to retry. */
 export const NO_RENDERS = { FFMPEG_PATH: 'false', LOG_LEVEL: 'error' };
@@ -22,7 +32,7 @@ export const ACCOUNT = {
 };
 
 /** Holds every role, so that a refusal is about whose the thing is. */
-async function person(shop) {
+async function person(shop: WorldShop): Promise<TestMember> {
   const member = await shop.member();
   await shop.context.db
     .update(users)
@@ -35,7 +45,7 @@ async function person(shop) {
  * Three members and things that belong to the first. The other party follows the owner, sells to
  * them and writes to them; the stranger has nothing to do with either.
  */
-export async function createWorld(shop, operator) {
+export async function createWorld(shop: WorldShop, operator: TestOperator) {
   const [owner, party, stranger] = [await person(shop), await person(shop), await person(shop)];
   await party.call(api.follow, { params: { id: owner.id } });
 
@@ -48,13 +58,14 @@ export async function createWorld(shop, operator) {
     nobody: shop.nobody,
     product: () => listProduct(owner),
     wares: () => listProduct(party),
-    video: (visibility = 'followers') => publishVideo(shop, owner, { visibility }),
+    video: (visibility: Visibility = 'followers') => publishVideo(shop, owner, { visibility }),
     checkout: async () => placeOrder(owner, await world.wares()),
     order: async () => buy(owner, await world.wares()),
     shippedOrder: async () => ship(party, await world.order()),
     conversation: () => owner.call(api.startConversation, { body: { userId: party.id } }),
+    clip: () => owner.upload(CLIP),
     edit: async () => ({
-      clips: [{ mediaId: (await owner.upload(CLIP)).id, startMs: 0, endMs: 4000 }],
+      clips: [{ mediaId: (await world.clip()).id, startMs: 0, endMs: 4000 }],
       subtitles: [{ startMs: 0, endMs: 1000, text: '안녕' }],
     }),
     async comment() {
@@ -63,19 +74,24 @@ export async function createWorld(shop, operator) {
       });
     },
     async message() {
-      return (await say(await owner.connect(), (await world.conversation()).id, 'Hi')).result;
+      const receipt = await say(await owner.connect(), (await world.conversation()).id, 'Hi');
+      if (!receipt.ok) throw new Error('The message was refused');
+      return receipt.result;
+    },
+    async processingVideo() {
+      const edit = await world.edit();
+      return owner.call(api.createVideo, {
+        body: { caption: '', visibility: 'public', productIds: [], edit },
+      });
     },
     async failedVideo() {
-      const body = { caption: '', visibility: 'public', productIds: [], edit: await world.edit() };
-      const params = { id: (await owner.call(api.createVideo, { body })).id };
-      await expect
-        .poll(async () => (await owner.call(api.getVideo, { params })).status)
-        .toBe('failed');
+      const params = { id: (await world.processingVideo()).id };
+      while ((await owner.call(api.getVideo, { params })).status !== 'failed') await pause(50);
       return params;
     },
     async payoutAccount() {
       await owner.call(api.savePayoutAccount, { body: ACCOUNT });
-      return operator.call(api.revealPayoutAccount, { params: { id: owner.id } });
+      return world.operator.call(api.revealPayoutAccount, { params: { id: owner.id } });
     },
     /** Leaves the owner verified and owed ₩999. */
     async moneyOwed() {
@@ -88,7 +104,7 @@ export async function createWorld(shop, operator) {
       const { id } = await ship(party, await buy(stranger, product));
       await stranger.call(api.receiveOrder, { params: { id } });
       const { revision } = await world.payoutAccount();
-      await operator.call(api.verifyPayoutAccount, {
+      await world.operator.call(api.verifyPayoutAccount, {
         params: { id: owner.id },
         body: { revision },
       });
