@@ -1,5 +1,6 @@
 export const keychain = new Map<string, string>();
 
+export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 export const getItemAsync = async (key: string) => keychain.get(key) ?? null;
 export const setItemAsync = async (key: string, value: string) => void keychain.set(key, value);
 export const deleteItemAsync = async (key: string) => void keychain.delete(key);

@@ -27,7 +27,8 @@ export class FakePlayer extends Emitter {
   replay = jest.fn(() => void (this.currentTime = 0));
   seekBy = jest.fn((seconds: number) => void (this.currentTime += seconds));
   replaceAsync = jest.fn(async (source: VideoSource) => void (this.source = source));
-  release = jest.fn(() => Object.assign(this, { released: true, playing: false }));
+  /** As on a phone, driving it afterwards throws. */
+  release = jest.fn(() => Object.freeze(Object.assign(this, { released: true, playing: false })));
 
   addListener(event: string, listener: (payload: never) => void) {
     this.on(event, listener);
@@ -35,6 +36,7 @@ export class FakePlayer extends Emitter {
   }
 
   private setPlaying(isPlaying: boolean) {
+    if (this.released) throw new Error('This player has been released');
     if (isPlaying === this.playing) return;
     this.playing = isPlaying;
     this.fire('playingChange', { isPlaying });

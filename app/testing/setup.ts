@@ -1,7 +1,7 @@
 import { DAY_MS } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { useDeviceSettings } from '@/context';
 import { queryClient } from '@/services/api';
@@ -11,10 +11,12 @@ import { keychain } from './fakeKeychain';
 import { fakeServer } from './fakeServer';
 import { fakeSocket } from './fakeSocket';
 import { videoPlayers } from './fakeVideo';
+import { inAct, runTimersInAct } from './timers';
 
 setUpTests();
+runTimersInAct();
 // Query results then reach React inside `act`, however late they come.
-notifyManager.setNotifyFunction((notify) => act(notify));
+notifyManager.setNotifyFunction(inAct);
 // Old answers are forgotten after days, and those timers would keep Jest waiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => (delay > DAY_MS ? 0 : Number(setTimeout(callback, delay))),

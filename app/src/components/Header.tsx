@@ -7,6 +7,7 @@ import { commonMessages, makeStyles, useMessages, useTheme } from '@/context';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useSystemBack } from './useSystemBack';
 
 export interface HeaderProps {
   title?: string;
@@ -34,10 +35,12 @@ export function Header({ title, subtitle, actions, back = true }: HeaderProps): 
   const styles = useStyles();
   const { surface } = useTheme();
   const { top } = useSafeAreaInsets();
+  const replacement = typeof back === 'function' ? back : undefined;
+  useSystemBack(replacement);
   return (
     <View style={[surface !== 'navy' && styles.bar, { paddingTop: top }]}>
       <Row gap="xs" style={[styles.row, !back && styles.withoutBack]}>
-        {back && <BackButton onPress={back === true ? undefined : back} />}
+        {back && <BackButton onPress={replacement} />}
         <Column grow gap="none">
           {title ? (
             <Text role="heading" variant={back ? 'section' : 'title'} numberOfLines={1}>

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -11,11 +12,11 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, MOTION_MS, radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
-import { DialogHost } from './confirm';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { ModalToastHost } from './toast';
+import { LayerToastHost } from './toast';
 
 interface SheetProps {
   visible: boolean;
@@ -34,15 +35,11 @@ const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 
 export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
   const styles = useStyles();
-  if (!visible) return null;
+  const { bottom } = useSafeAreaInsets();
+  // A link or a banner may open another screen, which the sheet must not cover.
+  if (!useIsFocused() || !visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <Layer label={props.title} onDismiss={props.onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable
           aria-hidden
@@ -50,13 +47,16 @@ export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
           onPress={() => props.onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={styles.stage}
+        >
           <Panel {...props} />
         </KeyboardAvoidingView>
-        <DialogHost />
-        <ModalToastHost />
+        <LayerToastHost />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,10 +1,11 @@
-import { useEffect, useId, type ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
 import { Button } from './Button';
 import { IconDisc, type IconName } from './Icon';
+import { Layer } from './Layer';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -21,7 +22,7 @@ interface OpenQuestion extends Question {
   answer: (confirmed: boolean) => void;
 }
 
-const useDialog = create<{ question?: OpenQuestion; hosts: string[] }>(() => ({ hosts: [] }));
+const useDialog = create<{ question?: OpenQuestion }>(() => ({}));
 
 /** Asks in a dialog, and resolves to whether the member agreed. */
 export function confirm(question: Question): Promise<boolean> {
@@ -35,15 +36,8 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/** iOS presents a modal only from the topmost one, so each sheet has a host and the newest asks. */
 export function DialogHost(): ReactElement | null {
-  const id = useId();
-  const question = useDialog((state) => (state.hosts.at(-1) === id ? state.question : undefined));
-  useEffect(() => {
-    useDialog.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () =>
-      useDialog.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
+  const { question } = useDialog();
   return question ? <Dialog {...question} /> : null;
 }
 
@@ -60,13 +54,7 @@ function Dialog({
   const text = useMessages(commonMessages);
   const tone = destructive ? 'danger' : 'primary';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => answer(false)}
-    >
+    <Layer fades onDismiss={() => answer(false)}>
       <View style={styles.backdrop}>
         <Column role="alertdialog" aria-label={title} gap="xl" style={styles.card}>
           <Column align="center" gap="sm">
@@ -97,7 +85,7 @@ function Dialog({
           </Row>
         </Column>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

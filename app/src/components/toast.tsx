@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 import { COLUMN_WIDTH, FLOATING_SHADOW, HEADER_HEIGHT, radius, space } from '@/constants';
@@ -35,6 +36,8 @@ function show(content: ToastContent): void {
     onHide: () => (showing = undefined),
   };
   Toast.show(showing);
+  // Only a browser reads an alert out by itself.
+  AccessibilityInfo.announceForAccessibility(content.message);
 }
 
 export const toast = {
@@ -86,8 +89,8 @@ export function ToastHost(): ReactElement {
   return <Toast config={config} topOffset={top + HEADER_HEIGHT + space.sm} />;
 }
 
-/** A modal covers the app's host, so it has its own, which hands its toast back on closing. */
-export function ModalToastHost(): ReactElement {
+/** A layer covers the app's host, so it has its own, which hands its toast back on closing. */
+export function LayerToastHost(): ReactElement {
   useEffect(() => () => showing && Toast.show(showing), []);
   return <ToastHost />;
 }

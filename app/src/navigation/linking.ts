@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { addresses, type Stage } from './addresses';
@@ -29,7 +30,8 @@ export function linkingFor(stage: Stage, isLaunch: boolean): LinkingOptions<Stac
     prefixes: [createURL('/')],
     config: addresses[stage],
     // A phone keeps reporting the link that launched the app, long after it was followed.
-    getInitialURL: isLaunch ? undefined : () => null,
+    // The default would also give up on that link after 150 ms, less than a cold start may take.
+    getInitialURL: () => (isLaunch ? Linking.getInitialURL() : null),
     getStateFromPath: (path) => {
       const state = stateAt(stage, path);
       if (!state && stateAt('member', path)) awaitedLink.setState({ path });

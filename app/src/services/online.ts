@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { serverUrl } from '@/config/server';
 
@@ -12,6 +12,8 @@ export function watchConnection(): void {
     reachabilityShortTimeout: 2000,
     useNativeReachability: false,
   });
+  // A suspended app hears of no change of network.
+  focusManager.subscribe((isInFront) => isInFront && void NetInfo.refresh());
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
       setOnline(isConnected !== false && isInternetReachable !== false),

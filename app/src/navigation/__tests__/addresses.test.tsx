@@ -19,6 +19,14 @@ it.each(links)('opens %s from %s without crashing', async (name, link) => {
   expect(screen.queryByText(commonMessages.en.unexpected)).toBeNull();
 });
 
+it('follows the launch link even if the phone is slow to report it', async () => {
+  const late = () => new Promise<string>((resolve) => setTimeout(resolve, 200, 'bogosa://orders'));
+  jest.spyOn(Linking, 'getInitialURL').mockImplementationOnce(late);
+  await signIn();
+  await renderApp();
+  await arriveAt('Orders');
+});
+
 it('opens the feed for a link that names no screen', async () => {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('bogosa://nothing/here');
   await signIn();

@@ -3,6 +3,7 @@ import { File, UploadType } from 'expo-file-system';
 import { serverUrl } from '@/config/server';
 import { ApiError } from '@/services/api/errors';
 import { headersFor } from '@/services/api/http';
+import { isOnline } from '../online';
 import type { LocalFile, UploadOptions } from './types';
 
 function parseBody(body: string): unknown {
@@ -19,6 +20,7 @@ export async function transfer(
   { onProgress, signal }: UploadOptions,
   accessToken: string,
 ): Promise<Media> {
+  if (!isOnline()) throw ApiError.unanswered();
   const task = new File(file.uri).createUploadTask(serverUrl(api.uploadMedia.path), {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
@@ -27,6 +29,9 @@ export async function transfer(
     onProgress: ({ bytesSent, totalBytes }) =>
       onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
     signal,
+    // On iOS a background upload outlives the lock screen, but waits days for a lost connection.
+    // That suits only an upload that the member can call off.
+    sessionType: signal ? 'background' : 'foreground',
   });
   const { status, body } = await task.uploadAsync().catch((error: unknown) => {
     throw signal?.aborted ? error : ApiError.unanswered();

@@ -1,5 +1,5 @@
 import { api, type Conversation, type Message, type OutgoingMessage } from '@bogosa/contract';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import {
   aPage,
   aProduct,
@@ -77,13 +77,6 @@ async function open<Props extends object>(Subject: ComponentType<Props>, params?
     </>
   );
   await renderScreen(WithSync, { params, me });
-}
-
-// The list stays hidden until it has been measured.
-async function measureList() {
-  fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
-    nativeEvent: { layout: { height: 600 } },
-  });
 }
 
 const expectLines = (...texts: string[]) =>
@@ -170,7 +163,6 @@ describe('a DM', () => {
     await screen.findByText(product.title);
     await send(' 재고 있나요? '.normalize('NFD'));
     await send('Thanks');
-    await measureList();
     await expectLines('재고 있나요?', 'Thanks');
     expect(sentMessages()).toMatchObject([{ productId: product.id }, { productId: undefined }]);
   });
@@ -179,7 +171,6 @@ describe('a DM', () => {
     const { conversation, store } = aChat();
     store('One');
     await open(ConversationScreen, { id: conversation.id });
-    await measureList();
     const [two, , four] = [store('Two'), store('Three'), store('Four')];
     for (const message of [four, two, two]) await arrive(message);
     await expectLines('One', 'Two', 'Three', 'Four');
@@ -190,7 +181,6 @@ describe('a DM', () => {
     const { conversation, store, stored, accept } = aChat();
     store('Hello');
     await open(ConversationScreen, { id: conversation.id });
-    await measureList();
     fakeSocket.respond('message:send', (outgoing: OutgoingMessage) => {
       accept(outgoing);
       fakeSocket.drop();
@@ -244,7 +234,6 @@ describe('a DM', () => {
       status: 'open' as const,
     }));
     await open(ConversationScreen, { id: conversation.id });
-    await measureList();
     await press('Rude');
     await press('Report');
     await press('Spam', 'radio');

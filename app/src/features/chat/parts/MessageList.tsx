@@ -2,7 +2,7 @@ import type { Conversation } from '@bogosa/contract';
 import dayjs from 'dayjs';
 import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GiftedChat } from 'react-native-gifted-chat';
+import { MessagesContainer } from 'react-native-gifted-chat';
 import { Button, EmptyState, QueryPlaceholder, Text, type EmptyStateProps } from '@/components';
 import { space } from '@/constants';
 import { useFormats, useMessages } from '@/context';
@@ -13,7 +13,7 @@ import type { LiveThread } from '../hooks/useThread';
 import { messages } from '../messages';
 import { MessageRow } from './MessageRow';
 
-type ListRef = NonNullable<ComponentProps<typeof GiftedChat<ChatLine>>['messagesContainerRef']>;
+type ListRef = NonNullable<ComponentProps<typeof MessagesContainer<ChatLine>>['forwardRef']>;
 
 interface MessageListProps {
   conversation: Conversation;
@@ -51,13 +51,11 @@ export function MessageList({ conversation, live, empty }: MessageListProps): Re
 
   return (
     <>
-      <GiftedChat<ChatLine>
+      {/* Not GiftedChat, whose own KeyboardProvider would displace the app's on Android. */}
+      <MessagesContainer<ChatLine>
         messages={lines}
         user={{ _id: me.id }}
-        messagesContainerRef={list}
-        // The screen has the composer, which outlasts this list's states, and makes room for the keyboard.
-        renderInputToolbar={nothing}
-        keyboardAvoidingViewProps={{ enabled: false }}
+        forwardRef={list}
         renderTypingIndicator={nothing}
         isDayAnimationEnabled={false}
         listProps={{ contentContainerStyle: styles.content }}

@@ -3,8 +3,6 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { clearVideoCacheAsync, setVideoCacheSizeAsync } from 'expo-video';
 import { Platform, Share } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   aPage,
   aProduct,
@@ -17,6 +15,7 @@ import {
   refuse,
   renderScreen,
   setOnline,
+  swipe,
   videoPlayers,
 } from '@testing';
 import { navigationRef, type ScreenProps } from '@/navigation';
@@ -66,15 +65,7 @@ async function openFeed(videos: Video[]) {
   await act(async () => fireEvent(screen.getByTestId('video-view'), 'firstFrameRender'));
 }
 
-const drag = (translationY: number) =>
-  act(async () =>
-    fireGestureHandler(getByGestureTestId('pager'), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, translationY: 0, velocityY: 0 },
-      { translationY, velocityY: 0 },
-      { state: State.END, translationY, velocityY: 0 },
-    ]),
-  );
+const drag = (translationY: number) => swipe('pager', translationY);
 
 afterEach(() => focusManager.setFocused(undefined));
 
@@ -84,6 +75,7 @@ it('plays one of at most three cached players, and none when covered or in the b
   expect(videoPlayers[0]).toMatchObject({
     source: { useCaching: true },
     loop: true,
+    audioMixingMode: 'auto',
     muted: false,
     bufferOptions: { preferredForwardBufferDuration: 8 },
   });
@@ -204,7 +196,12 @@ it('drops a card that is reported, or gone from the server', async () => {
   const videos = clips(3);
   await openFeed(videos);
   serve(videos.slice(2));
-  fakeServer.on(api.report, ({ body }) => ({ ...body, id: 'r', reporterId: 'me', status: 'open' }));
+  fakeServer.on(api.report, ({ body }) => ({
+    ...body,
+    id: 'r',
+    reporterId: 'me',
+    status: 'open' as const,
+  }));
   await press('More');
   await press('Report');
   await press('Spam', 'radio');

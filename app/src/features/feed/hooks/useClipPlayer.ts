@@ -29,6 +29,8 @@ export function useClipPlayer(
   const isMuted = usePlaybackSettings((settings) => settings.isMuted);
   const player = useVideoPlayer(clip.source, (created) => {
     created.loop = true;
+    // By default iOS stops the shopper's own music even for a muted video.
+    created.audioMixingMode = 'auto';
     created.bufferOptions = BUFFER;
   });
 

@@ -11,10 +11,12 @@ export function Description({ description }: { description: string }): ReactElem
   const [isOpen, setOpen] = useState(false);
   if (!description) return null;
   const folds = description.length > LONG_TEXT || description.split('\n').length > 2 * FOLDED_LINES;
+  const isFolded = folds && !isOpen;
   return (
     <Column gap="sm">
       <SectionTitle title={text.about} />
-      <Text selectable numberOfLines={folds && !isOpen ? FOLDED_LINES : undefined}>
+      {/* Android scrolls selectable text in place of cutting it short. */}
+      <Text selectable={!isFolded} numberOfLines={isFolded ? FOLDED_LINES : undefined}>
         {description}
       </Text>
       {folds && (
