@@ -3,7 +3,13 @@ import { isRefusal } from '@/services/api/errors';
 import { send } from '@/services/api/http';
 import { secrets } from '@/services/secrets';
 import { clearSession, useSession } from './store';
-import { forgetSession, keepTokens, readRefreshToken, withAccessToken } from './tokens';
+import {
+  forgetSession,
+  getAccessToken,
+  keepTokens,
+  readRefreshToken,
+  withAccessToken,
+} from './tokens';
 
 const UNREVOKED_TOKEN = 'unrevoked-token';
 
@@ -18,7 +24,10 @@ export async function restoreSession(): Promise<void> {
   void revokeLeftoverToken();
   if (!refreshToken) {
     if (useSession.getState().member) await clearSession();
-  } else if (!useSession.getState().member) {
+  } else if (useSession.getState().member) {
+    // Under way while the first screen renders. If it fails, the first request tries again.
+    getAccessToken().catch(() => null);
+  } else {
     const member = await withAccessToken((token) => send(api.getMe, {}, token)).catch(() => null);
     useSession.setState({ member });
   }
