@@ -12,7 +12,8 @@ const workers = Math.max(1, Math.floor(cores / 2));
 const STEPS: Step[] = [
   { name: 'build', command: 'npm run --silent build' },
   { name: 'browser', command: `playwright test --workers=${workers + 1}`, after: 'build' },
-  { name: 'server', command: `vitest run --maxWorkers=${workers}` },
+  { name: 'postgres', command: `vitest run --project postgres --maxWorkers=${workers}` },
+  { name: 'embedded', command: `vitest run --project '!postgres' --maxWorkers=${workers}` },
   { name: 'app', command: `jest --ci --maxWorkers=${workers}`, cwd: 'app' },
   {
     name: 'phone-bundles',
