@@ -1,3 +1,11 @@
 export * from './lifecycle';
-export { onSignOut, updateMe, useMe, useSession, type Me } from './store';
+export {
+  eraseDeviceDataOf,
+  onAccountDeleted,
+  onSignOut,
+  updateMe,
+  useMe,
+  useSession,
+  type Me,
+} from './store';
 export { forgetSession, getAccessToken, withAccessToken } from './tokens';

@@ -43,6 +43,18 @@ export function onSignOut(cleanup: Cleanup): void {
   cleanups.add(cleanup);
 }
 
+type Erasure = (memberId: string) => unknown;
+const erasures = new Set<Erasure>();
+
+/** Registers how to wipe something that outlives a sign-out, but not the account. */
+export function onAccountDeleted(erase: Erasure): void {
+  erasures.add(erase);
+}
+
+export async function eraseDeviceDataOf(memberId: string): Promise<void> {
+  await Promise.allSettled([...erasures].map(async (erase) => erase(memberId)));
+}
+
 export async function clearSession(): Promise<void> {
   useSession.setState({ member: null, accessToken: null });
   await Promise.allSettled([...cleanups].map(async (cleanup) => cleanup()));

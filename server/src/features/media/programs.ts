@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 
 import { programMissing } from './problems';
@@ -16,6 +16,8 @@ export interface RunOptions {
 }
 
 const execute = promisify(execFile);
+/** The very lowest would starve renders on a busy server, and a child cannot outrank its parent. */
+const LOW_PRIORITY = Math.max(constants.priority.PRIORITY_BELOW_NORMAL, getPriority());
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 /** Runs a program with no shell, at low priority so that it never starves the feed or checkout. */
@@ -26,11 +28,12 @@ export function runProgram(
 ): Promise<{ stdout: string; stderr: string }> {
   const running = execute(command, args, {
     ...options,
-    killSignal: 'SIGKILL',
     maxBuffer: MAX_OUTPUT_BYTES,
   });
-  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
+  if (running.child.pid) setPriority(running.child.pid, LOW_PRIORITY);
   return running.catch((error: NodeJS.ErrnoException) => {
+    // An abort only asks the program to stop, and one that is stuck does not listen.
+    running.child.kill('SIGKILL');
     throw error.code === 'ENOENT' ? programMissing(command) : error;
   });
 }

@@ -4,23 +4,13 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { olderThan, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { isFollowing, users, userSummaryColumns } from '../accounts';
-import {
-  products,
-  productSummaryColumns,
-  type ProductSummaryRow,
-  summarizeProduct,
-} from '../catalog';
+import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { videoUrls } from './files';
 import { likes, productTags, videos, videoStats } from './tables';
 import { listedFor, videoNotFound, visibleTo } from './visibility';
 
-const productFields = sql.join(
-  Object.entries(productSummaryColumns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`),
-  sql`, `,
-);
-
 const taggedProducts = sql<ProductSummaryRow[] | null>`(
-  select json_agg(json_build_object(${productFields}) order by ${productTags.position})
+  select json_agg(${productSummaryJson} order by ${productTags.position})
   from ${productTags} join ${products} on ${products.id} = ${productTags.productId}
   where ${productTags.videoId} = ${videos.id})`;
 

@@ -12,6 +12,7 @@ export { operatorVideoUrls, videoUrls } from './files';
 export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
 export { addRenderedVideo, retryRender } from './publishing';
 export { encodeVideo, type Tuning } from './render/encode';
+export type { RenderPlan } from './render/plan';
 export { likes, productTags, videos, videoStats } from './tables';
 export { listPresets, listRecipes, savePreset, saveRecipe } from './templates';
 export {

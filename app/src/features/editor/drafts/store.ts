@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
-import { useMe } from '@/services/session';
+import { onAccountDeleted, useMe } from '@/services/session';
 import { forgetClip } from '../device/clipStore';
 import { blankDraft, type Draft } from './draft';
 
@@ -56,6 +56,11 @@ export async function deleteDraft({ id, clips }: Draft): Promise<void> {
   useDraftStore.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.id !== id) }));
   await Promise.all(clips.map((clip) => forgetClip(clip.fileName)));
 }
+
+onAccountDeleted((memberId) => {
+  const theirs = useDraftStore.getState().drafts.filter((draft) => draft.ownerId === memberId);
+  return Promise.all(theirs.map(deleteDraft));
+});
 
 export function useDraft(id: string): Draft | undefined {
   const me = useMe();

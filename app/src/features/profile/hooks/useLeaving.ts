@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { confirm, toast } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import { call, isRefusal } from '@/services/api';
-import { forgetSession, signOut } from '@/services/session';
+import { eraseDeviceDataOf, forgetSession, signOut, useMe } from '@/services/session';
 import { messages } from '../messages';
 
 export function useSignOut(): () => Promise<void> {
@@ -21,6 +21,7 @@ export function useSignOut(): () => Promise<void> {
 export function useDeleteAccount(): { start: () => void; isPending: boolean; error: Error | null } {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
+  const me = useMe();
 
   /** Resolves to false if the member would rather keep their unpaid earnings. */
   const erase = async (): Promise<boolean> => {
@@ -45,7 +46,7 @@ export function useDeleteAccount(): { start: () => void; isPending: boolean; err
     mutationFn: erase,
     onSuccess: async (isErased) => {
       if (!isErased) return;
-      await forgetSession();
+      await Promise.all([eraseDeviceDataOf(me.id), forgetSession()]);
       toast.info(text.accountDeleted);
     },
   });

@@ -15,6 +15,7 @@ import {
   openFixtures,
   RED,
 } from '../../../../testing/clips';
+import { paths } from '../../../platform/paths';
 import { storedPath } from '../../media';
 import { savePreset, saveRecipe } from '..';
 import { beginAttempt, endAttempt, renewLease } from '../render/queue';
@@ -285,8 +286,8 @@ describe('subtitle drafts', () => {
     },
   );
 
-  test('silence gives the message and no invented line', async () => {
-    for (const sound of [null, 'anullsrc']) {
+  test('silence and music give the message, and no invented line', async () => {
+    for (const sound of [null, `amovie=${paths.demoMedia}/videos/daily-look.mp4`]) {
       const edit = await editOf('silence.mp4', sound);
       expect(
         await creator.refusal(api.draftSubtitles, { body: { edit, language: 'en' } }),

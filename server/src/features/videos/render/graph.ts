@@ -4,6 +4,8 @@ import { plainInput } from '../../media';
 import { OUTPUT, type Segment } from './plan';
 
 const { width, height, frameRate, sampleRate } = OUTPUT;
+// Without `full_chroma_int`, a change of matrix darkens the picture a little.
+const TO_BT709 = 'out_color_matrix=bt709:out_range=tv:flags=bicubic+full_chroma_int';
 const CHROMA_STEPS_AT_FULL_WARMTH = 24;
 
 /**
@@ -25,7 +27,7 @@ export function pictureChain(segment: Segment, input: number, look: PresetParams
     `trim=end_frame=${segment.frames}`,
     ...(hdrTransfer
       ? [`scale=${fitted}`, ...toneMap(hdrTransfer)]
-      : [`scale=${fitted}:out_color_matrix=bt709:out_range=tv`]),
+      : [`scale=${fitted}:${TO_BT709}`]),
     'format=yuv420p',
     ...grade(look),
     `pad=${width}:${height}:-1:-1`,
@@ -40,6 +42,8 @@ export function soundChain(segment: Segment, input: number, speed: number, gainD
   const cut = `atrim=end_sample=${(segment.frames * sampleRate) / frameRate},asetpts=N/SR/TB`;
   if (soundStream === null) return `anullsrc=r=${sampleRate}:cl=stereo,${cut}`;
   const filters = [
+    // ffmpeg 7 can hang if it is left to `aresample` to drop what precedes the trim.
+    'atrim=start=0',
     `aresample=${sampleRate}:async=1:min_hard_comp=0.02:first_pts=0`,
     'aformat=sample_fmts=fltp:channel_layouts=stereo',
     'apad',
