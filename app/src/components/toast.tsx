@@ -15,6 +15,8 @@ interface ToastOptions {
   detail?: string;
   icon?: IconName;
   onPress?: () => void;
+  /** `bottom` is for news of something that shows at the top of the screen. */
+  position?: 'top' | 'bottom';
 }
 
 interface ToastContent extends ToastOptions {
@@ -32,6 +34,7 @@ function show(content: ToastContent): void {
   showing = {
     type: 'card',
     props: content,
+    position: content.position ?? 'top',
     visibilityTime: needsTime ? LONG_MS : BRIEF_MS,
     onHide: () => (showing = undefined),
   };
@@ -84,9 +87,15 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   // Below the header, so that a toast never covers the way back.
-  return <Toast config={config} topOffset={top + HEADER_HEIGHT + space.sm} />;
+  return (
+    <Toast
+      config={config}
+      topOffset={top + HEADER_HEIGHT + space.sm}
+      bottomOffset={bottom + space.xl}
+    />
+  );
 }
 
 /** A layer covers the app's host, so it has its own, which hands its toast back on closing. */

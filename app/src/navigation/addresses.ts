@@ -33,7 +33,7 @@ export const addresses = {
       SellerSetup: 'seller/setup',
       SellerHub: 'seller',
       ProductForm: 'seller/product/:id?',
-      Studio: 'studio',
+      Studio: { path: 'studio', parse: { days: Number } },
       StudioVideos: { path: 'studio/videos', parse: { days: Number } },
       StudioVideo: { path: 'studio/videos/:id', parse: { days: Number } },
       Statement: 'studio/statement',

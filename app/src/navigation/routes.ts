@@ -28,7 +28,7 @@ export type StackRoutes = {
   SellerHub: undefined;
   ProductForm: { id?: string } | undefined;
 
-  Studio: undefined;
+  Studio: { days?: number } | undefined;
   StudioVideos: { days?: number } | undefined;
   StudioVideo: { id: string; days?: number };
   Statement: undefined;

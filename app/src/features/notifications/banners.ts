@@ -9,7 +9,7 @@ import { messages } from './messages';
 
 export interface Banner {
   title: string;
-  detail: string;
+  detail?: string;
   icon: IconName;
   onPress: () => void;
 }

@@ -1,11 +1,17 @@
-import { formatWon, type EarningStatus, type EarningUpdate, type Language } from '@bogosa/contract';
+import {
+  formatWon,
+  type EarningStatus,
+  type EarningTotals,
+  type EarningUpdate,
+  type Language,
+} from '@bogosa/contract';
 import { messages } from './messages';
 
 export interface EarningNews {
   status: EarningStatus;
   title: string;
-  /** The video that it came from. */
-  detail: string;
+  /** The video that it came from, or what else moved. */
+  detail?: string;
 }
 
 /** Puts an update into words, unless it moved no money. Its changes all share one status. */
@@ -20,4 +26,24 @@ export function describeUpdate({ changes }: EarningUpdate, language: Language): 
     title: text.change[first.status](formatWon(amountKrw)),
     detail: others.length > 0 ? text.andMore(caption, others.length) : caption,
   };
+}
+
+/** Puts into words how far the totals moved, when no update said why. It may be many orders' net. */
+export function describeMove(
+  before: EarningTotals,
+  after: EarningTotals,
+  language: Language,
+): EarningNews | null {
+  const text = messages[language];
+  const settledKrw = after.settledKrw - before.settledKrw;
+  const gainKrw = after.pendingKrw - before.pendingKrw + settledKrw;
+  const moves = [
+    { status: 'pending', amountKrw: gainKrw },
+    { status: 'voided', amountKrw: -gainKrw },
+    { status: 'settled', amountKrw: settledKrw },
+  ] as const;
+  const [main, other] = moves
+    .filter(({ amountKrw }) => amountKrw > 0)
+    .map(({ status, amountKrw }) => ({ status, title: text.change[status](formatWon(amountKrw)) }));
+  return main ? { ...main, detail: other?.title } : null;
 }

@@ -2,8 +2,10 @@ import type { EarningTotals } from '@bogosa/contract';
 import { create } from 'zustand';
 import { onSignOut } from '@/services/session';
 
-/** The newest totals heard of, whether by socket or by request. */
-export const useLiveTotals = create<{ totals?: EarningTotals }>(() => ({}));
+type Source = 'update' | 'answer';
+
+/** The newest totals heard of, whether in the socket's update or in a request's answer. */
+export const useLiveTotals = create<{ totals?: EarningTotals; source?: Source }>(() => ({}));
 
 export function newerOf<Totals extends EarningTotals | undefined>(
   held: EarningTotals | undefined,
@@ -13,9 +15,13 @@ export function newerOf<Totals extends EarningTotals | undefined>(
 }
 
 /** Answers and updates overtake one another, so anything older than what is held is dropped. */
-export function acceptTotals({ pendingKrw, settledKrw, paidOutKrw, version }: EarningTotals): void {
+export function acceptTotals(
+  { pendingKrw, settledKrw, paidOutKrw, version }: EarningTotals,
+  source: Source,
+): void {
   useLiveTotals.setState(({ totals }) => ({
     totals: newerOf(totals, { pendingKrw, settledKrw, paidOutKrw, version }),
+    source,
   }));
 }
 

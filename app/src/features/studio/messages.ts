@@ -4,6 +4,9 @@ import { defineMessages } from '@/context';
 export const messages = defineMessages({
   en: {
     studio: 'Studio',
+    creatorsOnly: 'The studio is for creators',
+    creatorsOnlyHint: `Anyone can be one, and earn ${COMMISSION_PERCENT}% of what their videos sell.`,
+    becomeCreator: 'Become a creator',
     live: 'Live',
     polling: (seconds: number) => `Checking every ${seconds} s`,
     saved: 'Last saved figures',
@@ -77,6 +80,9 @@ export const messages = defineMessages({
   },
   ko: {
     studio: '스튜디오',
+    creatorsOnly: '스튜디오는 크리에이터의 공간이에요',
+    creatorsOnlyHint: `누구나 될 수 있어요. 영상으로 팔린 금액의 ${COMMISSION_PERCENT}%를 받아요.`,
+    becomeCreator: '크리에이터 되기',
     live: '실시간',
     polling: (seconds) => `${seconds}초마다 확인 중`,
     saved: '마지막 저장 기준',

@@ -8,16 +8,19 @@ import {
   NO_METRICS,
   aProduct,
   arriveAt,
+  aUser,
+  currentRoute,
   fakeServer,
   fakeSocket,
   loseReply,
   press,
   renderScreen,
   setOnline,
+  signIn,
 } from '@testing';
 import { haptics } from '@/services/haptics';
 import { axisTicks, labelledDays, scalesFor } from '../chart/scales';
-import { describeUpdate } from '../describeUpdate';
+import { describeMove, describeUpdate } from '../describeUpdate';
 import { POLL_MS } from '../hooks/useFreshness';
 import { EarningsListener } from '../parts/EarningsListener';
 import { StudioScreen } from '../screens/StudioScreen';
@@ -58,6 +61,8 @@ async function openStudio(studio: Studio) {
   await screen.findByRole('radio', { name: /^Views/ });
 }
 
+beforeEach(() => signIn(aUser({ isCreator: true })));
+
 afterEach(() => {
   jest.useRealTimers();
   focusManager.setFocused(undefined);
@@ -93,6 +98,7 @@ describe('the live total', () => {
     fakeServer.on(api.getStudio, aStudio({ pendingKrw: 2000, version: 2 }));
     await elapse(POLL_MS);
     await seeTotal('₩2,000');
+    expect(screen.getByRole('alert')).toHaveTextContent('You earned ₩1,000');
 
     fakeServer.on(api.getStudio, aStudio({ pendingKrw: 3000, version: 3 }));
     await act(async () => void fakeSocket.connect());
@@ -133,6 +139,17 @@ describe('the live total', () => {
     });
     expect(describeUpdate(anUpdate(3, 0), 'en')).toBeNull();
   });
+
+  test.each([
+    [{ pendingKrw: 400 }, '₩600 voided: the order was cancelled', undefined],
+    [{ pendingKrw: 0, settledKrw: 1000 }, '₩1,000 settled', undefined],
+    [{ pendingKrw: 300, settledKrw: 1000 }, 'You earned ₩300', '₩1,000 settled'],
+    [{ paidOutKrw: 500 }, undefined, undefined],
+  ])('a polled move from ₩1,000 pending to %j is put into words', (moved, title, detail) => {
+    const before = anUpdate(1, 1000);
+    const news = describeMove(before, { ...before, ...moved }, 'en');
+    expect([news?.title, news?.detail]).toEqual([title, detail]);
+  });
 });
 
 describe('the studio', () => {
@@ -147,6 +164,13 @@ describe('the studio', () => {
     expect(await arriveAt('StudioVideo')).toEqual({ id: 'video-1' });
   });
 
+  test('invites a member who follows a link to it to become a creator', async () => {
+    await renderScreen(StudioScreen, { me: aUser({ isCreator: false }) });
+    await press('Become a creator');
+    await screen.findByText('Turn on');
+    expect(fakeServer.calls(api.getStudio)).toEqual([]);
+  });
+
   test('a chart is also there in words, and as a table', async () => {
     await openStudio(aStudio({}, [3, 1250, 0, 7, 7, 7, 40]));
     expect(
@@ -159,6 +183,7 @@ describe('the studio', () => {
     await waitFor(() =>
       expect(fakeServer.calls(api.getStudio).at(-1)?.query).toEqual({ days: 30 }),
     );
+    expect(currentRoute()?.params).toEqual({ days: 30 });
   });
 
   test('videos are sorted by the server, for the period that the link names', async () => {

@@ -54,6 +54,7 @@ export function Plot({
     .onStart(choose)
     .onUpdate(choose);
   const tap = Gesture.Tap().runOnJS(true).onEnd(choose);
+  const hover = Gesture.Hover().runOnJS(true).onUpdate(choose);
 
   return (
     <Row accessible role="img" aria-label={summary} align="flex-start">
@@ -62,7 +63,10 @@ export function Plot({
           <AxisLabel key={tick} label={formatValue(tick)} />
         ))}
       </View>
-      <GestureDetector gesture={Gesture.Race(scrub, tap)} touchAction="pan-y">
+      <GestureDetector
+        gesture={Gesture.Simultaneous(hover, Gesture.Race(scrub, tap))}
+        touchAction="pan-y"
+      >
         <View collapsable={false} onLayout={onLayout} style={styles.plot}>
           <Svg width={width} height={HEIGHT}>
             {ticks.map((tick) => (

@@ -28,7 +28,7 @@ export function useEarningUpdates(): void {
 
   useSocketEvent('connect', refetchStudio);
   useSocketEvent('earning:update', (update) => {
-    acceptTotals(update);
+    acceptTotals(update, 'update');
     void refetchSoon();
   });
 }

@@ -5,17 +5,26 @@ import {
   type Studio,
   type StudioPeriod,
 } from '@bogosa/contract';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import type { ScreenProps } from '@/navigation';
 import { useApiQuery } from '@/services/api';
 import { acceptTotals, newerOf, useLiveTotals } from '../liveTotals';
 import { usePolling } from './useFreshness';
 
 const [SHORTEST_PERIOD] = STUDIO_PERIODS;
 
-/** `fromAddress` may be anything that someone typed into a link. */
-export function usePeriod(fromAddress?: number): [StudioPeriod, (days: StudioPeriod) => void] {
-  return useState(STUDIO_PERIODS.find((days) => days === fromAddress) ?? SHORTEST_PERIOD);
+type PeriodScreen = ScreenProps<'Studio' | 'StudioVideos' | 'StudioVideo'>;
+
+/** Kept in the screen's address, so it outlasts a reload and may be anything that someone typed. */
+export function usePeriod(): [StudioPeriod, (days: StudioPeriod) => void] {
+  const { params } = useRoute<PeriodScreen['route']>();
+  const navigation = useNavigation<PeriodScreen['navigation']>();
+  return [
+    STUDIO_PERIODS.find((days) => days === params?.days) ?? SHORTEST_PERIOD,
+    (days) => navigation.setParams({ days }),
+  ];
 }
 
 interface LiveStudio {
@@ -31,7 +40,7 @@ export function useStudio(days: StudioPeriod = SHORTEST_PERIOD): LiveStudio {
     { ...usePolling(), persist: true, placeholderData: keepPreviousData },
   );
   const { data } = query;
-  useEffect(() => data && acceptTotals(data), [data]);
+  useEffect(() => data && acceptTotals(data, 'answer'), [data]);
   const held = useLiveTotals((live) => live.totals);
   return { query, totals: newerOf(held, data) };
 }

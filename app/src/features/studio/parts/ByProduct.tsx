@@ -1,15 +1,18 @@
 import type { Funnel } from '@bogosa/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, Column, Notice, SectionTitle } from '@/components';
 import { useMessages } from '@/context';
 import { messages } from '../messages';
 import { ProductFigures } from './ProductFigures';
-import { TagEditor } from './TagEditor';
 
-export function ByProduct({ funnel }: { funnel: Funnel }): ReactElement {
+interface ByProductProps {
+  funnel: Funnel;
+  onEdit: (replacedId?: string) => void;
+}
+
+export function ByProduct({ funnel, onEdit }: ByProductProps): ReactElement {
   const text = useMessages(messages);
-  const [editing, setEditing] = useState<{ replacedId?: string } | null>(null);
-  const canEdit = !funnel.isRemoved && !editing;
+  const canEdit = !funnel.isRemoved;
 
   return (
     <Column>
@@ -19,21 +22,17 @@ export function ByProduct({ funnel }: { funnel: Funnel }): ReactElement {
         title={text.byProduct}
         action={
           canEdit && (
-            <Button compact variant="plain" label={text.editTags} onPress={() => setEditing({})} />
+            <Button compact variant="plain" label={text.editTags} onPress={() => onEdit()} />
           )
         }
       />
-      {editing ? (
-        <TagEditor video={funnel} {...editing} onDone={() => setEditing(null)} />
-      ) : (
-        funnel.byProduct.map((figures) => (
-          <ProductFigures
-            key={figures.product.id}
-            figures={figures}
-            onReplace={canEdit ? () => setEditing({ replacedId: figures.product.id }) : undefined}
-          />
-        ))
-      )}
+      {funnel.byProduct.map((figures) => (
+        <ProductFigures
+          key={figures.product.id}
+          figures={figures}
+          onReplace={canEdit ? () => onEdit(figures.product.id) : undefined}
+        />
+      ))}
       {canEdit && funnel.products.length === 0 && <Notice message={text.untaggedHint} />}
     </Column>
   );

@@ -6,6 +6,8 @@ import { TagPicker } from '@/features/tagging';
 import { useApiMutation } from '@/services/api';
 import { refetchStudio } from '../hooks/useEarningUpdates';
 import { messages } from '../messages';
+import { StudioFrame } from './StudioFrame';
+import { VideoIdentity } from './VideoIdentity';
 
 interface TagEditorProps {
   video: StudioVideo;
@@ -31,24 +33,29 @@ export function TagEditor({ video, replacedId, onDone }: TagEditorProps): ReactE
     },
   });
 
-  return (
-    <Card>
-      <TagPicker
-        value={tags}
-        onChange={setTags}
-        startsSearching={replacedId !== undefined || tags.length === 0}
+  const footer = (
+    <Row>
+      <Button grow variant="plain" tone="muted" label={common.cancel} onPress={onDone} />
+      <Button
+        grow
+        label={common.save}
+        disabled={!isChanged}
+        loading={saving.isPending}
+        onPress={() => saving.mutate({ params: { id: video.id }, body: { productIds } })}
       />
-      <Row>
-        <Button grow compact variant="plain" tone="muted" label={common.cancel} onPress={onDone} />
-        <Button
-          grow
-          compact
-          label={common.save}
-          disabled={!isChanged}
-          loading={saving.isPending}
-          onPress={() => saving.mutate({ params: { id: video.id }, body: { productIds } })}
+    </Row>
+  );
+
+  return (
+    <StudioFrame title={text.editTags} actions={null} onRefresh={undefined} footer={footer}>
+      <VideoIdentity video={{ ...video, products: tags }} />
+      <Card>
+        <TagPicker
+          value={tags}
+          onChange={setTags}
+          startsSearching={replacedId !== undefined || tags.length === 0}
         />
-      </Row>
-    </Card>
+      </Card>
+    </StudioFrame>
   );
 }

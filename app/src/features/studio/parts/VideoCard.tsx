@@ -1,5 +1,6 @@
 import { formatWon, type StudioPeriod, type StudioVideo } from '@bogosa/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Column, Divider, Icon, Row, Text } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
@@ -33,16 +34,22 @@ export function VideoCard({ video, days }: VideoCardProps): ReactElement {
 
   return (
     <Card
-      style={{ padding: space.md }}
+      style={styles.card}
       onPress={() => navigation.navigate('StudioVideo', { id: video.id, days })}
     >
       <VideoIdentity video={video} trailing={earned} />
       <Divider />
-      <Row wrap justify="space-between">
+      <Row wrap gap="xs">
         {SHOWN.map((metric) => {
           const { name, exact, short } = metricText(metric);
           return (
-            <Row key={metric} gap="xs" role="img" aria-label={`${name} ${exact(video[metric])}`}>
+            <Row
+              key={metric}
+              gap="xs"
+              role="img"
+              style={styles.metric}
+              aria-label={`${name} ${exact(video[metric])}`}
+            >
               <Icon name={METRIC_LOOKS[metric].icon} size={14} tone={METRIC_LOOKS[metric].tone} />
               <Text variant="label">{short(video[metric])}</Text>
             </Row>
@@ -52,3 +59,9 @@ export function VideoCard({ video, days }: VideoCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  // Equal shares line the figures up from card to card.
+  metric: { minWidth: '22%' },
+});

@@ -10,6 +10,7 @@ import { messages } from '../messages';
 import { AccountReminder } from '../parts/AccountReminder';
 import { EarningsCard } from '../parts/EarningsCard';
 import { FirstSteps } from '../parts/FirstSteps';
+import { Invitation } from '../parts/Invitation';
 import { Performance } from '../parts/Performance';
 import { PeriodPicker } from '../parts/PeriodPicker';
 import { PeriodView } from '../parts/PeriodView';
@@ -19,6 +20,10 @@ import { VideoCard } from '../parts/VideoCard';
 const LATEST_VIDEOS = 5;
 
 export function StudioScreen(): ReactElement {
+  return useMe().isCreator ? <Dashboard /> : <Invitation />;
+}
+
+function Dashboard(): ReactElement {
   const text = useMessages(messages);
   const { handle } = useMe();
   const [days, setDays] = usePeriod();

@@ -1,6 +1,6 @@
 import { api } from '@bogosa/contract';
 import { keepPreviousData } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { IconButton, QueryView, SectionTitle } from '@/components';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
@@ -13,17 +13,24 @@ import { FunnelCard } from '../parts/FunnelCard';
 import { PeriodPicker } from '../parts/PeriodPicker';
 import { PeriodView } from '../parts/PeriodView';
 import { StudioFrame } from '../parts/StudioFrame';
+import { TagEditor } from '../parts/TagEditor';
 import { VideoIdentity } from '../parts/VideoIdentity';
 
 export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVideo'>): ReactElement {
   const text = useMessages(messages);
   const { id } = route.params;
-  const [days, setDays] = usePeriod(route.params.days);
+  const [days, setDays] = usePeriod();
+  const [editing, setEditing] = useState<{ replacedId?: string }>();
   const query = useApiQuery(
     api.getFunnel,
     { params: { id }, query: { days } },
     { ...usePolling(), placeholderData: keepPreviousData },
   );
+
+  if (editing && query.data) {
+    return <TagEditor video={query.data} {...editing} onDone={() => setEditing(undefined)} />;
+  }
+
   const watch = (
     <IconButton
       filled
@@ -44,7 +51,7 @@ export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVide
           <PeriodView query={query}>
             <SectionTitle icon="funnel" tone="info" title={text.funnel} />
             <FunnelCard metrics={funnel} />
-            <ByProduct funnel={funnel} />
+            <ByProduct funnel={funnel} onEdit={(replacedId) => setEditing({ replacedId })} />
           </PeriodView>
         )}
       </QueryView>
