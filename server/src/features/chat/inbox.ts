@@ -8,18 +8,20 @@ import { presentConversation, requireConversation, selectConversations } from '.
 import { loadMessages, notReportedBy } from './history';
 import { conversations, dmSides, messages } from './tables';
 
-/** The messages of the `dmSides` row at hand that its member may see. */
-const isOnSide = and(
-  eq(messages.conversationId, dmSides.conversationId),
-  notReportedBy(dmSides.memberId),
-);
+/**
+ * The messages of the `dmSides` row at hand that its member may see. Given their id, and not the
+ * row's column, PostgreSQL reads their reports once for all rows.
+ */
+function isOnSideOf(memberId: string): SQL | undefined {
+  return and(eq(messages.conversationId, dmSides.conversationId), notReportedBy(memberId));
+}
 
 // Sending moves the sender's own mark, so whatever lies past it came from the other side.
-function unreadOnSide(db: Db): SQL<number> {
+function unreadOnSide(db: Db, memberId: string): SQL<number> {
   const unread = db
     .select({ count: count() })
     .from(messages)
-    .where(and(isOnSide, gt(messages.seq, dmSides.readSeq)));
+    .where(and(isOnSideOf(memberId), gt(messages.seq, dmSides.readSeq)));
   return sql`${unread}::int`;
 }
 
@@ -32,7 +34,7 @@ export async function listInbox(
   const latest = db
     .select({ id: messages.id })
     .from(messages)
-    .where(isOnSide)
+    .where(isOnSideOf(memberId))
     .orderBy(desc(messages.seq))
     .limit(1);
   const { items: sides, nextCursor } = pageOf(
@@ -41,7 +43,7 @@ export async function listInbox(
         id: sql<string>`${dmSides.lastMessageId}`,
         conversationId: dmSides.conversationId,
         previewId: sql<string | null>`${latest}`,
-        unreadCount: unreadOnSide(db),
+        unreadCount: unreadOnSide(db, memberId),
       })
       .from(dmSides)
       .where(
@@ -75,7 +77,7 @@ export async function listInbox(
 
 export async function countUnread(db: Db, memberId: string): Promise<{ count: number }> {
   const [total] = await db
-    .select({ count: sql<number>`coalesce(sum(${unreadOnSide(db)}), 0)::int` })
+    .select({ count: sql<number>`coalesce(sum(${unreadOnSide(db, memberId)}), 0)::int` })
     .from(dmSides)
     .where(eq(dmSides.memberId, memberId));
   return { count: total?.count ?? 0 };
