@@ -296,7 +296,7 @@ test.describe('a feed of real clips', () => {
     const owner = await openApp(creator, path, {
       permissions: ['clipboard-read', 'clipboard-write'],
     });
-    await button(owner, 'Share').click();
+    await button(owner, 'Share, 0').click();
     await expect(shown(owner, 'Link copied')).toBeVisible();
     expect(await owner.evaluate(() => navigator.clipboard.readText())).toBe(
       `${shop.url}/app/${path}`,

@@ -63,6 +63,7 @@ export function aVideo(overrides: Partial<Video> = {}): Video {
     viewCount: 0,
     likeCount: 0,
     commentCount: 0,
+    shareCount: 0,
     isLiked: false,
     isFollowed: false,
     premiere: null,

@@ -49,6 +49,8 @@ export const videoSchema = yup.object({
   viewCount: shown.integer,
   likeCount: shown.integer,
   commentCount: shown.integer,
+  /** How many members have shared its link. */
+  shareCount: shown.integer,
   /** The viewer likes the video. */
   isLiked: shown.flag,
   /** The viewer follows its creator. */
@@ -117,6 +119,13 @@ export const videoCalls = {
     access: 'member',
     body: yup.object({ edit: editSchema.optional().default(undefined), coverMs: timeField }),
     response: videoSchema,
+  }),
+  shareVideo: endpoint({
+    summary: "Record that you shared a video's link, which counts once",
+    method: 'put',
+    path: '/videos/:id/share',
+    access: 'member',
+    response: videoSchema.pick(['shareCount']),
   }),
   getVideoFile: endpoint({
     summary: "Load a video's bytes",

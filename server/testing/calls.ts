@@ -152,6 +152,7 @@ export const CALLS: Record<CallName, [expected: Outcomes, prepare?: Prepare]> = 
       },
     }),
   ],
+  shareVideo: [BOTH, (w) => at(w.video())],
   unlikeVideo: [MEMBERS, (w) => at(w.video())],
 
   getCart: [MEMBERS],

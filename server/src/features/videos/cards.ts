@@ -34,6 +34,7 @@ const findCards = prepared((db, { ids, viewerId }: Slots<{ ids: string[]; viewer
       viewCount: videoStats.views,
       likeCount: videoStats.likes,
       commentCount: videoStats.comments,
+      shareCount: videoStats.shares,
       isLiked: sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewerId} and ${likes.videoId} = ${videos.id})`,
       isFollowed: isFollowing(viewerId, videos.creatorId),
     })

@@ -6,8 +6,8 @@ import { type Db, searchKey, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 import { products } from '../catalog';
-import { markForRanking, removeLikes } from './counts';
-import { productTags, renders, videos, videoStats } from './tables';
+import { markForRanking } from './counts';
+import { productTags, renders, shares, videos, videoStats } from './tables';
 import { lockOwnVideo, lockVideo, type VideoRow } from './visibility';
 
 type NewVideo = VideoDetails & Pick<VideoRow, 'creatorId' | 'durationMs'>;
@@ -153,5 +153,5 @@ export async function eraseVideosOf(tx: Tx, memberId: string): Promise<void> {
     tx,
     theirs.map((video) => video.id),
   );
-  await removeLikes(tx, memberId);
+  await tx.delete(shares).where(eq(shares.userId, memberId));
 }

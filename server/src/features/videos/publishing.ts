@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -7,6 +6,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
+import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 import { claimMedia, withScratchFolder } from '../media';
@@ -80,7 +80,7 @@ export function createVideo(
   requestKey?: string,
 ): Promise<string> {
   const { edit, coverMs = 0, ...details } = request;
-  const requestHash = createHash('sha256').update(JSON.stringify(request)).digest('base64url');
+  const requestHash = digestOf(request);
   return ctx.transaction(async (tx) => {
     const repeat = requestKey && (await findRepeat(tx, creatorId, requestKey, requestHash));
     if (repeat) return repeat;

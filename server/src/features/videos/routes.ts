@@ -8,6 +8,7 @@ import { listMemberVideos, listProductVideos, readVideo } from './cards';
 import { findVideoPart } from './files';
 import { removeOwnVideo, updateVideo } from './lifecycle';
 import { createVideo, retryOwnRender } from './publishing';
+import { recordShare } from './sharing';
 import { listPresets, listRecipes } from './templates';
 import { draftSubtitles } from './transcribers/drafting';
 import type { Transcriber } from './transcribers/transcriber';
@@ -27,6 +28,7 @@ export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
       return readVideo(ctx, memberId, params.id);
     }),
     route(api.removeVideo, ({ memberId, params }) => removeOwnVideo(ctx, memberId, params.id)),
+    route(api.shareVideo, ({ memberId, params }) => recordShare(ctx, memberId, params.id)),
     route(api.getVideoFile, async ({ params, query, response }) =>
       sendStored(response, await findVideoPart(ctx, params.id, 'video', query.signature)),
     ),

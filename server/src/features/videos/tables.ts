@@ -124,6 +124,7 @@ export const videoStats = pgTable(
     views: integer().notNull().default(0),
     likes: integer().notNull().default(0),
     comments: integer().notNull().default(0),
+    shares: integer().notNull().default(0),
     /** Likes and comments, less the creator's own. */
     reactions: integer().notNull().default(0),
     /** Moves with these counts, and with the video's status, visibility and tags. */
@@ -132,13 +133,18 @@ export const videoStats = pgTable(
   (table) => [index().on(table.changedIn), index().on(table.slot)],
 );
 
-export const likes = pgTable(
-  'likes',
-  {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    videoId: video(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.videoId] })],
-);
+/** Something that a member does to a video at most once. */
+const memberMarks = (name: string) =>
+  pgTable(
+    name,
+    {
+      userId: uuid()
+        .notNull()
+        .references(() => users.id),
+      videoId: video(),
+    },
+    (table) => [primaryKey({ columns: [table.userId, table.videoId] })],
+  );
+
+export const likes = memberMarks('likes');
+export const shares = memberMarks('shares');

@@ -102,7 +102,7 @@ const useStyles = makeStyles((colors) => ({
   slot: { position: 'absolute', top: space.sm, left: space.sm },
   subtitle: {
     position: 'absolute',
-    bottom: '34%',
+    bottom: '40.6%',
     maxWidth: '50%',
     paddingHorizontal: space.xs,
     borderRadius: radius.tag,

@@ -154,7 +154,9 @@ it('offers Retry on a video that fails, and shares its link', async () => {
   await press('Retry');
   await waitFor(() => expect(playing()).toEqual(['v1']));
 
-  await press('Share');
+  fakeServer.on(api.shareVideo, { shareCount: 1 });
+  await press('Share, 0');
+  await screen.findByRole('button', { name: 'Share, 1' });
   const link = 'http://localhost:4000/app/videos/v1';
   expect(share).toHaveBeenCalledWith(Platform.OS === 'ios' ? { url: link } : { message: link });
 });
@@ -230,6 +232,6 @@ it("takes one's own failed draft through retry and processing to publishing", as
   serve([ready]);
   await act(() => invalidate(api.getVideo));
   await press('Publish');
-  await screen.findByRole('button', { name: 'Share' });
+  await screen.findByRole('button', { name: 'Share, 0' });
   expect(fakeServer.calls(api.updateVideo)[0]?.body).toMatchObject({ visibility: 'public' });
 });

@@ -1,14 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
+import type { ShareOutcome } from './share';
 
 export const appLinkTo: ((path: string) => string) | null = (path) => `bogosa://${path}`;
 
 /** Most desktop browsers have no share sheet, so there the link is copied. */
-export async function shareLink(url: string): Promise<'offered' | 'copied'> {
+export async function shareLink(url: string): Promise<ShareOutcome> {
   if ('share' in navigator) {
-    await navigator.share({ url }).catch((error: DOMException) => {
-      if (error.name !== 'AbortError') throw error;
-    });
-    return 'offered';
+    return navigator.share({ url }).then(
+      () => 'shared',
+      (error: DOMException) => (error.name === 'AbortError' ? 'dismissed' : Promise.reject(error)),
+    );
   }
   if (!(await setStringAsync(url))) throw new Error('The browser refused the clipboard');
   return 'copied';

@@ -50,7 +50,12 @@ export function ActionRail({
             figure={count(video.commentCount)}
             onPress={() => openSheet('comments', video)}
           />
-          <Action icon="arrow-redo" label={text.share} onPress={share} />
+          <Action
+            icon="arrow-redo"
+            label={text.share}
+            figure={count(video.shareCount)}
+            onPress={share}
+          />
         </>
       )}
       <Action

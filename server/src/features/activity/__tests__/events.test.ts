@@ -88,6 +88,13 @@ describe('likes', () => {
   });
 });
 
+test('a share counts once for each member', async () => {
+  const share = (member) => member.call(api.shareVideo, { params: { id: videoId } });
+  await Promise.all([share(shopper), share(shopper)]);
+  expect(await share(creator)).toEqual({ shareCount: 2 });
+  expect((await card()).shareCount).toBe(2);
+});
+
 describe('taps', () => {
   test("each teaches its product's items, up to 1", async () => {
     await tap(shopper, videoId, cream.id);

@@ -21,7 +21,7 @@ YCbCr Matrix: TV.709
 
 [V4+ Styles]
 Format: Name, Fontname, Fontsize, PrimaryColour, OutlineColour, Bold, BorderStyle, Outline, Shadow, Alignment, MarginL, MarginR, MarginV
-Style: Default,NanumGothic,44,&H00FFFFFF,&H00000000,-1,1,4,0,2,120,120,440
+Style: Default,NanumGothic,44,&H00FFFFFF,&H00000000,-1,1,4,0,2,120,120,520
 
 [Events]
 Format: Start, End, Style, Text
