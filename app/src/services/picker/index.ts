@@ -9,6 +9,6 @@ export async function pickPhotos(limit: number): Promise<LocalFile[]> {
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
   });
-  // Browsers and older Android pickers ignore the limit.
+  // Older Android pickers ignore the limit.
   return Promise.all((assets ?? []).slice(0, limit).map(shrink));
 }
