@@ -26,11 +26,12 @@ const queryField = text(limits.search.query);
 
 export const searchCalls = {
   search: endpoint({
-    summary: 'Find videos by caption, products by title or creators by name, newest first',
+    summary:
+      'Find videos by caption, products by title or creators by name, newest first; with no q, all',
     method: 'get',
     path: '/search',
     access: 'member',
-    query: pageQuery.shape({ q: queryField.required(), type: choice(SEARCH_TYPES) }),
+    query: pageQuery.shape({ q: queryField, type: choice(SEARCH_TYPES) }),
     response: page<SearchResult>(resultSchema),
   }),
   listSearchHistory: endpoint({

@@ -8,14 +8,19 @@ import { listProducts } from '../catalog';
 import { listedFor, listVideos, videos } from '../videos';
 
 interface Search {
-  q: string;
+  q?: string;
   cursor?: string;
 }
 
 type Finder<Result> = (ctx: Context, viewerId: string, search: Search) => Promise<Page<Result>>;
 
 const findVideos: Finder<Video> = (ctx, viewerId, { q, cursor }) =>
-  listVideos(ctx, viewerId, and(containsText(videos.searchText, q), listedFor(viewerId)), cursor);
+  listVideos(
+    ctx,
+    viewerId,
+    and(q ? containsText(videos.searchText, q) : undefined, listedFor(viewerId)),
+    cursor,
+  );
 
 const findProducts: Finder<Product> = (ctx, viewerId, search) =>
   listProducts(ctx.db, viewerId, search);
@@ -27,7 +32,7 @@ const findCreators: Finder<User> = async (ctx, viewerId, { q, cursor }) => {
     .where(
       and(
         users.isCreator,
-        containsText(users.searchText, q.replace(/^@(?=.)/, '')),
+        q ? containsText(users.searchText, q.replace(/^@(?=.)/, '')) : undefined,
         not(isHiddenFrom(viewerId, users.id)),
         olderThan(users.id, cursor),
       ),

@@ -6,6 +6,7 @@ import { space } from '@/constants';
 import { useMessages } from '@/context';
 import { useApiList } from '@/services/api';
 import { messages } from '../messages';
+import { CreatorRail } from './CreatorRail';
 import { History } from './History';
 import { Result } from './Result';
 
@@ -20,6 +21,7 @@ export function Browse({ onPick }: { onPick: (query: string) => void }): ReactEl
       header={
         <Column gap="lg" style={styles.header}>
           <History onPick={onPick} />
+          <CreatorRail />
           <SectionTitle icon="sparkles" title={text.newProducts} />
         </Column>
       }

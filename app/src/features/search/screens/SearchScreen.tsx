@@ -1,10 +1,10 @@
-import { api, limits, SEARCH_TYPES, type SearchType } from '@bogosa/contract';
-import { useState, type ReactElement } from 'react';
+import { limits, SEARCH_TYPES } from '@bogosa/contract';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList, Screen, SearchField, UnderlineTabs } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
-import { useApiList } from '@/services/api';
+import { useResults } from '../hooks/useResults';
 import { useSearchBox } from '../hooks/useSearchBox';
 import { messages } from '../messages';
 import { Browse } from '../parts/Browse';
@@ -13,12 +13,7 @@ import { Result } from '../parts/Result';
 export function SearchScreen(): ReactElement {
   const text = useMessages(messages);
   const box = useSearchBox();
-  const [type, setType] = useState<SearchType>('videos');
-  const results = useApiList(
-    api.search,
-    { query: { q: box.query, type } },
-    { enabled: box.query !== '' },
-  );
+  const { type, choose, list } = useResults(box.query);
 
   return (
     <Screen title={text.title} scroll={false}>
@@ -39,11 +34,11 @@ export function SearchScreen(): ReactElement {
             label={text.resultTypes}
             options={SEARCH_TYPES.map((value) => ({ value, label: text.types[value] }))}
             value={type}
-            onChange={setType}
+            onChange={choose}
           />
           <PagedList
             key={`${type} ${box.query}`}
-            query={results}
+            query={list}
             columns={type === 'creators' ? 1 : 2}
             renderItem={(result) => <Result result={result} />}
             empty={{ icon: 'search', title: text.nothingFor(box.query), message: text.nothingHint }}
