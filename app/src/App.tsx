@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useMouseScrolling } from '@/components/useMouseScrolling';
 import { useDeviceSettings } from '@/context';
 import { useDeclaredLanguage } from '@/context/useDeclaredLanguage';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -13,6 +14,7 @@ export function App(): ReactElement | null {
   const [isReady, setReady] = useState(false);
 
   useDeclaredLanguage();
+  useMouseScrolling();
 
   useEffect(() => {
     // None of these is worth refusing to start over.

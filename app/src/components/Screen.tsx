@@ -42,6 +42,8 @@ export function Screen({
       <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
         {scroll ? (
           <KeyboardAwareScrollView
+            // Lets a keyboard scroll a body that holds no control.
+            tabIndex={0}
             bottomOffset={footerHeight + space.xxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

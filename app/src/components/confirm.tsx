@@ -54,7 +54,7 @@ function Dialog({
   const text = useMessages(commonMessages);
   const tone = destructive ? 'danger' : 'primary';
   return (
-    <Layer fades onDismiss={() => answer(false)}>
+    <Layer label={title} fades onDismiss={() => answer(false)}>
       <View style={styles.backdrop}>
         <Column role="alertdialog" aria-label={title} gap="xl" style={styles.card}>
           <Column align="center" gap="sm">

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { commonMessages, currentLanguage } from '@/context';
 import { confirm } from './confirm';
+import { useUnloadWarning } from './useUnloadWarning';
 
 function confirmDiscard(): Promise<boolean> {
   const text = commonMessages[currentLanguage()];
@@ -24,6 +25,7 @@ export function useDiscardGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
+  useUnloadWarning(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

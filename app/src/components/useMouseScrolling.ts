@@ -1,0 +1,2 @@
+/** A finger scrolls a sideways list by itself. */
+export function useMouseScrolling(): void {}
