@@ -34,6 +34,7 @@ export * from './toast';
 export * from './Touchable';
 export * from './useBottomInset';
 export * from './useDiscardGuard';
+export * from './useHasLasted';
 export * from './usePullToRefresh';
 export * from './useSearchText';
 export * from './VideoTile';

@@ -44,6 +44,7 @@ function show(content: ToastContent): void {
 }
 
 export const toast = {
+  dismiss: (): void => Toast.hide(),
   info: (message: string, options?: ToastOptions): void =>
     show({ message, tone: 'info', ...options }),
   success: (message: string, options?: ToastOptions): void => {
@@ -113,7 +114,9 @@ const useStyles = makeStyles((colors) => ({
     gap: space.md,
     padding: 14,
     borderRadius: radius.card,
+    borderWidth: 1,
     borderLeftWidth: 4,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },

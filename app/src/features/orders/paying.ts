@@ -1,6 +1,7 @@
 import { api, type Checkout } from '@bogosa/contract';
 import { create } from 'zustand';
 import { toast } from '@/components';
+import { navigationRef } from '@/navigation';
 import { call, errorMessage, isRefusal, serverNow, setCached } from '@/services/api';
 import { startPayment } from '@/services/payment';
 import { onSignOut } from '@/services/session';
@@ -47,6 +48,8 @@ async function handOff(checkout: Checkout): Promise<PaymentPhase | undefined> {
   if (!isPayable(checkout)) return undefined;
   const answer = await startPayment(checkout);
   if (answer.status === 'abandoned') return undefined;
+  // A browser's Back may have closed the result while the provider's screen was open.
+  navigationRef.navigate('OrderResult', { checkoutId: checkout.checkoutId });
   await confirmPayment(checkout, answer.paymentRef);
   return 'unsettled';
 }

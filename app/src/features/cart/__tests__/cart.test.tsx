@@ -61,7 +61,7 @@ test("options share their product's stock, and a line that is gone blocks checko
   expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
   await press('Take 1');
   await press('Check out');
-  expect(await screen.findByRole('button', { name: 'Pay ₩59,970' })).toBeEnabled();
+  await screen.findByRole('button', { name: 'Pay ₩59,970', disabled: false });
 });
 
 test('a step shows at once, and is taken back when it cannot be saved', async () => {

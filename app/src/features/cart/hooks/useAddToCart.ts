@@ -1,5 +1,7 @@
 import type { ProductSummary } from '@bogosa/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { toast } from '@/components';
 import { useMessages } from '@/context';
 import { openTab } from '@/navigation';
@@ -14,7 +16,8 @@ interface Addition {
 
 export function useAddToCart(product: ProductSummary): UseMutationResult<void, Error, Addition> {
   const text = useMessages(messages);
-  return useMutation({
+  const isFocused = useIsFocused();
+  const adding = useMutation({
     async mutationFn({ option, qty }: Addition) {
       // The server sets a quantity rather than adding to it, so start from what it has now.
       await refreshCart();
@@ -35,4 +38,10 @@ export function useAddToCart(product: ProductSummary): UseMutationResult<void, E
       toast.success(text.added, toCart);
     },
   });
+  // The toast would cover the first line of the cart or the checkout.
+  useEffect(
+    () => (isFocused && adding.isSuccess ? toast.dismiss : undefined),
+    [isFocused, adding.isSuccess],
+  );
+  return adding;
 }

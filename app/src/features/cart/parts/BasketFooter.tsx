@@ -10,6 +10,7 @@ import { messages } from '../messages';
 /** The total, and a button that waits for a connection and for every line to be in order. */
 export function BasketFooter({
   lines,
+  disabled,
   ...button
 }: ButtonProps & { lines: CheckedLine[] }): ReactElement {
   const text = useMessages(messages);
@@ -23,7 +24,7 @@ export function BasketFooter({
           {text.checkMarked}
         </Text>
       )}
-      <Button disabled={hasProblem || !isOnline} {...button} />
+      <Button disabled={disabled || hasProblem || !isOnline} {...button} />
     </>
   );
 }

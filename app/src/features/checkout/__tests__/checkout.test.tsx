@@ -54,7 +54,7 @@ async function openProduct() {
 async function openCheckout() {
   await openProduct();
   await press('Buy now');
-  await screen.findByRole('button', { name: PAY });
+  await screen.findByRole('button', { name: PAY, disabled: false });
 }
 
 async function typeAddress() {

@@ -56,6 +56,7 @@ export function AddressCard({ form, remembered }: AddressCardProps): ReactElemen
         control={control}
         name="phone"
         label={text.phone}
+        placeholder={text.examples.phone}
         inputMode="tel"
         autoComplete="tel"
         {...leadsTo('postcode')}
@@ -64,6 +65,7 @@ export function AddressCard({ form, remembered }: AddressCardProps): ReactElemen
         control={control}
         name="postcode"
         label={text.postcode}
+        placeholder={text.examples.postcode}
         inputMode="numeric"
         autoComplete="postal-code"
         {...leadsTo('line1')}
@@ -72,6 +74,7 @@ export function AddressCard({ form, remembered }: AddressCardProps): ReactElemen
         control={control}
         name="line1"
         label={text.line1}
+        placeholder={text.examples.line1}
         autoComplete="address-line1"
         {...leadsTo('line2')}
       />

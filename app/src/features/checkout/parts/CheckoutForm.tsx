@@ -1,6 +1,14 @@
 import { formatWon, totalKrw } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Card, ListSkeleton, Notice, QueryPlaceholder, Screen, Text } from '@/components';
+import {
+  Card,
+  ListSkeleton,
+  Notice,
+  QueryPlaceholder,
+  Screen,
+  Text,
+  useHasLasted,
+} from '@/components';
 import { useMessages } from '@/context';
 import { BasketFooter, BasketLines, checkLines, EmptyCart, type Basket } from '@/features/cart';
 import { ResumePayment, useCheckoutDetails, useOwnHolds } from '@/features/orders';
@@ -16,6 +24,9 @@ interface CheckoutFormProps {
   fromCart: boolean;
 }
 
+/** Pay appears where Buy now was, so the second half of a double tap must not reach it. */
+const DOUBLE_TAP_MS = 400;
+
 export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElement {
   const text = useMessages(messages);
   const isOnline = useOnline();
@@ -23,6 +34,8 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
   const findHold = useOwnHolds();
   const addressForm = useAddressForm(details.data?.address);
   const { pay, isBusy, error } = usePay(basket, addressForm, fromCart);
+
+  const isArmed = useHasLasted(true, DOUBLE_TAP_MS);
 
   const items = basket.query.data;
   if (!items || !details.data || items.length === 0) {
@@ -65,6 +78,7 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
             lines={lines}
             icon="lock-closed"
             label={text.pay(formatWon(totalKrw(items)))}
+            disabled={!isArmed}
             loading={isBusy}
             onPress={pay}
           />

@@ -8,6 +8,7 @@ import { AddressText, awaitsPayment, LineSummary, ResumePayment, Totals } from '
 import { useResultExits } from '../hooks/useResultExits';
 import { messages } from '../messages';
 import type { Outcome } from '../outcome';
+import { CreatorCredits } from './CreatorCredits';
 
 const LOOKS: Record<Outcome, { name: IconName; tone: Tone }> = {
   paying: { name: 'card-outline', tone: 'info' },
@@ -29,6 +30,7 @@ export function OutcomeView({ checkout, outcome }: OutcomeViewProps): ReactEleme
   const text = useMessages(messages);
   const { title, detail } = text.outcome[outcome];
   const address = checkout.orders[0]?.address;
+  const lines = checkout.orders.flatMap(({ items }) => items);
   return (
     <Screen title={text.result} footer={<Exits checkout={checkout} outcome={outcome} />}>
       <Column role="status" align="center" gap="sm" style={styles.hero}>
@@ -41,14 +43,13 @@ export function OutcomeView({ checkout, outcome }: OutcomeViewProps): ReactEleme
         </Text>
       </Column>
       <Card>
-        {checkout.orders
-          .flatMap(({ items }) => items)
-          .map((line, index) => (
-            <LineSummary key={index} line={line} />
-          ))}
+        {lines.map((line, index) => (
+          <LineSummary key={index} line={line} />
+        ))}
         <Divider />
         <Totals totalKrw={checkout.totalKrw} />
       </Card>
+      {outcome === 'paid' && <CreatorCredits lines={lines} />}
       {address && (outcome === 'paid' || awaitsPayment(checkout)) && (
         <Card>
           <Text variant="caption" tone="muted">

@@ -1,7 +1,7 @@
 import { formatWon, lineTotalKrw, type Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Chip, Column, Row, Sheet, Stepper, Text } from '@/components';
+import { Button, Chip, Column, Picture, Row, Sheet, Stepper, Text } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import type { Purchase } from '../hooks/usePurchase';
@@ -18,17 +18,20 @@ export function Choice({ product, purchase }: ChoiceProps): ReactElement {
   return (
     <Column gap="sm">
       {product.options.length > 0 && (
-        <Row wrap role="radiogroup" aria-label={text.option} gap="none" style={styles.options}>
-          {product.options.map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={name}
-              selected={name === option}
-              onPress={() => setOption(name)}
-            />
-          ))}
-        </Row>
+        <Column gap="none" style={styles.option}>
+          <Text variant="label">{text.option}</Text>
+          <Row wrap role="radiogroup" aria-label={text.option} gap="none" style={styles.options}>
+            {product.options.map((name) => (
+              <Chip
+                key={name}
+                role="radio"
+                label={name}
+                selected={name === option}
+                onPress={() => setOption(name)}
+              />
+            ))}
+          </Row>
+        </Column>
       )}
       <Row justify="space-between">
         <Text variant="label">{text.quantity}</Text>
@@ -63,9 +66,23 @@ export function ChoiceSheet({ product, purchase }: ChoiceProps): ReactElement | 
         />
       }
     >
+      <Row gap="md">
+        <Picture uri={product.imageUrl} size={64} />
+        <Column grow gap="none">
+          <Text variant="label" numberOfLines={2}>
+            {product.title}
+          </Text>
+          <Text weight="800" tone="price">
+            {formatWon(product.priceKrw)}
+          </Text>
+        </Column>
+      </Row>
       <Choice product={product} purchase={purchase} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ options: { columnGap: space.sm } });
+const styles = StyleSheet.create({
+  option: { paddingTop: space.xs },
+  options: { columnGap: space.sm },
+});

@@ -1,10 +1,11 @@
 import { api, type Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Button, QueryPlaceholder, Screen } from '@/components';
+import { Button, EmptyState, QueryPlaceholder, Screen } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiQuery } from '@/services/api';
 import { useOnline } from '@/services/online';
+import { useMe } from '@/services/session';
 import { useProductForm } from '../hooks/useProductForm';
 import { messages } from '../messages';
 import { PhotoRail } from '../parts/PhotoRail';
@@ -19,10 +20,16 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactE
 function ExistingProduct({ id }: { id: string }): ReactElement {
   const text = useMessages(messages);
   const query = useApiQuery(api.getProduct, { params: { id } }, { refetchOnMount: 'always' });
-  if (query.data && query.isFetchedAfterMount) return <ProductEditor product={query.data} />;
+  const me = useMe();
+  const product = query.isFetchedAfterMount ? query.data : undefined;
+  if (product?.sellerId === me.id) return <ProductEditor product={product} />;
   return (
     <Screen title={text.editProduct} scroll={false}>
-      <QueryPlaceholder query={query} />
+      {product ? (
+        <EmptyState icon="lock-closed-outline" tone="muted" title={text.notYours} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
     </Screen>
   );
 }
