@@ -164,6 +164,9 @@ describe('the editor', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Library' }));
     expect(await screen.findByText('A video can have up to 10 clips')).toBeTruthy();
     expect(draft()?.clips).toHaveLength(10);
+    expect(picker.launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ shouldDownloadFromNetwork: true }),
+    );
   });
 
   test('trims, reorders and removes clips; a recipe guides without cutting, and the total counts speed', async () => {

@@ -32,6 +32,8 @@ export async function pickVideos(source: ClipSource, room: number): Promise<Imag
         mediaTypes: 'videos',
         allowsMultipleSelection: true,
         orderedSelection: true,
+        // Otherwise iOS fails on any clip that it has moved to iCloud.
+        shouldDownloadFromNetwork: true,
         selectionLimit: room,
       }));
   return assets ?? [];
