@@ -23,10 +23,16 @@ const THRIFTY: Tuning = {
   // No later frame builds on those left unfiltered, and scaling down hides their block edges.
   decoder: '-threads 2 -skip_loop_filter noref'.split(' '),
   encoder: [
-    ...'-threads 2 -filter_complex_threads 1 -preset veryfast -crf 22'.split(' '),
-    ...'-maxrate 4M -bufsize 8M -x264-params subme=1:me=dia:weightp=0:keyint=120'.split(' '),
+    ...'-threads 2 -filter_complex_threads 1 -preset veryfast -crf 22.6'.split(' '),
+    ...'-maxrate 4M -bufsize 8M -x264-params subme=1:me=dia:partitions=i8x8,i4x4:weightp=0:keyint=120'.split(
+      ' ',
+    ),
   ],
 };
+
+/** ffmpeg 7 labels the file after its first frame, which may still carry its clip's rotation. */
+const AS_DELIVERED =
+  'sidedata=delete,setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709';
 
 const DELIVERY_FORMAT = [
   '-c:v libx264 -profile:v high -pix_fmt yuv420p',
@@ -55,7 +61,7 @@ export async function encodeVideo(
   const burnIn = subtitles.length ? await prepareSubtitles(workspace.cwd, subtitles) : undefined;
   graph.push(
     `${pairs}concat=n=${segments.length}:v=1:a=1[joined][mixed]`,
-    `[joined]${burnIn?.filter ?? 'null'}[picture]`,
+    `[joined]${AS_DELIVERED},${burnIn?.filter ?? 'null'}[picture]`,
     '[mixed]alimiter=limit=0.89:level=0:latency=1[sound]',
   );
   const videoFile = join(workspace.cwd, 'video.mp4');
