@@ -110,6 +110,15 @@ test('Acceptance check 10: Offline publish', async ({ shop, openApp }) => {
   await expect(page.getByText('Your video is published')).toBeVisible(RENDERED);
 });
 
+test('after a trim, a first subtitle still starts at the beginning', async ({ shop, openApp }) => {
+  const page = await openApp(await shop.creator(), 'editor');
+  await importClips(page, [clips[0]]);
+  await page.getByRole('textbox', { name: 'End' }).fill('8');
+  await page.getByRole('tab', { name: 'Subtitles' }).click();
+  await button(page, 'Add subtitle').click();
+  await expect(page.getByRole('textbox', { name: 'Start' })).toHaveValue('0.0');
+});
+
 test('Acceptance check 11: Camera permission denied', async ({ shop, openApp }) => {
   const page = await openApp(await shop.creator(), 'editor');
   // Granting a list of permissions denies all the others.

@@ -35,6 +35,7 @@ export * from './Touchable';
 export * from './useBottomInset';
 export * from './useDiscardGuard';
 export * from './useHasLasted';
+export * from './useIsArmed';
 export * from './usePullToRefresh';
 export * from './useSearchText';
 export * from './VideoTile';

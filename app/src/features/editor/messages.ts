@@ -130,6 +130,7 @@ export const messages = defineMessages({
     watch: 'Watch it',
     toProfile: 'Go to profile',
     draftGone: "This draft isn't on this device",
+    draftGoneHint: 'If you published it, it is among your videos.',
 
     drafts: 'Drafts',
     draftsAndVideos: 'Drafts and videos',
@@ -269,6 +270,7 @@ export const messages = defineMessages({
     watch: '영상 보기',
     toProfile: '프로필로 가기',
     draftGone: '이 기기에 없는 임시저장 영상이에요',
+    draftGoneHint: '이미 게시했다면 내 영상에서 볼 수 있어요.',
 
     drafts: '임시저장함',
     draftsAndVideos: '임시저장함과 내 영상',

@@ -7,7 +7,7 @@ import {
   QueryPlaceholder,
   Screen,
   Text,
-  useHasLasted,
+  useIsArmed,
 } from '@/components';
 import { useMessages } from '@/context';
 import { BasketFooter, BasketLines, checkLines, EmptyCart, type Basket } from '@/features/cart';
@@ -24,9 +24,6 @@ interface CheckoutFormProps {
   fromCart: boolean;
 }
 
-/** Pay appears where Buy now was, so the second half of a double tap must not reach it. */
-const DOUBLE_TAP_MS = 400;
-
 export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElement {
   const text = useMessages(messages);
   const isOnline = useOnline();
@@ -35,7 +32,7 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
   const addressForm = useAddressForm(details.data?.address);
   const { pay, isBusy, error } = usePay(basket, addressForm, fromCart);
 
-  const isArmed = useHasLasted(true, DOUBLE_TAP_MS);
+  const isArmed = useIsArmed();
 
   const items = basket.query.data;
   if (!items || !details.data || items.length === 0) {

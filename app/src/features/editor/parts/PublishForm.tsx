@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { Button, Card, Column, Notice, Row, Screen, Text } from '@/components';
+import { Button, Card, Column, Notice, Row, Screen, Text, useIsArmed } from '@/components';
 import { commonMessages, useLocalize, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { useOnline } from '@/services/online';
@@ -19,6 +19,7 @@ export function PublishForm({ draft }: { draft: Draft }): ReactElement {
   const localize = useLocalize();
   const navigation = useAppNavigation();
   const isOnline = useOnline();
+  const isArmed = useIsArmed();
   const { control, handleSubmit, subscribe } = useDetailsForm(draft);
   useEffect(
     () =>
@@ -55,7 +56,7 @@ export function PublishForm({ draft }: { draft: Draft }): ReactElement {
           <Button
             label={hasFailed ? common.retry : action}
             icon={hasFailed ? 'refresh' : 'cloud-upload-outline'}
-            disabled={!isOnline || editProblem(draft) !== null}
+            disabled={!isArmed || !isOnline || editProblem(draft) !== null}
             onPress={handleSubmit(() => publishDraft(draft.id))}
           />
         </>

@@ -6,6 +6,7 @@ import { space } from '@/constants';
 import { commonMessages, useLocalize, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { editProblem, lengthOf, type Draft } from '../drafts/draft';
+import { playhead } from '../drafts/playhead';
 import { formatSeconds } from '../drafts/timeline';
 import { messages } from '../messages';
 import { ClipsStep } from './ClipsStep';
@@ -22,6 +23,11 @@ export function Workbench({ draft }: { draft: Draft }): ReactElement {
   const localize = useLocalize();
   const navigation = useAppNavigation();
   const [step, setStep] = useState<Step>('clips');
+  const goTo = (chosen: Step): void => {
+    // A trim leaves the playhead at a clip's end, where a first subtitle would start unnoticed.
+    playhead.show(0);
+    setStep(chosen);
+  };
 
   const isEmpty = draft.clips.length === 0;
   const problem = editProblem(draft);
@@ -47,12 +53,7 @@ export function Workbench({ draft }: { draft: Draft }): ReactElement {
           {!isEmpty && problem && <Notice tone="warning" message={localize(problem)} />}
           <Row align="stretch">
             {previous && (
-              <Button
-                grow
-                variant="outlined"
-                label={common.back}
-                onPress={() => setStep(previous)}
-              />
+              <Button grow variant="outlined" label={common.back} onPress={() => goTo(previous)} />
             )}
             {/* A preset's speed may yet mend the length, so only the last step insists on it. */}
             <Button
@@ -60,14 +61,14 @@ export function Workbench({ draft }: { draft: Draft }): ReactElement {
               label={text.next}
               disabled={next ? isEmpty : problem !== null}
               onPress={() =>
-                next ? setStep(next) : navigation.navigate('Publish', { draftId: draft.id })
+                next ? goTo(next) : navigation.navigate('Publish', { draftId: draft.id })
               }
             />
           </Row>
         </>
       }
     >
-      <StepBar current={step} onChange={setStep} isLocked={isEmpty} />
+      <StepBar current={step} onChange={goTo} isLocked={isEmpty} />
       {!isEmpty && <Preview draft={draft} />}
       {(isEmpty || step !== 'clips') && <StepHeading step={step} />}
       <Body draft={draft} />

@@ -1,7 +1,16 @@
 import type { Video } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, EmptyState, LoadingState, Picture, Screen, Text } from '@/components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  LoadingState,
+  Picture,
+  Screen,
+  Text,
+  useIsArmed,
+} from '@/components';
 import { radius } from '@/constants';
 import { commonMessages, useMessages } from '@/context';
 import { openTab, useAppNavigation, type ScreenProps } from '@/navigation';
@@ -26,11 +35,16 @@ export function PublishScreen({ route, navigation }: ScreenProps<'Publish'>): Re
 
   if (video) return <Published video={video} />;
   if (draft) return isUnderway(draft) ? <Underway draft={draft} /> : <PublishForm draft={draft} />;
-  const action = { label: text.drafts, onPress: () => navigation.replace('Drafts') };
+  const action = { label: text.draftsAndVideos, onPress: () => navigation.replace('Drafts') };
   return (
     <Screen title={text.publish}>
       {isLoaded ? (
-        <EmptyState icon="film-outline" title={text.draftGone} action={action} />
+        <EmptyState
+          icon="film-outline"
+          title={text.draftGone}
+          message={text.draftGoneHint}
+          action={action}
+        />
       ) : (
         <LoadingState />
       )}
@@ -41,6 +55,7 @@ export function PublishScreen({ route, navigation }: ScreenProps<'Publish'>): Re
 function Underway({ draft }: { draft: Draft }): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
+  const isArmed = useIsArmed();
   const isUploading = draft.stage === 'uploading';
   return (
     <Screen
@@ -53,6 +68,7 @@ function Underway({ draft }: { draft: Draft }): ReactElement {
             variant="outlined"
             tone="muted"
             label={common.cancel}
+            disabled={!isArmed}
             onPress={() => cancelUpload(draft.id)}
           />
         )
