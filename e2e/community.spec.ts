@@ -60,6 +60,7 @@ test('Acceptance check 8: Comment replies', async ({ shop, openApp }) => {
 
   await button(comment('Not at all'), 'Report').click();
   await page.getByRole('radio', { name: 'Spam' }).click();
+  await expectAccessible(page);
   await button(page, 'Send report').click();
   await expect(page.getByTestId('comment')).toHaveText([/Good to know/]);
 });

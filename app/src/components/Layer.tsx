@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { dialogRole } from './dialogRole';
 
 export interface LayerProps {
   label?: string;
@@ -17,6 +18,7 @@ export function Layer({ label, fades, onDismiss, children }: LayerProps): ReactE
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      {...dialogRole}
       aria-label={label}
       animationType={fades ? 'fade' : 'none'}
       onRequestClose={onDismiss}

@@ -1,0 +1,2 @@
+/** A phone's modal needs no role. */
+export const dialogRole = {};

@@ -1,0 +1,2 @@
+/** react-native-web takes `role` off a covered modal, but leaves `aria-modal`, which needs one. */
+export const dialogRole = { accessibilityRole: 'dialog' };
