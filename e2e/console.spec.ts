@@ -50,6 +50,25 @@ test('a report ends in a removed video', async ({ shop, admin }) => {
   await expect(admin.getByRole('listitem').first()).toContainText('Removed a video');
 });
 
+test('a double click resolves one report, not also the one that takes its place', async ({
+  shop,
+  admin,
+}) => {
+  const reporter = await shop.shopper();
+  for (const { id } of [await shop.shopper(), await shop.shopper()]) {
+    await reporter.call(api.report, { body: { targetType: 'user', targetId: id, reason: 'Spam' } });
+  }
+  await admin.reload();
+  const resolve = admin.getByRole('button', { name: 'Resolve', exact: true });
+  await resolve.first().click();
+  await expect(resolve).toHaveCount(1);
+  await admin.mouse.down({ clickCount: 2 });
+  await admin.mouse.up({ clickCount: 2 });
+
+  await admin.reload();
+  await expect(resolve).toHaveCount(1);
+});
+
 test('a settled earning ends in a payout that the studio shows', async ({
   shop,
   admin,
@@ -79,6 +98,9 @@ test('a settled earning ends in a payout that the studio shows', async ({
   await confirm(admin, 'Record payout');
 
   await expect(admin.getByText('Nobody is owed anything.')).toBeVisible();
+  await expect(admin.getByText(/^Recorded ₩2,500 paid to @/)).toBeVisible();
+  await goTo(admin, 'Action log');
+  await expect(admin.getByRole('listitem').first()).toContainText(/Recorded a payout.*@\w+/);
   await expect(studio.getByText('₩2,500 paid out')).toBeVisible();
   await studio.goto('/app/studio/payouts');
   await expect(studio.getByText('KB-20270106-7')).toBeVisible();

@@ -39,6 +39,8 @@ const loggedActionSchema = yup.object({
   operatorName: shown.text,
   action: choice(OPERATOR_ACTIONS).required(),
   targetId: shown.text.nullable(),
+  /** Whose account or payout it concerned. */
+  payeeHandle: shown.text.nullable(),
   at: shown.time,
 });
 export type LoggedAction = yup.InferType<typeof loggedActionSchema>;

@@ -32,9 +32,9 @@ export function ActionLog(): ReactNode {
       load={(cursor) => call(api.listOperatorActions, { query: { cursor } })}
       empty={common.none}
     >
-      {({ action, operatorName, at, targetId }) => (
+      {({ action, operatorName, at, targetId, payeeHandle }) => (
         <Summary title={ACTIONS[action]} detail={`${operatorName} · ${time(at)}`}>
-          <code className="muted">{targetId}</code>
+          {payeeHandle ? `@${payeeHandle}` : <code className="muted">{targetId}</code>}
         </Summary>
       )}
     </PagedList>

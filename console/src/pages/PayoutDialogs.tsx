@@ -77,7 +77,11 @@ export function VerifyAccount({ payee, onClose }: PayoutDialogProps): ReactNode 
   );
 }
 
-export function RecordPayout({ payee, onClose }: PayoutDialogProps): ReactNode {
+export function RecordPayout({
+  payee,
+  onPaid,
+  onClose,
+}: PayoutDialogProps & { onPaid(amountKrw: number): void }): ReactNode {
   // The amount on show is the amount recorded, even if more settles while the dialog is open.
   const [amountKrw] = useState(payee.owedKrw);
   return (
@@ -87,7 +91,10 @@ export function RecordPayout({ payee, onClose }: PayoutDialogProps): ReactNode {
           schema={newPayoutSchema}
           initial={{ amountKrw, reference: '' }}
           submitLabel={RECORD_PAYOUT}
-          submit={(body) => call(api.recordPayout, { params: { id: payee.id }, body })}
+          submit={async (body) => {
+            await call(api.recordPayout, { params: { id: payee.id }, body });
+            onPaid(amountKrw);
+          }}
           onClose={onClose}
         >
           <p className="figure">{formatWon(amountKrw)}</p>

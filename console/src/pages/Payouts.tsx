@@ -22,7 +22,12 @@ const EMPTY = {
   all: { en: 'There are no creators yet.', ko: '아직 크리에이터가 없어요.' },
 };
 
-function PayeeCard({ payee }: { payee: Payee }): ReactNode {
+interface PayeeCardProps {
+  payee: Payee;
+  onPaid(amountKrw: number): void;
+}
+
+function PayeeCard({ payee, onPaid }: PayeeCardProps): ReactNode {
   const { t } = useTranslator();
   const { account, owedKrw } = payee;
   const paidOut = formatWon(payee.paidOutKrw);
@@ -58,7 +63,7 @@ function PayeeCard({ payee }: { payee: Payee }): ReactNode {
         )}
         {account?.verified && owedKrw > 0 && (
           <DialogButton label={RECORD_PAYOUT} look="primary">
-            {(close) => <RecordPayout payee={payee} onClose={close} />}
+            {(close) => <RecordPayout payee={payee} onPaid={onPaid} onClose={close} />}
           </DialogButton>
         )}
       </div>
@@ -68,6 +73,9 @@ function PayeeCard({ payee }: { payee: Payee }): ReactNode {
 
 export function Payouts(): ReactNode {
   const [filter, setFilter] = useState<PayeeFilter>('owed');
+  const { t } = useTranslator();
+  // A creator who is paid leaves the list, so the page itself says that it worked.
+  const [paid, setPaid] = useState<{ handle: string; amount: string }>();
   return (
     <>
       <Intro
@@ -76,13 +84,26 @@ export function Payouts(): ReactNode {
           ko: '확정된 수익이 지급 대상이에요. 은행에서 이체한 뒤 여기에 기록해 주세요.',
         }}
       />
+      {paid && (
+        <p role="status" className="card done">
+          {t({
+            en: `Recorded ${paid.amount} paid to @${paid.handle}.`,
+            ko: `@${paid.handle} 님에게 ${paid.amount} 지급을 기록했어요.`,
+          })}
+        </p>
+      )}
       <Chips labels={FILTERS} chosen={filter} onChoose={setFilter} />
       <PagedList
         queryKey={['payees', filter]}
         load={(cursor) => call(api.listPayees, { query: { filter, cursor } })}
         empty={EMPTY[filter]}
       >
-        {(payee) => <PayeeCard payee={payee} />}
+        {(payee) => (
+          <PayeeCard
+            payee={payee}
+            onPaid={(amountKrw) => setPaid({ handle: payee.handle, amount: formatWon(amountKrw) })}
+          />
+        )}
       </PagedList>
     </>
   );

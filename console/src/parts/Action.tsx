@@ -1,6 +1,6 @@
 import type { Localized } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { MouseEventHandler, ReactNode } from 'react';
 
 import { common } from '../text/common';
 import { useTranslator } from '../text/language';
@@ -12,12 +12,17 @@ interface ActionProps extends Pick<ButtonProps, 'label' | 'look'> {
   run(): Promise<unknown>;
 }
 
+/** A double click's second half would land on whatever has taken the button's place. */
+function once(act: () => void): MouseEventHandler {
+  return ({ detail: clicks }) => clicks <= 1 && act();
+}
+
 /** A button that makes one call, and shows a refusal beside itself. */
 export function Action({ run, ...button }: ActionProps): ReactNode {
   const action = useMutation({ mutationFn: run });
   return (
     <>
-      <Button {...button} disabled={action.isPending} onClick={() => action.mutate()} />
+      <Button {...button} disabled={action.isPending} onClick={once(action.mutate)} />
       <Problem error={action.error} />
     </>
   );
@@ -35,7 +40,7 @@ export function Confirmation({ run, onClose, ...button }: ConfirmationProps): Re
       <Problem error={action.error} />
       <div className="buttons">
         <Button label={common.cancel} onClick={onClose} />
-        <Button {...button} disabled={action.isPending} onClick={() => action.mutate()} />
+        <Button {...button} disabled={action.isPending} onClick={once(action.mutate)} />
       </div>
     </>
   );

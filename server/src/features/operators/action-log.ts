@@ -1,9 +1,10 @@
 import type { LoggedAction, OperatorAction, Page } from '@bogosa/contract';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { type Db, olderThan, PAGE_LIMIT, pageOf, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
+import { users } from '../accounts';
 import { operatorActions, operators } from './tables';
 
 export interface Deed<Result> {
@@ -29,12 +30,20 @@ export function asOperator<Result>(
   });
 }
 
+const ABOUT_A_PAYEE: OperatorAction[] = [
+  'view_payout_account',
+  'verify_payout_account',
+  'record_payout',
+];
+
 export async function listActions(db: Db, cursor?: string): Promise<Page<LoggedAction>> {
   const { id, action, targetId, at } = operatorActions;
+  const payeeId = sql`case when ${inArray(action, ABOUT_A_PAYEE)} then ${targetId}::uuid end`;
   const rows = await db
-    .select({ id, action, targetId, at, operatorName: operators.name })
+    .select({ id, action, targetId, at, operatorName: operators.name, payeeHandle: users.handle })
     .from(operatorActions)
     .innerJoin(operators, eq(operators.id, operatorActions.operatorId))
+    .leftJoin(users, eq(users.id, payeeId))
     .where(olderThan(id, cursor))
     .orderBy(desc(id))
     .limit(PAGE_LIMIT);
