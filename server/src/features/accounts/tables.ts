@@ -41,7 +41,8 @@ export const users = pgTable(
   ],
 );
 
-const member = () =>
+/** A column that names a member. */
+export const member = () =>
   uuid()
     .notNull()
     .references(() => users.id);

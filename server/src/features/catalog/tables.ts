@@ -2,15 +2,13 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { changeMark, moment, searchIndex } from '../../platform/db';
-import { users } from '../accounts/tables';
+import { member } from '../accounts/tables';
 
 export const products = pgTable(
   'products',
   {
     id: uuid().primaryKey(),
-    sellerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    sellerId: member(),
     title: text().notNull(),
     description: text().notNull(),
     priceKrw: integer().notNull(),

@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { moment } from '../../platform/db';
-import { users } from '../accounts/tables';
+import { member } from '../accounts/tables';
 import { products } from '../catalog/tables';
 import { videos } from '../videos/tables';
 
@@ -41,10 +41,6 @@ const conversation = () =>
   uuid()
     .notNull()
     .references(() => conversations.id);
-const member = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id);
 
 /** Each member's side of a DM. A live chat has none: whoever sees its video is in. */
 export const dmSides = pgTable(

@@ -16,7 +16,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { moment, won } from '../../platform/db';
-import { users } from '../accounts/tables';
+import { member } from '../accounts/tables';
 
 // Lines name their product with no foreign key, whose check would lock a best-seller's row.
 
@@ -24,9 +24,7 @@ export const cartItems = pgTable(
   'cart_items',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: member(),
     productId: uuid().notNull(),
     option: text(),
     qty: smallint().notNull(),
@@ -42,9 +40,7 @@ export const checkouts = pgTable(
   'checkouts',
   {
     id: uuid().primaryKey(),
-    buyerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    buyerId: member(),
     idempotencyKey: text().notNull(),
     requestHash: text().notNull(),
     fromCart: boolean().notNull(),
@@ -84,9 +80,7 @@ export const orders = pgTable(
     id: uuid().primaryKey(),
     checkoutId: checkout(),
     buyerId: uuid().notNull(),
-    sellerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    sellerId: member(),
     shopName: text().notNull(),
     status: text().$type<OrderStatus>().notNull(),
     totalKrw: won().notNull(),

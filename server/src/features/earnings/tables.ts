@@ -15,12 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { moment, won } from '../../platform/db';
-import { users } from '../accounts/tables';
-
-const creator = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id);
+import { member } from '../accounts/tables';
 
 /** A copy of each paid order line that a video led to, even one too small to earn a won. */
 export const attributedSales = pgTable(
@@ -45,7 +40,7 @@ export const payouts = pgTable(
   'payouts',
   {
     id: uuid().primaryKey(),
-    creatorId: creator(),
+    creatorId: member(),
     amountKrw: won().notNull(),
     earningCount: integer().notNull(),
     /** The account as it was then. Both are emptied when the creator deletes their account. */
@@ -112,7 +107,7 @@ export const earningHistory = pgTable(
 export const earningTotals = pgTable(
   'earning_totals',
   {
-    creatorId: creator().primaryKey(),
+    creatorId: member().primaryKey(),
     pendingKrw: won().notNull(),
     settledKrw: won().notNull().default(0),
     paidOutKrw: won().notNull().default(0),
@@ -148,7 +143,7 @@ export const creatorSaleDays = pgTable(
 );
 
 export const payoutAccounts = pgTable('payout_accounts', {
-  creatorId: creator().primaryKey(),
+  creatorId: member().primaryKey(),
   bankName: text().notNull(),
   holderName: text().notNull(),
   accountMasked: text().notNull(),

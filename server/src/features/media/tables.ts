@@ -2,16 +2,14 @@ import type { MediaKind } from '@bogosa/contract';
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../../platform/db';
-import { users } from '../accounts/tables';
+import { member } from '../accounts/tables';
 import type { ClipFacts } from './probe';
 
 export const mediaFiles = pgTable(
   'media_files',
   {
     id: uuid().primaryKey(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ownerId: member(),
     kind: text().$type<MediaKind>().notNull(),
     bytes: bigint({ mode: 'number' }).notNull(),
     contentType: text().notNull(),

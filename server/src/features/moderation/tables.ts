@@ -2,15 +2,13 @@ import type { ReportStatus, ReportTarget } from '@bogosa/contract';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../../platform/db';
-import { users } from '../accounts/tables';
+import { member } from '../accounts/tables';
 
 export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey(),
-    reporterId: uuid()
-      .notNull()
-      .references(() => users.id),
+    reporterId: member(),
     targetType: text().$type<ReportTarget>().notNull(),
     targetId: uuid().notNull(),
     reason: text().notNull(),

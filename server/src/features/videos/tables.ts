@@ -20,7 +20,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { changeMark, moment, searchIndex } from '../../platform/db';
-import { users } from '../accounts/tables';
+import { member } from '../accounts/tables';
 import { products } from '../catalog/tables';
 
 export const presets = pgTable('presets', {
@@ -42,9 +42,7 @@ export const videos = pgTable(
   'videos',
   {
     id: uuid().primaryKey(),
-    creatorId: uuid()
-      .notNull()
-      .references(() => users.id),
+    creatorId: member(),
     caption: text().notNull(),
     searchText: text().notNull(),
     visibility: text().$type<Visibility>().notNull(),
@@ -138,9 +136,7 @@ const memberMarks = (name: string) =>
   pgTable(
     name,
     {
-      userId: uuid()
-        .notNull()
-        .references(() => users.id),
+      userId: member(),
       videoId: video(),
     },
     (table) => [primaryKey({ columns: [table.userId, table.videoId] })],
