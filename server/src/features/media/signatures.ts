@@ -1,8 +1,9 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 
 import { HOUR_MS } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
+import { isSameSignature } from '../../platform/digest';
 
 /** An address stays the same for one period, so that players can cache it, and lasts up to two. */
 const PERIOD_MS = 12 * HOUR_MS;
@@ -25,7 +26,5 @@ export function signedViewer(ctx: Context, subjectId: string, signature = ''): s
   const [viewerId = '', expiry] = signature.split('.');
   const expiresAtMs = Number(expiry);
   if (!(expiresAtMs > ctx.clock.now().getTime())) return null;
-  const given = Buffer.from(signature);
-  const expected = Buffer.from(sign(ctx, subjectId, viewerId, expiresAtMs));
-  return given.length === expected.length && timingSafeEqual(given, expected) ? viewerId : null;
+  return isSameSignature(signature, sign(ctx, subjectId, viewerId, expiresAtMs)) ? viewerId : null;
 }
