@@ -3,7 +3,7 @@ import { api, limits, type Page as Listed, type Video } from '@bogosa/contract';
 import { listProduct, publishVideo, sendEvents, type Shop } from '../server/testing';
 import { expect, expectAccessible, type Page, test } from './support';
 import { payAndApprove, typeAddress } from './support/buying';
-import { button, field, heading, shown } from './support/locators';
+import { button, field, heading, shown, tab } from './support/locators';
 import { fingerOn } from './support/touch';
 
 const demoClip = 'dewy-morning';
@@ -11,7 +11,6 @@ const EMPTY = 'Follow creators or widen your preferences';
 
 const card = (page: Page) => page.getByTestId('current-card').filter({ visible: true });
 const caption = (page: Page) => card(page).getByText(/^Clip \d+$/);
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const playing = (page: Page) =>
   page
     .locator('video')

@@ -2,9 +2,7 @@ import { api, limits } from '@bogosa/contract';
 
 import { listProduct } from '../server/testing';
 import { expect, expectAccessible, type Page, test } from './support';
-import { button, field } from './support/locators';
-
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+import { button, field, tab } from './support/locators';
 
 async function askForCode(page: Page, contact: string) {
   await button(page, 'Get started').click();
