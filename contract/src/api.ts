@@ -13,6 +13,8 @@ import { mediaCalls } from './media';
 import { moderationCalls } from './moderation';
 import { operatorCalls } from './operator';
 import { orderCalls } from './orders';
+import { payoutCalls } from './payouts';
+import { preferenceCalls } from './preferences';
 import { reportCalls } from './reports';
 import { searchCalls } from './search';
 import { studioCalls } from './studio';
@@ -28,6 +30,7 @@ export const api = {
     response: yup.object({ status: shown.text }),
   }),
   ...accountCalls,
+  ...preferenceCalls,
   ...mediaCalls,
   ...catalogCalls,
   ...videoCalls,
@@ -35,6 +38,7 @@ export const api = {
   ...cartCalls,
   ...orderCalls,
   ...studioCalls,
+  ...payoutCalls,
   ...commentCalls,
   ...chatCalls,
   ...searchCalls,

@@ -4,7 +4,7 @@ import { userSummarySchema } from './accounts';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, integer, shown, text } from './fields';
 import { limits } from './limits';
-import { payoutAccountSchema, payoutSchema } from './studio';
+import { payoutAccountSchema, payoutSchema } from './payouts';
 
 /** `owed`: settled earnings wait for a payout. `unverified`: the account waits for a check. */
 export const PAYEE_FILTERS = ['owed', 'unverified', 'all'] as const;

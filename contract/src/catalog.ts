@@ -1,9 +1,10 @@
 import * as yup from 'yup';
 
-import { preferenceItemIdsField, userSummarySchema } from './accounts';
+import { userSummarySchema } from './accounts';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, id, integer, list, shown, text, withoutRepeats } from './fields';
 import { limits } from './limits';
+import { preferenceItemIdsField } from './preferences';
 
 export const PRODUCT_STATUSES = ['active', 'soldout', 'hidden'] as const;
 export type ProductStatus = (typeof PRODUCT_STATUSES)[number];

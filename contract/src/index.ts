@@ -17,6 +17,8 @@ export * from './moderation';
 export * from './money';
 export * from './operator';
 export * from './orders';
+export * from './payouts';
+export * from './preferences';
 export * from './realtime';
 export * from './reports';
 export * from './search';

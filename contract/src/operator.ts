@@ -1,10 +1,10 @@
 import * as yup from 'yup';
 
-import { preferenceItemSchema } from './accounts';
 import { presetInputSchema, presetSchema, recipeInputSchema, recipeSchema } from './edits';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, flag, integer, shown, text } from './fields';
 import { limits } from './limits';
+import { preferenceItemSchema } from './preferences';
 
 /** Everything that the action log records. */
 export const OPERATOR_ACTIONS = [
