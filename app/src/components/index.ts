@@ -38,4 +38,5 @@ export * from './useHasLasted';
 export * from './useIsArmed';
 export * from './usePullToRefresh';
 export * from './useSearchText';
+export * from './useWidth';
 export * from './VideoTile';

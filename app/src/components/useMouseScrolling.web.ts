@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-
-const CLICK_SLOP = 8;
+import { CLICK_SLOP } from '@/constants';
 
 function sidewaysListAround(element: HTMLElement | null): HTMLElement | null {
   if (!element) return null;

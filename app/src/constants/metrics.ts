@@ -23,3 +23,6 @@ export const HEADER_HEIGHT = 56;
 export const COLUMN_WIDTH = 480;
 export const MOTION_MS = 300;
 export const FLOATING_SHADOW = '0 4px 8px rgba(0, 0, 0, 0.3)';
+
+/** How far a mouse may move while pressed and still click. */
+export const CLICK_SLOP = 8;

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useWidth } from '@/components';
 import { radius, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
 import { formatSeconds } from '../drafts/timeline';
@@ -26,7 +27,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function TimeSlider({ maxMs, thumbs }: TimeSliderProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useWidth();
   const travel = Math.max(1, width - THUMB);
   const offsetOf = (ms: number): number => Math.min(1, ms / Math.max(1, maxMs)) * travel;
   const move = (thumb: Thumb, ms: number): void => thumb.onChange(Math.max(0, Math.min(maxMs, ms)));
@@ -51,11 +52,7 @@ export function TimeSlider({ maxMs, thumbs }: TimeSliderProps): ReactElement {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={styles.area}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
+      <View collapsable={false} style={styles.area} onLayout={onLayout}>
         <View style={styles.track}>
           <View
             style={[

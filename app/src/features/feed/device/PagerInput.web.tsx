@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { CSSProperties, MouseEvent, ReactElement, WheelEvent } from 'react';
+import { CLICK_SLOP } from '@/constants';
 import { useMessages } from '@/context';
 import type { Step } from '../logic/paging';
 import { WheelStepper } from '../logic/WheelStepper';
@@ -7,7 +8,6 @@ import { messages } from '../messages';
 import type { PagerInputProps } from './PagerInput';
 
 const KEY_STEPS: Record<string, Step> = { ArrowDown: 1, PageDown: 1, ArrowUp: -1, PageUp: -1 };
-const CLICK_SLOP = 8;
 
 /** The wheel, the arrow keys, and two buttons that only screen readers meet. */
 export function PagerInput({ isEnabled, onStep, children }: PagerInputProps): ReactElement {

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { Text } from '@/components';
+import { Text, useWidth } from '@/components';
 import { radius, space, tint } from '@/constants';
 import { makeStyles, useFormats, useMessages } from '@/context';
 import { adjustable } from '../device/viewProps';
@@ -32,7 +32,7 @@ export function Scrubber({ playhead, onScrubbingChange }: ScrubberProps): ReactE
   const text = useMessages(messages);
   const { clock } = useFormats();
   const { seconds, durationSec, wasMoved } = useStore(playhead);
-  const [width, setWidth] = useState(1);
+  const [width, onLayout] = useWidth();
   const [isHeld, setHeld] = useState(false);
   const share = durationSec > 0 ? seconds / durationSec : 0;
   const time = `${clock(seconds * SECOND_MS)} / ${clock(durationSec * SECOND_MS)}`;
@@ -59,7 +59,7 @@ export function Scrubber({ playhead, onScrubbingChange }: ScrubberProps): ReactE
     .activeOffsetX([-4, 4])
     .failOffsetY([-8, 8])
     .onStart(() => hold(true))
-    .onUpdate(({ x }) => moveTo(x / width))
+    .onUpdate(({ x }) => moveTo(x / Math.max(1, width)))
     .onEnd(() => hold(false));
 
   return (
@@ -72,7 +72,7 @@ export function Scrubber({ playhead, onScrubbingChange }: ScrubberProps): ReactE
         aria-valuenow={Math.round(seconds)}
         aria-valuetext={time}
         {...adjustable((direction) => moveTo(share + direction * NUDGE))}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={onLayout}
         style={styles.grip}
       >
         {isHeld && (

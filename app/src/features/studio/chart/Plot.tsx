@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { Row, Text } from '@/components';
+import { Row, Text, useWidth } from '@/components';
 import { space, typography } from '@/constants';
 import { useTheme } from '@/context';
 import { Area, Bars } from './marks';
 import { axisTicks, labelledDays, scalesFor, type Shape } from './scales';
-import { useWidth } from './useWidth';
 
 export interface PlotProps {
   /** What a screen reader says in place of the picture. */

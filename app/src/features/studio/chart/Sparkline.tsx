@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { useWidth } from '@/components';
 import { Area } from './marks';
 import { scalesFor } from './scales';
-import { useWidth } from './useWidth';
 
 const HEIGHT = 28;
 
