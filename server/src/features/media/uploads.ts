@@ -8,7 +8,7 @@ import { fileTypeFromFile } from 'file-type';
 import { takeAllowance } from '../../platform/allowance';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db';
+import { type Db, lockByName } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
 import { imageUrl, isKept } from './claim';
@@ -60,9 +60,7 @@ async function keep(ctx: Context, ownerId: string, file: string, media: NewMedia
   const expiresAt = later(createdAt, limits.upload.unusedForMs);
   // The row comes first: should the move fail, the clean-up still finds everything.
   await ctx.transaction(async (tx) => {
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`uploads ${ownerId}`}, 0))`,
-    );
+    await lockByName(tx, `uploads ${ownerId}`);
     if (bytes > (await roomLeft(ctx, tx, ownerId))) throw quotaFull();
     await tx.insert(mediaFiles).values({ ...media, id, ownerId, bytes, createdAt, expiresAt });
   });

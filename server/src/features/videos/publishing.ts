@@ -2,10 +2,10 @@ import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { api, BodyOf, Edit, VideoDetails } from '@bogosa/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import type { Tx } from '../../platform/db';
+import { lockByName, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
@@ -33,9 +33,7 @@ async function findRepeat(
   key: string,
   hash: string,
 ): Promise<string | undefined> {
-  await tx.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`publish ${creatorId}`}, 0))`,
-  );
+  await lockByName(tx, `publish ${creatorId}`);
   const [first] = await tx
     .select()
     .from(renders)
