@@ -2,7 +2,7 @@ import * as yup from 'yup';
 
 import { contactField } from './contact';
 import { endpoint, page, pageQuery } from './endpoint';
-import { id, shown, text } from './fields';
+import { digitText, id, shown, text } from './fields';
 import { limits } from './limits';
 
 export const userSummarySchema = yup.object({
@@ -56,10 +56,7 @@ const codeMessage = {
   en: `Enter the ${limits.code.digits}-digit code`,
   ko: `${limits.code.digits}자리 인증번호를 입력해 주세요`,
 };
-const codeField = text(40)
-  .transform((typed: unknown) =>
-    typeof typed === 'string' ? typed.normalize('NFKC').replace(/[\s-]/g, '') : typed,
-  )
+const codeField = digitText(40, /[\s-]/g)
   .required(codeMessage)
   .matches(new RegExp(`^\\d{${limits.code.digits}}$`), { message: codeMessage });
 

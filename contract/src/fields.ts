@@ -83,6 +83,13 @@ export function text(max: number): yup.StringSchema {
     });
 }
 
+/** Digits as people type them: full-width ones are folded, and `separators` are dropped. */
+export function digitText(max: number, separators: RegExp): yup.StringSchema {
+  return text(max).transform((typed: unknown) =>
+    typeof typed === 'string' ? typed.normalize('NFKC').replace(separators, '') : typed,
+  );
+}
+
 export function id(): yup.StringSchema {
   return yup
     .string()

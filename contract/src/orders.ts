@@ -2,7 +2,7 @@ import * as yup from 'yup';
 
 import { phoneField } from './contact';
 import { endpoint, page, pageQuery } from './endpoint';
-import { choice, flag, id, integer, list, shown, text } from './fields';
+import { choice, digitText, flag, id, integer, list, shown, text } from './fields';
 import { limits } from './limits';
 
 export const ORDER_STATUSES = [
@@ -37,10 +37,7 @@ export type OrderMove = (typeof ORDER_MOVES)[number];
 export const addressSchema = yup.object({
   recipient: text(40).required(),
   phone: phoneField,
-  postcode: text(20)
-    .transform((typed: unknown) =>
-      typeof typed === 'string' ? typed.normalize('NFKC').replace(/\s/g, '') : typed,
-    )
+  postcode: digitText(20, /\s/g)
     .required()
     .matches(/^\d{5}$/, {
       message: { en: 'Enter the 5-digit postcode', ko: '우편번호 5자리를 입력해 주세요' },

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 
 import { endpoint, page, pageQuery } from './endpoint';
-import { shown, text } from './fields';
+import { digitText, shown, text } from './fields';
 import { limits } from './limits';
 
 const { payout } = limits;
@@ -9,10 +9,7 @@ const ACCOUNT_NUMBER = new RegExp(`^\\d{${payout.minAccountDigits},${payout.maxA
 
 export const payoutAccountInputSchema = yup.object({
   bankName: text(payout.name).required(),
-  accountNumber: text(payout.name)
-    .transform((typed: unknown) =>
-      typeof typed === 'string' ? typed.normalize('NFKC').replace(/[\s\p{Dash}]/gu, '') : typed,
-    )
+  accountNumber: digitText(payout.name, /[\s\p{Dash}]/gu)
     .required()
     .matches(ACCOUNT_NUMBER, {
       excludeEmptyString: true,
