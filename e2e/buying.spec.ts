@@ -6,6 +6,7 @@ import {
   listProduct,
   publishVideo,
   type Shop,
+  stockOf,
   tap,
   type TestMember,
 } from '../server/testing';
@@ -13,8 +14,6 @@ import { expect, expectAccessible, test } from './support';
 import { payAndApprove, pendingEarnings, typeAddress } from './support/buying';
 import { button, field, heading, shown } from './support/locators';
 
-const stockOf = async (member: TestMember, { id }: { id: string }) =>
-  (await member.call(api.getProduct, { params: { id } })).stock;
 const ordersOf = async (buyer: TestMember) => (await buyer.call(api.listOrders)).items;
 
 async function featuredProduct(shop: Shop, stock: number) {

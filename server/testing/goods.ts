@@ -16,3 +16,7 @@ export function listProduct(seller: Client, details: Partial<NewProduct> = {}): 
     },
   });
 }
+
+export async function stockOf(member: Client, { id }: { id: string }): Promise<number> {
+  return (await member.call(api.getProduct, { params: { id } })).stock;
+}

@@ -15,9 +15,6 @@ export const cancel = (buyer: Client, { id }: Identified) =>
 export const receive = (buyer: Client, { id }: Identified) =>
   buyer.call(api.receiveOrder, { params: { id } });
 
-export const stockOf = async (member: Client, { id }: Identified) =>
-  (await member.call(api.getProduct, { params: { id } })).stock;
-
 export const ordersOf = async (buyer: Client, { checkoutId }: { checkoutId: string }) =>
   (await buyer.call(api.getCheckout, { params: { id: checkoutId } })).orders;
 

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { api, type Checkout, DAY_MS, limits, MINUTE_MS, PAYMENT_OUTCOMES } from '@bogosa/contract';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -11,14 +9,21 @@ import {
   orderInput,
   publishVideo,
   SHIPMENT,
+  stockOf,
   tap,
 } from '../../../../testing';
 import { runAudit } from '../../audit';
-import { confirmation, earningsOf, ordersOf, stockOf } from './helpers';
+import { confirmation, earningsOf, ordersOf } from './helpers';
 import { Model, type ModelCheckout, sum, totalOf } from './model';
-import { books, CALLBACK_HEADERS, type Fault, recordPayment, refundsOf } from './scripted-provider';
+import {
+  books,
+  CALLBACK_HEADERS,
+  type Fault,
+  PAYMENT_PROVIDER,
+  recordPayment,
+  refundsOf,
+} from './scripted-provider';
 
-const PAYMENT_PROVIDER = path.join(import.meta.dirname, 'scripted-provider.ts');
 const shop = await openShop({ env: { PAYMENT_PROVIDER, LOG_LEVEL: 'error' } });
 shop.clock.hold();
 afterAll(() => shop.close());

@@ -12,6 +12,7 @@ import {
   setScene,
   ship,
   SHIPMENT,
+  stockOf,
   type TestMember,
 } from '../../../../testing';
 import { runAudit } from '../../audit';
@@ -27,7 +28,6 @@ import {
   readOrder,
   receive,
   statusesOf,
-  stockOf,
 } from './helpers';
 
 const shop = await openShop();

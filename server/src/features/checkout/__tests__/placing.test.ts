@@ -14,10 +14,11 @@ import {
   placeOrder,
   publishVideo,
   setScene,
+  stockOf,
   tap,
 } from '../../../../testing';
 import { runAudit } from '../../audit';
-import { earningsOf, PAST_EXPIRY_MS, readOrder, stockOf } from './helpers';
+import { earningsOf, PAST_EXPIRY_MS, readOrder } from './helpers';
 
 const shop = await openShop();
 shop.clock.hold();

@@ -1,15 +1,18 @@
-import path from 'node:path';
-
 import { api, type Checkout, limits, MINUTE_MS } from '@bogosa/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
 
-import { listProduct, openShop, placeOrder } from '../../../../testing';
+import { listProduct, openShop, placeOrder, stockOf } from '../../../../testing';
 import { runAudit } from '../../audit';
 import { hasOpenOrders, listStuckRefunds, retryRefund } from '..';
-import { cancel, confirmation, PAST_EXPIRY_MS, readOrder, statusesOf, stockOf } from './helpers';
-import { books, CALLBACK_HEADERS, recordPayment, refundsOf } from './scripted-provider';
+import { cancel, confirmation, PAST_EXPIRY_MS, readOrder, statusesOf } from './helpers';
+import {
+  books,
+  CALLBACK_HEADERS,
+  PAYMENT_PROVIDER,
+  recordPayment,
+  refundsOf,
+} from './scripted-provider';
 
-const PAYMENT_PROVIDER = path.join(import.meta.dirname, 'scripted-provider.ts');
 const shop = await openShop({ env: { PAYMENT_PROVIDER, LOG_LEVEL: 'error' } });
 shop.clock.hold();
 const seller = await shop.seller();

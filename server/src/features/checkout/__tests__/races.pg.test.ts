@@ -12,13 +12,14 @@ import {
   placeOrder,
   publishVideo,
   SHIPMENT,
+  stockOf,
   tap,
   type TestMember,
 } from '../../../../testing';
 import { startServerProcess } from '../../../../testing/process';
 import { runAudit } from '../../audit';
 import { checkouts, localPayments, localRefunds } from '..';
-import { confirmation, earningsOf, movesOf, statusesOf, stockOf } from './helpers';
+import { confirmation, earningsOf, movesOf, statusesOf } from './helpers';
 
 const shop = await openShop();
 const [left, right] = await Promise.all([

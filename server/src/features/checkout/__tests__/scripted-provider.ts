@@ -5,6 +5,7 @@ import type { Payment, PaymentProvider, RefundRequest } from '..';
 
 export type Fault = 'down' | 'silent' | 'garbled' | 'loses_replies';
 
+export const PAYMENT_PROVIDER = import.meta.filename;
 export const CALLBACK_HEADERS = { 'x-signature': 'genuine' };
 
 export const books = {
