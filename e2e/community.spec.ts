@@ -4,10 +4,9 @@ import type { Locator, Page } from '@playwright/test';
 import { sendMessage } from '../server/src/features/chat';
 import { listProduct, publishVideo, type Shop } from '../server/testing';
 import { expect, expectAccessible, test } from './support';
+import { button } from './support/locators';
 
 const messageBox = (page: Page): Locator => page.getByRole('textbox', { name: 'Message' });
-const button = (within: Page | Locator, name: string | RegExp): Locator =>
-  within.getByRole('button', { name, exact: true });
 
 async function write(page: Page, label: string, text: string): Promise<void> {
   await page.getByRole('textbox', { name: label }).fill(text);

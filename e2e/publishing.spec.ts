@@ -3,6 +3,7 @@ import { api } from '@bogosa/contract';
 import { listProduct } from '../server/testing';
 import { colourAt, frameOf, inkOf, openFixtures, type Fixtures } from '../server/testing/clips';
 import { expect, expectAccessible, test, type Page } from './support';
+import { button } from './support/locators';
 
 const RENDERED = { timeout: 90_000 };
 
@@ -16,8 +17,6 @@ test.beforeAll(async () => {
   ]);
 });
 test.afterAll(() => fixtures.remove());
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function importClips(page: Page, files: string[]) {
   const choosing = page.waitForEvent('filechooser');
