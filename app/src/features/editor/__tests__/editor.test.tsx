@@ -118,7 +118,7 @@ describe('the editor', () => {
     expect(screen.getByRole('button', { name: 'Play' })).toBeTruthy();
   });
 
-  test("subtitles are drafted or typed, and a failed draft shows the spec's message", async () => {
+  test('subtitles are drafted or typed, and a failed draft says to add them manually', async () => {
     saveDraft();
     fakeServer.on(api.draftSubtitles, () => refuse(409, 'cannot_draft', 'No'));
     await openEditor();
