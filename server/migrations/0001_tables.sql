@@ -110,8 +110,7 @@ CREATE TABLE "viewings" (
 	"user_id" uuid NOT NULL,
 	"video_id" uuid NOT NULL,
 	"seen_at" timestamp (3) with time zone,
-	"counted_at" timestamp (3) with time zone,
-	"watched_ms" integer DEFAULT 0 NOT NULL,
+	"counted_views" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"has_ever_liked" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "viewings_user_id_video_id_pk" PRIMARY KEY("user_id","video_id")
 );
