@@ -25,8 +25,10 @@ export interface VideoFacts {
 
 export type AcceptedEvent = Omit<DatedEvent, 'id'> & VideoFacts;
 
+/** A null field counts as left out: the sender would never learn that its event was dropped. */
 function readEvent(sent: unknown, now: Date): DatedEvent[] {
   try {
+    const given = Object.entries(sent ?? {}).filter(([, value]) => value !== null);
     const {
       id,
       type,
@@ -34,7 +36,7 @@ function readEvent(sent: unknown, now: Date): DatedEvent[] {
       productId,
       watchMs = 0,
       ageMs = 0,
-    } = validated(videoEventSchema, sent);
+    } = validated(videoEventSchema, Object.fromEntries(given));
     if (ageMs > limits.events.staleAfterMs) return [];
     return [
       {

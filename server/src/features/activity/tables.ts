@@ -5,6 +5,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -28,6 +29,12 @@ export const videoEvents = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.at)],
 );
 
+export interface CountedView {
+  atMs: number;
+  /** The watch time counted for it so far. */
+  watchedMs: number;
+}
+
 /** What one member has done with one video. */
 export const viewings = pgTable(
   'viewings',
@@ -35,10 +42,8 @@ export const viewings = pgTable(
     userId: uuid().notNull(),
     videoId: uuid().notNull(),
     seenAt: moment(),
-    /** The time of the last view that counted. */
-    countedAt: moment(),
-    /** The watch time counted for that view. */
-    watchedMs: integer().notNull().default(0),
+    /** Oldest first, as far back as an event that was made offline can still reach. */
+    countedViews: jsonb().$type<CountedView[]>().notNull().default([]),
     hasEverLiked: boolean().notNull().default(false),
   },
   (table) => [

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Tx } from '../../platform/db';
 import type { AcceptedEvent } from './accept';
 import type { Tally } from './roll-ups';
-import { viewings } from './tables';
+import { type CountedView, viewings } from './tables';
 
 type Viewing = typeof viewings.$inferSelect;
 
@@ -15,26 +15,33 @@ export interface Watching {
   firstLikes: AcceptedEvent[];
 }
 
-function isNewView({ countedAt }: Viewing, at: Date): boolean {
-  return !countedAt || at.getTime() - countedAt.getTime() >= limits.events.seenForMs;
+const { seenForMs, staleAfterMs } = limits.events;
+
+/** The counted view within 24 hours of that time; of two, the earlier. */
+function viewAround({ countedViews }: Viewing, at: Date): CountedView | undefined {
+  return countedViews.find(({ atMs }) => Math.abs(at.getTime() - atMs) < seenForMs);
 }
 
-/** Applies one event to the member's viewing of its video, and gives what it adds to the figures. */
-function apply(viewing: Viewing, event: AcceptedEvent): Tally[] {
-  const { videoId, creatorId, at } = event;
-  if (event.type === 'watch') {
-    if (!viewing.countedAt || isNewView(viewing, at)) return [];
-    const watchMs = Math.min(event.watchMs ?? 0, event.durationMs - viewing.watchedMs);
-    viewing.watchedMs += watchMs;
-    // On its view's day, so that a day's average is over that day's views.
-    return [{ videoId, creatorId, at: viewing.countedAt, watchMs }];
-  }
-
+/** Marks the video seen, and gives what the view adds to the figures. */
+function applyView(viewing: Viewing, { videoId, creatorId, at }: AcceptedEvent): Tally[] {
   if (!viewing.seenAt || at > viewing.seenAt) viewing.seenAt = at;
-  if (viewing.userId === creatorId || !isNewView(viewing, at)) return [];
-  viewing.countedAt = at;
-  viewing.watchedMs = 0;
+  if (viewing.userId === creatorId || viewAround(viewing, at)) return [];
+
+  const reachableSinceMs = at.getTime() - staleAfterMs - seenForMs;
+  viewing.countedViews = [...viewing.countedViews, { atMs: at.getTime(), watchedMs: 0 }]
+    .filter(({ atMs }) => atMs >= reachableSinceMs)
+    .sort((one, other) => one.atMs - other.atMs);
   return [{ videoId, creatorId, at, views: 1 }];
+}
+
+function applyWatch(viewing: Viewing, event: AcceptedEvent): Tally[] {
+  const { videoId, creatorId, at } = event;
+  const view = viewAround(viewing, at);
+  if (!view) return [];
+  const watchMs = Math.min(event.watchMs ?? 0, event.durationMs - view.watchedMs);
+  view.watchedMs += watchMs;
+  // On its view's day, so that a day's average is over that day's views.
+  return [{ videoId, creatorId, at: new Date(view.atMs), watchMs }];
 }
 
 const VIEWING_KEY = [viewings.userId, viewings.videoId];
@@ -55,8 +62,7 @@ async function saveViewings(tx: Tx, changed: Viewing[]): Promise<void> {
       target: VIEWING_KEY,
       set: {
         seenAt: sql`excluded.seen_at`,
-        countedAt: sql`excluded.counted_at`,
-        watchedMs: sql`excluded.watched_ms`,
+        countedViews: sql`excluded.counted_views`,
         hasEverLiked: sql`excluded.has_ever_liked`,
       },
     });
@@ -77,12 +83,17 @@ export async function recordWatching(
     events.map((event) => event.videoId),
   );
   for (const viewing of locked) {
-    for (const event of events.filter(({ videoId }) => videoId === viewing.videoId)) {
-      watching.tallies.push(...apply(viewing, event));
+    const ofVideo = events.filter(({ videoId }) => videoId === viewing.videoId);
+    for (const event of ofVideo.filter(({ type }) => type !== 'watch')) {
+      watching.tallies.push(...applyView(viewing, event));
       if (event.type === 'like' && !viewing.hasEverLiked) {
         viewing.hasEverLiked = true;
         watching.firstLikes.push(event);
       }
+    }
+    // After the views, so that watch time finds its view wherever it stands in the batch.
+    for (const event of ofVideo.filter(({ type }) => type === 'watch')) {
+      watching.tallies.push(...applyWatch(viewing, event));
     }
   }
   await saveViewings(tx, locked);

@@ -62,6 +62,30 @@ describe('views', () => {
     expect(await today()).toMatchObject({ views: 1, avgWatchMs: video.durationSec * 1000 });
   });
 
+  test('views that arrive late count on their own days, each with its own watch time', async () => {
+    await view();
+    await sendEvents(
+      shopper,
+      { type: 'watch', videoId, watchMs: 1500, ageMs: 3 * DAY_MS },
+      { type: 'view', videoId, ageMs: 3 * DAY_MS },
+    );
+    await view(shopper, 3 * DAY_MS + HOUR_MS);
+    await view(shopper, HOUR_MS);
+    expect((await days()).map(({ views }) => views)).toEqual([0, 0, 0, 1, 0, 0, 1]);
+    expect((await days()).map(({ avgWatchMs }) => avgWatchMs)).toEqual([0, 0, 0, 1500, 0, 0, 0]);
+  });
+
+  test('a null field counts as left out', async () => {
+    await sendEvents(shopper, {
+      type: 'view',
+      videoId,
+      productId: null,
+      watchMs: null,
+      ageMs: null,
+    });
+    expect((await card()).viewCount).toBe(1);
+  });
+
   test('an age dates an event earlier, never later, and a stale one is dropped', async () => {
     await view(shopper, DAY_MS);
     await view(await shop.member(), -2 * DAY_MS);
