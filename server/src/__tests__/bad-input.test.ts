@@ -98,6 +98,17 @@ describe('input generated from the schemas', () => {
   });
 });
 
+test('an empty query value is the same as none', async () => {
+  const member = (await shop.member()).at(url);
+  const query = { q: '', sellerId: '', cursor: '' };
+  expect(await member.call(api.listProducts, { query })).toEqual(
+    await member.call(api.listProducts),
+  );
+  expect(await member.refusal(api.listComments, { query: { videoId: '' } })).toMatchObject({
+    status: 400,
+  });
+});
+
 describe('ids in a path', () => {
   test.each(callsWith((call) => call.path.includes(':id')))('%s', async (name) => {
     const { send } = await setUp(name);

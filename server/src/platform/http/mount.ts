@@ -29,12 +29,17 @@ function readParams(request: Request): Record<string, string> {
   );
 }
 
+/** An empty value, as in `?cursor=`, is the same as none. */
+function readQuery(request: Request): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''));
+}
+
 function answer({ endpoint, handle }: Route): RequestHandler {
   return async (request, response) => {
     const call = {
       [endpoint.access === 'operator' ? 'operatorId' : 'memberId']: response.locals.callerId,
       params: readParams(request),
-      query: endpoint.query && validated(endpoint.query, { ...request.query }),
+      query: endpoint.query && validated(endpoint.query, readQuery(request)),
       body: endpoint.body && validated(endpoint.body, request.body ?? {}),
       idempotencyKey: readIdempotencyKey(endpoint, request),
       request,
