@@ -7,7 +7,7 @@ import { seedPreferenceItems } from './preference-items';
 import { accountRoutes } from './routes';
 import { forgetExpiredSessions } from './sessions';
 
-export { createAccessCheck } from './access';
+export { createAccessCheck, holdAccount } from './access';
 export { eraseAccountOf } from './erase';
 export {
   findOrCreateMember,

@@ -6,6 +6,7 @@ import { type Db, onlyRow, searchKey, THIS_TRANSACTION, type Tx } from '../../pl
 import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
+import { holdAccount } from '../accounts';
 import { claimMedia } from '../media';
 import { productNotFound, readProduct } from './reading';
 import { products, stockMoves } from './tables';
@@ -21,6 +22,7 @@ export function createProduct(
   const now = ctx.clock.now();
   const requestHash = idempotencyKey && digestOf([idempotencyKey, given]);
   return ctx.transaction(async (tx) => {
+    await holdAccount(tx, sellerId);
     await claimMedia(tx, { ownerId: sellerId, ids: given.imageIds, kind: 'image', now });
     const { id } = onlyRow(
       await tx

@@ -11,6 +11,7 @@ import type { Context } from '../../platform/context';
 import { type Db, lockByName } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
+import { holdAccount } from '../accounts';
 import { imageUrl, isKept } from './claim';
 import { convertPhoto, PHOTO_TYPES } from './photo';
 import { probeClip } from './probe';
@@ -60,6 +61,7 @@ async function keep(ctx: Context, ownerId: string, file: string, media: NewMedia
   const expiresAt = later(createdAt, limits.upload.unusedForMs);
   // The row comes first: should the move fail, the clean-up still finds everything.
   await ctx.transaction(async (tx) => {
+    await holdAccount(tx, ownerId);
     await lockByName(tx, `uploads ${ownerId}`);
     if (bytes > (await roomLeft(ctx, tx, ownerId))) throw quotaFull();
     await tx.insert(mediaFiles).values({ ...media, id, ownerId, bytes, createdAt, expiresAt });

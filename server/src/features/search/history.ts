@@ -3,6 +3,7 @@ import { and, desc, eq, notInArray } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db';
+import { holdAccount } from '../accounts';
 import { searchQueries } from './tables';
 
 export async function readHistory(db: Db, userId: string): Promise<{ text: string; at: string }[]> {
@@ -16,17 +17,19 @@ export async function readHistory(db: Db, userId: string): Promise<{ text: strin
 }
 
 /** A repeated search moves to the top, and only as many are kept as are shown. */
-export async function addToHistory(ctx: Context, userId: string, text: string): Promise<void> {
-  const { db } = ctx;
+export function addToHistory(ctx: Context, userId: string, text: string): Promise<void> {
   const at = ctx.clock.now();
-  await db
-    .insert(searchQueries)
-    .values({ userId, text, at })
-    .onConflictDoUpdate({ target: [searchQueries.userId, searchQueries.text], set: { at } });
-  const kept = (await readHistory(db, userId)).map((query) => query.text);
-  await db
-    .delete(searchQueries)
-    .where(and(eq(searchQueries.userId, userId), notInArray(searchQueries.text, kept)));
+  return ctx.transaction(async (tx) => {
+    await holdAccount(tx, userId);
+    await tx
+      .insert(searchQueries)
+      .values({ userId, text, at })
+      .onConflictDoUpdate({ target: [searchQueries.userId, searchQueries.text], set: { at } });
+    const kept = (await readHistory(tx, userId)).map((query) => query.text);
+    await tx
+      .delete(searchQueries)
+      .where(and(eq(searchQueries.userId, userId), notInArray(searchQueries.text, kept)));
+  });
 }
 
 export async function eraseSearchesOf(db: Db, userId: string): Promise<void> {

@@ -9,6 +9,7 @@ import { lockByName, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
+import { holdAccount } from '../accounts';
 import { claimMedia, withScratchFolder } from '../media';
 import { type CheckedEdit, checkEdit, clipIdsOf } from './edits';
 import { keepVideoFiles } from './files';
@@ -80,6 +81,7 @@ export function createVideo(
   const { edit, coverMs = 0, ...details } = request;
   const requestHash = digestOf(request);
   return ctx.transaction(async (tx) => {
+    await holdAccount(tx, creatorId);
     const repeat = requestKey && (await findRepeat(tx, creatorId, requestKey, requestHash));
     if (repeat) return repeat;
     const checked = await checkEdit(ctx, tx, creatorId, edit);

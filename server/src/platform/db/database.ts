@@ -1,12 +1,16 @@
-import type { Log } from '../log';
+import { describeError, type Log } from '../log';
 import { paths } from '../paths';
 import type { Settings } from '../settings';
+import { isDeadlock } from './errors';
 import { openPostgres } from './postgres';
 import type { Driver, Tx } from './types';
 
 export interface Database extends Pick<Driver, 'db' | 'pool' | 'exclusively' | 'close'> {
+  /** The work may run again after a deadlock, so whatever else it does belongs in `afterCommit`. */
   transaction: <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
 }
+
+const DEADLOCK_RETRIES = 2;
 
 async function openDriver(settings: Settings, log: Log): Promise<Driver> {
   if (settings.databaseUrl) {
@@ -21,16 +25,25 @@ async function openDriver(settings: Settings, log: Log): Promise<Driver> {
 export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
   const driver = await openDriver(settings, log);
   await driver.exclusively(() => driver.migrate(paths.migrations));
-  return {
-    ...driver,
-    async transaction(work) {
-      const effects: (() => void)[] = [];
-      const afterCommit = (effect: () => void): void => void effects.push(effect);
-      const result = await driver.transact((session) =>
-        work(Object.assign(session, { afterCommit })),
-      );
-      for (const effect of effects) effect();
-      return result;
-    },
-  };
+
+  async function transaction<T>(
+    work: (tx: Tx) => Promise<T>,
+    retriesLeft = DEADLOCK_RETRIES,
+  ): Promise<T> {
+    const effects: (() => void)[] = [];
+    const afterCommit = (effect: () => void): void => void effects.push(effect);
+    let result: T;
+    try {
+      result = await driver.transact((session) => work(Object.assign(session, { afterCommit })));
+    } catch (error) {
+      // Delete account writes to nearly every table, so no one order of locks can suit it.
+      if (!isDeadlock(error) || retriesLeft === 0) throw error;
+      log.warn('Transaction repeated', { error: describeError(error) });
+      return transaction(work, retriesLeft - 1);
+    }
+    for (const effect of effects) effect();
+    return result;
+  }
+
+  return { ...driver, transaction };
 }

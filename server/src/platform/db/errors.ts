@@ -24,3 +24,8 @@ export function isDatabaseAway(error: unknown): boolean {
     )
   );
 }
+
+/** The database undid this transaction so that another could go on. */
+export function isDeadlock(error: unknown): boolean {
+  return unwrap(error).code === '40P01';
+}

@@ -1,11 +1,15 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import path from 'node:path';
 
 import { api } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 
 import {
   ADDRESS,
   buy,
+  isPostgres,
   listProduct,
   openShop,
   placeOrder,
@@ -16,6 +20,8 @@ import {
 } from '../../../../testing';
 import { paths } from '../../../platform/paths';
 import { runAudit } from '../../audit';
+import { postComment } from '../../comments';
+import { addPhoto } from '../../media';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -143,3 +149,58 @@ test('unpaid earnings are forfeited only when the creator says so', async () => 
   await creator.call(api.deleteAccount, { query: { forfeitEarnings: true } });
   expect(await runAudit(shop.context.db)).toEqual([]);
 });
+
+test('a request that was under way leaves nothing behind', async () => {
+  const member = await shop.creator();
+  await member.call(api.setUpSeller, { body: { shopName: 'Closing down' } });
+  const video = await publishVideo(shop, await shop.creator());
+  async function begin({ method, path: address }) {
+    const headers = {
+      Authorization: `Bearer ${member.token()}`,
+      'Content-Type': 'application/json',
+      Expect: '100-continue',
+    };
+    const sending = request(shop.url + address, { method, headers });
+    const answered = once(sending, 'response');
+    await once(sending, 'continue');
+    return async (body) => {
+      sending.end(JSON.stringify(body));
+      return (await answered)[0].resume().statusCode;
+    };
+  }
+  const [list, saveAccount] = [await begin(api.createProduct), await begin(api.savePayoutAccount)];
+  const saveSearch = await begin(api.saveSearch);
+
+  await member.call(api.deleteAccount);
+
+  const text = 'too late';
+  const product = { title: text, description: '', priceKrw: 1000, stock: 1 };
+  expect(await list({ ...product, imageIds: [], options: [], preferenceItemIds: [] })).toBe(401);
+  expect(await saveAccount({ bankName: text, accountNumber: '12345678', holderName: text })).toBe(
+    401,
+  );
+  expect(await saveSearch({ text })).toBe(401);
+  const photo = path.join(paths.demoMedia, 'avatars', 'glow_diary.jpg');
+  await expect(addPhoto(shop.context, member.id, photo)).rejects.toMatchObject({ status: 401 });
+  await expect(
+    postComment(shop.context, member.id, { videoId: video.id, text }),
+  ).rejects.toMatchObject({ status: 401 });
+  expect(await tablesHolding([text])).toEqual([]);
+});
+
+test.runIf(isPostgres)(
+  'transactions that deadlock both commit, with their effects once',
+  async () => {
+    const [effects, holding] = [[], new Set()];
+    const cross = (first, second) =>
+      shop.context.transaction(async (tx) => {
+        tx.afterCommit(() => effects.push(first));
+        await tx.execute(sql`select pg_advisory_xact_lock(${first})`);
+        holding.add(first);
+        await expect.poll(() => holding.size).toBe(2);
+        await tx.execute(sql`select pg_advisory_xact_lock(${second})`);
+      });
+    await Promise.all([cross(11, 12), cross(12, 11)]);
+    expect(effects.sort()).toEqual([11, 12]);
+  },
+);
