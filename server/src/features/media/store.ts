@@ -41,13 +41,14 @@ export async function withScratchFolder<Result>(
   }
 }
 
-/** Clears what a killed process left behind. File times are the machine's, so its clock decides. */
+/** Clears what a killed process left behind. Ages are by the disk's clock, which dated the folders. */
 export async function clearAbandonedScratch(settings: Settings): Promise<void> {
+  const { mtimeMs: diskNowMs } = await withScratchFolder(settings, (folder) => stat(folder));
   const root = await openScratchRoot(settings);
   for (const name of await readdir(root)) {
     const folder = path.join(root, name);
     const found = await stat(folder).catch(() => undefined);
-    if (found && found.mtimeMs < Date.now() - DAY_MS) {
+    if (found && found.mtimeMs < diskNowMs - DAY_MS) {
       await rm(folder, { recursive: true, force: true });
     }
   }

@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs';
-import { appendFile, readdir, readFile, writeFile } from 'node:fs/promises';
+import { appendFile, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 
 import { api, DAY_MS, MEGABYTE } from '@bogosa/contract';
 import sharp from 'sharp';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { listProduct, openShop } from '../../../../testing';
 import { ffmpeg, openFixtures } from '../../../../testing/clips';
-import { eraseMediaOf, storedPath } from '..';
+import { eraseMediaOf, storedPath, withScratchFolder } from '..';
+import { clearAbandonedScratch } from '../store';
 
 const [shop, fixtures] = await Promise.all([
   openShop({ env: { RENDER_WORKERS: '0', MAX_UPLOAD_MB: '2', MEMBER_QUOTA_MB: '3' } }),
@@ -151,5 +152,20 @@ describe('limits and clean-up', () => {
     expect(await statusOf(used.url)).toBe(404);
     await shop.sweep();
     expect(onDisk()).toEqual([false, false]);
+  });
+});
+
+test('work in progress outlasts a jump of the clock, and abandoned work does not', async () => {
+  const { settings } = shop.context;
+  const realNow = Date.now();
+  const jumped = vi.spyOn(Date, 'now').mockReturnValue(realNow + 7 * DAY_MS);
+  onTestFinished(() => jumped.mockRestore());
+  await withScratchFolder(settings, async (folder) => {
+    await clearAbandonedScratch(settings);
+    expect(existsSync(folder)).toBe(true);
+    const longAgo = new Date(realNow - 2 * DAY_MS);
+    await utimes(folder, longAgo, longAgo);
+    await clearAbandonedScratch(settings);
+    expect(existsSync(folder)).toBe(false);
   });
 });
