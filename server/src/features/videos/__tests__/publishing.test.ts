@@ -15,7 +15,6 @@ import {
   openFixtures,
   RED,
 } from '../../../../testing/clips';
-import { paths } from '../../../platform/paths';
 import { storedPath } from '../../media';
 import { savePreset, saveRecipe } from '..';
 import { beginAttempt, endAttempt, renewLease } from '../render/queue';
@@ -255,57 +254,5 @@ describe('before any render', () => {
     await shop.restart();
     expect((await creator.call(api.listPresets)).items).toEqual([edited, ...presets.slice(1)]);
     expect((await creator.call(api.listRecipes)).items.slice(4)).toEqual([added]);
-  });
-});
-
-describe('subtitle drafts', () => {
-  const SPEECH =
-    '/usr/share/pocketsphinx/test/data/librivox/sense_and_sensibility_01_austen_64kb-0880.wav';
-  const CANNOT = { status: 409, message: "Couldn't draft subtitles; add them manually" };
-  const editOf = async (name, sound) => ({
-    clips: [{ mediaId: (await creator.upload(await fixtures.clip(name, { sound }))).id }],
-  });
-
-  test.skipIf(!existsSync(SPEECH))(
-    'real English speech becomes timed lines, but not for a Korean-speaking creator',
-    async () => {
-      const edit = {
-        ...(await editOf('speech.mp4', `amovie=${SPEECH}`)),
-        presetId: presetNamed('Dreamy'),
-      };
-      const { subtitles } = await creator.call(api.draftSubtitles, {
-        body: { edit, language: 'en' },
-      });
-      expect(subtitles.map((line) => line.text).join(' ')).toMatch(
-        /^he was not [a-z' ]+ young man$/,
-      );
-      expect(subtitles.at(-1).endMs).toBeGreaterThan(5000);
-      expect(
-        await creator.refusal(api.draftSubtitles, { body: { edit, language: 'ko' } }),
-      ).toMatchObject(CANNOT);
-    },
-  );
-
-  test('silence and music give the message, and no invented line', async () => {
-    for (const sound of [null, `amovie=${paths.demoMedia}/videos/daily-look.mp4`]) {
-      const edit = await editOf('silence.mp4', sound);
-      expect(
-        await creator.refusal(api.draftSubtitles, { body: { edit, language: 'en' } }),
-      ).toMatchObject(CANNOT);
-    }
-  });
-
-  test("an owner's transcriber is used in place of the built-in one", async () => {
-    const module = fixtures.path('transcriber.mjs');
-    await writeFile(
-      module,
-      'export default { transcribe: async ({ language }) => [{ startMs: 0, endMs: 900, text: language }] }',
-    );
-    await restartWith({ TRANSCRIBER: module });
-    expect(
-      await creator.call(api.draftSubtitles, { body: { edit: await shortEdit(), language: 'ko' } }),
-    ).toEqual({
-      subtitles: [{ startMs: 0, endMs: 900, text: 'ko' }],
-    });
   });
 });

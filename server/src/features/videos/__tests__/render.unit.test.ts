@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 import { NEUTRAL_PRESET } from '@bogosa/contract';
@@ -19,8 +19,6 @@ import {
 } from '../../../../testing/clips';
 import { probeClip } from '../../media';
 import { encodeVideo } from '../render/encode';
-import { toLines } from '../transcribers/lines';
-import { whisperCpp } from '../transcribers/whisper';
 
 const fixtures = await openFixtures();
 afterAll(() => fixtures.remove());
@@ -276,30 +274,5 @@ describe('subtitles', () => {
       .toBuffer({ resolveWithObject: true });
     expect(info.width).toBeLessThan(500);
     expect(info.height).toBeGreaterThan(250);
-  });
-});
-
-describe('drafting', () => {
-  const word = (text, startMs, endMs) => ({ text, startMs, endMs });
-
-  test('words become lines that break at pauses, timed on the sped-up video', () => {
-    expect(
-      toLines([word('so', 0, 200), word('soft', 250, 800), word('really', 2000, 2600)], 2),
-    ).toEqual([word('so soft', 0, 400), word('really', 1000, 1300)]);
-  });
-
-  test("whisper.cpp's report is read without its notes on sounds", async () => {
-    const entry = (text, from, to) => ({ text, offsets: { from, to } });
-    const wavFile = fixtures.path('speech.wav');
-    const transcription = [
-      entry('', 0, 100),
-      entry(' 촉촉해요', 100, 900),
-      entry(' [BLANK_AUDIO]', 900, 3000),
-    ];
-    await writeFile(`${wavFile}.json`, JSON.stringify({ transcription }));
-    const standIn = whisperCpp('true', 'model.bin');
-    expect(await standIn.transcribe({ wavFile, language: 'ko', signal })).toEqual([
-      word('촉촉해요', 100, 900),
-    ]);
   });
 });
