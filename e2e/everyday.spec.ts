@@ -82,6 +82,15 @@ test('a photo of a type unknown to the browser is taken, and a reload asks befor
   await expect(field(page, 'Title')).toHaveValue('Mug');
 });
 
+test('a seller messages the buyer from the order', async ({ shop, openApp }) => {
+  const [seller, buyer] = [await shop.seller(), await shop.creator('first_buyer')];
+  const order = await buy(buyer, await listProduct(seller));
+  const page = await openApp(seller, `orders/${order.id}`);
+  await button(page, 'Message buyer').click();
+  await expect(page).toHaveURL(/conversations/);
+  await expect(shown(page, /first_buyer/).first()).toBeVisible();
+});
+
 test("another seller's product opens no form", async ({ shop, openApp }) => {
   const { id } = await listProduct(await shop.seller());
   const page = await openApp(await shop.seller(), `seller/product/${id}`);

@@ -56,7 +56,7 @@ export function Button({
       {...rest}
     >
       {loading ? (
-        <ActivityIndicator color={colors[contentTone]} />
+        <ActivityIndicator aria-hidden color={colors[contentTone]} />
       ) : (
         icon && <Icon name={icon} size={compact ? 18 : 20} tone={contentTone} />
       )}
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   compact: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: space.md, gap: 6 },
   grow: { flex: 1 },
   busy: { opacity: 0.8 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, userSelect: 'none' },
 });

@@ -90,7 +90,7 @@ export const messages = defineMessages({
     orders: '주문 내역',
     drafts: '임시 저장',
     studio: '스튜디오',
-    sellerSetup: '판매자 설정',
+    sellerSetup: '판매자 등록',
     sellerHub: '판매자 센터',
     becomeCreator: '크리에이터 되기',
     creatorPitch: (percent) => `영상에 상품을 태그하면 판매 금액의 ${percent}%를 받아요.`,

@@ -56,7 +56,6 @@ export function AddressCard({ form, remembered }: AddressCardProps): ReactElemen
         control={control}
         name="phone"
         label={text.phone}
-        placeholder={text.examples.phone}
         inputMode="tel"
         autoComplete="tel"
         {...leadsTo('postcode')}

@@ -2,8 +2,8 @@ import type { FeedTab, Video } from '@bogosa/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useIsRestoring, useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useHasLasted } from '@/components';
 import { indexOf, nextCursorOf, placeAt, videosOf, type Place } from '../logic/ranking';
-import { useHasLasted } from './useHasLasted';
 import { startOver, useNextPage, useRanking } from './useRanking';
 
 export interface Feed {

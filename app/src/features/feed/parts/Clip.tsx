@@ -1,12 +1,11 @@
 import { VideoView } from 'expo-video';
 import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Picture } from '@/components';
+import { Picture, useHasLasted } from '@/components';
 import { radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages, useTheme } from '@/context';
 import type { OpenClip } from '@/services/videoCache';
 import { useClipPlayer } from '../hooks/useClipPlayer';
-import { useHasLasted } from '../hooks/useHasLasted';
 import { useOpenClip } from '../hooks/useOpenClip';
 import type { Playback } from '../hooks/usePlayback';
 

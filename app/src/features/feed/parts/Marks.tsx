@@ -1,13 +1,12 @@
 import type { Video } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Icon, MediaTag, Row, Text, Touchable } from '@/components';
+import { Button, Icon, MediaTag, Row, Text, Touchable, useHasLasted } from '@/components';
 import { radius, space, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
 import { useOwnVideo } from '@/features/editor';
 import { useAppNavigation } from '@/navigation';
 import { serverNow } from '@/services/api';
-import { useHasLasted } from '../hooks/useHasLasted';
 import { messages } from '../messages';
 
 /** What sets a video apart: an open premiere, or a narrower audience than everyone. */

@@ -30,7 +30,7 @@ export function OrderCard({ order, kind }: OrderCardProps): ReactElement {
           <StatusTag status={order.status} />
           <Column grow>
             <Text variant="caption" tone="muted" align="right" numberOfLines={1}>
-              {[party, formats.day(order.createdAt)].filter(Boolean).join(' · ')}
+              {[formats.day(order.createdAt), party].filter(Boolean).join(' · ')}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={16} tone="muted" />

@@ -9,6 +9,7 @@ import { useOnline } from '@/services/online';
 import { useShipForm } from '../hooks/useShipForm';
 import { messages } from '../messages';
 import { BuyerActions } from './BuyerActions';
+import { MessageButton } from './MessageButton';
 import { AddressSection, ItemsSection, OrderHeading } from './OrderSections';
 
 /** A paid order as its seller sees it. */
@@ -20,6 +21,7 @@ export function OrderToShip({ order }: { order: Order }): ReactElement {
   return (
     <Screen
       title={text.order}
+      actions={<MessageButton order={order} />}
       footer={
         <Button label={text.markShipped} disabled={!isOnline} loading={isSaving} onPress={submit} />
       }

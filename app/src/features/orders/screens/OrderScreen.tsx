@@ -6,6 +6,7 @@ import { useMe } from '@/services/session';
 import { useOrder } from '../hooks/useOrder';
 import { messages } from '../messages';
 import { BuyerActions, OPEN_STATUSES } from '../parts/BuyerActions';
+import { MessageButton } from '../parts/MessageButton';
 import {
   AddressSection,
   ItemsSection,
@@ -31,6 +32,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
   return (
     <Screen
       title={text.order}
+      actions={<MessageButton order={order} />}
       onRefresh={query.refetch}
       footer={isMineToMove && <BuyerActions order={order} />}
     >

@@ -23,11 +23,11 @@ export function Offer({ product, isHeld }: { product: Product; isHeld: boolean }
   const isOnSale = product.status === 'active';
   return (
     <Column gap="sm">
-      <Text role="heading" variant="section">
-        {product.title}
-      </Text>
       <Text variant="figure" tone={isOnSale ? 'price' : 'muted'}>
         {formatWon(product.priceKrw)}
+      </Text>
+      <Text role="heading" variant="section">
+        {product.title}
       </Text>
       <Row wrap gap="xs">
         <Tag {...useStockTag(product, isHeld)} />
