@@ -81,7 +81,7 @@ export const messages = defineMessages({
   ko: {
     studio: '스튜디오',
     creatorsOnly: '스튜디오는 크리에이터의 공간이에요',
-    creatorsOnlyHint: `누구나 될 수 있어요. 영상으로 팔린 금액의 ${COMMISSION_PERCENT}%를 받아요.`,
+    creatorsOnlyHint: `누구나 될 수 있어요.\n영상으로 팔린 금액의 ${COMMISSION_PERCENT}%를 받아요.`,
     becomeCreator: '크리에이터 되기',
     live: '실시간',
     polling: (seconds) => `${seconds}초마다 확인 중`,

@@ -18,7 +18,7 @@ export const messages = defineMessages({
   },
   ko: {
     title: '상품',
-    hint: `시청자가 영상 속 상품을 눌러 구매하면 판매 금액의 ${COMMISSION_PERCENT}%를 받아요.`,
+    hint: `시청자가 영상 속 상품을 눌러 구매하면 판매 금액의 ${COMMISSION_PERCENT}%\u2060를 받아요.`,
     add: '상품 태그하기',
     search: '상품 검색',
     remove: (title) => `${title} 태그 지우기`,

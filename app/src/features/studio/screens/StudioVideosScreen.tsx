@@ -1,11 +1,14 @@
 import { api, VIDEO_SORTS, type VideoSort } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipRow, PagedList } from '@/components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, PagedList } from '@/components';
+import { space } from '@/constants';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiList } from '@/services/api';
 import { usePolling } from '../hooks/useFreshness';
 import { usePeriod } from '../hooks/useStudio';
+import { METRIC_LOOKS } from '../looks';
 import { messages } from '../messages';
 import { ListHeader } from '../parts/ListHeader';
 import { PeriodPicker } from '../parts/PeriodPicker';
@@ -21,17 +24,25 @@ export function StudioVideosScreen({ navigation }: ScreenProps<'StudioVideos'>):
   const header = (
     <ListHeader>
       <PeriodPicker value={days} onChange={setDays} />
-      <ChipRow role="radiogroup" aria-label={text.sortBy}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={text.sortBy}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.sorts}
+      >
         {VIDEO_SORTS.map((option) => (
           <Chip
             key={option}
             role="radio"
+            icon={option === 'newest' ? 'calendar' : METRIC_LOOKS[option].icon}
             label={option === 'newest' ? text.newest : text.metrics[option]}
             selected={option === sort}
             onPress={() => setSort(option)}
           />
         ))}
-      </ChipRow>
+      </ScrollView>
     </ListHeader>
   );
 
@@ -51,3 +62,8 @@ export function StudioVideosScreen({ navigation }: ScreenProps<'StudioVideos'>):
     </StudioFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.lg, marginVertical: -space.xs },
+  sorts: { gap: space.sm, paddingHorizontal: space.lg },
+});
