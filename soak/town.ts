@@ -10,13 +10,13 @@ import type { Storage } from '../server/testing/storage';
 const TOKEN_MS = 60 * DAY_MS;
 const STOCKS = [10, ...Array<number>(11).fill(100_000)];
 
-export interface Member {
+interface Member {
   id: string;
   token: string;
 }
 
 /** A product, and the one video that tags it. */
-export interface Stall {
+interface Stall {
   product: Product;
   videoId: string;
   creatorId: string;

@@ -6,7 +6,7 @@ import type { OutsideProvider } from './provider';
 import type { Town } from './town';
 
 /** What the servers have acknowledged, all of which must be there at the end. */
-export interface Acknowledged {
+interface Acknowledged {
   taps: number;
   checkouts: Checkout[];
   statuses: { orderId: string; status: OrderStatus }[];

@@ -8,7 +8,7 @@ export const RED = [0xd0, 0x30, 0x30];
 export const BLUE = [0x30, 0x30, 0xd0];
 export const BLACK = [0, 0, 0];
 
-export interface ClipRecipe {
+interface ClipRecipe {
   seconds?: number;
   size?: string;
   /** Filters applied to a picture that is red above blue. */

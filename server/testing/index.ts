@@ -1,7 +1,7 @@
 export * from './chat';
 export * from '../src/platform/http/client';
 export * from './goods';
-export type { TestMember, TestSocket } from './members';
+export type { TestMember } from './members';
 export * from './operator';
 export * from './shop';
 export * from './events';

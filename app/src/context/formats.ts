@@ -54,7 +54,7 @@ function formatsFor(language: Language, { patterns, units }: Conventions): Forma
   };
 }
 
-export const formats: Record<Language, Formats> = {
+const formats: Record<Language, Formats> = {
   en: formatsFor('en', {
     patterns: {
       date: 'MMM D, YYYY',

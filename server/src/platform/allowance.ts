@@ -27,7 +27,7 @@ const recordUse = preparedSql<
 });
 
 /** Takes one use and gives 0, or takes nothing and gives the milliseconds to wait. */
-export async function tryAllowance(db: Db, now: Date, allowance: Allowance): Promise<number> {
+async function tryAllowance(db: Db, now: Date, allowance: Allowance): Promise<number> {
   const { key, limit, windowMs } = allowance;
   const nowMs = now.getTime();
   const sinceMs = nowMs - windowMs;

@@ -21,7 +21,7 @@ interface SocketData {
   memberId: string;
 }
 
-export type SocketServer = Server<ClientEvents, ServerEvents, ProcessEvents, SocketData>;
+type SocketServer = Server<ClientEvents, ServerEvents, ProcessEvents, SocketData>;
 export type MemberSocket = Socket<ClientEvents, ServerEvents, ProcessEvents, SocketData>;
 
 export interface Realtime {

@@ -5,7 +5,7 @@ import type { Clock } from './clock';
 import type { Secrets } from './secrets';
 
 /** Each audience has its own key, so a member's token opens nothing of an operator's. */
-export type Audience = 'member' | 'operator';
+type Audience = 'member' | 'operator';
 
 export interface Claims {
   subject: string;

@@ -16,7 +16,7 @@ const LIVE_MESSAGES_KEPT = 300;
 /** After a longer absence, the thread starts again from its newest messages. */
 const CATCH_UP_PAGES = 5;
 
-export function newestSeq({ messages }: Thread): number {
+function newestSeq({ messages }: Thread): number {
   return messages[0]?.seq ?? 0;
 }
 

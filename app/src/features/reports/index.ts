@@ -1,2 +1,1 @@
 export { ReportSheet } from './ReportSheet';
-export type { Reported } from './hideReported';

@@ -8,8 +8,6 @@ import { onSignOut, useSession } from '@/services/session';
 import { EventQueue, type Happening } from './EventQueue';
 import { eventStoreOf } from './eventStore';
 
-export type { Happening };
-
 const DELIVERY_INTERVAL_MS = 2 * SECOND_MS;
 
 let queue: EventQueue | undefined;

@@ -6,6 +6,5 @@ export {
   updateMe,
   useMe,
   useSession,
-  type Me,
 } from './store';
 export { forgetSession, getAccessToken, withAccessToken } from './tokens';

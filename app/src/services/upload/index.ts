@@ -3,7 +3,7 @@ import { withAccessToken } from '@/services/session';
 import { transfer } from './transfer';
 import type { LocalFile, UploadOptions } from './types';
 
-export type { LocalFile, UploadOptions };
+export type { LocalFile };
 
 export function uploadMedia(file: LocalFile, options: UploadOptions = {}): Promise<Media> {
   return withAccessToken((token) => transfer(file, options, token));

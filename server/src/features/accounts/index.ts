@@ -16,17 +16,11 @@ export {
   setAvatarUrl,
   userSummaryColumns,
 } from './members';
-export { listPreferenceItems, updatePreferenceItem } from './preference-items';
+export { updatePreferenceItem } from './preference-items';
 export { learnFrom } from './preferences';
-export {
-  hideFromMember,
-  isBlockedEitherWay,
-  isFollowing,
-  isHiddenFrom,
-  isShownTo,
-} from './relations';
+export { hideFromMember, isFollowing, isHiddenFrom, isShownTo } from './relations';
 export { issueAccessToken, startSession } from './sessions';
-export { blocks, follows, hiddenItems, preferenceItems, userPreferences, users } from './tables';
+export { blocks, hiddenItems, users } from './tables';
 
 export const accounts: Feature = async (ctx) => {
   await seedPreferenceItems(ctx.db);

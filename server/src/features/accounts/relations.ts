@@ -34,10 +34,6 @@ export function isShownTo(memberId: Id, targetId: Id, authorId: Id): SQL {
 const isBlock = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 
-export async function isBlockedEitherWay(db: Db, oneId: string, otherId: string): Promise<boolean> {
-  return (await db.$count(blocks, or(isBlock(oneId, otherId), isBlock(otherId, oneId)))) > 0;
-}
-
 export async function readProfile(db: Db, viewerId: string, id: string): Promise<Profile> {
   const user = await requireMember(db, id);
   const [relation] = await db

@@ -16,7 +16,7 @@ export interface DatedEvent {
   at: Date;
 }
 
-export interface VideoFacts {
+interface VideoFacts {
   creatorId: string;
   durationMs: number;
   /** The preference items of the tapped product, or for a like, of all the video's products. */

@@ -5,7 +5,7 @@ import { type Difference, differencesIn } from './check';
 import { earningChecks, payoutChecks } from './earning-checks';
 import { orderChecks, stockChecks, testPaymentChecks } from './order-checks';
 
-export { describeDifference, type Difference } from './check';
+export { describeDifference } from './check';
 
 const CHECKS = [stockChecks, orderChecks, testPaymentChecks, earningChecks, payoutChecks].flat();
 

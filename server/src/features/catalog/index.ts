@@ -7,7 +7,6 @@ export {
   productSummaryColumns,
   productSummaryJson,
   type ProductSummaryRow,
-  readProduct,
   summarizeProduct,
 } from './reading';
 export { eraseProductsOf, hideProductAsOperator } from './selling';

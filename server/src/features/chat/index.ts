@@ -3,12 +3,10 @@ import { screenLiveRooms } from './live-rooms';
 import { chatRoutes } from './routes';
 import { createChatListener } from './sockets';
 
-export { startConversation } from './conversations';
 export { requireVisibleMessage } from './history';
-export { startPremiere } from './premieres';
 export { eraseMessagesOf, removeMessage } from './removal';
 export { sendMessage } from './sending';
-export { conversations, messages } from './tables';
+export { messages } from './tables';
 
 export const chat: Feature = (ctx) => {
   screenLiveRooms(ctx);

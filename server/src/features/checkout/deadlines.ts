@@ -11,7 +11,7 @@ import { describeError } from '../../platform/log';
 export const BATCH_SIZE = 16;
 
 /** Outlasts a call to the provider. If the claimant dies, the row is simply due again after it. */
-export const CLAIM_MS = limits.checkout.providerMs + 5 * SECOND_MS;
+const CLAIM_MS = limits.checkout.providerMs + 5 * SECOND_MS;
 
 /**
  * Claims a batch of a table's due rows by putting off their `due_at`. That keeps other processes

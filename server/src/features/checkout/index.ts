@@ -13,16 +13,8 @@ import { checkoutRoutes } from './routes';
 
 export { eraseCheckoutOf, hasOpenOrders } from './erase';
 export type { Payment, PaymentNotice, PaymentProvider, RefundRequest } from './payments/provider';
-export { listStuckRefunds, retryRefund, type StuckRefund } from './payments/refunds';
-export {
-  checkouts,
-  localPayments,
-  localRefunds,
-  orderHistory,
-  orderLines,
-  orders,
-  refunds,
-} from './tables';
+export { listStuckRefunds, retryRefund } from './payments/refunds';
+export { checkouts, localPayments, localRefunds } from './tables';
 
 export const checkout: Feature = async (platform) => {
   const { paymentProvider = LOCAL } = platform.settings;

@@ -39,7 +39,7 @@ const findOffers = prepared(
 );
 
 /** A product as it stands for one buyer now, with the video that led them to it. */
-export type Offer = Awaited<ReturnType<typeof findOffers>>[number];
+type Offer = Awaited<ReturnType<typeof findOffers>>[number];
 
 export type OfferedLine = WantedLine & { option: string | null; offer: Offer };
 

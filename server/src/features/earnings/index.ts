@@ -5,7 +5,7 @@ export { eraseEarningsOf } from './erase';
 export { expectSettlement, settleEarnings, voidEarnings } from './follow-order';
 export { payoutAccountColumns, revealPayoutAccount, verifyPayoutAccount } from './payout-accounts';
 export { owedKrw, recordPayout } from './payouts';
-export { type AttributedLine, recordEarnings } from './record';
+export { recordEarnings } from './record';
 export {
   attributedSales,
   creatorSaleDays,
@@ -13,7 +13,6 @@ export {
   earnings,
   earningTotals,
   payoutAccounts,
-  payouts,
   videoSaleDays,
 } from './tables';
 export { readTotals, unpaidKrwOf } from './totals';

@@ -87,11 +87,6 @@ async function keepPhoto(
   return { id, kind: 'image', url: imageUrl(id) };
 }
 
-/** Stores a photo that is already on this machine, such as the demo shop's, as an upload. */
-export function addPhoto(ctx: Context, ownerId: string, file: string): Promise<Media> {
-  return withScratchFolder(ctx.settings, (folder) => keepPhoto(ctx, ownerId, file, folder));
-}
-
 export async function acceptUpload(
   ctx: Context,
   ownerId: string,

@@ -6,14 +6,14 @@ import { videoRoutes } from './routes';
 import { seedTemplates } from './templates';
 import { openTranscriber } from './transcribers/drafting';
 
-export { listVideos, loadVideos, readVideo } from './cards';
-export { addLikes, changeCounts, type CountChange, removeLikes } from './counts';
+export { listVideos, loadVideos } from './cards';
+export { addLikes, changeCounts, removeLikes } from './counts';
 export { operatorVideoUrls, videoUrls } from './files';
 export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
 export { addRenderedVideo, retryRender } from './publishing';
 export { encodeVideo, type Tuning } from './render/encode';
 export type { RenderPlan } from './render/plan';
-export { likes, productTags, videos, videoStats } from './tables';
+export { productTags, videos, videoStats } from './tables';
 export { listPresets, listRecipes, savePreset, saveRecipe } from './templates';
 export {
   listedFor,

@@ -19,7 +19,7 @@ export interface RawInput {
   headers?: Record<string, string>;
 }
 
-export type Refused = RefusalBody & { status: number } & Record<string, unknown>;
+type Refused = RefusalBody & { status: number } & Record<string, unknown>;
 
 /** Talks to a server over HTTP, as one caller. The demo shop's history and the tests use it. */
 export interface Client {

@@ -21,7 +21,7 @@ interface ScrubberProps {
   onScrubbingChange: (isScrubbing: boolean) => void;
 }
 
-export const SCRUBBER_HEIGHT = 26;
+const SCRUBBER_HEIGHT = 26;
 const NUDGE = 0.1;
 /** The very end is the start of the next loop. */
 const LAST_SHARE = 0.99;

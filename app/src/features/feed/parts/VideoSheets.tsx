@@ -14,7 +14,7 @@ import { ProductChip } from './ProductChip';
 import { CommissionLabel } from './ProductRail';
 import { WhySheet } from './WhySheet';
 
-export type SheetName = 'comments' | 'products' | 'options' | 'why' | 'edit' | 'report';
+type SheetName = 'comments' | 'products' | 'options' | 'why' | 'edit' | 'report';
 export type OpenSheet = (name: SheetName, video: Video) => void;
 
 interface Sheets {

@@ -4,7 +4,7 @@ import { maxQtyOf, useAddToCart } from '@/features/cart';
 import { useOwnHolds } from '@/features/orders';
 import { useAppNavigation } from '@/navigation';
 
-export type Intent = 'buyNow' | 'addToCart';
+type Intent = 'buyNow' | 'addToCart';
 
 export interface Purchase {
   option: string | null;

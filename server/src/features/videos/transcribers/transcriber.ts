@@ -1,6 +1,6 @@
 import type { Language, Subtitle } from '@bogosa/contract';
 
-export interface Speech {
+interface Speech {
   /** 16 kHz mono PCM, in a scratch folder that the transcriber may write to. */
   wavFile: string;
   language: Language;
