@@ -1,5 +1,5 @@
 import type { Page, Profile, ReportTarget, UserSummary } from '@bogosa/contract';
-import { and, desc, eq, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';

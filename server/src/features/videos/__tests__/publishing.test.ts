@@ -18,6 +18,7 @@ import {
 import { storedPath } from '../../media';
 import { savePreset, saveRecipe } from '..';
 import { beginAttempt, endAttempt, renewLease } from '../render/queue';
+import { on } from './helpers';
 
 const [shop, fixtures] = await Promise.all([
   openShop({ env: { RENDER_WORKERS: '1' } }),
@@ -30,7 +31,6 @@ const clipFile = await fixtures.clip('clip.mp4', { seconds: 4 });
 const { items: presets } = await creator.call(api.listPresets);
 const presetNamed = (name) => presets.find((preset) => preset.name === name).id;
 
-const on = ({ id }, body?) => ({ params: { id }, body });
 const request = (edit, details = {}) => ({
   caption: '',
   visibility: 'public',

@@ -7,12 +7,12 @@ import { listProduct, openShop, publishVideo, STAND_IN_BYTES } from '../../../..
 import { hideFromMember } from '../../accounts';
 import { storedPath } from '../../media';
 import { eraseVideosOf, loadVideos, operatorVideoUrls, requireVisibleVideo, setPremiere } from '..';
+import { on } from './helpers';
 
 const shop = await openShop({ env: { RENDER_WORKERS: '0' } });
 afterAll(() => shop.close());
 
 const seller = await shop.seller();
-const on = ({ id }, body?) => ({ params: { id }, body });
 const load = (address, headers?) => fetch(new URL(address, shop.url), { headers });
 const statusesOf = ({ url, coverUrl }) =>
   Promise.all([url, coverUrl].map(async (each) => (await load(each)).status));
