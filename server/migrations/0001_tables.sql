@@ -393,7 +393,8 @@ CREATE TABLE "media_files" (
 	"content_type" text NOT NULL,
 	"clip" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"expires_at" timestamp (3) with time zone
+	"expires_at" timestamp (3) with time zone,
+	"is_only_avatar" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "reports" (
