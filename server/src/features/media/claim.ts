@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 
 import { api, limits, type MediaKind, pathOf } from '@bogosa/contract';
-import { and, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
@@ -42,10 +42,33 @@ export async function claimMedia(tx: Tx, claim: Uploads & { kind: MediaKind }): 
   if (ids.length === 0) return;
   const claimed = await tx
     .update(mediaFiles)
-    .set({ expiresAt: kind === 'image' ? null : later(now, limits.upload.failedForMs) })
+    .set({
+      expiresAt: kind === 'image' ? null : later(now, limits.upload.failedForMs),
+      isOnlyAvatar: false,
+    })
     .where(isAmong(claim, kind))
     .returning({ id: mediaFiles.id });
   if (claimed.length !== new Set(ids).size) throw unusable('media_missing');
+}
+
+/** Keeps one photo, or none, as the member's avatar. The one before it is served no more. */
+export async function claimAvatar(tx: Tx, avatar: Uploads): Promise<void> {
+  const { ownerId, ids } = avatar;
+  const claimed = await tx
+    .update(mediaFiles)
+    .set({
+      expiresAt: null,
+      isOnlyAvatar: sql`${mediaFiles.isOnlyAvatar} or ${mediaFiles.expiresAt} is not null`,
+    })
+    .where(isAmong(avatar, 'image'))
+    .returning({ id: mediaFiles.id });
+  if (claimed.length !== ids.length) throw unusable('media_missing');
+  await tx
+    .update(mediaFiles)
+    .set({ expiresAt: new Date(0) })
+    .where(
+      and(eq(mediaFiles.ownerId, ownerId), mediaFiles.isOnlyAvatar, notInArray(mediaFiles.id, ids)),
+    );
 }
 
 /** Makes clips unused uploads again, once no render needs them. */

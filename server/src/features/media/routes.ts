@@ -3,7 +3,7 @@ import { api } from '@bogosa/contract';
 import type { Context } from '../../platform/context';
 import { route, type Route } from '../../platform/http/route';
 import { setAvatarUrl } from '../accounts';
-import { claimMedia, imageUrl } from './claim';
+import { claimAvatar, imageUrl } from './claim';
 import { multipartReceiver, sendStored } from './transfer';
 import { acceptUpload, findUpload } from './uploads';
 
@@ -18,8 +18,10 @@ export function mediaRoutes(ctx: Context): Route[] {
     route(api.setAvatar, ({ memberId, body: { imageId } }) =>
       ctx.transaction(async (tx) => {
         const ids = imageId ? [imageId] : [];
-        await claimMedia(tx, { ownerId: memberId, ids, kind: 'image', now: ctx.clock.now() });
-        return setAvatarUrl(tx, memberId, imageId && imageUrl(imageId));
+        // First, since the member's row makes two changes at once take turns.
+        const user = await setAvatarUrl(tx, memberId, imageId && imageUrl(imageId));
+        await claimAvatar(tx, { ownerId: memberId, ids, now: ctx.clock.now() });
+        return user;
       }),
     ),
   ];

@@ -1,5 +1,5 @@
 import type { MediaKind } from '@bogosa/contract';
-import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../../platform/db';
 import { member } from '../accounts/tables';
@@ -18,6 +18,8 @@ export const mediaFiles = pgTable(
     createdAt: moment().notNull(),
     /** When the clean-up takes it. Null for a photo in use; a clip is only ever lent to a render. */
     expiresAt: moment(),
+    /** It is its owner's avatar and nothing else, so it goes when the avatar changes. */
+    isOnlyAvatar: boolean().notNull().default(false),
   },
   (table) => [index().on(table.ownerId), index().on(table.expiresAt)],
 );

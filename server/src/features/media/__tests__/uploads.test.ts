@@ -63,6 +63,18 @@ describe('photos', () => {
       avatarUrl: null,
     });
   });
+
+  test('are served no more once they stop being the avatar, unless a product shows them', async () => {
+    const seller = await shop.seller();
+    const [face, logo] = [await seller.upload(photo), await seller.upload(photo)];
+    await listProduct(seller, { imageIds: [logo.id] });
+    for (const imageId of [face.id, face.id, logo.id, null]) {
+      await seller.call(api.setAvatar, { body: { imageId } });
+    }
+    const statusOf = async ({ id }) =>
+      (await shop.nobody.send(api.getMedia, { params: { id } })).status;
+    expect([await statusOf(face), await statusOf(logo)]).toEqual([404, 200]);
+  });
 });
 
 describe('clips', () => {
