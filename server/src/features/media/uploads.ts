@@ -87,6 +87,11 @@ async function keepPhoto(
   return { id, kind: 'image', url: imageUrl(id) };
 }
 
+/** Stores a photo that is already on this machine as an upload. */
+export function addPhoto(ctx: Context, ownerId: string, file: string): Promise<Media> {
+  return withScratchFolder(ctx.settings, (folder) => keepPhoto(ctx, ownerId, file, folder));
+}
+
 export async function acceptUpload(
   ctx: Context,
   ownerId: string,
