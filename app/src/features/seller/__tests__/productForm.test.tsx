@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   aPage,
   aProduct,
+  aUser,
   arriveAt,
   fakeServer,
   loseReply,
@@ -72,7 +73,7 @@ test('a new product names what is wrong, waits for a failed photo, and drops a b
 
 test('an edit leaves untouched stock out, and a failed save is not lost without a question', async () => {
   fakeServer.on(api.updateProduct, loseReply);
-  await renderScreen(ProductFormScreen, { params: { id: product.id } });
+  await renderScreen(ProductFormScreen, { params: { id: product.id }, me: aUser(product.seller) });
   await typeInto('Title', 'Renamed');
   await press('Save');
   await screen.findByText(/Couldn't reach the server/);
@@ -89,7 +90,7 @@ test('a stock edit names the stock it saw, and after a sale names the new one', 
       ? product
       : refuse(409, 'stock_changed', 'The stock is now 9', { stock: 9 }),
   );
-  await renderScreen(ProductFormScreen, { params: { id: product.id } });
+  await renderScreen(ProductFormScreen, { params: { id: product.id }, me: aUser(product.seller) });
   await typeInto('Stock', '20');
   await press('Save');
   await screen.findByText('The stock is now 9');
