@@ -9,7 +9,7 @@ import {
   type WantedLine,
 } from '@bogosa/contract';
 
-import type { Client } from './client';
+import type { Client } from '../src/platform/http/client';
 
 export const ADDRESS: Address = {
   recipient: '김보고',
