@@ -1,7 +1,3 @@
-import { createServer } from 'node:http';
-
-import { HOUR_MS, SECOND_MS } from '@bogosa/contract';
-
 import { features } from './features';
 import { createAccessCheck } from './features/accounts';
 import { createSessionCheck } from './features/operators';
@@ -12,7 +8,7 @@ import type { RunningFeature } from './platform/feature';
 import { createGate } from './platform/gate';
 import { housekeeping } from './platform/housekeeping';
 import { createHttpApp } from './platform/http/app';
-import { drain, listen } from './platform/http/listen';
+import { createHttpServer, drain, listen } from './platform/http/listen';
 import { requireNamedPlugins } from './platform/plugins';
 import type { Settings } from './platform/settings';
 import { acceptSockets } from './platform/sockets';
@@ -25,13 +21,6 @@ export interface RunningServer {
   sweep(): Promise<void>;
   stop(): Promise<void>;
 }
-
-const HTTP_OPTIONS = {
-  // Long enough for a large clip on a slow line.
-  requestTimeout: HOUR_MS,
-  // Longer than a proxy keeps its idle connections, so that it never reuses a closed one.
-  keepAliveTimeout: 75 * SECOND_MS,
-};
 
 export async function startServer(
   settings: Settings,
@@ -50,7 +39,7 @@ export async function startServer(
     for (const feature of features) running.push(await feature(ctx));
     const gate = createGate(ctx.tokens, createAccessCheck(ctx), createSessionCheck(ctx));
     const routes = running.flatMap((feature) => feature.routes);
-    const http = createServer(HTTP_OPTIONS, createHttpApp(ctx, routes, gate));
+    const http = createHttpServer(createHttpApp(ctx, routes, gate));
     acceptSockets(ctx, gate, running);
     ctx.realtime.io.attach(http);
     const url = await listen(http, settings);

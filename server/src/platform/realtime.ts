@@ -47,7 +47,7 @@ export function memberRoom(memberId: string): string {
 }
 
 const MAX_PACKET_BYTES = 32 * 1024;
-const RELAY_WAIT_MS = 4;
+const RELAY_WAIT_MS = 8;
 // NOTIFY carries under 8,000 bytes; anything larger takes a slower way, through a table.
 const RELAY_BYTES = 7000;
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import type { Tx } from '../../platform/db';
+import { together, type Tx } from '../../platform/db';
 import { learnFrom } from '../accounts';
 import { addLikes, changeCounts, videos } from '../videos';
 import { type AcceptedEvent, acceptEvents, readEvents } from './accept';
@@ -20,20 +20,18 @@ async function applyEvents(
   const likedIds = others.filter((event) => event.type === 'like').map((like) => like.videoId);
 
   const { tallies, firstLikes } = await recordWatching(tx, memberId, others);
-  await recordTaps(tx, memberId, taps);
   const newlyLikedIds = await addLikes(tx, memberId, likedIds);
-  await learnFrom(
-    tx,
-    memberId,
-    [...taps, ...firstLikes].flatMap((event) => event.itemIds),
-    now,
+  const lessons = [...taps, ...firstLikes].flatMap((event) => event.itemIds);
+  await together(
+    recordTaps(tx, memberId, taps),
+    learnFrom(tx, memberId, lessons, now),
+    changeCounts(tx, memberId, [
+      ...tallies.filter((tally) => tally.views),
+      ...newlyLikedIds.map((videoId) => ({ videoId, likes: 1 })),
+    ]),
+    // A creator's own taps decide attribution, but like their views they are not an audience.
+    rollUp(tx, [...tallies, ...taps.filter((tap) => tap.creatorId !== memberId)]),
   );
-  await changeCounts(tx, memberId, [
-    ...tallies.filter((tally) => tally.views),
-    ...newlyLikedIds.map((videoId) => ({ videoId, likes: 1 })),
-  ]);
-  // A creator's own taps decide attribution, but like their views they are not an audience.
-  await rollUp(tx, [...tallies, ...taps.filter((tap) => tap.creatorId !== memberId)]);
 }
 
 /** Stores a batch whole or not at all. Repeated, stale and invalid events are dropped. */

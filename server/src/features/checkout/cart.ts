@@ -8,7 +8,7 @@ import { memberRoom } from '../../platform/realtime';
 import { users } from '../accounts';
 import { products, productSummaryColumns, summarizeProduct } from '../catalog';
 import { lockBuyer } from './buyer-lock';
-import { findOffersFor } from './offers';
+import { findOffers, pairWithOffers } from './offers';
 import { cartFull } from './refusals';
 import { cartItems } from './tables';
 
@@ -52,7 +52,10 @@ function announceCart(ctx: Context, tx: Tx, buyerId: string): void {
 export function putCartItem(ctx: Context, buyerId: string, wanted: WantedLine): Promise<Cart> {
   return ctx.transaction(async (tx) => {
     await lockBuyer(tx, buyerId);
-    const lines = await findOffersFor(tx, buyerId, [wanted], ctx.clock.now());
+    const lines = pairWithOffers(
+      [wanted],
+      await findOffers(tx, buyerId, [wanted], ctx.clock.now()),
+    );
     await tx
       .insert(cartItems)
       .values(lines.map((line) => ({ ...line, id: newId(), userId: buyerId })))

@@ -11,7 +11,7 @@ import { invalidOption, outOfStock, priceChanged, productWithdrawn } from './ref
 
 const creators = alias(users, 'creators');
 
-const findOffers = prepared(
+const selectOffers = prepared(
   (db, given: Slots<{ buyerId: string; productIds: string[]; tappedSince: Date }>) =>
     db
       .select({
@@ -39,22 +39,25 @@ const findOffers = prepared(
 );
 
 /** A product as it stands for one buyer now, with the video that led them to it. */
-type Offer = Awaited<ReturnType<typeof findOffers>>[number];
+type Offer = Awaited<ReturnType<typeof selectOffers>>[number];
 
 export type OfferedLine = WantedLine & { option: string | null; offer: Offer };
 
-/** Pairs each line with its product, which must be on sale and have the line's option. */
-export async function findOffersFor(
+export function findOffers(
   db: Db,
   buyerId: string,
   lines: WantedLine[],
   now: Date,
-): Promise<OfferedLine[]> {
-  const offers = await findOffers(db, {
+): Promise<Offer[]> {
+  return selectOffers(db, {
     buyerId,
     productIds: lines.map((line) => line.productId),
     tappedSince: earlier(now, limits.checkout.attributionMs),
   });
+}
+
+/** Pairs each line with its product, which must be on sale and have the line's option. */
+export function pairWithOffers(lines: WantedLine[], offers: Offer[]): OfferedLine[] {
   return lines.map((line) => {
     const offer = offers.find(({ id }) => id === line.productId);
     if (!offer) throw productNotFound();

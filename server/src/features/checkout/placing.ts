@@ -2,12 +2,12 @@ import { type api, type BodyOf, type Checkout, limits } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { onlyRow, preparedSql, type Tx } from '../../platform/db';
+import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
 import { ProductChanged, reserveStock } from '../catalog';
 import { lockBuyer } from './buyer-lock';
 import { draftCheckout, saveCheckout } from './drafting';
-import { findOffersFor, requireAvailable } from './offers';
+import { findOffers, pairWithOffers, requireAvailable } from './offers';
 import { presentCheckout } from './presenting';
 import { readCheckout } from './reading';
 import { keyReused, tooManyPending } from './refusals';
@@ -46,22 +46,27 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
   const { buyerId, idempotencyKey, items, address, fromCart = false } = request;
   const requestHash = hashOf(request);
 
-  await lockBuyer(tx, buyerId);
-  const { earlier, pending } = onlyRow(await findStanding(tx, { buyerId, idempotencyKey }));
+  const now = ctx.clock.now();
+  const [, standing, offers] = await together(
+    lockBuyer(tx, buyerId),
+    findStanding(tx, { buyerId, idempotencyKey }),
+    findOffers(tx, buyerId, items, now),
+  );
+  const { earlier, pending } = onlyRow(standing);
   if (earlier) {
     if (earlier.requestHash !== requestHash) throw keyReused();
     return readCheckout(tx, buyerId, earlier.id);
   }
   if (pending >= limits.checkout.pending) throw tooManyPending();
 
-  const now = ctx.clock.now();
-  const lines = await findOffersFor(tx, buyerId, items, now);
+  const lines = pairWithOffers(items, offers);
   requireAvailable(lines);
   const draft = draftCheckout({ buyerId, address, lines, now });
-  await saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart });
-
-  // Last, because other buyers of these products wait from here until the commit.
-  await reserveStock(tx, draft.lines, now);
+  await together(
+    saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart }),
+    // Last, because other buyers of these products wait from here until the commit.
+    reserveStock(tx, draft.lines, now),
+  );
   announceOrders(ctx, tx, draft.orders);
   return presentCheckout(draft.orders, buyerId);
 }

@@ -8,7 +8,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { preparedSql, type Tx } from '../../platform/db';
+import { preparedSql, together, type Tx } from '../../platform/db';
 import { memberRoom } from '../../platform/realtime';
 import { findOrder, findOrdersOf, type OrderRecord } from './order-records';
 
@@ -99,8 +99,10 @@ export async function moveOrdersOf(
   checkoutId: string,
   move: 'pay' | 'fail_payment' | 'expire',
 ): Promise<OrderRecord[]> {
-  await moveAll(tx, describeMove(checkoutId, move, ctx.clock.now()));
-  const orders = await findOrdersOf(tx, checkoutId);
+  const [, orders] = await together(
+    moveAll(tx, describeMove(checkoutId, move, ctx.clock.now())),
+    findOrdersOf(tx, checkoutId),
+  );
   announceOrders(ctx, tx, orders);
   return orders;
 }

@@ -29,3 +29,8 @@ export function isDatabaseAway(error: unknown): boolean {
 export function isDeadlock(error: unknown): boolean {
   return unwrap(error).code === '40P01';
 }
+
+/** The statement was turned away only because an earlier one of its transaction had failed. */
+export function followsFailure(error: unknown): boolean {
+  return unwrap(error).code === '25P02';
+}

@@ -7,3 +7,4 @@ export { fixedLimit, prepared, preparedSql, type Slots } from './prepared';
 export { containsText, searchIndex, searchKey } from './text-search';
 export type { Db, Tx } from './types';
 export { onlyRow } from './rows';
+export { together } from './together';

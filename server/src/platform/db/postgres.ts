@@ -4,6 +4,7 @@ import pg from 'pg';
 
 import type { Log } from '../log';
 import { StartupError } from '../startup-error';
+import { together } from './together';
 import { type Driver, DRIZZLE_OPTIONS, type Session } from './types';
 
 const START_UP_LOCK = 1;
@@ -11,6 +12,16 @@ const CONNECT_TIMEOUT_MS = 10_000;
 
 // Counts and sums of won stay far below 2^53, and the embedded database gives numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Sends the statements of one tick in one write. A write costs more than a small statement does. */
+class BatchingClient extends pg.Client {
+  override query(...given: unknown[]): never {
+    const { stream } = this.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return Reflect.apply(pg.Client.prototype.query, this, given) as never;
+  }
+}
 
 function sessionOver(client: pg.Pool | pg.PoolClient): Session {
   return Object.assign(drizzle(client, DRIZZLE_OPTIONS), {
@@ -36,6 +47,8 @@ export async function openPostgres(url: string, poolSize: number, log: Log): Pro
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 0,
+    pipeline: true,
+    Client: BatchingClient,
   });
   // Without a listener on each client, a dropped connection would end the process.
   const warn = (error: Error): unknown =>
@@ -56,8 +69,7 @@ export async function openPostgres(url: string, poolSize: number, log: Log): Pro
       sessions.set(client, session);
       let broken: Error | undefined;
       try {
-        await client.query('begin');
-        const result = await work(session);
+        const [, result] = await together(client.query('begin'), work(session));
         await client.query('commit');
         return result;
       } catch (error) {

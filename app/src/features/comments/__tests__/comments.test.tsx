@@ -96,7 +96,7 @@ it('shows a deleted comment as deleted while it has a reply', async () => {
   await press('Delete');
   await screen.findByText('Delete this comment?');
   fireEvent.press(
-    within(screen.getByLabelText('Delete this comment?')).getByRole('button', { name: 'Delete' }),
+    within(screen.getAllByTestId('layer').at(-1)).getByRole('button', { name: 'Delete' }),
   );
   expect(await screen.findByText('deleted')).toBeTruthy();
   expect(screen.queryByText('Regrettable')).toBeNull();

@@ -1,6 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { type Db, prepared, preparedSql, type Slots, type Tx } from '../../../platform/db';
+import {
+  type Db,
+  prepared,
+  preparedSql,
+  type Slots,
+  together,
+  type Tx,
+} from '../../../platform/db';
 import { learnFrom } from '../../accounts';
 import { recordEarnings } from '../../earnings';
 import { removePaidLines } from '../cart';
@@ -48,16 +55,17 @@ async function markPaid(
   const orders = await moveOrdersOf(ctx, tx, checkout.id, 'pay');
   const lines = orders.flatMap((order) => order.lines);
   const itemIds = lines.flatMap((line) => line.preferenceItemIds);
-  await learnFrom(tx, checkout.buyerId, itemIds, ctx.clock.now());
   if (checkout.fromCart) await removePaidLines(ctx, tx, checkout.buyerId, checkout.id);
-
-  // Last, because a popular creator's totals are a row that many purchases wait for.
   const attributed = lines.flatMap(({ id, creatorId, attributedVideoId, ...line }) =>
     creatorId && attributedVideoId
       ? { ...line, lineId: id, creatorId, videoId: attributedVideoId }
       : [],
   );
-  await recordEarnings(ctx, tx, attributed);
+  await together(
+    learnFrom(tx, checkout.buyerId, itemIds, ctx.clock.now()),
+    // Last, because a popular creator's totals are a row that many purchases wait for.
+    recordEarnings(ctx, tx, attributed),
+  );
   return orders;
 }
 

@@ -1,0 +1,16 @@
+import { followsFailure } from './errors';
+
+/**
+ * Waits for statements of one transaction that were sent without waiting for one another. They run
+ * in the order sent, and share one round trip. Unlike `Promise.all` it waits for all of them even
+ * if one fails, so that none is still running when the transaction ends.
+ */
+export async function together<const Steps extends readonly unknown[]>(
+  ...steps: Steps
+): Promise<{ -readonly [Place in keyof Steps]: Awaited<Steps[Place]> }> {
+  const cause = (await Promise.allSettled(steps))
+    .filter((step) => step.status === 'rejected')
+    .find((failure) => !followsFailure(failure.reason));
+  if (cause) throw cause.reason;
+  return Promise.all(steps);
+}
