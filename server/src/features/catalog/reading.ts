@@ -2,12 +2,13 @@ import type { Page, Product, ProductStatus, ProductSummary } from '@bogosa/contr
 import { and, desc, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import {
-  containsText,
   type Db,
   olderThan,
   PAGE_LIMIT,
   pageOf,
   prepared,
+  type Search,
+  searchPage,
   type Slots,
 } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
@@ -98,22 +99,24 @@ export async function readProduct(db: Db, viewerId: string, id: string): Promise
   return presentProduct(row);
 }
 
-export async function listProducts(
+export function listProducts(
   db: Db,
   viewerId: string,
-  { q, sellerId, cursor }: { q?: string; sellerId?: string; cursor?: string },
+  { sellerId, ...search }: Search & { sellerId?: string },
 ): Promise<Page<Product>> {
-  const rows = await selectProducts(db)
-    .where(
-      and(
-        // Sellers are shown what an operator hid, so that it does not just vanish.
-        sellerId === viewerId ? or(isOnSale, ne(products.hiddenBy, 'seller')) : isOnSale,
-        sellerId ? eq(products.sellerId, sellerId) : undefined,
-        q ? containsText(products.searchText, q) : undefined,
-        olderThan(products.id, cursor),
-      ),
-    )
-    .orderBy(desc(products.id))
-    .limit(PAGE_LIMIT);
-  return pageOf(rows.map(presentProduct));
+  return searchPage(products, search, async (matches) => {
+    const rows = await selectProducts(db)
+      .where(
+        and(
+          // Sellers are shown what an operator hid, so that it does not just vanish.
+          sellerId === viewerId ? or(isOnSale, ne(products.hiddenBy, 'seller')) : isOnSale,
+          sellerId ? eq(products.sellerId, sellerId) : undefined,
+          matches,
+          olderThan(products.id, search.cursor),
+        ),
+      )
+      .orderBy(desc(products.id))
+      .limit(PAGE_LIMIT);
+    return pageOf(rows.map(presentProduct));
+  });
 }

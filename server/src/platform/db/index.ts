@@ -4,7 +4,7 @@ export { violates } from './errors';
 export { lockByName } from './locks';
 export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';
 export { fixedLimit, prepared, preparedSql, type Slots } from './prepared';
-export { containsText, searchIndex, searchKey } from './text-search';
+export { type Search, searchIndex, searchKey, searchPage } from './text-search';
 export type { Db, Tx } from './types';
 export { onlyRow } from './rows';
 export { together } from './together';

@@ -4,7 +4,9 @@ import { api } from '@bogosa/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { listProduct, openShop, publishVideo } from '../../../../testing';
+import { newId } from '../../../platform/ids';
 import { runAudit } from '../../audit';
+import { products } from '../tables';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -109,6 +111,36 @@ describe('search', async () => {
     ["' or 1=1 --", []],
   ])('%j finds %j', async (q, expected) => {
     expect((await find('products', q)).map(({ title }) => title)).toEqual(expected);
+  });
+
+  test('in a large catalogue, a common word and a rare one both page through every match', async () => {
+    const { id: sellerId } = await shop.seller();
+    const rows = Array.from({ length: 1500 }, (_, place) => {
+      const title = `${place % 20 ? '접시' : '텀블러'} ${place % 60 ? '' : '한정판'}`;
+      const empty = { description: '', imageIds: [], options: [], preferenceItemIds: [], stock: 0 };
+      return {
+        ...empty,
+        id: newId(),
+        sellerId,
+        title,
+        searchText: title,
+        priceKrw: 1,
+        createdAt: new Date(),
+      };
+    });
+    await shop.context.db.insert(products).values(rows);
+
+    for (const q of ['텀블러', '한정판']) {
+      const found = [];
+      let cursor;
+      do {
+        const page = await shopper.call(api.listProducts, { query: { q, cursor } });
+        found.push(...page.items.map(({ id }) => id));
+        cursor = page.nextCursor;
+      } while (cursor);
+      const matching = rows.filter(({ title }) => title.includes(q));
+      expect(found).toEqual(matching.map(({ id }) => id).reverse());
+    }
   });
 
   test('videos are found by caption, among those that the member may see', async () => {
