@@ -95,9 +95,8 @@ it('shows a deleted comment as deleted while it has a reply', async () => {
   await openComments(aComment('Regrettable', { author: me, replies: [aComment('Indeed')] }));
   await press('Delete');
   await screen.findByText('Delete this comment?');
-  fireEvent.press(
-    within(screen.getAllByTestId('layer').at(-1)).getByRole('button', { name: 'Delete' }),
-  );
+  const dialog = screen.UNSAFE_getByProps({ role: 'alertdialog' });
+  fireEvent.press(within(dialog).getByRole('button', { name: 'Delete' }));
   expect(await screen.findByText('deleted')).toBeTruthy();
   expect(screen.queryByText('Regrettable')).toBeNull();
   expect(screen.getByText('Indeed')).toBeTruthy();
