@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 
 import { api, limits, type MediaKind, pathOf } from '@bogosa/contract';
 import { and, eq, gt, inArray, isNull, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
@@ -36,33 +37,38 @@ function isAmong({ ownerId, ids, now }: Uploads, kind: MediaKind): SQL | undefin
   );
 }
 
-/** Marks a member's own uploads as in use: a photo for good, a clip for as long as a retry may come. */
-export async function claimMedia(tx: Tx, claim: Uploads & { kind: MediaKind }): Promise<void> {
-  const { ids, kind, now } = claim;
-  if (ids.length === 0) return;
-  const claimed = await tx
+/** Changes a member's own uploads, and refuses if any id is not one of them. */
+async function changeOwn(
+  tx: Tx,
+  uploads: Uploads,
+  kind: MediaKind,
+  changes: PgUpdateSetSource<typeof mediaFiles>,
+): Promise<void> {
+  if (uploads.ids.length === 0) return;
+  const changed = await tx
     .update(mediaFiles)
-    .set({
-      expiresAt: kind === 'image' ? null : later(now, limits.upload.failedForMs),
-      isOnlyAvatar: false,
-    })
-    .where(isAmong(claim, kind))
+    .set(changes)
+    .where(isAmong(uploads, kind))
     .returning({ id: mediaFiles.id });
-  if (claimed.length !== new Set(ids).size) throw unusable('media_missing');
+  if (changed.length !== new Set(uploads.ids).size) throw unusable('media_missing');
+}
+
+/** Marks a member's own uploads as in use: a photo for good, a clip for as long as a retry may come. */
+export function claimMedia(tx: Tx, claim: Uploads & { kind: MediaKind }): Promise<void> {
+  const { kind, now } = claim;
+  return changeOwn(tx, claim, kind, {
+    expiresAt: kind === 'image' ? null : later(now, limits.upload.failedForMs),
+    isOnlyAvatar: false,
+  });
 }
 
 /** Keeps one photo, or none, as the member's avatar. The one before it is served no more. */
 export async function claimAvatar(tx: Tx, avatar: Uploads): Promise<void> {
   const { ownerId, ids } = avatar;
-  const claimed = await tx
-    .update(mediaFiles)
-    .set({
-      expiresAt: null,
-      isOnlyAvatar: sql`${mediaFiles.isOnlyAvatar} or ${mediaFiles.expiresAt} is not null`,
-    })
-    .where(isAmong(avatar, 'image'))
-    .returning({ id: mediaFiles.id });
-  if (claimed.length !== ids.length) throw unusable('media_missing');
+  await changeOwn(tx, avatar, 'image', {
+    expiresAt: null,
+    isOnlyAvatar: sql`${mediaFiles.isOnlyAvatar} or ${mediaFiles.expiresAt} is not null`,
+  });
   await tx
     .update(mediaFiles)
     .set({ expiresAt: new Date(0) })
