@@ -70,6 +70,8 @@ export const messages = pgTable(
     text: text().notNull(),
     productId: uuid().references(() => products.id),
     createdAt: moment().notNull(),
+    /** The row stays, emptied, so that sending its `clientId` again cannot bring it back. */
+    removedAt: moment(),
   },
   (table) => [
     unique('messages_in_order').on(table.conversationId, table.seq),
