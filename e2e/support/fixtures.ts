@@ -1,10 +1,7 @@
 import { type BrowserContextOptions, expect, type Page, test as base } from '@playwright/test';
 
-import { startSession } from '../../server/src/features/accounts';
 import { openShop, type Shop, type TestMember } from '../../server/testing';
-
-/** Where the app's web build keeps it. */
-const REFRESH_TOKEN_KEY = 'refresh-token';
+import { signedInState } from './session';
 
 interface ShopKeeper {
   /** The same shop for as long as the same owner asks, and a fresh one for the next. */
@@ -64,11 +61,7 @@ export const test = base.extend<Fixtures, { shopKeeper: ShopKeeper }>({
 
   openApp: ({ shop, openWindow }, provide) =>
     provide(async (member, screen = '', options) => {
-      const session = member && (await startSession(shop.context, member.id));
-      const localStorage = session
-        ? [{ name: REFRESH_TOKEN_KEY, value: session.refreshToken }]
-        : [];
-      const storageState = { cookies: [], origins: [{ origin: shop.url, localStorage }] };
+      const storageState = await signedInState(shop, member?.id);
       return openWindow(`/app/${screen}`, { storageState, ...options });
     }),
 });

@@ -59,7 +59,9 @@ function actAs(host: MemberHost, id: string, contact: string): TestMember {
 }
 
 /** Skips the one-time code, whose limits would stop a test that needs many members. */
-export async function createMember(host: MemberHost): Promise<TestMember> {
-  const contact = `${randomBytes(6).toString('hex')}@example.test`;
+export async function createMember(
+  host: MemberHost,
+  contact = `${randomBytes(6).toString('hex')}@example.test`,
+): Promise<TestMember> {
   return actAs(host, (await findOrCreateMember(host.context(), contact)).id, contact);
 }

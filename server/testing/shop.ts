@@ -17,8 +17,8 @@ export interface Shop {
   env: Record<string, string> & { DATA_DIR: string };
   clock: TestClock;
   nobody: Client;
-  /** A member as sign-in leaves them: a random handle and no preferences. */
-  member(): Promise<TestMember>;
+  /** Whoever has that contact, or a new member as sign-in leaves them: a random handle, no preferences. */
+  member(contact?: string): Promise<TestMember>;
   /** A member who has chosen preferences. */
   shopper(itemIds?: number[]): Promise<TestMember>;
   creator(handle?: string): Promise<TestMember>;
@@ -69,7 +69,7 @@ export async function openShop(options: ShopOptions = {}): Promise<Shop> {
     env,
     clock,
     nobody: createClient(host.url),
-    member: () => createMember(host),
+    member: (contact) => createMember(host, contact),
     shopper,
     async creator(name) {
       const member = await shopper();
