@@ -17,10 +17,18 @@ export interface SearchResults {
 }
 export type SearchResult = SearchResults[SearchType];
 
-const resultSchema = yup.lazy((result?: object) => {
-  if (!result || 'caption' in result) return videoSchema;
-  return 'priceKrw' in result ? productSchema : userSchema;
-});
+const RESULT_KINDS = [
+  videoSchema.label('Video'),
+  productSchema.label('Product'),
+  userSchema.label('Creator'),
+];
+
+/** Yup has no unions, so the OpenAPI document reads the kinds from `anyOf`. */
+const resultSchema = yup
+  .mixed<SearchResult>()
+  .required()
+  .test((result) => RESULT_KINDS.some((kind) => kind.isValidSync(result, { strict: true })))
+  .meta({ anyOf: RESULT_KINDS });
 
 const queryField = text(limits.search.query);
 
@@ -32,7 +40,7 @@ export const searchCalls = {
     path: '/search',
     access: 'member',
     query: pageQuery.shape({ q: queryField, type: choice(SEARCH_TYPES) }),
-    response: page<SearchResult>(resultSchema),
+    response: page(resultSchema),
   }),
   listSearchHistory: endpoint({
     summary: 'List your latest searches',

@@ -1,6 +1,6 @@
 import { type Access, api, type Endpoint, refusalSchema } from '@bogosa/contract';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
-import type { Schema } from 'yup';
+import type { Schema, SchemaDescription } from 'yup';
 
 const PARAMETER = /:(\w+)/g;
 const BEARER = { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' };
@@ -18,8 +18,17 @@ const WHO_MAY_CALL: Record<Access, { description: string; security: object[] }> 
   operator: { description: 'For operators.', security: [{ operator: [] }] },
 };
 
+/** A mixed value is any of the kinds that its schema names, or else anything. */
+function mixed({ meta }: SchemaDescription): object {
+  const kinds: Schema[] | undefined = meta?.anyOf;
+  return { anyOf: kinds?.map((kind) => convertSchema(kind)) };
+}
+
+// The library lays these over its own converters, though its type asks for them all.
+const CONVERSION = { converters: { mixed } } as Parameters<typeof convertSchema>[1];
+
 function json(schema: Schema): object {
-  return { 'application/json': { schema: convertSchema(schema) } };
+  return { 'application/json': { schema: convertSchema(schema, CONVERSION) } };
 }
 
 function parametersOf({ path, query, idempotencyKey }: Endpoint): object[] {

@@ -26,3 +26,12 @@ it("carries a call's access, headers, limits and answer", () => {
   });
   expect(responses['201'].content['application/json'].schema.required).toContain('checkoutId');
 });
+
+it('describes all three kinds of search result', () => {
+  const { schema } = document.paths['/search'].get.responses['200'].content['application/json'];
+  expect(schema.properties.items.items.anyOf).toMatchObject([
+    { title: 'Video', required: expect.arrayContaining(['caption']) },
+    { title: 'Product', required: expect.arrayContaining(['priceKrw']) },
+    { title: 'Creator', required: expect.arrayContaining(['handle']) },
+  ]);
+});
