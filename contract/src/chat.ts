@@ -35,6 +35,7 @@ export const messageSchema = yup.object({
   createdAt: shown.time,
 });
 export type Message = yup.InferType<typeof messageSchema>;
+export type RemovedMessage = Pick<Message, 'id' | 'conversationId' | 'kind'>;
 
 export const roomSchema = yup.object({ conversationId: id().required() });
 export type Room = yup.InferType<typeof roomSchema>;

@@ -6,7 +6,7 @@ export const MEGABYTE = 1024 * 1024;
 
 /** Every stated limit. Text lengths count code points. */
 export const limits = {
-  request: { bodyBytes: 256 * 1024, perMemberPerSecond: 300, pageSize: 20 },
+  request: { bodyBytes: 256 * 1024, packetBytes: 32 * 1024, perMemberPerSecond: 300, pageSize: 20 },
   code: {
     digits: 6,
     lifetimeMs: 5 * MINUTE_MS,
@@ -42,7 +42,10 @@ export const limits = {
   upload: {
     /** Three minutes of 4K at 100 Mbit/s is 2,150 MB. */
     clipBytes: 2560 * MEGABYTE,
+    /** One frame of 8K. */
+    clipPixels: 8192 * 4320,
     photoBytes: 50 * MEGABYTE,
+    photoPixels: 110_000_000,
     /** What one member may hold in photos and in clips that await their render. */
     memberBytes: 10_240 * MEGABYTE,
     perTenMinutes: 200,
@@ -70,7 +73,8 @@ export const limits = {
     text: 1000,
     clientId: 100,
     liveGapMs: 2 * SECOND_MS,
-    roomPerSecond: 20,
+    /** A busy live room's messages go out together, this often. */
+    roundMs: 50,
     premiereMs: HOUR_MS,
   },
   search: { query: 100, history: 20 },

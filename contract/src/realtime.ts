@@ -1,6 +1,6 @@
-import type { Message, OutgoingMessage, Room } from './chat';
+import type { Message, OutgoingMessage, RemovedMessage, Room } from './chat';
 import type { Localized } from './localized';
-import type { OrderStatus } from './orders';
+import type { OrderMove, OrderStatus } from './orders';
 import type { EarningStatus, EarningTotals } from './studio';
 import type { VideoStatus } from './videos';
 
@@ -22,11 +22,15 @@ export interface OrderUpdate {
   orderId: string;
   checkoutId: string;
   status: OrderStatus;
+  /** What brought it there. */
+  move: OrderMove;
   role: 'buyer' | 'seller';
 }
 
 export interface ServerEvents {
   'message:new': (message: Message) => void;
+  /** An operator removed it. Between processes this may overtake its `message:new`. */
+  'message:remove': (message: RemovedMessage) => void;
   'error:rate': (wait: { retryAfterMs: number }) => void;
   /** The host ended a live chat before its hour was up. */
   'premiere:end': (room: Room) => void;

@@ -3,7 +3,7 @@ import { and, desc, eq, isNull, lt, type SQL, sql, type SQLWrapper } from 'drizz
 
 import type { Context } from '../../platform/context';
 import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
-import { notFound } from '../../platform/refusal';
+import { notFound, Refusal } from '../../platform/refusal';
 import { isShownTo, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryColumns, summarizeProduct } from '../catalog';
 import { requireConversation } from './conversations';
@@ -11,8 +11,9 @@ import { conversations, messages } from './tables';
 
 const PAST_EVERY_SEQ = 2 ** 31 - 1;
 
-export function notReportedBy(viewerId: string | SQLWrapper): SQL {
-  return isShownTo(viewerId, messages.id, messages.senderId);
+/** Neither removed by an operator nor reported by this member. */
+export function isReadableBy(viewerId: string | SQLWrapper): SQL | undefined {
+  return and(isNull(messages.removedAt), isShownTo(viewerId, messages.id, messages.senderId));
 }
 
 const selectMessages = (db: Db) =>
@@ -28,13 +29,16 @@ const selectMessages = (db: Db) =>
       text: messages.text,
       product: productSummaryColumns,
       createdAt: messages.createdAt,
+      removedAt: messages.removedAt,
     })
     .from(messages)
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .innerJoin(users, eq(users.id, messages.senderId))
     .leftJoin(products, and(eq(products.id, messages.productId), isNull(products.hiddenBy)));
 
-function present(row: Awaited<ReturnType<typeof selectMessages>>[number]): Message {
+type MessageRow = Awaited<ReturnType<typeof selectMessages>>[number];
+
+function present({ removedAt: _removedAt, ...row }: MessageRow): Message {
   const product = row.product && summarizeProduct(row.product);
   return { ...row, product, createdAt: row.createdAt.toISOString() };
 }
@@ -59,16 +63,17 @@ const findSent = prepared((db, { conversationId, senderId, clientId }: Slots<Sen
   ),
 );
 
+/** The message stored under this `clientId`, if any. Refuses if it has since been removed. */
 export async function loadSent(db: Db, sent: Sent): Promise<Message[]> {
-  return (await findSent(db, sent)).map(present);
+  const rows = await findSent(db, sent);
+  if (!rows[0]?.removedAt) return rows.map(present);
+  throw new Refusal(409, 'removed', { en: 'This message was removed', ko: '삭제된 메시지예요' });
 }
 
 const findBefore = prepared(
   (db, { viewerId, id, before }: Slots<{ viewerId: string; id: string; before: number }>) =>
     selectMessages(db)
-      .where(
-        and(eq(messages.conversationId, id), lt(messages.seq, before), notReportedBy(viewerId)),
-      )
+      .where(and(eq(messages.conversationId, id), lt(messages.seq, before), isReadableBy(viewerId)))
       .orderBy(desc(messages.seq))
       .limit(fixedLimit(PAGE_LIMIT)),
 );
@@ -94,7 +99,7 @@ export async function requireVisibleMessage(
   id: string,
   db: Db = ctx.db,
 ): Promise<Message> {
-  const [row] = await selectMessages(db).where(and(eq(messages.id, id), notReportedBy(viewerId)));
+  const [row] = await selectMessages(db).where(and(eq(messages.id, id), isReadableBy(viewerId)));
   if (!row) throw notFound();
   await requireConversation(ctx, viewerId, row.conversationId, db);
   return present(row);

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
 import { isHiddenFrom } from '../accounts';
 import { presentConversation, requireConversation, selectConversations } from './conversations';
-import { loadMessages, notReportedBy } from './history';
+import { loadMessages, isReadableBy } from './history';
 import { conversations, dmSides, messages } from './tables';
 
 /**
@@ -13,7 +13,7 @@ import { conversations, dmSides, messages } from './tables';
  * row's column, PostgreSQL reads their reports once for all rows.
  */
 function isOnSideOf(memberId: string): SQL | undefined {
-  return and(eq(messages.conversationId, dmSides.conversationId), notReportedBy(memberId));
+  return and(eq(messages.conversationId, dmSides.conversationId), isReadableBy(memberId));
 }
 
 // Sending moves the sender's own mark, so whatever lies past it came from the other side.

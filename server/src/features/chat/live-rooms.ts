@@ -1,14 +1,14 @@
-import type { Message } from '@bogosa/contract';
+import { limits, type Message } from '@bogosa/contract';
 import { and, eq, not, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { prepared, type Slots } from '../../platform/db';
 import { describeError } from '../../platform/log';
 import type { MemberSocket } from '../../platform/realtime';
-import { isHiddenFrom, users } from '../accounts';
+import { hiddenItems, users } from '../accounts';
 import { videos, visibleTo } from '../videos';
+import { createRounds } from './rounds';
 import { conversations } from './tables';
-import { createTurns } from './turns';
 
 const LIVE_ROOM = 'live:';
 
@@ -16,65 +16,74 @@ export function liveRoom(conversationId: string): string {
   return LIVE_ROOM + conversationId;
 }
 
-/** Of these listeners, those who have lost sight of the video or have reported the sender. */
-const findExcluded = prepared(
-  (
-    db,
-    {
-      memberIds,
-      conversationId,
-      senderId,
-    }: Slots<{ memberIds: string[]; conversationId: string; senderId: string }>,
-  ) => {
-    const seesVideo = sql<boolean>`(${users.deletedAt} is null and ${visibleTo(users.id)})`;
-    return db
-      .select({ memberId: users.id, seesVideo })
-      .from(conversations)
-      .innerJoin(videos, eq(videos.id, conversations.videoId))
-      .innerJoin(users, sql`${users.id} = any(${memberIds}::uuid[])`)
-      .where(
-        and(
-          eq(conversations.id, conversationId),
-          or(not(seesVideo), isHiddenFrom(users.id, senderId)),
-        ),
-      );
-  },
-);
+interface Round {
+  memberIds: string[];
+  conversationId: string;
+  senderIds: string[];
+}
+
+/** Of these listeners, those who have lost sight of the video or have reported a sender. */
+const findExcluded = prepared((db, { memberIds, conversationId, senderIds }: Slots<Round>) => {
+  const seesVideo = sql<boolean>`(${users.deletedAt} is null and ${visibleTo(users.id)})`;
+  const reports = sql`select ${hiddenItems.targetId}::text from ${hiddenItems}
+    where ${hiddenItems.userId} = ${users.id} and ${hiddenItems.targetId} = any(${senderIds}::uuid[])`;
+  return db
+    .select({ memberId: users.id, seesVideo, reportedIds: sql<string[]>`array(${reports})` })
+    .from(conversations)
+    .innerJoin(videos, eq(videos.id, conversations.videoId))
+    .innerJoin(users, sql`${users.id} = any(${memberIds}::uuid[])`)
+    .where(and(eq(conversations.id, conversationId), or(not(seesVideo), sql`exists (${reports})`)));
+});
 
 function listenersOf(ctx: Context, room: string): MemberSocket[] {
   const { adapter, sockets } = ctx.realtime.io.of('/');
   return [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []);
 }
 
-async function deliver(ctx: Context, room: string, message: Message): Promise<void> {
+async function deliver(ctx: Context, room: string, messages: Message[]): Promise<void> {
   const listeners = listenersOf(ctx, room);
   if (listeners.length === 0) return;
-  const excluded = await findExcluded(ctx.db, {
+  const rows = await findExcluded(ctx.db, {
     memberIds: listeners.map((socket) => socket.data.memberId),
-    conversationId: message.conversationId,
-    senderId: message.senderId,
+    conversationId: room.slice(LIVE_ROOM.length),
+    senderIds: messages.map((message) => message.senderId),
   });
-  const seesVideo = new Map(excluded.map((each) => [each.memberId, each.seesVideo]));
-  const skipped = listeners.filter((socket) => seesVideo.has(socket.data.memberId));
-  for (const socket of skipped) {
-    if (!seesVideo.get(socket.data.memberId)) await socket.leave(room);
+  const byMember = new Map(rows.map((row) => [row.memberId, row]));
+  const excluded = listeners.flatMap((socket) => {
+    const row = byMember.get(socket.data.memberId);
+    return row ? { socket, ...row } : [];
+  });
+  for (const { socket, seesVideo } of excluded) {
+    if (!seesVideo) await socket.leave(room);
   }
-  ctx.realtime.io.local
-    .to(room)
-    .except(skipped.map((socket) => socket.id))
-    .emit('message:new', message);
+  for (const message of messages) {
+    const reporters = excluded.filter(({ reportedIds }) => reportedIds.includes(message.senderId));
+    ctx.realtime.io.local
+      .to(room)
+      .except(reporters.map(({ socket }) => socket.id))
+      .emit('message:new', message);
+  }
 }
 
 /**
- * Has this process check its own listeners before each live message, in one query for them all.
- * Nothing that changes who sees a video then needs to know about chat.
+ * Has this process check its own listeners before each round of live messages, in one query for
+ * them all. Nothing that changes who sees a video then needs to know about chat.
  */
 export function screenLiveRooms(ctx: Context): void {
-  const inTurn = createTurns();
-  ctx.realtime.divert(LIVE_ROOM, 'message:new', (room, message) => {
+  const inNextRound = createRounds<Message>(limits.chat.roundMs, (room, messages) =>
     // Listeners fetch what they missed when they see the gap in the numbers.
-    inTurn(room, () => deliver(ctx, room, message)).catch((error: unknown) =>
-      ctx.log.error('Live message not delivered', { error: describeError(error) }),
-    );
+    deliver(ctx, room, messages).catch((error: unknown) =>
+      ctx.log.error('Live messages not delivered', { error: describeError(error) }),
+    ),
+  );
+  ctx.realtime.divert(LIVE_ROOM, 'message:new', inNextRound);
+}
+
+/** Sends a socket the packets of one tick in one write. Writes are most of a large room's cost. */
+export function gatherWrites({ conn, request: { socket: stream } }: MemberSocket): void {
+  conn.on('flush', (packets: unknown[]) => {
+    if (packets.length === 1) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
   });
 }

@@ -1,21 +1,16 @@
-import {
-  type Conversation,
-  limits,
-  type Message,
-  type OutgoingMessage,
-  SECOND_MS,
-} from '@bogosa/contract';
+import { type Conversation, limits, type Message, type OutgoingMessage } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 
 import { takeAllowance } from '../../platform/allowance';
 import type { Context } from '../../platform/context';
-import { onlyRow, preparedSql, type Tx } from '../../platform/db';
+import { onlyRow, preparedSql, together } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberRoom } from '../../platform/realtime';
 import { isHiddenFrom } from '../accounts';
 import { refuseIfClosed, requireConversation } from './conversations';
 import { loadSent } from './history';
 import { liveRoom } from './live-rooms';
+import { createTurns } from './turns';
 
 const lockConversation = preparedSql<{ id: string }>(
   ({ id }) => sql`select from conversations where id = ${id} for no key update`,
@@ -40,44 +35,35 @@ const store = preparedSql<NewMessage, { member_id: string }>(
     select member_id from sides where not ${isHiddenFrom(sql`sides.member_id`, senderId)}`,
 );
 
-/** A refusal by the room rolls the transaction back, which returns the member's turn. */
-async function takeLiveTurn(
-  tx: Tx,
-  now: Date,
-  senderId: string,
-  room: Conversation,
-): Promise<void> {
-  const { liveGapMs, roomPerSecond } = limits.chat;
-  await takeAllowance(tx, now, { key: `live-sender:${senderId}`, limit: 1, windowMs: liveGapMs });
-  await takeAllowance(tx, now, {
-    key: `live-room:${room.id}`,
-    limit: roomPerSecond,
-    windowMs: SECOND_MS,
-  });
-}
-
-/** Stores a message, then delivers it. A repeated `clientId` gives the first and delivers nothing. */
-export async function sendMessage(
+function storeAndDeliver(
   ctx: Context,
   senderId: string,
+  conversation: Conversation,
   outgoing: OutgoingMessage,
 ): Promise<Message> {
   const { conversationId, clientId, text } = outgoing;
   const sent = { conversationId, senderId, clientId };
-  const conversation = await requireConversation(ctx, senderId, conversationId);
   const isLive = conversation.kind === 'live';
 
   return ctx.transaction(async (tx) => {
-    await lockConversation(tx, { id: conversationId });
-    const [earlier] = await loadSent(tx, sent);
+    const [, [earlier]] = await together(
+      lockConversation(tx, { id: conversationId }),
+      loadSent(tx, sent),
+    );
     if (earlier) return earlier;
 
     refuseIfClosed(conversation);
     const createdAt = ctx.clock.now();
-    if (isLive) await takeLiveTurn(tx, createdAt, senderId, conversation);
+    if (isLive) {
+      const gap = { key: `live-sender:${senderId}`, limit: 1, windowMs: limits.chat.liveGapMs };
+      await takeAllowance(tx, createdAt, gap);
+    }
     const productId = isLive ? null : (outgoing.productId ?? null);
-    const hearers = await store(tx, { ...sent, id: newId(), text, productId, createdAt });
-    const message = onlyRow(await loadSent(tx, sent));
+    const [hearers, stored] = await together(
+      store(tx, { ...sent, id: newId(), text, productId, createdAt }),
+      loadSent(tx, sent),
+    );
+    const message = onlyRow(stored);
 
     const rooms = isLive
       ? [liveRoom(conversationId)]
@@ -85,4 +71,17 @@ export async function sendMessage(
     tx.afterCommit(() => rooms.forEach((room) => ctx.realtime.emit(room, 'message:new', message)));
     return message;
   });
+}
+
+// A crowd waits here. Waiting for the conversation's lock, it would hold every database connection.
+const inTurn = createTurns();
+
+/** Stores a message, then delivers it. A repeated `clientId` gives the first and delivers nothing. */
+export async function sendMessage(
+  ctx: Context,
+  senderId: string,
+  outgoing: OutgoingMessage,
+): Promise<Message> {
+  const conversation = await requireConversation(ctx, senderId, outgoing.conversationId);
+  return inTurn(conversation.id, () => storeAndDeliver(ctx, senderId, conversation, outgoing));
 }

@@ -9,10 +9,10 @@ import {
 import type { Context } from '../../platform/context';
 import { describeError } from '../../platform/log';
 import type { MemberSocket } from '../../platform/realtime';
-import { Refusal, tooFast } from '../../platform/refusal';
+import { Refusal, refusalOf, tooFast } from '../../platform/refusal';
 import { validated } from '../../platform/validate';
 import { requireConversation } from './conversations';
-import { liveRoom } from './live-rooms';
+import { gatherWrites, liveRoom } from './live-rooms';
 import { sendMessage } from './sending';
 import { createTurns } from './turns';
 
@@ -41,9 +41,9 @@ function createFloodGuard(): <T>(memberId: string, work: () => Promise<T>) => Pr
 }
 
 function receiptForFailure(ctx: Context, socket: MemberSocket, error: unknown): Receipt<never> {
-  if (!(error instanceof Refusal))
-    ctx.log.error('Chat event failed', { error: describeError(error) });
-  const { code, text, details } = error instanceof Refusal ? error : UNAVAILABLE;
+  const refusal = refusalOf(error);
+  if (!refusal) ctx.log.error('Chat event failed', { error: describeError(error) });
+  const { code, text, details } = refusal ?? UNAVAILABLE;
   const { retryAfterMs } = details;
   if (typeof retryAfterMs === 'number') socket.emit('error:rate', { retryAfterMs });
   return { ok: false, code, message: text };
@@ -55,6 +55,7 @@ export function createChatListener(ctx: Context): (socket: MemberSocket) => void
 
   return (socket) => {
     const { memberId } = socket.data;
+    gatherWrites(socket);
 
     // A socket's events run in order, so a send may follow its join without waiting for it.
     const answering =

@@ -74,7 +74,7 @@ const message: Target = {
       .select({ id: messages.id, author: userSummaryColumns, text: messages.text })
       .from(messages)
       .innerJoin(users, eq(users.id, messages.senderId))
-      .where(inArray(messages.id, ids));
+      .where(and(inArray(messages.id, ids), isNull(messages.removedAt)));
     return rows.map((row) => ({ ...TEXT_ONLY, ...row }));
   },
 };

@@ -29,7 +29,7 @@ export function reportRoutes(ctx: Context): Route[] {
     ...TAKE_DOWNS.map(({ endpoint, action, remove }) =>
       route(endpoint, ({ operatorId, params: { id } }) =>
         asOperator(ctx, { operatorId, action, target: id }, async (tx) => {
-          await remove(tx, id);
+          await remove(tx, id, ctx);
           await resolveReportsOn(tx, id);
         }),
       ),
