@@ -1,5 +1,7 @@
 import type { Localized } from '@bogosa/contract';
 
+import { violates } from './db/errors';
+
 export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503;
 
 /** An expected "no", with a message fit to show. Thrown in a transaction, it rolls it back. */
@@ -24,6 +26,18 @@ export function notFound(
 
 export function notSignedIn(): Refusal {
   return new Refusal(401, 'not_signed_in', { en: 'Please sign in', ko: '로그인해 주세요' });
+}
+
+export function memberNotFound(): Refusal {
+  return notFound({ en: "We couldn't find that member", ko: '회원을 찾을 수 없어요' });
+}
+
+/** The refusal that an error stands for, counting the database's own of a deleted member's rows. */
+export function refusalOf(error: unknown): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (violates(error, 'member_is_not_deleted')) return notSignedIn();
+  if (violates(error, 'other_member_is_not_deleted')) return memberNotFound();
+  return undefined;
 }
 
 export function tooFast(retryAfterMs: number): Refusal {

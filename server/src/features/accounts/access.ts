@@ -3,9 +3,8 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../../platform/context';
-import { prepared, type Slots, type Tx } from '../../platform/db';
+import { prepared, type Slots } from '../../platform/db';
 import type { AccessCheck, MemberAccess } from '../../platform/gate';
-import { notSignedIn } from '../../platform/refusal';
 import { users } from './tables';
 
 type Roles = Record<MemberAccess, boolean>;
@@ -36,20 +35,4 @@ export function createAccessCheck(ctx: Context): AccessCheck {
     recentRoles.set(memberId, roles);
     return roles?.[access] ?? null;
   };
-}
-
-const shareMember = prepared((db, { memberId }: Slots<{ memberId: string }>) =>
-  db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, memberId), isNull(users.deletedAt)))
-    .for('key share'),
-);
-
-/**
- * Call it first in a transaction that stores a member's content. Delete account then either waits
- * and erases that too, or came first, and a request that was already under way is refused.
- */
-export async function holdAccount(tx: Tx, memberId: string): Promise<void> {
-  if ((await shareMember(tx, { memberId })).length === 0) throw notSignedIn();
 }

@@ -7,10 +7,11 @@ import { seedPreferenceItems } from './preference-items';
 import { accountRoutes } from './routes';
 import { forgetExpiredSessions } from './sessions';
 
-export { createAccessCheck, holdAccount } from './access';
+export { createAccessCheck } from './access';
 export { eraseAccountOf } from './erase';
 export {
   findOrCreateMember,
+  lockMember,
   presentUser,
   requireMember,
   setAvatarUrl,

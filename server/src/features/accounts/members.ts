@@ -4,9 +4,9 @@ import type { User } from '@bogosa/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, searchKey, violates } from '../../platform/db';
+import { type Db, searchKey, type Tx, violates } from '../../platform/db';
 import { newId } from '../../platform/ids';
-import { notFound, Refusal } from '../../platform/refusal';
+import { memberNotFound, Refusal } from '../../platform/refusal';
 import { HANDLE_TAKEN, users } from './tables';
 
 type UserRow = typeof users.$inferSelect;
@@ -41,7 +41,7 @@ export function randomHandle(prefix: string): string {
 
 function requireFound(row: UserRow | undefined): User {
   if (row) return presentUser(row);
-  throw notFound({ en: "We couldn't find that member", ko: '회원을 찾을 수 없어요' });
+  throw memberNotFound();
 }
 
 const isMember = (id: string) => and(eq(users.id, id), isNull(users.deletedAt));
@@ -49,6 +49,12 @@ const isMember = (id: string) => and(eq(users.id, id), isNull(users.deletedAt));
 /** 404 for an account that never was or has been deleted. */
 export async function requireMember(db: Db, id: string): Promise<User> {
   const [row] = await db.select().from(users).where(isMember(id));
+  return requireFound(row);
+}
+
+/** The same, and changes to the member take turns from here until the commit. */
+export async function lockMember(tx: Tx, id: string): Promise<User> {
+  const [row] = await tx.select().from(users).where(isMember(id)).for('no key update');
   return requireFound(row);
 }
 
@@ -73,8 +79,7 @@ export function editProfile(
 ): Promise<User> {
   return ctx
     .transaction(async (tx) => {
-      const [row] = await tx.select().from(users).where(isMember(memberId)).for('no key update');
-      const { handle, displayName } = { ...requireFound(row), ...edit };
+      const { handle, displayName } = { ...(await lockMember(tx, memberId)), ...edit };
       return changeMember(tx, memberId, {
         ...edit,
         hasChosenHandle: edit.handle === undefined ? undefined : true,

@@ -9,7 +9,7 @@ export {
   type ProductSummaryRow,
   summarizeProduct,
 } from './reading';
-export { eraseProductsOf, hideProductAsOperator } from './selling';
+export { eraseProductsOf, hideProductAsOperator, isProductPhoto } from './selling';
 export { ProductChanged, releaseStock, reserveStock } from './stock';
 export { products, stockMoves } from './tables';
 

@@ -15,8 +15,6 @@ export function catalogRoutes(ctx: Context): Route[] {
     route(api.updateProduct, ({ memberId, params, body }) =>
       editProduct(ctx, memberId, params.id, body),
     ),
-    route(api.deleteProduct, ({ memberId, params }) =>
-      withdrawProduct(ctx.db, memberId, params.id),
-    ),
+    route(api.deleteProduct, ({ memberId, params }) => withdrawProduct(ctx, memberId, params.id)),
   ];
 }

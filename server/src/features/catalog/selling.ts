@@ -6,10 +6,11 @@ import { type Db, onlyRow, searchKey, THIS_TRANSACTION, type Tx } from '../../pl
 import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
-import { holdAccount } from '../accounts';
-import { claimMedia } from '../media';
+import { claimMedia, letGoOfPhotos, type Photo } from '../media';
 import { productNotFound, readProduct } from './reading';
 import { products, stockMoves } from './tables';
+
+const WITHDRAWN = { hiddenBy: 'seller' as const, imageIds: [], changedIn: THIS_TRANSACTION };
 
 /** The same request under the same key, as after a lost reply, gives the product it made before. */
 export function createProduct(
@@ -22,8 +23,6 @@ export function createProduct(
   const now = ctx.clock.now();
   const requestHash = idempotencyKey && digestOf([idempotencyKey, given]);
   return ctx.transaction(async (tx) => {
-    await holdAccount(tx, sellerId);
-    await claimMedia(tx, { ownerId: sellerId, ids: given.imageIds, kind: 'image', now });
     const { id } = onlyRow(
       await tx
         .insert(products)
@@ -43,6 +42,7 @@ export function createProduct(
         .returning({ id: products.id }),
     );
     if (id === freshId) {
+      await claimMedia(tx, { ownerId: sellerId, ids: given.imageIds, kind: 'image', now });
       await tx
         .insert(stockMoves)
         .values({ id: newId(), productId: id, units: given.stock, reason: 'listed', at: now });
@@ -62,6 +62,12 @@ function stockChanged(stock: number): Refusal {
 const isOwned = (id: string, sellerId: string) =>
   and(eq(products.id, id), eq(products.sellerId, sellerId));
 
+async function lockProduct(tx: Tx, which?: SQL): Promise<typeof products.$inferSelect> {
+  const [product] = await tx.select().from(products).where(which).for('no key update');
+  if (!product) throw productNotFound();
+  return product;
+}
+
 export function editProduct(
   ctx: Context,
   sellerId: string,
@@ -70,13 +76,7 @@ export function editProduct(
 ): Promise<Product> {
   const now = ctx.clock.now();
   return ctx.transaction(async (tx) => {
-    const [before] = await tx
-      .select()
-      .from(products)
-      .where(and(isOwned(id, sellerId), isNull(products.hiddenBy)))
-      .for('no key update');
-    if (!before) throw productNotFound();
-
+    const before = await lockProduct(tx, and(isOwned(id, sellerId), isNull(products.hiddenBy)));
     if (edit.stock !== undefined && stockSeen !== before.stock) throw stockChanged(before.stock);
     const units = (edit.stock ?? before.stock) - before.stock;
     if (units !== 0) {
@@ -84,6 +84,9 @@ export function editProduct(
         .insert(stockMoves)
         .values({ id: newId(), productId: id, units, reason: 'edited', at: now });
     }
+    const { imageIds = before.imageIds } = edit;
+    const removedIds = before.imageIds.filter((imageId) => !imageIds.includes(imageId));
+    await letGoOfPhotos(tx, removedIds);
     await claimMedia(tx, { ownerId: sellerId, ids: edit.imageIds ?? [], kind: 'image', now });
     await tx
       .update(products)
@@ -98,22 +101,29 @@ export function editProduct(
   });
 }
 
-async function hide(db: Db, hiddenBy: 'seller' | 'operator', which?: SQL): Promise<number> {
+/** Nothing puts a hidden product back on sale, whoever hid it. */
+export function withdrawProduct(ctx: Context, sellerId: string, id: string): Promise<void> {
+  return ctx.transaction(async (tx) => {
+    const { imageIds } = await lockProduct(tx, isOwned(id, sellerId));
+    await letGoOfPhotos(tx, imageIds);
+    await tx.update(products).set(WITHDRAWN).where(eq(products.id, id));
+  });
+}
+
+/** It keeps its photos, since its seller is still shown it. */
+export async function hideProductAsOperator(db: Db, id: string): Promise<void> {
   const hidden = await db
     .update(products)
-    .set({ hiddenBy, changedIn: THIS_TRANSACTION })
-    .where(which)
+    .set({ hiddenBy: 'operator', changedIn: THIS_TRANSACTION })
+    .where(eq(products.id, id))
     .returning({ id: products.id });
-  return hidden.length;
+  if (hidden.length === 0) throw productNotFound();
 }
 
-/** Nothing puts a hidden product back on sale, whoever hid it. */
-export async function withdrawProduct(db: Db, sellerId: string, id: string): Promise<void> {
-  if ((await hide(db, 'seller', isOwned(id, sellerId))) === 0) throw productNotFound();
-}
-
-export async function hideProductAsOperator(db: Db, id: string): Promise<void> {
-  if ((await hide(db, 'operator', eq(products.id, id))) === 0) throw productNotFound();
+export function isProductPhoto({ id, ownerId }: Photo): SQL {
+  return sql`exists (
+    select from ${products}
+    where ${products.sellerId} = ${ownerId} and ${id} = any(${products.imageIds}))`;
 }
 
 export async function eraseProductsOf(tx: Tx, sellerId: string): Promise<void> {
@@ -126,6 +136,6 @@ export async function eraseProductsOf(tx: Tx, sellerId: string): Promise<void> {
     .for('no key update');
   await tx
     .update(products)
-    .set({ hiddenBy: 'seller', description: '', imageIds: [], changedIn: THIS_TRANSACTION })
+    .set({ ...WITHDRAWN, description: '' })
     .where(inArray(products.id, owned));
 }

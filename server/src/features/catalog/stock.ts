@@ -3,22 +3,23 @@ import { sql } from 'drizzle-orm';
 import { preparedSql, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 
-/** Units of a product, held for an order at the price that its buyer agreed to. */
+/** Units of a product, held for an order at the price and with the cover that the order shows. */
 interface Holding {
   orderId: string;
   productId: string;
   qty: number;
   unitPriceKrw: number;
+  imageId: string | null;
 }
 
 type Move = Holding & { id: string; at: Date };
 
 const takeUnits = preparedSql<Move, { id: string }>(
-  ({ id, orderId, productId, qty, unitPriceKrw, at }) => sql`
+  ({ id, orderId, productId, qty, unitPriceKrw, imageId, at }) => sql`
     with taken as (
       update products set stock = stock - ${qty}
       where id = ${productId} and stock >= ${qty} and price_krw = ${unitPriceKrw}
-        and hidden_by is null
+        and hidden_by is null and image_ids[1] is not distinct from ${imageId}::uuid
       returning id
     )
     insert into stock_moves (id, product_id, units, reason, order_id, at)
@@ -40,7 +41,10 @@ function movesInLockOrder(holdings: Holding[], at: Date): Move[] {
     .map((holding) => ({ ...holding, id: newId(), at }));
 }
 
-/** A product is short, withdrawn or priced otherwise. Thrown, it rolls back what was reserved. */
+/**
+ * A product is short, withdrawn or priced otherwise, or has lost the cover, which may be deleted
+ * by now. Thrown, it rolls back what was reserved.
+ */
 export class ProductChanged extends Error {}
 
 export async function reserveStock(tx: Tx, holdings: Holding[], at: Date): Promise<void> {

@@ -1,7 +1,8 @@
-import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Tx } from '../../platform/db';
-import { cartItems, checkouts, orders, refunds } from './tables';
+import type { Photo } from '../media';
+import { cartItems, checkouts, orderLines, orders, refunds } from './tables';
 
 /**
  * Whether an order that the member bought or sold is pending, paid, shipped or owed a refund. With
@@ -23,6 +24,11 @@ export async function hasOpenOrders(tx: Tx, memberId: string): Promise<boolean> 
     )
     .limit(1);
   return open.length > 0;
+}
+
+/** An order line keeps its picture, whatever becomes of the product or its seller. */
+export function isOrderPicture({ id }: Photo): SQL {
+  return sql`exists (select from ${orderLines} where ${orderLines.imageId} = ${id})`;
 }
 
 /** Keeps the orders and their amounts, without what would tell who the member was. */

@@ -11,7 +11,7 @@ import { loadOwnersProvider } from './payments/owners-provider';
 import { makeDueRefunds } from './payments/refunds';
 import { checkoutRoutes } from './routes';
 
-export { eraseCheckoutOf, hasOpenOrders } from './erase';
+export { eraseCheckoutOf, hasOpenOrders, isOrderPicture } from './erase';
 export type { Payment, PaymentNotice, PaymentProvider, RefundRequest } from './payments/provider';
 export { listStuckRefunds, retryRefund } from './payments/refunds';
 export { checkouts, localPayments, localRefunds } from './tables';

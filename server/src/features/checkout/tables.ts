@@ -126,6 +126,7 @@ export const orderLines = pgTable(
   },
   (table) => [
     index().on(table.orderId),
+    index().on(table.imageId),
     check('line_is_positive', sql`${table.qty} > 0 and ${table.unitPriceKrw} > 0`),
   ],
 );

@@ -6,7 +6,6 @@ import type { Context } from '../../platform/context';
 import { onlyRow, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
-import { holdAccount } from '../accounts';
 import { recordImpliedView } from '../activity';
 import { changeCounts, requireVisibleVideo } from '../videos';
 import { commentNotFound, loadComments, requireVisibleComment } from './reading';
@@ -36,7 +35,6 @@ export function postComment(
   { videoId, text, parentId: answeredId }: BodyOf<typeof api.postComment>,
 ): Promise<Comment> {
   return ctx.transaction(async (tx) => {
-    await holdAccount(tx, authorId);
     const video = await requireVisibleVideo(tx, authorId, videoId);
     if (video.status !== 'published') {
       throw new Refusal(409, 'not_published', {

@@ -4,7 +4,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/db';
 import { notFound, Refusal } from '../../platform/refusal';
-import { holdAccount } from '../accounts';
 import { maskNumber, openNumber, sealNumber } from './account-number';
 import { payoutAccounts } from './tables';
 
@@ -37,16 +36,13 @@ export async function savePayoutAccount(
     accountSealed: sealNumber(ctx.secrets, creatorId, accountNumber),
     updatedAt: ctx.clock.now(),
   };
-  await ctx.transaction(async (tx) => {
-    await holdAccount(tx, creatorId);
-    await tx
-      .insert(payoutAccounts)
-      .values(row)
-      .onConflictDoUpdate({
-        target: payoutAccounts.creatorId,
-        set: { ...row, revision: sql`${payoutAccounts.revision} + 1` },
-      });
-  });
+  await ctx.db
+    .insert(payoutAccounts)
+    .values(row)
+    .onConflictDoUpdate({
+      target: payoutAccounts.creatorId,
+      set: { ...row, revision: sql`${payoutAccounts.revision} + 1` },
+    });
   return account;
 }
 

@@ -9,7 +9,7 @@ import { eraseAccountOf, users } from '../accounts';
 import { eraseActivityOf } from '../activity';
 import { eraseProductsOf } from '../catalog';
 import { eraseMessagesOf } from '../chat';
-import { eraseCheckoutOf, hasOpenOrders } from '../checkout';
+import { eraseCheckoutOf, hasOpenOrders, isOrderPicture } from '../checkout';
 import { eraseCommentsOf } from '../comments';
 import { eraseEarningsOf, unpaidKrwOf } from '../earnings';
 import { eraseFeedOf } from '../feed';
@@ -20,8 +20,9 @@ import { eraseVideosOf } from '../videos';
 
 const ERASERS: ((tx: Tx, memberId: string) => Promise<void>)[] = [
   eraseProductsOf,
-  eraseMediaOf,
+  // Videos before their clips, as a render that is ending locks them.
   eraseVideosOf,
+  (tx, memberId) => eraseMediaOf(tx, memberId, isOrderPicture),
   eraseActivityOf,
   eraseCommentsOf,
   eraseMessagesOf,
@@ -54,7 +55,8 @@ export function deleteAccount(
   forfeitEarnings: boolean,
 ): Promise<void> {
   return ctx.transaction(async (tx) => {
-    // A new order's foreign key waits for this lock, so none can slip in after the check.
+    // Whatever would add a row that names the member waits for this lock and is then refused: an
+    // order by its foreign key and its product, the rest by the triggers in the migrations.
     await tx.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('update');
     if (await hasOpenOrders(tx, memberId)) throw openOrders();
     const unpaidKrw = await unpaidKrwOf(tx, memberId);

@@ -1,15 +1,19 @@
-import { HOUR_MS } from '@bogosa/contract';
+import { HOUR_MS, MINUTE_MS } from '@bogosa/contract';
 
 import type { Feature } from '../../platform/feature';
-import { deleteExpiredMedia } from './claim';
+import { deleteLooseFiles } from './loose';
+import { deleteExpiredMedia } from './release';
 import { mediaRoutes } from './routes';
 import { clearAbandonedScratch } from './store';
 
-export { claimMedia, eraseMediaOf, findClips, imageUrl, releaseClips } from './claim';
+export { isAvatar } from './avatars';
+export { claimMedia, findClips, imageUrl, releaseClips } from './claim';
+export { adoptFiles, placeFiles } from './loose';
 export { type ClipFacts, probeClip } from './probe';
 export { type MediaPrograms, plainInput, type RunOptions, runProgram } from './programs';
+export { eraseMediaOf, letGoOfPhotos, type Photo, releaseUnusedPhotos } from './release';
 export { signedQueryFor, signedViewer } from './signatures';
-export { keepFile, storedPath, withScratchFolder } from './store';
+export { removeStored, storedPath, withScratchFolder } from './store';
 export { sendStored } from './transfer';
 export { addPhoto, type StoredFile } from './uploads';
 
@@ -17,6 +21,7 @@ export const media: Feature = (ctx) => ({
   routes: mediaRoutes(ctx),
   sweeps: [
     { name: 'expired uploads', run: () => deleteExpiredMedia(ctx) },
+    { name: 'loose files', everyMs: MINUTE_MS, run: () => deleteLooseFiles(ctx) },
     { name: 'abandoned scratch', everyMs: HOUR_MS, run: () => clearAbandonedScratch(ctx.settings) },
   ],
 });

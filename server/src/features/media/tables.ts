@@ -1,4 +1,5 @@
 import type { MediaKind } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../../platform/db';
@@ -16,10 +17,23 @@ export const mediaFiles = pgTable(
     /** Null for a photo. */
     clip: jsonb().$type<ClipFacts>(),
     createdAt: moment().notNull(),
-    /** When the clean-up takes it. Null for a photo in use; a clip is only ever lent to a render. */
+    /** When the clean-up takes it. Null for a photo in use, and for a clip that a render is using. */
     expiresAt: moment(),
-    /** It is its owner's avatar and nothing else, so it goes when the avatar changes. */
-    isOnlyAvatar: boolean().notNull().default(false),
+    /** Something has stopped showing this photo. A sweep will find out if anything else does. */
+    mayBeUnused: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.ownerId), index().on(table.expiresAt)],
+  (table) => [
+    index().on(table.ownerId),
+    index().on(table.expiresAt),
+    index('photos_to_check')
+      .on(table.id)
+      .where(sql`may_be_unused`),
+  ],
 );
+
+/** Files that are entering the store, and that no upload's or video's row names yet. */
+export const looseFiles = pgTable('loose_files', {
+  id: uuid().primaryKey(),
+  extensions: text().array().notNull(),
+  expiresAt: moment().notNull(),
+});

@@ -10,13 +10,13 @@ import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { type Db, lockByName } from '../../platform/db';
 import { newId } from '../../platform/ids';
-import { notFound, Refusal } from '../../platform/refusal';
-import { holdAccount } from '../accounts';
+import { notFound, Refusal, refusalOf } from '../../platform/refusal';
 import { imageUrl, isKept } from './claim';
+import { adoptFiles, placeFiles } from './loose';
 import { convertPhoto, PHOTO_TYPES } from './photo';
 import { probeClip } from './probe';
 import { signedQueryFor, signedViewer } from './signatures';
-import { keepFile, storedPath, withScratchFolder } from './store';
+import { removeStored, storedPath, withScratchFolder } from './store';
 import { mediaFiles } from './tables';
 
 export interface StoredFile {
@@ -59,14 +59,19 @@ async function keep(ctx: Context, ownerId: string, file: string, media: NewMedia
   const { size: bytes } = await stat(file);
   const createdAt = ctx.clock.now();
   const expiresAt = later(createdAt, limits.upload.unusedForMs);
-  // The row comes first: should the move fail, the clean-up still finds everything.
-  await ctx.transaction(async (tx) => {
-    await holdAccount(tx, ownerId);
-    await lockByName(tx, `uploads ${ownerId}`);
-    if (bytes > (await roomLeft(ctx, tx, ownerId))) throw quotaFull();
-    await tx.insert(mediaFiles).values({ ...media, id, ownerId, bytes, createdAt, expiresAt });
-  });
-  await keepFile(file, storedPath(ctx.settings, id));
+  await placeFiles(ctx, id, { '': file });
+  try {
+    await ctx.transaction(async (tx) => {
+      await lockByName(tx, `uploads ${ownerId}`);
+      if (bytes > (await roomLeft(ctx, tx, ownerId))) throw quotaFull();
+      await tx.insert(mediaFiles).values({ ...media, id, ownerId, bytes, createdAt, expiresAt });
+      await adoptFiles(tx, id);
+    });
+  } catch (error) {
+    // After any other failure the commit may yet have happened, so the file is left to the sweep.
+    if (refusalOf(error)) await removeStored(ctx.settings, id);
+    throw error;
+  }
   return id;
 }
 

@@ -3,7 +3,6 @@ import { and, desc, eq, notInArray } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db';
-import { holdAccount } from '../accounts';
 import { searchQueries } from './tables';
 
 export async function readHistory(db: Db, userId: string): Promise<{ text: string; at: string }[]> {
@@ -20,7 +19,6 @@ export async function readHistory(db: Db, userId: string): Promise<{ text: strin
 export function addToHistory(ctx: Context, userId: string, text: string): Promise<void> {
   const at = ctx.clock.now();
   return ctx.transaction(async (tx) => {
-    await holdAccount(tx, userId);
     await tx
       .insert(searchQueries)
       .values({ userId, text, at })

@@ -1,11 +1,16 @@
-import { rm } from 'node:fs/promises';
-
 import { api, pathOf } from '@bogosa/contract';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { prepared, type Slots } from '../../platform/db';
-import { keepFile, signedQueryFor, signedViewer, type StoredFile, storedPath } from '../media';
+import {
+  placeFiles,
+  removeStored,
+  signedQueryFor,
+  signedViewer,
+  type StoredFile,
+  storedPath,
+} from '../media';
 import { videos } from './tables';
 import { isPublic, requireVisibleVideo, videoNotFound, type VideoRow } from './visibility';
 
@@ -77,14 +82,14 @@ export async function keepVideoFiles(
   mediaId: string,
   scratchFiles: Record<Part, string>,
 ): Promise<void> {
-  await keepFile(scratchFiles.video, storedPath(ctx.settings, mediaId, PARTS.video.extension));
-  await keepFile(scratchFiles.cover, storedPath(ctx.settings, mediaId, PARTS.cover.extension));
+  await placeFiles(ctx, mediaId, {
+    [PARTS.video.extension]: scratchFiles.video,
+    [PARTS.cover.extension]: scratchFiles.cover,
+  });
 }
 
 export async function deleteVideoFiles(ctx: Context, mediaId: string): Promise<void> {
-  for (const { extension } of Object.values(PARTS)) {
-    await rm(storedPath(ctx.settings, mediaId, extension), { force: true });
-  }
+  await removeStored(ctx.settings, mediaId, [PARTS.video.extension, PARTS.cover.extension]);
 }
 
 export async function deleteRemovedVideoFiles(ctx: Context): Promise<void> {

@@ -3,7 +3,7 @@ import type { ErrorRequestHandler, Request } from 'express';
 
 import { isDatabaseAway } from '../db/errors';
 import { describeError, type Log } from '../log';
-import { notFound, Refusal } from '../refusal';
+import { notFound, Refusal, refusalOf } from '../refusal';
 import { UNREADABLE } from '../validate';
 
 export function languageOf(request: Request): Language {
@@ -12,7 +12,6 @@ export function languageOf(request: Request): Language {
 
 /** Express and its body parser mark the client's own mistakes with a 4xx `status`. */
 function refusalFor(error: unknown): Refusal | undefined {
-  if (error instanceof Refusal) return error;
   const { status = 500 } = error as { status?: number };
   if (status === 404) return notFound();
   if (status === 413) {
@@ -36,7 +35,7 @@ const BROKEN = {
 
 export function answerFailures(log: Log): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const refusal = refusalFor(error);
+    const refusal = refusalOf(error) ?? refusalFor(error);
     if (!refusal) {
       const requestId = response.get('X-Request-Id');
       log.error('Request failed', { requestId, error: describeError(error) });

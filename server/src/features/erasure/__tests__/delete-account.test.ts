@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import path from 'node:path';
 
-import { api } from '@bogosa/contract';
+import { api, DAY_MS, HOUR_MS } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 
@@ -18,10 +18,9 @@ import {
   ship,
   tap,
 } from '../../../../testing';
-import { paths } from '../../../platform/paths';
+import { PHOTO } from '../../../../testing/world';
 import { runAudit } from '../../audit';
-import { postComment } from '../../comments';
-import { addPhoto } from '../../media';
+import { columnsHolding, rowsOf } from './traces';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -31,22 +30,7 @@ async function deliver(buyer, seller, order) {
   await buyer.call(api.receiveOrder, { params: { id: order.id } });
 }
 
-/** The tables in which any of the texts can still be found. */
-async function tablesHolding(texts) {
-  const sql = async (text, values) =>
-    (await shop.context.database.db.executeSql(text, values)).rows;
-  const holding = [];
-  for (const { name } of await sql(
-    `select tablename as name from pg_tables where schemaname = 'public'`,
-  )) {
-    const patterns = texts.map((text) => `%${text}%`);
-    const rows = await sql(`select from "${name}" row where row::text like any($1::text[])`, [
-      patterns,
-    ]);
-    if (rows.length > 0) holding.push(name);
-  }
-  return holding;
-}
+const statusOf = async (address) => (await fetch(shop.url + address)).status;
 
 test('nothing personal is left, and the books still add up', async () => {
   const [member, seller, other] = [
@@ -60,7 +44,7 @@ test('nothing personal is left, and the books still add up', async () => {
     productIds: [product.id],
   });
   const liked = await publishVideo(shop, other);
-  const avatar = await member.upload(path.join(paths.demoMedia, 'avatars', 'glow_diary.jpg'));
+  const avatar = await member.upload(PHOTO);
   await member.call(api.setAvatar, { body: { imageId: avatar.id } });
   await member.call(api.updateMe, { body: { bio: 'private bio' } });
   await member.call(api.follow, { params: { id: other.id } });
@@ -89,20 +73,27 @@ test('nothing personal is left, and the books still add up', async () => {
   const order = await buy(member, product);
   await deliver(member, seller, order);
   const personal = ['private ', 'leaving_soon', member.contact, ADDRESS.line1];
-  expect((await tablesHolding(personal)).length).toBeGreaterThan(6);
+  expect((await columnsHolding(shop, personal)).length).toBeGreaterThan(6);
 
   await member.call(api.deleteAccount);
 
-  expect(await tablesHolding(personal)).toEqual([]);
+  expect(await columnsHolding(shop, personal)).toEqual([]);
+  expect(await statusOf(avatar.url)).toBe(404);
+  await shop.pass(HOUR_MS);
+  expect(await columnsHolding(shop, [member.id])).toEqual([
+    'checkouts.buyer_id',
+    'conversations.pair',
+    'dm_sides.peer_id',
+    'orders.buyer_id',
+    'users.id',
+    'videos.creator_id',
+  ]);
   expect(await member.refusal(api.getMe)).toMatchObject({ status: 401 });
   await expect.poll(() => socket.connected).toBe(false);
   expect(await other.refusal(api.getProfile, { params: { id: member.id } })).toMatchObject({
     status: 404,
   });
   expect(await other.refusal(api.getVideo, { params: { id: own.id } })).toMatchObject({
-    status: 404,
-  });
-  expect(await other.refusal(api.getMedia, { params: { id: avatar.id } })).toMatchObject({
     status: 404,
   });
   expect(await other.call(api.getVideo, { params: { id: liked.id } })).toMatchObject({
@@ -130,6 +121,18 @@ test('an order under way keeps both its buyer and its seller', async () => {
   await deliver(buyer, seller, order);
   await seller.call(api.deleteAccount);
   await expect(placeOrder(buyer, product)).rejects.toThrow('product_withdrawn');
+});
+
+test('old orders keep their pictures when the seller leaves, and other photos go', async () => {
+  const [buyer, seller] = [await shop.shopper(), await shop.seller()];
+  const [cover, back] = [await seller.upload(PHOTO), await seller.upload(PHOTO)];
+  const order = await buy(buyer, await listProduct(seller, { imageIds: [cover.id, back.id] }));
+  await deliver(buyer, seller, order);
+  await seller.call(api.deleteAccount);
+  expect(await statusOf(back.url)).toBe(404);
+  await shop.pass(30 * DAY_MS);
+  const [{ imageUrl }] = (await buyer.call(api.getOrder, { params: { id: order.id } })).items;
+  expect([imageUrl, await statusOf(imageUrl)]).toEqual([cover.url, 200]);
 });
 
 test('unpaid earnings are forfeited only when the creator says so', async () => {
@@ -169,7 +172,8 @@ test('a request that was under way leaves nothing behind', async () => {
     };
   }
   const [list, saveAccount] = [await begin(api.createProduct), await begin(api.savePayoutAccount)];
-  const saveSearch = await begin(api.saveSearch);
+  const [saveSearch, comment] = [await begin(api.saveSearch), await begin(api.postComment)];
+  const [report, like] = [await begin(api.report), await begin(api.sendEvents)];
 
   await member.call(api.deleteAccount);
 
@@ -180,12 +184,42 @@ test('a request that was under way leaves nothing behind', async () => {
     401,
   );
   expect(await saveSearch({ text })).toBe(401);
-  const photo = path.join(paths.demoMedia, 'avatars', 'glow_diary.jpg');
-  await expect(addPhoto(shop.context, member.id, photo)).rejects.toMatchObject({ status: 401 });
-  await expect(
-    postComment(shop.context, member.id, { videoId: video.id, text }),
-  ).rejects.toMatchObject({ status: 401 });
-  expect(await tablesHolding([text])).toEqual([]);
+  expect(await comment({ videoId: video.id, text })).toBe(401);
+  expect(await report({ targetType: 'video', targetId: video.id, reason: text })).toBe(401);
+  expect(await like({ events: [{ id: randomUUID(), type: 'like', videoId: video.id }] })).toBe(401);
+  expect(await columnsHolding(shop, [text, member.id])).toEqual(['users.id']);
+});
+
+test('the database guards every column that names a member, except in the books', async () => {
+  const unguarded = await rowsOf(
+    shop,
+    `select relname || '.' || attname as name
+     from pg_class join pg_attribute on attrelid = pg_class.oid
+     where relnamespace = 'public'::regnamespace and relkind = 'r'
+       and (attname ~ '(user|member|creator|buyer|seller)_id$' or exists (
+         select from pg_constraint
+         where conrelid = attrelid and confrelid = 'users'::regclass and attnum = any(conkey)))
+       and not exists (
+         select from pg_trigger
+         where tgrelid = attrelid and strpos(pg_get_triggerdef(oid), 'is_deleted(new.' || attname || ')') > 0)`,
+  );
+  expect(unguarded.map(({ name }) => name).sort()).toEqual([
+    'attributed_sales.creator_id',
+    'checkouts.buyer_id',
+    'closed_days.creator_id',
+    'creator_sale_days.creator_id',
+    'earning_totals.creator_id',
+    'earnings.creator_id',
+    // The shopper's own record, which attribution ignores once the creator is gone.
+    'last_taps.creator_id',
+    'order_lines.creator_id',
+    'orders.buyer_id',
+    'orders.seller_id',
+    'payouts.creator_id',
+    // Only ever written with its video.
+    'renders.creator_id',
+    'video_days.creator_id',
+  ]);
 });
 
 test.runIf(isPostgres)(

@@ -5,9 +5,10 @@ import { api, DAY_MS, MEGABYTE } from '@bogosa/contract';
 import sharp from 'sharp';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { listProduct, openShop } from '../../../../testing';
+import { buy, listProduct, openShop } from '../../../../testing';
 import { ffmpeg, openFixtures } from '../../../../testing/clips';
-import { eraseMediaOf, storedPath, withScratchFolder } from '..';
+import { PHOTO } from '../../../../testing/world';
+import { storedPath, withScratchFolder } from '..';
 import { clearAbandonedScratch } from '../store';
 
 const [shop, fixtures] = await Promise.all([
@@ -28,6 +29,8 @@ await sharp({ create: { width: 3000, height: 2000, channels: 3, background: 'red
   .toFile(photo);
 
 const statusOf = async (address) => (await fetch(shop.url + address)).status;
+
+const isOnDisk = ({ id }) => existsSync(storedPath(shop.context.settings, id));
 
 function refusalOf(content, sender = member, field = 'file') {
   const body = new FormData();
@@ -71,9 +74,42 @@ describe('photos', () => {
     for (const imageId of [face.id, face.id, logo.id, null]) {
       await seller.call(api.setAvatar, { body: { imageId } });
     }
-    const statusOf = async ({ id }) =>
-      (await shop.nobody.send(api.getMedia, { params: { id } })).status;
-    expect([await statusOf(face), await statusOf(logo)]).toEqual([404, 200]);
+    await shop.sweep();
+    expect([await statusOf(face.url), await statusOf(logo.url)]).toEqual([404, 200]);
+  });
+
+  test('that leave a product are deleted, unless a product, avatar or order shows them', async () => {
+    const seller = await shop.seller();
+    const photos = {};
+    for (const name of ['ordered', 'removed', 'shared', 'face', 'last']) {
+      photos[name] = await seller.upload(PHOTO);
+    }
+    const { ordered, shared, face, last } = photos;
+    async function kept() {
+      // One sweep releases a photo, and the next deletes its file.
+      for (let sweeps = 0; sweeps < 2; sweeps++) await shop.sweep();
+      const names = Object.keys(photos).filter((name) => isOnDisk(photos[name]));
+      for (const [name, { url }] of Object.entries(photos)) {
+        expect(await statusOf(url)).toBe(names.includes(name) ? 200 : 404);
+      }
+      return names;
+    }
+    const product = await listProduct(seller, {
+      imageIds: Object.values(photos).map(({ id }) => id),
+    });
+    const sibling = await listProduct(seller, { imageIds: [shared.id] });
+    await seller.call(api.setAvatar, { body: { imageId: face.id } });
+    expect((await buy(await shop.shopper(), product)).items[0].imageUrl).toBe(ordered.url);
+
+    const params = { id: product.id };
+    await seller.call(api.updateProduct, { params, body: { imageIds: [last.id] } });
+    expect(await kept()).toEqual(['ordered', 'shared', 'face', 'last']);
+    await seller.call(api.deleteProduct, { params });
+    expect(await kept()).toEqual(['ordered', 'shared', 'face']);
+    expect(await seller.call(api.getProduct, { params })).toMatchObject({ imageUrl: null });
+    await seller.call(api.deleteProduct, { params: { id: sibling.id } });
+    await seller.call(api.setAvatar, { body: { imageId: null } });
+    expect(await kept()).toEqual(['ordered']);
   });
 });
 
@@ -147,10 +183,27 @@ describe('limits and clean-up', () => {
     expect(await sender.upload(large)).toMatchObject({ kind: 'video' });
   });
 
+  test('a photo that nothing shows any more gives its space back', async () => {
+    const [seller, filler] = [await shop.seller(), fixtures.path('filler.mp4')];
+    const { id, url } = await seller.upload(PHOTO);
+    const product = await listProduct(seller, { imageIds: [id] });
+    const photoBytes = (await (await fetch(shop.url + url)).arrayBuffer()).byteLength;
+    await writeFile(
+      filler,
+      Buffer.concat([await readFile(clip)], (3 * MEGABYTE - photoBytes) >> 1),
+    );
+    for (let halves = 0; halves < 2; halves++) await seller.upload(filler);
+    await expect(seller.upload(PHOTO)).rejects.toThrow('quota_full');
+
+    await seller.call(api.deleteProduct, { params: { id: product.id } });
+    await shop.sweep();
+    await writeFile(filler, await sharp(PHOTO).resize(8).toBuffer());
+    expect(await seller.upload(filler)).toMatchObject({ kind: 'image' });
+  });
+
   test("unused uploads go after a day; a product's photo stays until its owner is erased", async () => {
     const [used, unused] = [await member.upload(photo), await member.upload(photo)];
-    const onDisk = () =>
-      [used, unused].map(({ id }) => existsSync(storedPath(shop.context.settings, id)));
+    const onDisk = () => [used, unused].map(isOnDisk);
     await listProduct(member, { imageIds: [used.id] });
     await shop.pass(DAY_MS);
     expect([await statusOf(used.url), await statusOf(unused.url), ...onDisk()]).toEqual([
@@ -160,7 +213,7 @@ describe('limits and clean-up', () => {
       false,
     ]);
 
-    await shop.context.transaction((tx) => eraseMediaOf(tx, member.id));
+    await member.call(api.deleteAccount);
     expect(await statusOf(used.url)).toBe(404);
     await shop.sweep();
     expect(onDisk()).toEqual([false, false]);

@@ -1,0 +1,51 @@
+// A file is noted in a row before it enters the store, so whatever a kill leaves there is known by
+// name. The folder is never compared with the database, which might be the wrong one.
+import { MINUTE_MS } from '@bogosa/contract';
+import { and, eq, gt, lte } from 'drizzle-orm';
+
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import type { Tx } from '../../platform/db';
+import { Refusal } from '../../platform/refusal';
+import { GIVEN_UP, keepFile, removeStored, storedPath } from './store';
+import { looseFiles } from './tables';
+
+const ADOPT_WITHIN_MS = 10 * MINUTE_MS;
+
+/** Moves scratch files, given by extension, into the store. Unless adopted soon, they are swept. */
+export async function placeFiles(
+  ctx: Context,
+  id: string,
+  scratchFiles: Record<string, string>,
+): Promise<void> {
+  const expiresAt = later(ctx.clock.now(), ADOPT_WITHIN_MS);
+  await ctx.db.insert(looseFiles).values({ id, extensions: Object.keys(scratchFiles), expiresAt });
+  for (const [extension, file] of Object.entries(scratchFiles)) {
+    await keepFile(file, storedPath(ctx.settings, id, extension));
+  }
+}
+
+/** Call it in the transaction that writes the files' row. It refuses once the sweep has them. */
+export async function adoptFiles(tx: Tx, id: string): Promise<void> {
+  const adopted = await tx
+    .delete(looseFiles)
+    .where(and(eq(looseFiles.id, id), gt(looseFiles.expiresAt, GIVEN_UP)))
+    .returning({ id: looseFiles.id });
+  if (adopted.length > 0) return;
+  throw new Refusal(503, 'unavailable', {
+    en: 'Saving the file took too long. Try again',
+    ko: '파일을 저장하는 데 너무 오래 걸렸어요. 다시 시도해 주세요',
+  });
+}
+
+export async function deleteLooseFiles(ctx: Context): Promise<void> {
+  const abandoned = await ctx.db
+    .update(looseFiles)
+    .set({ expiresAt: GIVEN_UP })
+    .where(lte(looseFiles.expiresAt, ctx.clock.now()))
+    .returning();
+  for (const { id, extensions } of abandoned) {
+    await removeStored(ctx.settings, id, extensions);
+    await ctx.db.delete(looseFiles).where(eq(looseFiles.id, id));
+  }
+}
