@@ -44,9 +44,9 @@ function forMessage(
   };
 }
 
-function forOrder({ orderId: id, checkoutId, role, status }: OrderUpdate): Banner | null {
+function forOrder({ orderId: id, checkoutId, role, move }: OrderUpdate): Banner | null {
   const text = messages[currentLanguage()];
-  const title = text.orders[role][status];
+  const title = text.orders[role][move];
   const isInView =
     isShowing('Order', { id }) ||
     isShowing('OrderResult', { checkoutId }) ||

@@ -1,31 +1,43 @@
-import type { OrderStatus, OrderUpdate } from '@bogosa/contract';
+import type { OrderMove, OrderUpdate } from '@bogosa/contract';
 import { defineMessages } from '@/context';
 
 interface Messages {
-  /** A status without a line is the member's own doing, and no news to them. */
-  orders: Record<OrderUpdate['role'], Partial<Record<OrderStatus, string>>>;
+  /** A move without a line is the member's own doing, and no news to them. */
+  orders: Record<OrderUpdate['role'], Partial<Record<OrderMove, string>>>;
   viewOrder: string;
 }
 
 export const messages = defineMessages<Messages>({
   en: {
     orders: {
-      buyer: { shipped: 'Your order is on its way', refunded: 'Your refund is complete' },
+      buyer: {
+        expire: 'Your unpaid order was cancelled',
+        ship: 'Your order is on its way',
+        auto_deliver: 'Your order was marked as delivered',
+        refund: 'Your refund is complete',
+      },
       seller: {
-        paid: 'You have a new order',
-        cancelled: 'A buyer cancelled an order',
-        delivered: 'An order was delivered',
+        pay: 'You have a new order',
+        cancel: 'A buyer cancelled an order',
+        receive: 'An order was delivered',
+        auto_deliver: 'An order was delivered',
       },
     },
     viewOrder: 'Tap to see the order',
   },
   ko: {
     orders: {
-      buyer: { shipped: '주문한 상품이 발송됐어요', refunded: '환불이 완료됐어요' },
+      buyer: {
+        expire: '결제 시간이 지나 주문이 취소됐어요',
+        ship: '주문한 상품이 발송됐어요',
+        auto_deliver: '주문이 자동으로 배송 완료 처리됐어요',
+        refund: '환불이 완료됐어요',
+      },
       seller: {
-        paid: '새 주문이 들어왔어요',
-        cancelled: '구매자가 주문을 취소했어요',
-        delivered: '배송이 완료됐어요',
+        pay: '새 주문이 들어왔어요',
+        cancel: '구매자가 주문을 취소했어요',
+        receive: '배송이 완료됐어요',
+        auto_deliver: '배송이 완료됐어요',
       },
     },
     viewOrder: '눌러서 주문을 확인해 보세요',

@@ -67,7 +67,7 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
     // Last, because other buyers of these products wait from here until the commit.
     reserveStock(tx, draft.lines, now),
   );
-  announceOrders(ctx, tx, draft.orders);
+  announceOrders(ctx, tx, draft.orders, 'place');
   return presentCheckout(draft.orders, buyerId);
 }
 

@@ -1,6 +1,7 @@
 import {
   limits,
   ORDER_TRANSITIONS,
+  type OrderMove,
   type OrderStatus,
   type OrderTransition,
 } from '@bogosa/contract';
@@ -62,7 +63,7 @@ function describeMove(id: string, move: OrderTransition, at: Date, shipment?: Sh
   };
 }
 
-export function announceOrders(ctx: Context, tx: Tx, orders: OrderRecord[]): void {
+export function announceOrders(ctx: Context, tx: Tx, orders: OrderRecord[], move: OrderMove): void {
   tx.afterCommit(() => {
     for (const { id, checkoutId, status, buyerId, sellerId, paidAt } of orders) {
       const tell = (memberId: string, role: 'buyer' | 'seller'): void =>
@@ -70,6 +71,7 @@ export function announceOrders(ctx: Context, tx: Tx, orders: OrderRecord[]): voi
           orderId: id,
           checkoutId,
           status,
+          move,
           role,
         });
       tell(buyerId, 'buyer');
@@ -88,7 +90,7 @@ export async function moveOrder(
 ): Promise<OrderRecord | undefined> {
   const moved = await moveOne(tx, describeMove(orderId, move, ctx.clock.now(), shipment));
   const order = moved.length > 0 ? await findOrder(tx, orderId) : undefined;
-  if (order) announceOrders(ctx, tx, [order]);
+  if (order) announceOrders(ctx, tx, [order], move);
   return order;
 }
 
@@ -103,6 +105,6 @@ export async function moveOrdersOf(
     moveAll(tx, describeMove(checkoutId, move, ctx.clock.now())),
     findOrdersOf(tx, checkoutId),
   );
-  announceOrders(ctx, tx, orders);
+  announceOrders(ctx, tx, orders, move);
   return orders;
 }

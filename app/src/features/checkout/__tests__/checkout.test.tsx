@@ -162,6 +162,7 @@ describe('checkout', () => {
           checkoutId,
           orderId: checkoutId,
           status: 'paid',
+          move: 'pay',
           role: 'buyer',
         }),
       );

@@ -24,6 +24,7 @@ const order: OrderUpdate = {
   orderId: 'order',
   checkoutId: 'checkout',
   status: 'shipped',
+  move: 'ship',
   role: 'buyer',
 };
 const earning: EarningUpdate = {
@@ -54,12 +55,22 @@ it.each([
   },
 );
 
+it.each([
+  ['expire', 'cancelled', 'Your unpaid order was cancelled'],
+  ['auto_deliver', 'delivered', 'Your order was marked as delivered'],
+] as const)('tells the buyer of what happened by itself: %s', async (move, status, title) => {
+  await act(async () => fakeSocket.push('order:update', { ...order, move, status }));
+  expect(await screen.findByText(title)).toBeTruthy();
+});
+
 it("is quiet about live chat and the member's own doings", async () => {
   const banner = jest.spyOn(toast, 'info');
   await act(async () => {
     fakeSocket.push('message:new', { ...message, kind: 'live' });
     fakeSocket.push('message:new', { ...message, senderId: me.id, sender: me });
-    fakeSocket.push('order:update', { ...order, status: 'paid' });
+    fakeSocket.push('order:update', { ...order, status: 'paid', move: 'pay' });
+    fakeSocket.push('order:update', { ...order, status: 'cancelled', move: 'cancel' });
+    fakeSocket.push('order:update', { ...order, status: 'delivered', move: 'receive' });
     fakeSocket.push('order:update', { ...order, role: 'seller' });
     fakeSocket.push('earning:update', { ...earning, changes: [] });
   });

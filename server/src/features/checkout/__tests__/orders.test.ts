@@ -89,7 +89,7 @@ describe('paying', () => {
       .toEqual(['pending_payment', 'paid']);
     await expect
       .poll(() => sellerSocket.received('order:update'))
-      .toMatchObject([{ status: 'paid', role: 'seller' }]);
+      .toMatchObject([{ status: 'paid', move: 'pay', role: 'seller' }]);
     expect((await earningsOf(creator)).pendingKrw).toBe(500);
   });
 
