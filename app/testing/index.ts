@@ -5,5 +5,6 @@ export { videoPlayers, type FakePlayer } from './fakeVideo';
 export * from './gestures';
 export * from './render';
 export * from './samples';
+export * from './chatSamples';
 export * from './orderSamples';
 export * from './studioSamples';

@@ -1,22 +1,20 @@
-import { create } from 'zustand';
-import { onSignOut } from '@/services/session';
+import { createKeptValues } from '@/services/kept';
 
-/** What is typed in each composer. It outlives the screen, so leaving one loses nothing. */
-const useUnsentTexts = create<Record<string, string>>(() => ({}));
-
-onSignOut(() => useUnsentTexts.setState({}, true));
+/** What is typed in each composer, so that leaving a screen or closing the app loses nothing. */
+const unsentTexts = createKeptValues<string>('unsent-text');
 
 export function useUnsentText(key: string): string {
-  return useUnsentTexts((texts) => texts[key] ?? '');
+  return unsentTexts.useValues((texts) => texts[key] ?? '');
 }
 
 export function setUnsentText(key: string, text: string): void {
-  useUnsentTexts.setState({ [key]: text });
+  if (text) unsentTexts.put(key, text);
+  else unsentTexts.remove(key);
 }
 
 /** Empties the box and gives what it held. */
 export function takeUnsentText(key: string): string {
-  const text = useUnsentTexts.getState()[key] ?? '';
+  const text = unsentTexts.useValues.getState()[key] ?? '';
   setUnsentText(key, '');
   return text;
 }

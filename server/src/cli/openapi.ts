@@ -25,7 +25,7 @@ function mixed({ meta }: SchemaDescription): object {
 }
 
 // The library lays these over its own converters, though its type asks for them all.
-const CONVERSION = { converters: { mixed } } as Parameters<typeof convertSchema>[1];
+const CONVERSION = { converters: { mixed } } as unknown as Parameters<typeof convertSchema>[1];
 
 function json(schema: Schema): object {
   return { 'application/json': { schema: convertSchema(schema, CONVERSION) } };

@@ -1,7 +1,7 @@
-import { api, type Conversation, type Message } from '@bogosa/contract';
+import { api, type Conversation, type Message, type RemovedMessage } from '@bogosa/contract';
 import type { QueryKey } from '@tanstack/react-query';
-import { invalidate, keyOf, queryClient, rewriteCached } from '@/services/api';
-import { withArrival, type Thread } from './thread';
+import { invalidate, keyOf, queryClient, rewriteCached, updateCachedLists } from '@/services/api';
+import { withArrival, withRemoval, type Thread } from './thread';
 
 export function threadKey(id: string): QueryKey {
   return keyOf(api.listMessages, 'one', { params: { id } });
@@ -20,6 +20,17 @@ export async function refreshInbox(): Promise<void> {
   const endpoints = [api.listConversations, api.countUnread];
   await Promise.all(endpoints.map(({ path }) => queryClient.cancelQueries({ queryKey: [path] })));
   await invalidate(...endpoints);
+}
+
+export function dropMessage({ id, conversationId, kind }: RemovedMessage): void {
+  updateThread(conversationId, (thread) => withRemoval(thread, id));
+  if (kind === 'live') return;
+  updateCachedLists(api.listConversations, (entries) =>
+    entries.map((entry) =>
+      entry.lastMessage?.id === id ? { ...entry, lastMessage: null } : entry,
+    ),
+  );
+  void refreshInbox();
 }
 
 /** Puts a premiere's badge on every cached card of its video, or takes it off. */

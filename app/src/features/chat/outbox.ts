@@ -1,11 +1,10 @@
 import { api, SECOND_MS, type Message, type OutgoingMessage, type Receipt } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { toast } from '@/components';
 import { currentLanguage } from '@/context';
 import { invalidate } from '@/services/api';
-import { onSignOut } from '@/services/session';
+import { createKeptValues } from '@/services/kept';
 import { socket } from '@/services/socket';
 import { restoreUnsentText } from '@/services/unsentText';
 import { addToThread } from './chatCache';
@@ -17,24 +16,29 @@ export interface Unsent {
   typedAt: number;
 }
 
-/** Messages without a receipt, oldest first. Their `clientId` makes sending one again safe. */
-const useOutbox = create<{ queue: Unsent[] }>(() => ({ queue: [] }));
+/** Messages without a receipt, by the `clientId` that makes sending one again safe. */
+const outbox = createKeptValues<Unsent>('outbox');
 let isFlushing = false;
 
-onSignOut(() => useOutbox.setState({ queue: [] }));
+// Covers both a message just typed and those read back when the app opens.
+outbox.useValues.subscribe(() => void flushOutbox());
+
+function oldestFirst(all: Record<string, Unsent>): Unsent[] {
+  return Object.values(all).sort((first, second) => first.typedAt - second.typedAt);
+}
 
 export function useUnsent(conversationId: string): Unsent[] {
-  return useOutbox(
-    useShallow(({ queue }) =>
-      queue.filter(({ message }) => message.conversationId === conversationId),
+  return outbox.useValues(
+    useShallow((all) =>
+      oldestFirst(all).filter(({ message }) => message.conversationId === conversationId),
     ),
   );
 }
 
 function settle(unsent: Unsent, receipt: Receipt<Message>): void {
-  const { queue } = useOutbox.getState();
-  if (!queue.includes(unsent)) return;
-  useOutbox.setState({ queue: queue.filter((each) => each !== unsent) });
+  const { clientId } = unsent.message;
+  if (!(clientId in outbox.useValues.getState())) return;
+  outbox.remove(clientId);
   if (receipt.ok) return addToThread(receipt.result);
 
   restoreUnsentText(unsent.message.conversationId, unsent.message.text);
@@ -49,7 +53,7 @@ export async function flushOutbox(): Promise<void> {
   if (isFlushing) return;
   isFlushing = true;
   while (socket.connected) {
-    const [next] = useOutbox.getState().queue;
+    const [next] = oldestFirst(outbox.useValues.getState());
     if (!next) break;
     const receipt = await socket
       .timeout(RECEIPT_WAIT_MS)
@@ -61,7 +65,6 @@ export async function flushOutbox(): Promise<void> {
 }
 
 export function sendMessage(typed: Omit<OutgoingMessage, 'clientId'>): void {
-  const unsent = { message: { ...typed, clientId: randomUUID() }, typedAt: Date.now() };
-  useOutbox.setState(({ queue }) => ({ queue: [...queue, unsent] }));
-  void flushOutbox();
+  const clientId = randomUUID();
+  outbox.put(clientId, { message: { ...typed, clientId }, typedAt: Date.now() });
 }

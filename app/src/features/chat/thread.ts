@@ -7,9 +7,19 @@ export interface Thread {
   /** Nothing is missing up to this number. Null until the server has first answered. */
   completeThrough: number | null;
   earlierCursor: string | null;
+  /** Remembered, since a copy of a removed message may still be on its way. */
+  removedIds: string[];
+  /** After any time without listening, what is held must be checked again. */
+  mayHoldRemoved: boolean;
 }
 
-export const EMPTY_THREAD: Thread = { messages: [], completeThrough: null, earlierCursor: null };
+export const EMPTY_THREAD: Thread = {
+  messages: [],
+  completeThrough: null,
+  earlierCursor: null,
+  removedIds: [],
+  mayHoldRemoved: false,
+};
 
 /** A busy live chat would otherwise grow for an hour. The rest can be loaded again. */
 const LIVE_MESSAGES_KEPT = 300;
@@ -31,15 +41,30 @@ export function withMessages(thread: Thread, added: Message[]): Thread {
   return {
     ...thread,
     completeThrough,
-    messages: [...bySeq.values()].sort((a, b) => b.seq - a.seq),
+    messages: [...bySeq.values()]
+      .filter(({ id }) => !thread.removedIds.includes(id))
+      .sort((a, b) => b.seq - a.seq),
   };
 }
 
+export function withRemoval(thread: Thread, id: string): Thread {
+  return withMessages({ ...thread, removedIds: [...thread.removedIds, id] }, []);
+}
+
+function bounded(thread: Thread): Thread {
+  if (thread.messages[LIVE_MESSAGES_KEPT]?.kind !== 'live') return thread;
+  const messages = thread.messages.slice(0, LIVE_MESSAGES_KEPT);
+  return { ...thread, messages, earlierCursor: String(messages.at(-1)?.seq) };
+}
+
 export function withArrival(thread: Thread, message: Message): Thread {
-  const next = withMessages(thread, [message]);
-  if (message.kind === 'dm' || next.messages.length <= LIVE_MESSAGES_KEPT) return next;
-  const messages = next.messages.slice(0, LIVE_MESSAGES_KEPT);
-  return { ...next, messages, earlierCursor: String(messages.at(-1)?.seq) };
+  return bounded(withMessages(thread, [message]));
+}
+
+/** The number up to which the server need not be asked. */
+function trustedThrough({ messages, completeThrough, mayHoldRemoved }: Thread): number {
+  const oldest = messages.at(-1);
+  return Math.min(completeThrough ?? 0, mayHoldRemoved && oldest ? oldest.seq - 1 : Infinity);
 }
 
 type FetchPage = (query: { after?: string; cursor?: string }) => Promise<Page<Message>>;
@@ -48,7 +73,8 @@ type FetchPage = (query: { after?: string; cursor?: string }) => Promise<Page<Me
 export async function caughtUp(read: () => Thread, fetchPage: FetchPage): Promise<Thread> {
   const before = read();
   const isFirst = before.completeThrough === null;
-  const after = isFirst ? undefined : String(before.completeThrough);
+  const trusted = trustedThrough(before);
+  const after = isFirst ? undefined : String(trusted);
 
   const fetched: Message[] = [];
   let cursor: string | null = null;
@@ -68,12 +94,15 @@ export async function caughtUp(read: () => Thread, fetchPage: FetchPage): Promis
   );
   const current = read();
   const reached = cursor ? Number(cursor) : 0;
-  return withMessages(
-    {
-      messages: current.messages.filter(({ seq }) => seq >= reached),
-      completeThrough,
-      earlierCursor: cursor ?? current.earlierCursor,
-    },
+  // Whatever was held in the range asked for stays only if the server still gave it.
+  const messages = current.messages.filter(
+    ({ seq }) => seq >= reached && (seq <= trusted || seq > newestSeq(before)),
+  );
+  const earlierCursor = cursor ?? current.earlierCursor;
+  const next = withMessages(
+    { ...current, messages, completeThrough, earlierCursor, mayHoldRemoved: false },
     fetched,
   );
+  // With nothing new, a reader who has scrolled far back keeps their place.
+  return newestSeq(next) > newestSeq(current) ? bounded(next) : next;
 }

@@ -1,6 +1,8 @@
-import { api, type Conversation, type Message, type OutgoingMessage } from '@bogosa/contract';
+import { api, type Message, type OutgoingMessage } from '@bogosa/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import {
+  aChat,
   aPage,
   aProduct,
   arriveAt,
@@ -15,59 +17,13 @@ import {
 } from '@testing';
 import { randomUUID } from 'expo-crypto';
 import type { ComponentType } from 'react';
+import { forgetSession, useSession } from '@/services/session';
 import { ChatSync } from '../parts/ChatSync';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { LiveChatScreen } from '../screens/LiveChatScreen';
-import { caughtUp, EMPTY_THREAD, hasGap, withArrival } from '../thread';
 
 const me = aUser();
-const peer = aUser({ handle: 'dewy', displayName: 'Dewy' });
-
-/** A conversation on a pretend server that numbers, stores and pages its messages. */
-function aChat(overrides: Partial<Conversation> = {}) {
-  const conversation: Conversation = {
-    id: randomUUID(),
-    kind: 'dm',
-    memberIds: [me.id, peer.id],
-    peer,
-    videoId: null,
-    endsAt: null,
-    closure: null,
-    ...overrides,
-  };
-  const stored: Message[] = [];
-  const store = (text: string, sender = peer, clientId = randomUUID()) => {
-    const { id: conversationId, kind } = conversation;
-    const message: Message = {
-      id: randomUUID(),
-      conversationId,
-      kind,
-      seq: stored.length + 1,
-      clientId,
-      senderId: sender.id,
-      sender,
-      text,
-      product: null,
-      createdAt: new Date().toISOString(),
-    };
-    stored.push(message);
-    return message;
-  };
-  const page = ({ after = '0', cursor = 'Infinity' }: { after?: unknown; cursor?: unknown }) => {
-    const found = stored.filter(({ seq }) => seq > Number(after) && seq < Number(cursor)).reverse();
-    return aPage(found.slice(0, 20), found.length > 20 ? String(found[19]?.seq) : null);
-  };
-  const accept = ({ text, clientId }: OutgoingMessage) => ({
-    ok: true,
-    result: stored.find((each) => each.clientId === clientId) ?? store(text, me, clientId),
-  });
-  fakeServer.on(api.getConversation, () => ({ ...conversation }));
-  fakeServer.on(api.listMessages, ({ query }) => page(query));
-  fakeServer.on(api.markRead);
-  fakeSocket.respond('message:send', accept);
-  return { conversation, stored, store, page, accept };
-}
 
 async function open<Props extends object>(Subject: ComponentType<Props>, params?: object) {
   const WithSync = (props: Props) => (
@@ -87,72 +43,18 @@ const expectLines = (...texts: string[]) =>
     rows.forEach((row, index) => expect(within(row).getByText(texts[index] ?? '')).toBeTruthy());
   });
 const arrive = (message: Message) => act(async () => fakeSocket.push('message:new', message));
+const remove = ({ id, conversationId, kind }: Message) =>
+  act(async () => fakeSocket.push('message:remove', { id, conversationId, kind }));
 const sentMessages = () =>
   fakeSocket.sent.filter(({ event }) => event === 'message:send').map(({ payload }) => payload);
+const keptKinds = async () =>
+  (await AsyncStorage.getAllKeys())
+    .flatMap((key) => key.match(/^outbox|^unsent-text/) ?? [])
+    .sort();
 async function send(text: string) {
   await typeInto('Message', text);
   await press('Send');
 }
-
-describe('a thread', () => {
-  const seqs = ({ messages }: { messages: Message[] }) => messages.map(({ seq }) => seq);
-
-  it('does not keep asking for a message that is hidden from the member', async () => {
-    const { store, stored, page } = aChat();
-    let thread = await caughtUp(
-      () => EMPTY_THREAD,
-      async (range) => page(range),
-    );
-    store('Hidden');
-    thread = withArrival(thread, store('Shown'));
-    expect(hasGap(thread)).toBe(true);
-    stored.shift();
-    expect(
-      hasGap(
-        await caughtUp(
-          () => thread,
-          async (range) => page(range),
-        ),
-      ),
-    ).toBe(false);
-  });
-
-  it('keeps a message that arrives while it is catching up', async () => {
-    const { store, page } = aChat();
-    let thread = EMPTY_THREAD;
-    store('Old');
-    const result = await caughtUp(
-      () => thread,
-      async (range) => {
-        const answer = page(range);
-        thread = withArrival(thread, store('New'));
-        return answer;
-      },
-    );
-    expect([seqs(result), hasGap(result)]).toEqual([[2, 1], false]);
-  });
-
-  it('leaves no hole after a long absence, and holds a bounded part of a live chat', async () => {
-    const { store, page } = aChat({ kind: 'live' });
-    store('Seen');
-    const before = await caughtUp(
-      () => EMPTY_THREAD,
-      async (range) => page(range),
-    );
-    for (let n = 0; n < 150; n++) store('Missed');
-    let thread = await caughtUp(
-      () => before,
-      async (range) => page(range),
-    );
-    expect([seqs(thread).length, seqs(thread).at(-1), thread.earlierCursor]).toEqual([
-      100,
-      52,
-      '52',
-    ]);
-    for (let n = 0; n < 250; n++) thread = withArrival(thread, store('Busy'));
-    expect([seqs(thread).length, thread.earlierCursor]).toEqual([300, '102']);
-  });
-});
 
 describe('a DM', () => {
   it('names the product in the first message only', async () => {
@@ -196,6 +98,51 @@ describe('a DM', () => {
     await expectLines('Hello', 'Receipt lost', 'Missed');
     expect([sentMessages().length, stored.length]).toEqual([2, 3]);
     expect(screen.queryByText(/Reconnecting|Sending/)).toBeNull();
+  });
+
+  it('drops a message that was removed while it was not connected', async () => {
+    const { conversation, store, stored } = aChat();
+    for (const text of ['One', 'Rude', 'Three']) store(text);
+    await open(ConversationScreen, { id: conversation.id });
+    await expectLines('One', 'Rude', 'Three');
+    await act(async () => fakeSocket.drop());
+    stored.splice(1, 1);
+    await act(async () => void fakeSocket.connect());
+    await expectLines('One', 'Three');
+  });
+
+  it('keeps typed text and messages without a receipt when the app closes, and sends each once', async () => {
+    const { conversation, stored, accept } = aChat();
+    await open(ConversationScreen, { id: conversation.id });
+    fakeSocket.respond('message:send', (outgoing: OutgoingMessage) => {
+      accept(outgoing);
+      fakeSocket.drop();
+      throw new Error('socket has been disconnected');
+    });
+    await send('Receipt lost');
+    await send('Never left');
+    await typeInto('Message', 'Half typed');
+
+    // Signing in starts from the device's storage alone, as opening the app does.
+    screen.unmount();
+    useSession.setState({ member: null });
+    fakeSocket.respond('message:send', accept);
+    await open(ConversationScreen, { id: conversation.id });
+    await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half typed'));
+    await expectLines('Receipt lost', 'Never left');
+    await waitFor(async () => expect(await keptKinds()).toEqual(['unsent-text']));
+    expect(stored.map(({ text }) => text)).toEqual(['Receipt lost', 'Never left']);
+  });
+
+  it('forgets both on signing out', async () => {
+    await open(ConversationScreen, { id: aChat().conversation.id });
+    await act(async () => fakeSocket.drop());
+    await send('Never left');
+    await typeInto('Message', 'Half typed');
+    await waitFor(async () => expect(await keptKinds()).toEqual(['outbox', 'unsent-text']));
+    screen.unmount();
+    await forgetSession();
+    expect(await keptKinds()).toEqual([]);
   });
 
   it('holds back text that is too long, and any text offline', async () => {
@@ -248,10 +195,10 @@ describe('a DM', () => {
 });
 
 describe('a live chat', () => {
-  function aRoom(host = peer) {
+  function aRoom() {
     const video = aVideo();
     fakeServer.on(api.getVideo, video);
-    return aChat({ kind: 'live', peer: host, videoId: video.id, endsAt: new Date().toISOString() });
+    return aChat({ kind: 'live', videoId: video.id, endsAt: new Date().toISOString() });
   }
 
   it('keeps text that came too soon in the box, and says how long to wait', async () => {
@@ -268,6 +215,18 @@ describe('a live chat', () => {
 
     await act(async () => fakeSocket.push('error:rate', { retryAfterMs: 1 }));
     await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+  });
+
+  it('drops a removed message at once, even if the removal overtakes it', async () => {
+    const { conversation, store } = aRoom();
+    store('Fine');
+    const rude = store('Rude');
+    await open(LiveChatScreen, { id: conversation.id });
+    await expectLines('Fine', 'Rude');
+    const overtaken = store('Ruder');
+    for (const message of [rude, overtaken]) await remove(message);
+    for (const message of [overtaken, store('Next')]) await arrive(message);
+    await expectLines('Fine', 'Next');
   });
 
   it('joins again after a lost connection, and closes when the host ends it', async () => {
@@ -297,4 +256,16 @@ it('shows a new DM in the inbox, with its unread count', async () => {
   await arrive(store('Is it in stock?'));
   await press(/^Dewy, 1 unread, Is it in stock\?/);
   expect(await arriveAt('Conversation')).toEqual({ id: conversation.id });
+});
+
+it('takes a removed message out of the inbox without waiting for the server', async () => {
+  const { conversation, store } = aChat();
+  const lastMessage = store('Rude');
+  fakeServer.on(api.countUnread, { count: 1 });
+  fakeServer.on(api.listConversations, aPage([{ ...conversation, lastMessage, unreadCount: 1 }]));
+  await open(InboxScreen);
+  await screen.findByText('Rude');
+  fakeServer.on(api.listConversations, () => new Promise<never>(() => {}));
+  await remove(lastMessage);
+  await waitFor(() => expect(screen.queryByText('Rude')).toBeNull());
 });

@@ -30,6 +30,8 @@ export function useThread(id: string): LiveThread {
       ),
     initialData: EMPTY_THREAD,
     staleTime: 0,
+    // Each arrival shifts the list, so comparing it place by place would copy every message.
+    structuralSharing: false,
     refetchInterval: RECHECK_MS,
   });
   const { data: thread, refetch, isFetching, isError } = query;
@@ -52,7 +54,10 @@ export function useThread(id: string): LiveThread {
   useEffect(() => {
     if (!isConnected) return;
     const room = { conversationId: id };
-    socket.emit('join', room, () => void refetch());
+    socket.emit('join', room, () => {
+      updateThread(id, (held) => ({ ...held, mayHoldRemoved: true }));
+      void refetch();
+    });
     return () => {
       if (socket.connected) socket.emit('leave', room);
     };

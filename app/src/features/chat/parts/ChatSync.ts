@@ -1,5 +1,5 @@
 import { useSocketEvent } from '@/services/socket';
-import { refreshInbox } from '../chatCache';
+import { dropMessage, refreshInbox } from '../chatCache';
 import { flushOutbox } from '../outbox';
 
 /** Keeps the inbox current and the outbox moving, whichever screen is showing. */
@@ -7,6 +7,7 @@ export function ChatSync(): null {
   useSocketEvent('message:new', ({ kind }) => {
     if (kind === 'dm') void refreshInbox();
   });
+  useSocketEvent('message:remove', dropMessage);
   useSocketEvent('connect', () => {
     void refreshInbox();
     void flushOutbox();

@@ -1,0 +1,2 @@
+export { createKeptValues } from './keptValues';
+export { shelfOf } from './shelf';
