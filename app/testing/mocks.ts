@@ -28,6 +28,11 @@ jest.mock('@expo/vector-icons/Ionicons', () =>
 );
 // React Navigation's stack trips a deprecation notice in React Native on every import.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: jest.fn() }));
 // Cards and toasts fade in, which would make what a test can see depend on timing.
 jest.mock('@/navigation/Stack', () => {

@@ -1,10 +1,12 @@
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { arriveAt, press, renderScreen, setOnline, signIn } from '@testing';
+import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { closeUnlessUnsaved, Screen, Sheet, Text, toast } from '@/components';
 import { navigationRef, openTab } from '@/navigation';
+import { haptics } from '@/services/haptics';
 import { uploadMedia } from '@/services/upload';
 
 const mockUpload = jest.fn();
@@ -16,7 +18,6 @@ jest.mock('expo-file-system', () => ({
     });
   },
 }));
-
 describe('a sheet', () => {
   function HalfTyped() {
     const [isOpen, setOpen] = useState(true);
@@ -70,6 +71,17 @@ it('reads a toast out to a screen reader', async () => {
   await renderScreen(() => null);
   await act(async () => toast.error('Sold out'));
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sold out');
+});
+
+it("gives the system's own touch feedback, in kinds that every Android version has", () => {
+  jest.clearAllMocks();
+  Object.values(haptics).forEach((give) => give());
+  const kindsOf = (call: unknown) => (call as jest.Mock).mock.calls.flat();
+  expect([kindsOf(Haptics.performAndroidHapticsAsync), kindsOf(Haptics.notificationAsync)]).toEqual(
+    Platform.OS === 'android'
+      ? [['clock-tick', 'context-click', 'long-press', 'long-press'], []]
+      : [[], ['success', 'warning', 'error']],
+  );
 });
 
 describe('the native upload', () => {

@@ -12,15 +12,21 @@ import {
   renderScreen,
   typeInto,
 } from '@testing';
+import { forgetSession } from '@/services/session';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { StatementScreen } from '../screens/StatementScreen';
 
 const mockWrite = jest.fn();
+const mockDelete = jest.fn();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: function (folder: string, name: string) {
-    return { uri: `${folder}/${name}`, create: () => {}, write: mockWrite };
+  Directory: function (parent: string, name: string) {
+    const uri = `${parent}/${name}`;
+    return { uri, exists: true, delete: () => mockDelete(uri) };
+  },
+  File: function (folder: { uri: string }, name: string) {
+    return { uri: `${folder.uri}/${name}`, create: () => {}, write: mockWrite };
   },
 }));
 
@@ -45,7 +51,7 @@ describe('the statement', () => {
     await screen.findByText('The buyer cancelled before it shipped');
   });
 
-  test("hands the server's exact bytes to the share sheet", async () => {
+  test("hands the server's exact bytes to the share sheet, and keeps them only until sign-out", async () => {
     const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x41]);
     fakeServer.on(api.listEarnings, aPage([anEarning()]));
     fakeServer.on(api.exportEarnings, bytes.buffer as never);
@@ -54,11 +60,16 @@ describe('the statement', () => {
 
     await waitFor(() =>
       expect(shareAsync).toHaveBeenCalledWith(
-        expect.stringMatching(/\.csv$/),
+        expect.stringMatching(/\/statements\/.+\.csv$/),
         expect.objectContaining({ mimeType: 'text/csv' }),
       ),
     );
     expect(mockWrite).toHaveBeenCalledWith(bytes);
+
+    mockDelete.mockClear();
+    screen.unmount();
+    await forgetSession();
+    expect(mockDelete).toHaveBeenCalledWith('file:///cache/statements');
   });
 });
 
