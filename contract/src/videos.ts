@@ -4,7 +4,7 @@ import { userSummarySchema } from './accounts';
 import { productSummarySchema } from './catalog';
 import { editSchema, presetSchema, recipeSchema, subtitleSchema, timeField } from './edits';
 import { endpoint, page, pageQuery } from './endpoint';
-import { choice, id, list, shown, text, withoutRepeats } from './fields';
+import { choice, flag, id, list, shown, text, withoutRepeats } from './fields';
 import { limits } from './limits';
 import { LANGUAGES } from './localized';
 import { signedQuery } from './media';
@@ -83,7 +83,12 @@ export const videoCalls = {
     path: '/videos',
     access: 'creator',
     idempotencyKey: 'optional',
-    body: videoDetailsSchema.shape({ coverMs: timeField, edit: editSchema.required() }),
+    body: videoDetailsSchema.shape({
+      coverMs: timeField,
+      edit: editSchema.required(),
+      /** If this key has made a video already, make it what this request says. Otherwise 409. */
+      amend: flag(),
+    }),
     response: videoSchema,
     status: 202,
   }),

@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { deleteRemovedVideoFiles } from './files';
-import { openRenderQueue, requeueStalledRenders } from './render/queue';
+import { openRenderQueue, watchForStalledRenders } from './render/queue';
 import { startRenderWorkers } from './render/worker';
 import { videoRoutes } from './routes';
 import { seedTemplates } from './templates';
@@ -30,7 +30,7 @@ export const publishing: Feature = async (ctx) => {
   return {
     routes: videoRoutes(ctx, await openTranscriber(ctx.settings)),
     sweeps: [
-      { name: 'stalled renders', run: () => requeueStalledRenders(ctx) },
+      { name: 'stalled renders', run: watchForStalledRenders(ctx) },
       { name: 'removed videos', run: () => deleteRemovedVideoFiles(ctx) },
     ],
     stop: await startRenderWorkers(ctx),

@@ -6,6 +6,8 @@ import { type Db, searchKey, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 import { products } from '../catalog';
+import { adoptFiles } from '../media';
+import { letGoOfClips } from './clips';
 import { markForRanking } from './counts';
 import { productTags, renders, shares, videos, videoStats } from './tables';
 import { lockOwnVideo, lockVideo, type VideoRow } from './visibility';
@@ -89,43 +91,54 @@ export async function publishVideo(
   now: Date,
 ): Promise<void> {
   const publishedAt = firstPublication({ ...video, status: 'published' }, now);
+  await adoptFiles(tx, mediaId);
   await moveVideo(tx, video, 'published', { mediaId, publishedAt });
+}
+
+export async function changeDetails(
+  tx: Tx,
+  video: VideoRow,
+  details: Partial<VideoDetails>,
+  now: Date,
+): Promise<void> {
+  const { caption = video.caption, visibility = video.visibility, productIds } = details;
+  if (productIds) await setTags(tx, video.id, productIds);
+  await changeVideo(tx, video, {
+    caption,
+    searchText: searchKey(caption),
+    visibility,
+    publishedAt: firstPublication({ ...video, visibility }, now),
+  });
 }
 
 export function updateVideo(
   ctx: Context,
   memberId: string,
   id: string,
-  edit: Partial<VideoDetails>,
+  details: Partial<VideoDetails>,
 ): Promise<void> {
-  return ctx.transaction(async (tx) => {
-    const video = await lockOwnVideo(tx, memberId, id);
-    const { caption = video.caption, visibility = video.visibility, productIds } = edit;
-    if (productIds) await setTags(tx, id, productIds);
-    await changeVideo(tx, video, {
-      caption,
-      searchText: searchKey(caption),
-      visibility,
-      publishedAt: firstPublication({ ...video, visibility }, ctx.clock.now()),
-    });
-  });
+  return ctx.transaction(async (tx) =>
+    changeDetails(tx, await lockOwnVideo(tx, memberId, id), details, ctx.clock.now()),
+  );
 }
 
 /** Safe to repeat. A render under way stops at its next heartbeat, and a sweep deletes the files. */
-export async function removeVideo(tx: Tx, id: string): Promise<void> {
+export async function removeVideo(tx: Tx, id: string, ctx: Context): Promise<void> {
   const video = await lockVideo(tx, id);
   if (video.status === 'removed') return;
-  await tx
+  const [render] = await tx
     .update(renders)
     .set({ attemptId: null, leaseEndsAt: null })
-    .where(eq(renders.videoId, id));
+    .where(eq(renders.videoId, id))
+    .returning();
   await moveVideo(tx, video, 'removed', { searchText: '', premiereId: null, premiereEndsAt: null });
+  if (render && video.status !== 'published') await letGoOfClips(tx, render, ctx.clock.now());
 }
 
 export function removeOwnVideo(ctx: Context, memberId: string, id: string): Promise<void> {
   return ctx.transaction(async (tx) => {
     await lockOwnVideo(tx, memberId, id);
-    await removeVideo(tx, id);
+    await removeVideo(tx, id, ctx);
   });
 }
 

@@ -1,5 +1,6 @@
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import type { api, BodyOf, Edit, VideoDetails } from '@bogosa/contract';
 import { and, eq } from 'drizzle-orm';
@@ -9,16 +10,18 @@ import { lockByName, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
-import { holdAccount } from '../accounts';
-import { claimMedia, withScratchFolder } from '../media';
-import { type CheckedEdit, checkEdit, clipIdsOf } from './edits';
+import { withScratchFolder } from '../media';
+import { holdClips, letGoOfClips } from './clips';
+import { type CheckedEdit, checkEdit } from './edits';
 import { keepVideoFiles } from './files';
-import { insertVideo, moveVideo, publishVideo } from './lifecycle';
+import { changeDetails, insertVideo, moveVideo, publishVideo, removeVideo } from './lifecycle';
 import { queueRender } from './render/queue';
 import { renders, videos } from './tables';
 import { lockOwnVideo, lockVideo, videoNotFound, type VideoRow } from './visibility';
 
 type Retry = BodyOf<typeof api.retryVideo>;
+type Render = typeof renders.$inferSelect;
+type Cut = Pick<Render, 'edit' | 'coverMs'>;
 
 export interface RenderedVideo extends VideoDetails {
   creatorId: string;
@@ -27,28 +30,34 @@ export interface RenderedVideo extends VideoDetails {
   durationMs: number;
 }
 
-/** The video that an earlier request with this key made. A simultaneous repeat waits here. */
-async function findRepeat(
-  tx: Tx,
-  creatorId: string,
-  key: string,
-  hash: string,
-): Promise<string | undefined> {
+/** The render that an earlier request with this key began. A simultaneous repeat waits here. */
+async function findEarlierTry(tx: Tx, creatorId: string, key: string): Promise<Render | undefined> {
   await lockByName(tx, `publish ${creatorId}`);
-  const [first] = await tx
+  const [earlier] = await tx
     .select()
     .from(renders)
     .where(and(eq(renders.creatorId, creatorId), eq(renders.requestKey, key)));
-  if (!first || first.requestHash === hash) return first?.videoId;
-  throw new Refusal(
-    409,
-    'key_reused',
-    {
-      en: 'This video was already sent, with other details',
-      ko: '이미 다른 내용으로 보낸 영상이에요',
-    },
-    { videoId: first.videoId },
-  );
+  return earlier;
+}
+
+function keyReused({ videoId }: Render): Refusal {
+  const text = {
+    en: 'This video was already sent, with other details',
+    ko: '이미 다른 내용으로 보낸 영상이에요',
+  };
+  return new Refusal(409, 'key_reused', text, { videoId });
+}
+
+async function renderOf(tx: Tx, video: VideoRow): Promise<Render> {
+  const [render] = await tx.select().from(renders).where(eq(renders.videoId, video.id));
+  if (!render) throw videoNotFound();
+  return render;
+}
+
+/** Through JSON, as the stored edit went, which leaves out what is undefined. */
+function isCutAs(render: Render, { edit, coverMs }: Cut): boolean {
+  const asStored: unknown = JSON.parse(JSON.stringify(edit));
+  return render.coverMs === coverMs && isDeepStrictEqual(render.edit, asStored);
 }
 
 async function startRender(
@@ -58,8 +67,7 @@ async function startRender(
   edit: Edit,
   checked: CheckedEdit,
 ): Promise<void> {
-  const now = ctx.clock.now();
-  await claimMedia(tx, { ownerId: video.creatorId, ids: clipIdsOf(edit), kind: 'video', now });
+  await holdClips(tx, { creatorId: video.creatorId, edit }, ctx.clock.now());
   await tx
     .update(videos)
     .set({
@@ -71,19 +79,44 @@ async function startRender(
   await queueRender(ctx, tx, video.id);
 }
 
+/**
+ * Brings an earlier try's video up to date, and gives true. A published video never changes its
+ * file, so one with another cut is removed instead, which frees its key for a new one.
+ */
+async function amendVideo(
+  ctx: Context,
+  tx: Tx,
+  { creatorId, videoId }: Render,
+  details: VideoDetails,
+  cut: Cut,
+): Promise<boolean> {
+  const video = await lockOwnVideo(tx, creatorId, videoId);
+  if (video.status === 'published' && !isCutAs(await renderOf(tx, video), cut)) {
+    await removeVideo(tx, videoId, ctx);
+    await tx.update(renders).set({ requestKey: null }).where(eq(renders.videoId, videoId));
+    return false;
+  }
+  await changeDetails(tx, video, details, ctx.clock.now());
+  if (video.status !== 'published') await retryRender(ctx, tx, videoId, cut);
+  return true;
+}
+
 /** Gives the id of the video, which is `processing` unless the request is a repeat. */
 export function createVideo(
   ctx: Context,
   creatorId: string,
-  request: BodyOf<typeof api.createVideo>,
+  { amend, ...request }: BodyOf<typeof api.createVideo>,
   requestKey?: string,
 ): Promise<string> {
   const { edit, coverMs = 0, ...details } = request;
   const requestHash = digestOf(request);
   return ctx.transaction(async (tx) => {
-    await holdAccount(tx, creatorId);
-    const repeat = requestKey && (await findRepeat(tx, creatorId, requestKey, requestHash));
-    if (repeat) return repeat;
+    const earlier = requestKey && (await findEarlierTry(tx, creatorId, requestKey));
+    if (earlier) {
+      if (!amend && earlier.requestHash !== requestHash) throw keyReused(earlier);
+      const stands = !amend || (await amendVideo(ctx, tx, earlier, details, { edit, coverMs }));
+      if (stands) return earlier.videoId;
+    }
     const checked = await checkEdit(ctx, tx, creatorId, edit);
     const { look, durationMs } = checked;
     const video = await insertVideo(tx, { ...details, creatorId, durationMs }, ctx.clock.now());
@@ -95,26 +128,28 @@ export function createVideo(
   });
 }
 
-/** Renders a failed video again under the same id. A repeat while that is under way does nothing. */
+/** Renders a failed video again under the same id. One under way restarts only for another cut. */
 export async function retryRender(
   ctx: Context,
   tx: Tx,
   id: string,
   retry: Retry = {},
 ): Promise<void> {
-  const failed = await lockVideo(tx, id);
-  if (failed.status === 'processing') return;
-  const video = await moveVideo(tx, failed, 'uploading', { failure: null });
-  const [last] = await tx.select().from(renders).where(eq(renders.videoId, id));
-  if (!last) throw videoNotFound();
+  const video = await lockVideo(tx, id);
+  const isUnderway = video.status === 'processing';
+  if (!isUnderway) {
+    await moveVideo(tx, await moveVideo(tx, video, 'uploading', { failure: null }), 'processing');
+  }
+  const last = await renderOf(tx, video);
   const { edit = last.edit, coverMs = last.coverMs } = retry;
+  if (isUnderway && isCutAs(last, { edit, coverMs })) return;
   const checked = await checkEdit(ctx, tx, video.creatorId, edit);
   await tx
     .update(renders)
     .set({ edit, coverMs, look: checked.look, attempts: 0 })
     .where(eq(renders.videoId, id));
   await startRender(ctx, tx, video, edit, checked);
-  await moveVideo(tx, video, 'processing');
+  await letGoOfClips(tx, last, ctx.clock.now());
 }
 
 export function retryOwnRender(

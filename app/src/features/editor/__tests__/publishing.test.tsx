@@ -17,7 +17,7 @@ import {
 } from '@testing';
 import { ApiError } from '@/services/api';
 import { eraseDeviceDataOf, forgetSession } from '@/services/session';
-import { useDraftStore } from '../drafts/store';
+import { changeDraft, useDraftStore } from '../drafts/store';
 import { RenderWatcher } from '../parts/RenderWatcher';
 import { DraftsScreen } from '../screens/DraftsScreen';
 import { PublishScreen } from '../screens/PublishScreen';
@@ -75,7 +75,7 @@ describe('publishing', () => {
     expect(draft()).toMatchObject({ caption: '오늘의 발견', clips: [{}, {}] });
   });
 
-  test('a retry sends only the missing clips, and after a lost reply names the same key', async () => {
+  test('a retry sends only the missing clips, and after a lost reply the latest cut under the same key', async () => {
     const product = aProduct();
     saveDraft({ products: [product] });
     upload
@@ -89,6 +89,7 @@ describe('publishing', () => {
     await press('Retry');
     await waitFor(() => expect(fakeServer.calls(api.createVideo)).toHaveLength(1));
     serve(processing);
+    await act(async () => changeDraft(draftId, ({ clips }) => ({ clips: [...clips].reverse() })));
     await press('Retry');
     expect(await screen.findByText('Processing')).toBeTruthy();
 
@@ -103,7 +104,8 @@ describe('publishing', () => {
     );
     expect(sent[1]?.body).toMatchObject({
       productIds: [product.id],
-      edit: { clips: [{ mediaId: 'first' }, { mediaId: 'media-3' }] },
+      edit: { clips: [{ mediaId: 'media-3' }, { mediaId: 'first' }] },
+      amend: true,
     });
 
     await announce({ ...processing, status: 'published' });
@@ -137,21 +139,16 @@ describe('publishing', () => {
     expect(screen.getAllByText('A clip is damaged')).not.toHaveLength(0);
 
     await typeInto('Caption', 'Second try');
-    fakeServer.on(api.createVideo, () => refuse(409, 'key_reused', 'Sent', { videoId: failed.id }));
-    fakeServer.on(api.updateVideo, failed);
     fakeServer.on(api.getVideo, processing);
-    fakeServer.on(api.retryVideo, ({ body }) =>
-      body.edit?.clips[0]?.mediaId === 'media-1'
-        ? refuse(400, 'media_missing', 'Gone')
-        : processing,
+    fakeServer.on(api.createVideo, ({ body }) =>
+      body.edit.clips[0]?.mediaId === 'media-1' ? refuse(400, 'media_missing', 'Gone') : processing,
     );
     await press('Retry');
     await screen.findByText('Processing');
     expect(upload).toHaveBeenCalledTimes(4);
-    expect(fakeServer.calls(api.updateVideo).at(-1)).toMatchObject({
-      params: { id: failed.id },
-      body: { caption: 'Second try' },
-    });
+    const sent = fakeServer.calls(api.createVideo);
+    expect(new Set(sent.map(({ headers }) => headers['Idempotency-Key'])).size).toBe(1);
+    expect(sent.at(-1)?.body).toMatchObject({ caption: 'Second try', amend: true });
   });
 
   test('a draft outlives a sign-out, but not its account', async () => {

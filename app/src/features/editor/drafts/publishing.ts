@@ -9,19 +9,12 @@ import { Cancelled, withUploadedClips } from './uploading';
 /** The video that each finished draft became, for a Publish screen that is still open. */
 export const usePublished = create<Record<string, Video | undefined>>(() => ({}));
 
-/** Every try names the same key, so the server answers with the video that an earlier one made. */
-async function send(draft: Draft): Promise<Video> {
-  const details = toVideoDetails(draft);
-  const cut = { edit: toEdit(draft), coverMs: draft.coverMs };
-  const video = await call(api.createVideo, {
-    body: { ...details, ...cut },
+/** Every try names the same key, so the server amends the video that an earlier one made. */
+function send(draft: Draft): Promise<Video> {
+  return call(api.createVideo, {
+    body: { ...toVideoDetails(draft), edit: toEdit(draft), coverMs: draft.coverMs, amend: true },
     idempotencyKey: draft.requestKey,
-  }).catch((error: unknown) => {
-    if (!isRefusal(error) || error.code !== 'key_reused') throw error;
-    return call(api.updateVideo, { params: { id: String(error.body.videoId) }, body: details });
   });
-  if (video.status !== 'failed') return video;
-  return call(api.retryVideo, { params: { id: video.id }, body: cut });
 }
 
 export function failDraft(draftId: string, error: unknown): void {

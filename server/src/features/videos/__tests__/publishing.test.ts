@@ -17,8 +17,8 @@ import {
 } from '../../../../testing/clips';
 import { storedPath } from '../../media';
 import { savePreset, saveRecipe } from '..';
-import { beginAttempt, endAttempt, renewLease } from '../render/queue';
-import { on } from './helpers';
+import { beginAttempt, endAttempt, renewLease, SILENCE_MS } from '../render/queue';
+import { on, ownTime, request } from './helpers';
 
 const [shop, fixtures] = await Promise.all([
   openShop({ env: { RENDER_WORKERS: '1' } }),
@@ -31,13 +31,6 @@ const clipFile = await fixtures.clip('clip.mp4', { seconds: 4 });
 const { items: presets } = await creator.call(api.listPresets);
 const presetNamed = (name) => presets.find((preset) => preset.name === name).id;
 
-const request = (edit, details = {}) => ({
-  caption: '',
-  visibility: 'public',
-  productIds: [],
-  edit,
-  ...details,
-});
 const shortEdit = async (owner = creator) => ({
   clips: [{ mediaId: (await owner.upload(clipFile)).id, endMs: 3000 }],
 });
@@ -139,12 +132,20 @@ describe('rendering', () => {
     expect(await creator.refusal(api.retryVideo, on(sent))).toMatchObject({ status: 409 });
   });
 
-  test("a render whose heartbeat stops is taken over, and its old worker's result is not used", async () => {
+  test('a render outlasts jumps of the clock, and is taken over once its heartbeat stops', async () => {
     await restartWith({ RENDER_WORKERS: '0' });
+    const passOwnTime = ownTime(shop);
     const sent = await creator.call(api.createVideo, { body: request(await shortEdit()) });
     const stalled = await beginAttempt(shop.context, sent.id);
     expect(await beginAttempt(shop.context, sent.id)).toBeUndefined();
+    for (const jumpMs of [30 * MINUTE_MS, DAY_MS, 8 * DAY_MS]) {
+      await shop.pass(jumpMs);
+      expect(await renewLease(shop.context, stalled)).toBe(true);
+      await passOwnTime(SILENCE_MS);
+    }
+
     await shop.pass(MINUTE_MS);
+    await passOwnTime(SILENCE_MS);
     expect(await renewLease(shop.context, stalled)).toBe(false);
     expect(await endAttempt(shop.context, stalled, { mediaId: stalled.attemptId })).toBe(false);
 
@@ -154,13 +155,21 @@ describe('rendering', () => {
 });
 
 describe('before any render', () => {
-  test('a video removed while it renders is never published', async () => {
+  test('a video removed while it renders is never published, and its clips go once no other needs them', async () => {
     await restartWith({ RENDER_WORKERS: '0' });
-    const sent = await creator.call(api.createVideo, { body: request(await shortEdit()) });
+    const edit = await shortEdit();
+    const sent = await creator.call(api.createVideo, { body: request(edit) });
+    const twin = await creator.call(api.createVideo, { body: request(edit) });
     const attempt = await beginAttempt(shop.context, sent.id);
     await creator.call(api.removeVideo, on(sent));
     expect(await endAttempt(shop.context, attempt, { mediaId: attempt.attemptId })).toBe(false);
     expect(await creator.refusal(api.getVideo, on(sent))).toMatchObject({ status: 404 });
+
+    await shop.pass(8 * DAY_MS);
+    expect(existsSync(fileOf(edit))).toBe(true);
+    await creator.call(api.removeVideo, on(twin));
+    await shop.pass(DAY_MS);
+    expect(existsSync(fileOf(edit))).toBe(false);
   });
 
   test('a repeated request, even a simultaneous one, makes one video', async () => {
@@ -176,6 +185,35 @@ describe('before any render', () => {
       videoId: first.id,
     });
     expect((await author.call(api.listMemberVideos, on(author))).items).toHaveLength(1);
+  });
+
+  test('a repeat that amends gives one video, cut and described as last sent', async () => {
+    const author = await shop.creator();
+    const [{ mediaId }] = (await shortEdit(author)).clips;
+    const send = (endMs, caption) =>
+      author.call(api.createVideo, {
+        body: request({ clips: [{ mediaId, endMs }] }, { caption, amend: true }),
+        idempotencyKey: 'draft-1',
+      });
+    const end = (attempt, outcome = { mediaId: attempt.attemptId }) =>
+      endAttempt(shop.context, attempt, outcome);
+
+    const { id } = await send(3000, 'First');
+    const outdated = await beginAttempt(shop.context, id);
+    await send(3000, 'Same cut');
+    expect(await renewLease(shop.context, outdated)).toBe(true);
+    expect(await send(4000, 'Longer')).toMatchObject({ id, durationSec: 4, caption: 'Longer' });
+    expect(await end(outdated)).toBe(false);
+    await end(await beginAttempt(shop.context, id), { failure: { en: 'No', ko: '실패' } });
+    expect(await send(3000, 'First')).toMatchObject({ id, status: 'processing', durationSec: 3 });
+
+    await end(await beginAttempt(shop.context, id));
+    expect(await send(3000, 'Out')).toMatchObject({ id, status: 'published', caption: 'Out' });
+    await expect(send(100, 'Too short')).rejects.toThrow('wrong_length');
+    expect(await author.call(api.getVideo, on({ id }))).toMatchObject({ caption: 'Out' });
+    const [recut, repeat] = await Promise.all([send(4000, 'Recut'), send(4000, 'Recut')]);
+    expect(recut).toMatchObject({ id: repeat.id, status: 'processing', durationSec: 4 });
+    expect((await author.call(api.listMemberVideos, on(author))).items).toEqual([recut]);
   });
 
   test('the length counts after trim and speed', async () => {

@@ -1,15 +1,14 @@
 import { limits, type Localized, MINUTE_MS, SECOND_MS } from '@bogosa/contract';
-import { and, eq, inArray, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 
 import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import type { Tx } from '../../../platform/db';
 import { newId } from '../../../platform/ids';
 import { memberRoom } from '../../../platform/realtime';
-import { releaseClips } from '../../media';
-import { clipIdsOf } from '../edits';
+import { letGoOfClips } from '../clips';
 import { moveVideo, publishVideo } from '../lifecycle';
-import { renders, videos } from '../tables';
+import { renders } from '../tables';
 import { lockVideo } from '../visibility';
 
 /** A job only wakes a worker. The render's row says whether there is work, and whose it is. */
@@ -21,7 +20,9 @@ export interface RenderJob {
 export type Attempt = typeof renders.$inferSelect & { attemptId: string };
 export type Outcome = { mediaId: string } | { failure: Localized };
 
-const LEASE_MS = 20 * SECOND_MS;
+const LEASE_MS = 10 * SECOND_MS;
+/** How long a lapsed lease is watched for a heartbeat before its worker counts as dead. */
+export const SILENCE_MS = 10 * SECOND_MS;
 /** A waiting render is offered again this often, in case a dying process took its job along. */
 const OFFER_AGAIN_MS = MINUTE_MS;
 const SWEEP_BATCH = 100;
@@ -47,17 +48,34 @@ export async function queueRender(ctx: Context, tx: Tx, videoId: string): Promis
   await ctx.jobs.send(RENDER_QUEUE, job, { singletonKey: videoId, db: tx });
 }
 
-export function requeueStalledRenders(ctx: Context): Promise<void> {
-  return ctx.transaction(async (tx) => {
-    const stalled = await tx
-      .select({ videoId: renders.videoId })
-      .from(renders)
-      .where(lte(renders.leaseEndsAt, ctx.clock.now()))
-      .orderBy(renders.videoId)
-      .limit(SWEEP_BATCH)
-      .for('update', { skipLocked: true });
-    for (const { videoId } of stalled) await queueRender(ctx, tx, videoId);
-  });
+/**
+ * Gives the sweep that queues stalled renders again. A jump of the clock makes every lease lapse,
+ * so a worker loses its render only if the lease then stays as it is, by this process's own time.
+ */
+export function watchForStalledRenders(ctx: Context): () => Promise<void> {
+  let lapsedSince = new Map<string, number>();
+  return () =>
+    ctx.transaction(async (tx) => {
+      const lapsed = await tx
+        .select({
+          videoId: renders.videoId,
+          attemptId: renders.attemptId,
+          leaseEndsAt: renders.leaseEndsAt,
+        })
+        .from(renders)
+        .where(lte(renders.leaseEndsAt, ctx.clock.now()))
+        .orderBy(renders.videoId)
+        .limit(SWEEP_BATCH)
+        .for('update', { skipLocked: true });
+      const watched = new Map<string, number>();
+      for (const { videoId, attemptId, leaseEndsAt } of lapsed) {
+        const lease = `${attemptId} ${leaseEndsAt?.getTime()}`;
+        const since = lapsedSince.get(lease) ?? performance.now();
+        if (attemptId && performance.now() - since < SILENCE_MS) watched.set(lease, since);
+        else await queueRender(ctx, tx, videoId);
+      }
+      lapsedSince = watched;
+    });
 }
 
 /** Undefined if the render has ended, or another worker has it. */
@@ -99,17 +117,6 @@ export async function giveBack(ctx: Context, attempt: Attempt): Promise<void> {
     .where(isStill(attempt));
 }
 
-async function releaseClipsOf(tx: Tx, { creatorId, edit }: Attempt, now: Date): Promise<void> {
-  const unfinished = await tx
-    .select({ edit: renders.edit })
-    .from(renders)
-    .innerJoin(videos, eq(videos.id, renders.videoId))
-    .where(and(eq(videos.creatorId, creatorId), inArray(videos.status, ['processing', 'failed'])));
-  const stillNeeded = unfinished.flatMap((other) => clipIdsOf(other.edit));
-  const ids = clipIdsOf(edit).filter((id) => !stillNeeded.includes(id));
-  await releaseClips(tx, { ownerId: creatorId, ids, now });
-}
-
 /** Publishes or fails the video. False, with nothing changed, if the attempt had lost its lease. */
 export function endAttempt(ctx: Context, attempt: Attempt, outcome: Outcome): Promise<boolean> {
   return ctx.transaction(async (tx) => {
@@ -121,12 +128,9 @@ export function endAttempt(ctx: Context, attempt: Attempt, outcome: Outcome): Pr
       .returning({ videoId: renders.videoId });
     if (ended.length === 0) return false;
 
-    if ('failure' in outcome) {
-      await moveVideo(tx, video, 'failed', outcome);
-    } else {
-      await publishVideo(tx, video, outcome.mediaId, ctx.clock.now());
-      await releaseClipsOf(tx, attempt, ctx.clock.now());
-    }
+    if ('failure' in outcome) await moveVideo(tx, video, 'failed', outcome);
+    else await publishVideo(tx, video, outcome.mediaId, ctx.clock.now());
+    await letGoOfClips(tx, attempt, ctx.clock.now());
     const status = 'failure' in outcome ? 'failed' : 'published';
     tx.afterCommit(() =>
       ctx.realtime.emit(memberRoom(video.creatorId), 'video:update', { videoId: video.id, status }),

@@ -62,22 +62,27 @@ async function tryRender(
 ): Promise<Outcome | undefined> {
   if (attempt.attempts > MAX_ATTEMPTS) return { failure: FAILURES.interrupted };
   const leaseLost = new AbortController();
+  // Counted in heartbeats, which leave out the time that the machine was asleep.
+  const timeLimit = new AbortController();
+  let workedMs = 0;
   const heartbeat = setInterval(() => {
+    workedMs += HEARTBEAT_MS;
+    if (workedMs >= limits.video.renderMs) timeLimit.abort();
     renewLease(ctx, attempt).then(
       (isOurs) => isOurs || leaseLost.abort(),
       (error: unknown) => ctx.log.warn('Render heartbeat failed', { error: describeError(error) }),
     );
   }, HEARTBEAT_MS);
-  const timeLimit = AbortSignal.timeout(limits.video.renderMs);
+  const signal = AbortSignal.any([stopping, leaseLost.signal, timeLimit.signal]);
 
   try {
-    await renderFiles(ctx, attempt, AbortSignal.any([stopping, leaseLost.signal, timeLimit]));
+    await renderFiles(ctx, attempt, signal);
     return { mediaId: attempt.attemptId };
   } catch (error) {
     if (stopping.aborted || leaseLost.signal.aborted) return undefined;
     ctx.log.warn('Render failed', { videoId: attempt.videoId, error: describeError(error) });
     if (error instanceof Refusal) return { failure: error.text };
-    return { failure: timeLimit.aborted ? FAILURES.tooSlow : FAILURES.unreadable };
+    return { failure: timeLimit.signal.aborted ? FAILURES.tooSlow : FAILURES.unreadable };
   } finally {
     clearInterval(heartbeat);
   }
