@@ -1,3 +1,5 @@
+import { limits } from '@bogosa/contract';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { decodeHeic } from './heic';
@@ -7,22 +9,26 @@ import { unusable } from './problems';
 export const PHOTO_TYPES = ['jpeg', 'png', 'webp', 'gif', 'avif', 'heic', 'heif'].map(
   (format) => `image/${format}`,
 );
-const MAX_SOURCE_PIXELS = 110_000_000;
 const MAX_SIDE = 1440;
+/** Some formats can only be decoded whole, so photos larger than this take turns. */
+const LARGE_PIXELS = 16_000_000;
+const oneAtATime = pLimit(1);
+
+// No photo is read twice, and the cache would keep each one's decoder with all its memory.
+sharp.cache(false);
 
 /** An upright sRGB JPEG of screen size. sharp writes no metadata, so the location is gone. */
 export async function convertPhoto(file: string): Promise<Buffer> {
   const source = sharp(file, { limitInputPixels: false, failOn: 'error' });
   const { width, height, compression } = await source.metadata().catch(refuseAsDamaged);
-  if (width * height > MAX_SOURCE_PIXELS) throw unusable('too_many_pixels');
-  const picture =
-    compression === 'hevc' ? await decodeHeic(file).catch(refuseAsDamaged) : source.autoOrient();
-  return picture
-    .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 84 })
-    .toBuffer()
-    .catch(refuseAsDamaged);
+  if (width * height > limits.upload.photoPixels) throw unusable('too_many_pixels');
+  const convert = async (): Promise<Buffer> =>
+    (compression === 'hevc' ? await decodeHeic(file) : source.autoOrient())
+      .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 84 })
+      .toBuffer();
+  return (width * height > LARGE_PIXELS ? oneAtATime(convert) : convert()).catch(refuseAsDamaged);
 }
 
 function refuseAsDamaged(): never {

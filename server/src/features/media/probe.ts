@@ -1,3 +1,6 @@
+import { limits } from '@bogosa/contract';
+import pLimit from 'p-limit';
+
 import { unusable } from './problems';
 import { isProgramFailure, plainInput, runProgram, type MediaPrograms } from './programs';
 
@@ -5,6 +8,8 @@ import { isProgramFailure, plainInput, runProgram, type MediaPrograms } from './
 export interface ClipFacts {
   durationMs: number;
   pictureStream: number;
+  /** In one frame. Clips that an earlier release stored lack it. */
+  pixels?: number;
   soundStream: number | null;
   /** The transfer curve of an HDR clip, by the name that both ffprobe and zscale use. */
   hdrTransfer: string | null;
@@ -30,8 +35,10 @@ const PICTURE_CODECS = ['h264', 'hevc', 'vp8', 'vp9', 'av1', 'mpeg4', 'h263', 'p
 const SOUND_CODECS = /^(aac|opus|vorbis|mp3|alac|flac|e?ac3|amr_[nw]b|pcm_.+)$/;
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 const CUT_SHORT = /moov atom not found|partial file|File ended prematurely|error reading header/;
-const MAX_FRAME_PIXELS = 8192 * 4320;
+const TOO_LARGE_TO_DECODE = /exceeds specified max pixel count/;
 const TIME_LIMIT_MS = 60_000;
+/** A probe decodes a frame, which at 8K takes some 200 MB. */
+const fewAtATime = pLimit(3);
 
 export async function probeClip(programs: MediaPrograms, file: string): Promise<ClipFacts> {
   // Counting packets reads the file to its end, which is how one that was cut short shows itself.
@@ -44,9 +51,14 @@ export async function probeClip(programs: MediaPrograms, file: string): Promise<
   return {
     durationMs: Math.round(seconds * 1000),
     pictureStream: picture.index,
+    pixels: pixelsOf(picture),
     soundStream: sound?.nb_read_packets ? sound.index : null,
     hdrTransfer: HDR_TRANSFERS.find((name) => name === picture.color_transfer) ?? null,
   };
+}
+
+function pixelsOf({ width = 0, height = 0 }: ProbedStream): number {
+  return width * height;
 }
 
 function findPicture(streams: ProbedStream[]): ProbedStream {
@@ -54,9 +66,9 @@ function findPicture(streams: ProbedStream[]): ProbedStream {
     (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic,
   );
   if (!picture?.nb_read_packets) throw unusable('no_picture');
-  const { codec_name: codec = '', width = 0, height = 0 } = picture;
-  if (!PICTURE_CODECS.includes(codec) || !width) throw unusable('unknown_codec');
-  if (width * height > MAX_FRAME_PIXELS) throw unusable('too_many_pixels');
+  const isKnown = PICTURE_CODECS.includes(picture.codec_name ?? '');
+  if (!isKnown || !picture.width) throw unusable('unknown_codec');
+  if (pixelsOf(picture) > limits.upload.clipPixels) throw unusable('too_many_pixels');
   return picture;
 }
 
@@ -73,15 +85,20 @@ async function measureSeconds(programs: MediaPrograms, file: string): Promise<nu
   }, 0);
 }
 
+function refuseIfReported(stderr: string): void {
+  if (TOO_LARGE_TO_DECODE.test(stderr)) throw unusable('too_many_pixels');
+  if (CUT_SHORT.test(stderr)) throw unusable('cut_short');
+}
+
 async function ffprobe(programs: MediaPrograms, file: string, options: string): Promise<string> {
-  const { stdout, stderr } = await runProgram(
-    programs.ffprobePath,
-    ['-v', 'error', ...options.split(' '), ...plainInput(file)],
-    { signal: AbortSignal.timeout(TIME_LIMIT_MS) },
+  const args = ['-v', 'error', ...options.split(' '), ...plainInput(file)];
+  const { stdout, stderr } = await fewAtATime(() =>
+    runProgram(programs.ffprobePath, args, { signal: AbortSignal.timeout(TIME_LIMIT_MS) }),
   ).catch((error: unknown) => {
     if (!isProgramFailure(error)) throw error;
-    throw unusable(CUT_SHORT.test(error.stderr) ? 'cut_short' : 'not_media');
+    refuseIfReported(error.stderr);
+    throw unusable('not_media');
   });
-  if (CUT_SHORT.test(stderr)) throw unusable('cut_short');
+  refuseIfReported(stderr);
   return stdout;
 }

@@ -2,6 +2,8 @@ import { execFile } from 'node:child_process';
 import { constants, getPriority, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 
+import { limits } from '@bogosa/contract';
+
 import { programMissing } from './problems';
 
 export interface MediaPrograms {
@@ -19,6 +21,8 @@ const execute = promisify(execFile);
 /** The very lowest would starve renders on a busy server, and a child cannot outrank its parent. */
 const LOW_PRIORITY = Math.max(constants.priority.PRIORITY_BELOW_NORMAL, getPriority());
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+/** Decoders count a frame with its padding. */
+const MAX_DECODED_PIXELS = Math.round(limits.upload.clipPixels * 1.05);
 
 /** Runs a program with no shell, at low priority so that it never starves the feed or checkout. */
 export function runProgram(
@@ -48,5 +52,8 @@ export function isProgramFailure(error: unknown): error is Error & { stderr: str
  * sequences are formats too, and would make them open other files or addresses.
  */
 export function plainInput(file: string): string[] {
-  return ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska', '-i', `file:${file}`];
+  return [
+    ...['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'],
+    ...['-max_pixels', String(MAX_DECODED_PIXELS), '-i', `file:${file}`],
+  ];
 }

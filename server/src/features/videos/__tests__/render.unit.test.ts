@@ -26,13 +26,13 @@ afterAll(() => fixtures.remove());
 const programs = { ffmpegPath: 'ffmpeg', ffprobePath: 'ffprobe' };
 const { signal } = new AbortController();
 
-async function render(cuts, { look = {}, subtitles = [] } = {}) {
+async function render(cuts, { look = {}, subtitles = [], facts = {} } = {}) {
   const clips = await Promise.all(
     cuts.map(async ([file, startMs, endMs]) => ({
       file,
       startMs,
       endMs,
-      facts: await probeClip(programs, file),
+      facts: { ...(await probeClip(programs, file)), ...facts },
     })),
   );
   const cwd = await mkdtemp(fixtures.path("it's: a, [folder]-"));
@@ -74,7 +74,10 @@ async function rotatedClip() {
   return fixtures.path('rotated.mov');
 }
 
-describe("phones' and browsers' clips, joined", () => {
+describe.each([
+  ['joined', {}],
+  ['scaled down first, as 4K clips are', { pixels: 3840 * 2160 }],
+])("phones' and browsers' clips, %s", (_way, facts) => {
   const kinds = {
     'rotated, with a location': null,
     '10-bit HDR': {
@@ -103,7 +106,10 @@ describe("phones' and browsers' clips, joined", () => {
         recipe ? fixtures.clip(name, { seconds: 1, ...recipe }) : rotatedClip(),
       ),
     );
-    video = await render(files.map((file) => [file, 300, 700]));
+    video = await render(
+      files.map((file) => [file, 300, 700]),
+      { facts },
+    );
   });
 
   test.each(names)('%s: upright, in its own colours', async (name) => {

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
+import type { PresetParams } from '@bogosa/contract';
 import { plainInput, runProgram, type MediaPrograms } from '../../media';
 import { pictureChain, segmentInput, soundChain } from './graph';
 import { measureGainDb } from './loudness';
-import { OUTPUT, toSegments, type RenderPlan } from './plan';
+import { OUTPUT, toSegments, tooLargeToJoin, type RenderPlan, type Segment } from './plan';
 import { prepareSubtitles } from './subtitles';
 
 /** A scratch folder that the caller made and will remove. */
@@ -41,6 +42,24 @@ const DELIVERY_FORMAT = [
   '-map_metadata -1 -map_chapters -1 -movflags +faststart',
 ].flatMap((options) => options.split(' '));
 
+/** Writes a segment's finished picture to a file of its own, with no loss that the eye can see. */
+async function scaleDown(
+  programs: MediaPrograms,
+  segment: Segment,
+  { look, file }: { look: PresetParams; file: string },
+  workspace: Workspace,
+): Promise<void> {
+  await runProgram(
+    programs.ffmpegPath,
+    [
+      ...[...QUIETLY, ...THRIFTY.decoder, ...segmentInput(segment)],
+      ...['-filter_complex', `${pictureChain(segment, 0, look)},${AS_DELIVERED}`, '-an'],
+      ...[...DELIVERY_FORMAT, ...'-threads 2 -preset ultrafast -crf 10'.split(' '), file],
+    ],
+    workspace,
+  );
+}
+
 /** One filter graph and one encode. Gives the path of the finished MP4, inside the workspace. */
 export async function encodeVideo(
   programs: MediaPrograms,
@@ -49,11 +68,20 @@ export async function encodeVideo(
   tuning: Tuning = THRIFTY,
 ): Promise<string> {
   const segments = toSegments(clips, look.speed);
+  const inputs = segments.map((segment) => [...tuning.decoder, ...segmentInput(segment)]);
+  const oversized = tooLargeToJoin(segments);
   const graph: string[] = [];
   for (const [input, segment] of segments.entries()) {
+    let picture = pictureChain(segment, input, look);
+    if (oversized.includes(segment)) {
+      const file = join(workspace.cwd, `picture${input}.mp4`);
+      await scaleDown(programs, segment, { look, file }, workspace);
+      picture = `[${inputs.length}:v]null`;
+      inputs.push([...tuning.decoder, ...plainInput(file)]);
+    }
     const gainDb = await measureGainDb(programs, segment, look.speed, workspace);
     graph.push(
-      `${pictureChain(segment, input, look)}[picture${input}]`,
+      `${picture}[picture${input}]`,
       `${soundChain(segment, input, look.speed, gainDb)}[sound${input}]`,
     );
   }
@@ -68,8 +96,7 @@ export async function encodeVideo(
   await runProgram(
     programs.ffmpegPath,
     [
-      ...QUIETLY,
-      ...segments.flatMap((segment) => [...tuning.decoder, ...segmentInput(segment)]),
+      ...[...QUIETLY, ...inputs.flat()],
       ...['-filter_complex', graph.join(';'), '-map', '[picture]', '-map', '[sound]'],
       ...[...DELIVERY_FORMAT, ...tuning.encoder, videoFile],
     ],

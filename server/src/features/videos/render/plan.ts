@@ -1,4 +1,4 @@
-import type { PresetParams, Subtitle, Trim } from '@bogosa/contract';
+import { limits, type PresetParams, type Subtitle, type Trim } from '@bogosa/contract';
 
 import type { ClipFacts } from '../../media';
 
@@ -31,4 +31,16 @@ export function toSegments(clips: PlannedClip[], speed: number): Segment[] {
     return { ...clip, frames: frameAt(elapsedMs) - firstFrame };
   });
   return segments.filter((segment) => segment.frames > 0);
+}
+
+/**
+ * ffmpeg keeps a decoder open for every input. Gives the segments to scale down beforehand, one at
+ * a time, so that all the decoders together need no more memory than one of the largest clip.
+ */
+export function tooLargeToJoin(segments: Segment[]): Segment[] {
+  const { clipPixels } = limits.upload;
+  const pixelsOf = ({ facts }: Segment): number => facts.pixels ?? 0;
+  const total = segments.reduce((sum, segment) => sum + pixelsOf(segment), 0);
+  if (total <= clipPixels) return [];
+  return segments.filter((segment) => pixelsOf(segment) > clipPixels / segments.length);
 }

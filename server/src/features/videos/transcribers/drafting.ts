@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import {
   CANNOT_DRAFT_SUBTITLES,
   type Edit,
@@ -50,9 +52,12 @@ export async function draftSubtitles(
 
   const timeLimit = AbortSignal.timeout(limits.video.subtitleDraftMs);
   const signal = AbortSignal.any([abandoned, timeLimit]);
+  const calledOff = once(signal, 'abort').then(() => []);
   const listen = async (cwd: string): Promise<Subtitle[]> => {
     const wavFile = await extractSpeech(ctx.settings, clips, { cwd, signal });
-    return toLines(await transcriber.transcribe({ wavFile, language, signal }), look.speed);
+    // An owner's engine that ignores the signal must not hold up every draft after it.
+    const heard = transcriber.transcribe({ wavFile, language, signal });
+    return toLines(await Promise.race([heard, calledOff]), look.speed);
   };
   const lines = await oneAtATime(() => withScratchFolder(ctx.settings, listen)).catch(
     (error: unknown) => {
