@@ -4,7 +4,7 @@ import type { PostgresCluster } from '../server/testing/postgres';
 import { runCommand } from '../server/testing/process';
 import { createStorage } from '../server/testing/storage';
 import { type Caller, createCaller, type Hardships } from './caller';
-import { createSharedClock } from './clock';
+import { createSharedClock } from '../server/testing/shared-clock';
 import { createDice } from './dice';
 import { injectFaults, type Plan } from './faults';
 import { startFleet } from './fleet';

@@ -1,7 +1,7 @@
 import type { Checkout, OrderStatus } from '@bogosa/contract';
 
 import type { Caller } from './caller';
-import type { SharedClock } from './clock';
+import type { SharedClock } from '../server/testing/shared-clock';
 import type { OutsideProvider } from './provider';
 import type { Town } from './town';
 

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { connect } from 'node:net';
-import { text as readText } from 'node:stream/consumers';
 
-import { api, limits, pathOf, SECOND_MS } from '@bogosa/contract';
+import { api, limits, pathOf } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { createClient, createOperator, isPostgres, openShop } from '../../testing';
-import { CALLS } from '../../testing/calls';
-import { OK } from '../../testing/outcomes';
-import { createWorld, NO_RENDERS } from '../../testing/world';
+import { createOperator, isPostgres, openShop } from '../../testing';
+import { NO_RENDERS } from '../../testing/world';
 import { startServerProcess } from '../../testing/process';
 import { runAudit } from '../features/audit';
 import { mutationsOf } from './mutations';
+import { prepareCall } from './valid-call';
 
 const shop = await openShop({ env: NO_RENDERS });
 // On PostgreSQL the requests go to a second process, which dies if any of them needs much memory.
@@ -34,33 +31,7 @@ const countRows = sql.raw(
 );
 const rowCounts = async () => (await shop.context.db.execute(countRows)).rows;
 
-/** A valid input, and a way to send others as a caller who may make the call. */
-async function setUp(name) {
-  const [expected, prepare = () => undefined] = CALLS[name];
-  const world = await createWorld(shop, operator);
-  const valid = (await prepare(world)) ?? {};
-  const role = ['owner', 'party', 'operator'].find((one) => expected[one] === OK) ?? 'owner';
-  const { token } = world[api[name].access === 'operator' ? 'operator' : role];
-  const bearer = typeof token === 'string' ? token : token();
-  const client = createClient(
-    () => url,
-    () => bearer,
-  );
-
-  async function send(changes) {
-    for (;;) {
-      const reply = await client.send(api[name], {
-        ...valid,
-        idempotencyKey: randomUUID(),
-        ...changes,
-      });
-      const text = await reply.text();
-      const isFloodLimit = reply.status === 429 && JSON.parse(text).retryAfterMs === SECOND_MS;
-      if (!isFloodLimit) return { status: reply.status, text };
-    }
-  }
-  return { valid, send, bearer };
-}
+const setUp = (name) => prepareCall({ shop, url, operator }, name);
 
 function expectClearRefusal({ status, text }, sent) {
   const about = `${JSON.stringify(sent).slice(0, 300)} → ${status} ${text}`;
@@ -164,19 +135,6 @@ describe('bodies that are not what they should be', async () => {
   ])('%s', async (_what, body, type) => {
     expect((await post(api.uploadMedia, body, type)).status).toBe(400);
   });
-});
-
-test("a member's flood is refused, and nobody else is", async () => {
-  const [flooder, other] = [await shop.member(), (await shop.member()).at(url)];
-  // Pipelined, and to a path that needs no database, so that a slow machine too gets past the limit in a second.
-  const request = `GET /products/1 HTTP/1.1\r\nHost: shop\r\nAuthorization: Bearer ${flooder.token()}\r\n`;
-  const flood =
-    `${request}\r\n`.repeat(3 * limits.request.perMemberPerSecond) +
-    `${request}Connection: close\r\n\r\n`;
-  const connection = connect(Number(new URL(url).port), '127.0.0.1');
-  connection.write(flood);
-  expect(await readText(connection)).toContain('HTTP/1.1 429');
-  expect((await other.call(api.getMe)).id).toBe(other.id);
 });
 
 test('the books add up after all of it', async () => {

@@ -1,4 +1,4 @@
-import type { ClientEvents, ServerEvents } from '@bogosa/contract';
+import { type ClientEvents, limits, type ServerEvents } from '@bogosa/contract';
 import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 
@@ -46,7 +46,6 @@ export function memberRoom(memberId: string): string {
   return `member:${memberId}`;
 }
 
-const MAX_PACKET_BYTES = 32 * 1024;
 const RELAY_WAIT_MS = 8;
 // NOTIFY carries under 8,000 bytes; anything larger takes a slower way, through a table.
 const RELAY_BYTES = 7000;
@@ -75,7 +74,7 @@ function createRelay(io: SocketServer): { add(delivery: Delivery): void; flush()
 export function createRealtime(pool: Pool | undefined, corsOrigins: string[], log: Log): Realtime {
   const io: SocketServer = new Server({
     serveClient: false,
-    maxHttpBufferSize: MAX_PACKET_BYTES,
+    maxHttpBufferSize: limits.request.packetBytes,
     cors: { origin: corsOrigins },
   });
   const diversions: Diversion[] = [];
