@@ -15,7 +15,7 @@ import {
   openFixtures,
   RED,
 } from '../../../../testing/clips';
-import { storedPath } from '../../media';
+import { placeFiles, storedPath } from '../../media';
 import { savePreset, saveRecipe } from '..';
 import { beginAttempt, endAttempt, renewLease, SILENCE_MS } from '../render/queue';
 import { on, ownTime, request } from './helpers';
@@ -195,19 +195,20 @@ describe('before any render', () => {
         body: request({ clips: [{ mediaId, endMs }] }, { caption, amend: true }),
         idempotencyKey: 'draft-1',
       });
-    const end = (attempt, outcome = { mediaId: attempt.attemptId }) =>
-      endAttempt(shop.context, attempt, outcome);
 
     const { id } = await send(3000, 'First');
     const outdated = await beginAttempt(shop.context, id);
     await send(3000, 'Same cut');
     expect(await renewLease(shop.context, outdated)).toBe(true);
     expect(await send(4000, 'Longer')).toMatchObject({ id, durationSec: 4, caption: 'Longer' });
-    expect(await end(outdated)).toBe(false);
-    await end(await beginAttempt(shop.context, id), { failure: { en: 'No', ko: '실패' } });
+    expect(await renewLease(shop.context, outdated)).toBe(false);
+    const failure = { en: 'Damaged', ko: '손상' };
+    await endAttempt(shop.context, await beginAttempt(shop.context, id), { failure });
     expect(await send(3000, 'First')).toMatchObject({ id, status: 'processing', durationSec: 3 });
 
-    await end(await beginAttempt(shop.context, id));
+    const last = await beginAttempt(shop.context, id);
+    await placeFiles(shop.context, last.attemptId, {});
+    await endAttempt(shop.context, last, { mediaId: last.attemptId });
     expect(await send(3000, 'Out')).toMatchObject({ id, status: 'published', caption: 'Out' });
     await expect(send(100, 'Too short')).rejects.toThrow('wrong_length');
     expect(await author.call(api.getVideo, on({ id }))).toMatchObject({ caption: 'Out' });
