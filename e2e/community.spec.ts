@@ -2,7 +2,7 @@ import { api, limits } from '@bogosa/contract';
 import type { Locator, Page } from '@playwright/test';
 
 import { sendMessage } from '../server/src/features/chat';
-import { listProduct, publishVideo, type Shop } from '../server/testing';
+import { createOperator, listProduct, publishVideo, type Shop } from '../server/testing';
 import { expect, expectAccessible, test } from './support';
 import { button } from './support/locators';
 
@@ -184,4 +184,31 @@ test('a live chat slows a fast sender kindly, and closes when its host ends it',
   await button(hostPage, 'End').click();
   await button(hostPage, 'End premiere').click();
   await expect(fanPage.getByText('This premiere has ended')).toBeVisible();
+});
+
+test('a removed message leaves an open chat, and what was unsent survives closing the app', async ({
+  shop,
+  openApp,
+}) => {
+  const { ann, id, boSays, stored } = await openDm(shop);
+  await boSays('Fine');
+  const rude = await boSays('Rude');
+  const page = await openApp(ann, `conversations/${id}`);
+  await expectMessages(page, 'Fine', 'Rude');
+  await (await createOperator(shop)).call(api.takeDownMessage, { params: { id: rude.id } });
+  await expectMessages(page, 'Fine');
+
+  const address = page.url();
+  await shop.restart(async () => {
+    await expect(page.getByText('Reconnecting')).toBeVisible();
+    await write(page, 'Message', 'Never left');
+    await messageBox(page).fill('Half typed');
+    await expect(page.getByText('Sending')).toBeVisible();
+    await page.goto('about:blank');
+  });
+  expect(await stored()).toEqual(['Fine']);
+  await page.goto(address);
+  await expectMessages(page, 'Fine', 'Never left');
+  await expect(messageBox(page)).toHaveValue('Half typed');
+  expect(await stored()).toEqual(['Fine', 'Never left']);
 });
