@@ -73,6 +73,7 @@ export const limits = {
     text: 1000,
     clientId: 100,
     liveGapMs: 2 * SECOND_MS,
+    roomPerSecond: 100,
     /** A busy live room's messages go out together, this often. */
     roundMs: 50,
     premiereMs: HOUR_MS,

@@ -166,6 +166,24 @@ export const RATE_TRIALS = {
     expect(await say(here, room.id, 'Now')).toMatchObject({ ok: true });
   },
 
+  async 'One live room'(perSecond) {
+    const creator = await newCreator();
+    const params = { id: (await publishVideo(shop, creator)).id };
+    const room = await creator.call(api.startPremiere, { params });
+    const crowd = await Promise.all(
+      Array.from({ length: perSecond }, async () => (await newMember()).connect()),
+    );
+    const receipts = await Promise.all(crowd.map((socket) => say(socket, room.id, 'Hi')));
+    expect(receipts.filter(({ ok }) => !ok)).toEqual([]);
+    for (const socket of crowd) socket.close();
+
+    const elsewhere = await creator.at(shop.url).connect();
+    expect(await say(elsewhere, room.id, 'Welcome')).toMatchObject({ code: 'too_fast' });
+    // Within the member's own 2 s, which the room's refusal did not use up.
+    pass(SECOND_MS);
+    expect(await say(elsewhere, room.id, 'Welcome')).toMatchObject({ ok: true });
+  },
+
   async 'Sign-in tries in 15 minutes'(forName, forAddress) {
     const windowMs = 15 * MINUTE_MS;
     const guess = (name) => nobody.send(api.signInOperator, { body: { name, password: 'guess' } });

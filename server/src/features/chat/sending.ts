@@ -1,9 +1,15 @@
-import { type Conversation, limits, type Message, type OutgoingMessage } from '@bogosa/contract';
+import {
+  type Conversation,
+  limits,
+  type Message,
+  type OutgoingMessage,
+  SECOND_MS,
+} from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 
 import { takeAllowance } from '../../platform/allowance';
 import type { Context } from '../../platform/context';
-import { onlyRow, preparedSql, together } from '../../platform/db';
+import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberRoom } from '../../platform/realtime';
 import { isHiddenFrom } from '../accounts';
@@ -35,6 +41,22 @@ const store = preparedSql<NewMessage, { member_id: string }>(
     select member_id from sides where not ${isHiddenFrom(sql`sides.member_id`, senderId)}`,
 );
 
+/** A refusal by the room rolls the transaction back, which returns the member's own allowance. */
+async function takeLiveAllowances(
+  tx: Tx,
+  now: Date,
+  senderId: string,
+  roomId: string,
+): Promise<void> {
+  const { liveGapMs, roomPerSecond } = limits.chat;
+  await takeAllowance(tx, now, { key: `live-sender:${senderId}`, limit: 1, windowMs: liveGapMs });
+  await takeAllowance(tx, now, {
+    key: `live-room:${roomId}`,
+    limit: roomPerSecond,
+    windowMs: SECOND_MS,
+  });
+}
+
 function storeAndDeliver(
   ctx: Context,
   senderId: string,
@@ -54,10 +76,7 @@ function storeAndDeliver(
 
     refuseIfClosed(conversation);
     const createdAt = ctx.clock.now();
-    if (isLive) {
-      const gap = { key: `live-sender:${senderId}`, limit: 1, windowMs: limits.chat.liveGapMs };
-      await takeAllowance(tx, createdAt, gap);
-    }
+    if (isLive) await takeLiveAllowances(tx, createdAt, senderId, conversationId);
     const productId = isLive ? null : (outgoing.productId ?? null);
     const [hearers, stored] = await together(
       store(tx, { ...sent, id: newId(), text, productId, createdAt }),
