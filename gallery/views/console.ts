@@ -1,0 +1,32 @@
+import type { Stage } from '../stage';
+import { press, type Step, view, type View } from './view';
+
+const PAGES = [
+  'reports',
+  'products',
+  'payouts',
+  'refunds',
+  'renders',
+  'preferences',
+  'presets',
+  'recipes',
+  'log',
+];
+
+export function consoleViews({ operator }: Stage): View[] {
+  const signIn: Step = (page) =>
+    page.addInitScript(
+      (session) =>
+        sessionStorage.setItem('bogosa.operator', JSON.stringify({ state: { session } })),
+      { name: operator.name, token: operator.token },
+    );
+  const signedIn = (name: string, page: string, ...steps: Step[]): View => ({
+    ...view(`console-${name}`, null, `/admin/#${page}`, ...steps),
+    before: signIn,
+  });
+  return [
+    view('console-sign-in', null, '/admin/'),
+    ...PAGES.map((page) => signedIn(page, page)),
+    signedIn('recipe-form', 'recipes', press(/^(New recipe|새 레시피)/)),
+  ];
+}

@@ -1,0 +1,71 @@
+import { CLIP } from '../../server/testing/world';
+import type { Stage } from '../stage';
+import { bothEnds, goOffline, press, scrollToEnd, type Step, view, type View } from './view';
+
+const importClips: Step = async (page) => {
+  const choosing = page.waitForEvent('filechooser');
+  await press(/^(Library|앨범)/)(page);
+  await (await choosing).setFiles([CLIP, CLIP]);
+  await page.getByRole('radio').nth(1).waitFor();
+};
+const denyCamera: Step = (page) => page.context().grantPermissions(['microphone']);
+const toSubtitles = [importClips, press(/Subtitles|자막/, 'tab')];
+const toPublish = [...toSubtitles, press(/^(Next|다음)$/)];
+const showCharts: Step = (page) =>
+  page
+    .getByRole('heading', { name: /^(Performance|성과)/ })
+    .evaluate((title) => title.scrollIntoView());
+
+export function creatorViews(stage: Stage): View[] {
+  const { creator, newCreator, newShopper, video, draftId, failedId, extremes } = stage;
+  return [
+    ...bothEnds(view('studio', creator, 'studio')),
+    { ...view('studio-charts', creator, 'studio?days=90'), scroll: showCharts },
+    {
+      ...view('studio-table', creator, 'studio', press(/^(Show as a table|표로 보기)/)),
+      scroll: showCharts,
+    },
+    view('studio-offline', creator, 'studio', goOffline),
+    view('studio-empty', newCreator, 'studio'),
+    view('studio-closed', newShopper, 'studio'),
+    ...bothEnds(view('studio-longest', extremes.member, 'studio')),
+    view('studio-videos', creator, 'studio/videos'),
+    view('studio-video', creator, `studio/videos/${video.id}`),
+    view(
+      'studio-video-tags',
+      creator,
+      `studio/videos/${video.id}`,
+      press(/^(Edit tags|태그 수정)/),
+    ),
+    ...bothEnds(
+      view('studio-video-longest', extremes.member, `studio/videos/${extremes.video.id}`),
+    ),
+    view('statement', creator, 'studio/statement'),
+    view('statement-empty', newCreator, 'studio/statement'),
+    view('statement-longest', extremes.member, 'studio/statement'),
+    view('payouts', creator, 'studio/payouts'),
+    view('payouts-first', newCreator, 'studio/payouts'),
+
+    view('editor-closed', newShopper, 'editor'),
+    view('editor-empty', creator, 'editor'),
+    view('editor-denied', creator, 'editor', denyCamera, press(/^(Camera|카메라)/)),
+    ...bothEnds(view('editor-clips', creator, 'editor', importClips)),
+    view('editor-style', creator, 'editor', importClips, press(/Style|스타일/, 'tab')),
+    view('editor-subtitles', creator, 'editor', ...toSubtitles),
+    view('editor-subtitle', creator, 'editor', ...toSubtitles, press(/^(Add subtitle|자막 추가)/)),
+    view('publish', creator, 'editor', ...toPublish),
+    { ...view('publish-offline', creator, 'editor', ...toPublish, goOffline), scroll: scrollToEnd },
+    view('publish-tags', creator, 'editor', ...toPublish, press(/^(Tag products|상품 태그하기)/)),
+    view('drafts', creator, 'editor', importClips, (page) => page.goto('drafts')),
+    view('drafts-empty', newCreator, 'drafts'),
+    view('own-draft', creator, `videos/${draftId}`),
+    view('own-failed', creator, `videos/${failedId}`),
+    view(
+      'own-video',
+      creator,
+      `videos/${video.id}`,
+      press(/^(More|더 보기)$/),
+      press(/^(Edit video|영상 수정)/),
+    ),
+  ];
+}

@@ -1,0 +1,13 @@
+import type { Stage } from '../stage';
+import { consoleViews } from './console';
+import { creatorViews } from './creator';
+import { memberViews } from './member';
+import { sellerViews } from './seller';
+import { shopperViews } from './shopper';
+import type { View } from './view';
+
+export function listViews(stage: Stage): View[] {
+  return [shopperViews, creatorViews, sellerViews, memberViews, consoleViews].flatMap((of) =>
+    of(stage),
+  );
+}

@@ -1,0 +1,19 @@
+import type { Stage } from '../stage';
+import { bothEnds, press, view, type View } from './view';
+
+const toProducts = press(/^(Products|상품)/, 'tab');
+
+export function sellerViews(stage: Stage): View[] {
+  const { seller, newSeller, newShopper, orders, products, extremes } = stage;
+  return [
+    view('seller-setup', newShopper, 'seller/setup'),
+    view('seller-hub', seller, 'seller'),
+    view('seller-hub-empty', newSeller, 'seller'),
+    view('seller-hub-longest', extremes.member, 'seller'),
+    view('seller-products', seller, 'seller', toProducts),
+    view('seller-products-longest', extremes.member, 'seller', toProducts),
+    ...bothEnds(view('seller-order', seller, `orders/${orders.paid.id}`)),
+    ...bothEnds(view('seller-form', seller, `seller/product/${products.lipstick.id}`)),
+    view('seller-form-refused', newSeller, 'seller/product', press(/^(Save|저장)$/)),
+  ];
+}
