@@ -38,7 +38,7 @@ export type StackRoutes = {
   Publish: { draftId: string };
   Drafts: undefined;
 
-  Member: { id: string };
+  Member: { id: string; shelf?: 'products' };
   /** `next` turns on creator mode once the profile is complete, and says where to go then. */
   EditProfile: { next?: 'Editor' | 'Studio' } | undefined;
   Settings: undefined;

@@ -66,7 +66,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
             leading={<Avatar user={{ ...seller, displayName: seller.shopName }} />}
             title={seller.shopName}
             subtitle={`@${seller.handle}`}
-            onPress={() => navigation.push('Member', { id: seller.id })}
+            onPress={() => navigation.push('Member', { id: seller.id, shelf: 'products' })}
           />
         </RowGroup>
         <Description description={product.description} />

@@ -1,5 +1,5 @@
 import { api, type Video } from '@bogosa/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList, SectionTitle, VideoTile, type EmptyStateProps } from '@/components';
 import { space } from '@/constants';
@@ -12,10 +12,10 @@ interface VideoGridProps {
   memberId: string;
   empty?: Pick<EmptyStateProps, 'message' | 'action'>;
   /** Scrolls above the grid. */
-  children: ReactNode;
+  header: ReactElement;
 }
 
-export function VideoGrid({ memberId, empty, children }: VideoGridProps): ReactElement {
+export function VideoGrid({ memberId, empty, header }: VideoGridProps): ReactElement {
   const text = useMessages(messages);
   const navigation = useAppNavigation();
   const videos = useApiList(api.listMemberVideos, { params: { id: memberId } });
@@ -28,17 +28,18 @@ export function VideoGrid({ memberId, empty, children }: VideoGridProps): ReactE
       columns={3}
       gap={6}
       onRefresh={() => invalidate(api.getProfile)}
-      header={
-        <>
-          {children}
-          <View style={styles.title}>
-            <SectionTitle icon="grid" title={text.videos} />
-          </View>
-        </>
-      }
+      header={header}
       renderItem={(video) => <VideoTile video={video} onPress={() => open(video)} />}
       empty={{ icon: 'videocam-outline', title: text.noVideos, ...empty }}
     />
+  );
+}
+
+export function VideosTitle(): ReactElement {
+  return (
+    <View style={styles.title}>
+      <SectionTitle icon="grid" title={useMessages(messages).videos} />
+    </View>
   );
 }
 

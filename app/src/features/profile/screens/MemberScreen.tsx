@@ -6,18 +6,15 @@ import type { ScreenProps } from '@/navigation';
 import { useApiQuery } from '@/services/api';
 import { useMe } from '@/services/session';
 import { messages } from '../messages';
-import { MemberActions } from '../parts/MemberActions';
 import { MemberMenu } from '../parts/MemberMenu';
-import { ProfileCard } from '../parts/ProfileCard';
-import { VideoGrid } from '../parts/VideoGrid';
+import { Showcase } from '../parts/Showcase';
 import { ProfileScreen } from './ProfileScreen';
 
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
-  const { id } = route.params;
-  return useMe().id === id ? <ProfileScreen /> : <OtherMember id={id} />;
+  return useMe().id === route.params.id ? <ProfileScreen /> : <OtherMember {...route.params} />;
 }
 
-function OtherMember({ id }: { id: string }): ReactElement {
+function OtherMember({ id, shelf }: ScreenProps<'Member'>['route']['params']): ReactElement {
   const text = useMessages(messages);
   const query = useApiQuery(api.getProfile, { params: { id } });
   return (
@@ -27,13 +24,7 @@ function OtherMember({ id }: { id: string }): ReactElement {
       actions={query.data && <MemberMenu profile={query.data} />}
     >
       <QueryView query={query}>
-        {(profile) => (
-          <VideoGrid memberId={id}>
-            <ProfileCard profile={profile}>
-              <MemberActions profile={profile} />
-            </ProfileCard>
-          </VideoGrid>
-        )}
+        {(profile) => <Showcase key={id} profile={profile} firstShelf={shelf} />}
       </QueryView>
     </Screen>
   );

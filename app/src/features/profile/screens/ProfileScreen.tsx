@@ -11,7 +11,7 @@ import { useOpenAsCreator } from '../hooks/useCreatorMode';
 import { messages } from '../messages';
 import { ProfileCard } from '../parts/ProfileCard';
 import { Shortcuts } from '../parts/Shortcuts';
-import { VideoGrid } from '../parts/VideoGrid';
+import { VideoGrid, VideosTitle } from '../parts/VideoGrid';
 
 const refreshVideos = (): void => void invalidate(api.listMemberVideos);
 
@@ -45,18 +45,22 @@ export function ProfileScreen(): ReactElement {
           message: text.noOwnVideosHint,
           action: { label: text.createVideo, onPress: () => openAsCreator('Editor') },
         }}
-      >
-        <ProfileCard profile={{ ...profile.data, ...me }}>
-          <Button
-            compact
-            variant="outlined"
-            icon="create-outline"
-            label={text.editProfile}
-            onPress={() => navigation.navigate('EditProfile')}
-          />
-        </ProfileCard>
-        <Shortcuts />
-      </VideoGrid>
+        header={
+          <>
+            <ProfileCard profile={{ ...profile.data, ...me }}>
+              <Button
+                compact
+                variant="outlined"
+                icon="create-outline"
+                label={text.editProfile}
+                onPress={() => navigation.navigate('EditProfile')}
+              />
+            </ProfileCard>
+            <Shortcuts />
+            <VideosTitle />
+          </>
+        }
+      />
     </Screen>
   );
 }
