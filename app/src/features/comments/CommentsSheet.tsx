@@ -1,4 +1,4 @@
-import { api, type Comment, type Reply } from '@bogosa/contract';
+import { api, type Comment, type Reply, type Video } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
 import { PagedList, Sheet } from '@/components';
 import { space } from '@/constants';
@@ -12,16 +12,14 @@ import type { CommentActions } from './parts/CommentRow';
 import { CommentThread } from './parts/CommentThread';
 
 interface CommentsSheetProps {
-  videoId: string;
-  visible: boolean;
+  video: Pick<Video, 'id' | 'creatorId'>;
   onClose: () => void;
 }
 
-export function CommentsSheet({ visible, ...props }: CommentsSheetProps): ReactElement | null {
-  return visible ? <OpenComments key={props.videoId} {...props} /> : null;
-}
-
-function OpenComments({ videoId, onClose }: Omit<CommentsSheetProps, 'visible'>): ReactElement {
+export function CommentsSheet({
+  video: { id: videoId, creatorId },
+  onClose,
+}: CommentsSheetProps): ReactElement {
   const text = useMessages(messages);
   const navigation = useAppNavigation();
   const comments = useApiList(api.listComments, { query: { videoId } });
@@ -64,7 +62,9 @@ function OpenComments({ videoId, onClose }: Omit<CommentsSheetProps, 'visible'>)
         query={comments}
         gap={0}
         inset={space.md}
-        renderItem={(comment) => <CommentThread comment={comment} actions={actions} />}
+        renderItem={(comment) => (
+          <CommentThread comment={comment} creatorId={creatorId} actions={actions} />
+        )}
         empty={{
           icon: 'chatbubble-ellipses-outline',
           title: text.emptyTitle,

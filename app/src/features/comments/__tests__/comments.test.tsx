@@ -60,7 +60,7 @@ async function openComments(...threads: Comment[]) {
     () => (
       <>
         <Cards />
-        <CommentsSheet visible videoId={video.id} onClose={() => {}} />
+        <CommentsSheet video={video} onClose={() => {}} />
       </>
     ),
     { me },
@@ -100,6 +100,16 @@ it('shows a deleted comment as deleted while it has a reply', async () => {
   expect(await screen.findByText('deleted')).toBeTruthy();
   expect(screen.queryByText('Regrettable')).toBeNull();
   expect(screen.getByText('Indeed')).toBeTruthy();
+});
+
+it("marks the video's creator, and not a member who took their name", async () => {
+  const namesake = aUser({ displayName: video.creator.displayName });
+  await openComments(
+    aComment('Fake', { author: namesake }),
+    aComment('Real', { author: video.creator }),
+  );
+  const rows = await screen.findAllByTestId('comment');
+  expect(rows.map((row) => within(row).queryAllByText('Creator').length)).toEqual([0, 1]);
 });
 
 it('loads the rest of the replies when asked', async () => {

@@ -1,7 +1,7 @@
 import type { Reply, UserSummary } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar, Column, IconDisc, Row, Text, Touchable } from '@/components';
+import { Avatar, Column, IconDisc, Row, Tag, Text, Touchable } from '@/components';
 import { space, TOUCH_TARGET } from '@/constants';
 import { commonMessages, makeStyles, nameOf, useFormats, useMessages } from '@/context';
 import { useMe } from '@/services/session';
@@ -14,13 +14,14 @@ export interface CommentActions {
   onOpenAuthor: (author: UserSummary) => void;
 }
 
-export function CommentRow({
-  comment,
-  actions,
-}: {
+export interface CommentRowProps {
   comment: Reply;
+  /** The video's creator is marked, since anyone can take their display name. */
+  creatorId: string;
   actions: CommentActions;
-}): ReactElement {
+}
+
+export function CommentRow({ comment, creatorId, actions }: CommentRowProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
@@ -42,7 +43,6 @@ export function CommentRow({
     );
   }
 
-  const name = nameOf(author);
   return (
     <Row align="flex-start" testID="comment">
       <Touchable
@@ -54,9 +54,12 @@ export function CommentRow({
       </Touchable>
       <Column grow gap="none" align="flex-start">
         <View style={styles.bubble}>
-          <Text variant="label" numberOfLines={1}>
-            {name}
-          </Text>
+          <Row>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {nameOf(author)}
+            </Text>
+            {author.id === creatorId && <Tag label={text.creator} tone="primary" />}
+          </Row>
           <Text>{comment.text}</Text>
         </View>
         <Row wrap gap="none" style={styles.actions}>
@@ -94,6 +97,7 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
   },
   deleted: { paddingBottom: space.sm },
+  name: { flexShrink: 1 },
   bubble: {
     maxWidth: '100%',
     gap: 2,

@@ -7,26 +7,23 @@ import { makeStyles, useMessages } from '@/context';
 import { errorMessage } from '@/services/api';
 import { useReplies } from '../hooks/useReplies';
 import { messages } from '../messages';
-import { CommentRow, type CommentActions } from './CommentRow';
+import { CommentRow, type CommentRowProps } from './CommentRow';
 
 export function CommentThread({
   comment,
-  actions,
-}: {
-  comment: Comment;
-  actions: CommentActions;
-}): ReactElement {
+  ...shared
+}: CommentRowProps & { comment: Comment }): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
   const { shown, remaining, isLoading, error, showMore } = useReplies(comment);
 
   return (
     <View testID="comment-thread">
-      <CommentRow comment={comment} actions={actions} />
+      <CommentRow comment={comment} {...shared} />
       {comment.replyCount > 0 && (
         <View style={styles.replies}>
           {shown.map((reply) => (
-            <CommentRow key={reply.id} comment={reply} actions={actions} />
+            <CommentRow key={reply.id} comment={reply} {...shared} />
           ))}
           <Notice tone="danger" message={error && errorMessage(error)} />
           {remaining > 0 && (

@@ -53,7 +53,7 @@ export function VideoSheets({
 
   switch (shown.name) {
     case 'comments':
-      return <CommentsSheet visible videoId={video.id} onClose={close} />;
+      return <CommentsSheet video={video} onClose={close} />;
     case 'report':
       return <ReportSheet visible target={{ type: 'video', id: video.id }} onClose={close} />;
     case 'why':
