@@ -57,6 +57,8 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
   const hasProblem = lines.some(({ problem }) => problem);
   const unfinished =
     !hasProblem && !isBusy && items.map(({ productId }) => findHold(productId)).find(Boolean);
+  const { address: remembered } = details.data;
+  const address = <AddressCard key="address" form={addressForm.form} remembered={remembered} />;
 
   return (
     <Screen
@@ -90,13 +92,15 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
           <ResumePayment compact checkout={unfinished} />
         </Card>
       )}
+      {/* Below a long cart, an old address could be paid for unseen. */}
+      {remembered && address}
       <BasketLines
         lines={lines}
         basket={basket}
         removable={fromCart}
         disabled={isBusy || !isOnline}
       />
-      <AddressCard form={addressForm.form} remembered={details.data.address} />
+      {!remembered && address}
       <Notice tone="primary" icon="shield-checkmark" message={text.reassurance} />
     </Screen>
   );

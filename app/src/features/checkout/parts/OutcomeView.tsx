@@ -1,7 +1,17 @@
 import type { Checkout } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Divider, IconDisc, Screen, Text, type IconName } from '@/components';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  IconDisc,
+  Screen,
+  SectionTitle,
+  Text,
+  type IconName,
+} from '@/components';
 import { space, type Tone } from '@/constants';
 import { useMessages } from '@/context';
 import { AddressText, awaitsPayment, LineSummary, ResumePayment, Totals } from '@/features/orders';
@@ -52,9 +62,7 @@ export function OutcomeView({ checkout, outcome }: OutcomeViewProps): ReactEleme
       {outcome === 'paid' && <CreatorCredits lines={lines} />}
       {address && (outcome === 'paid' || awaitsPayment(checkout)) && (
         <Card>
-          <Text variant="caption" tone="muted">
-            {text.shipTo}
-          </Text>
+          <SectionTitle icon="location-outline" title={text.shipTo} />
           <AddressText address={address} />
         </Card>
       )}
