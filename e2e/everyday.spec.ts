@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { api } from '@bogosa/contract';
 
-import { buy, listProduct, publishVideo, tap } from '../server/testing';
+import { buy, lineOf, listProduct, publishVideo, tap } from '../server/testing';
 import { expect, expectAccessible, test } from './support';
 import { button, field, heading, shown } from './support/locators';
 
@@ -112,4 +112,42 @@ test('Search offers creators before a word is typed, and opens on the tab that h
   await expect(button(page, /캠핑 랜턴/)).toBeVisible();
   await page.getByRole('tab', { name: 'Videos' }).click();
   await expect(shown(page, 'Nothing for “캠핑”')).toBeVisible();
+});
+
+test("a product leads to its seller's other products, and no one else's", async ({
+  shop,
+  openApp,
+}) => {
+  const seller = await shop.seller('Mug shop');
+  const { id } = await listProduct(seller, { title: 'Blue mug' });
+  await listProduct(seller, { title: 'Red mug' });
+  await listProduct(await shop.seller(), { title: 'Rival mug' });
+  const page = await openApp(await shop.shopper(), `products/${id}`);
+
+  await button(page, /^Mug shop|Mug shop @/).click();
+  await expect(button(page, / mug/)).toHaveText([/Red mug/, /Blue mug/]);
+  await page.getByRole('tab', { name: 'Videos' }).click();
+  await expect(shown(page, 'No videos yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Products' }).click();
+  await button(page, /Red mug/).click();
+  await expect(heading(page, 'Red mug')).toBeVisible();
+});
+
+test('a remembered address shows beside Pay, however long the cart', async ({ shop, openApp }) => {
+  const [seller, buyer] = [await shop.seller(), await shop.shopper()];
+  await buy(buyer, await listProduct(seller));
+  for (let line = 0; line < 6; line++) {
+    await buyer.call(api.putCartItem, { body: lineOf(await listProduct(seller)) });
+  }
+  const page = await openApp(buyer, 'checkout');
+  await expect(shown(page, /세종대로 110/)).toBeInViewport();
+});
+
+test('the whole Data saver row is its switch', async ({ shop, openApp }) => {
+  const { id } = await publishVideo(shop, await shop.creator(), { demoClip: 'dewy-morning' });
+  const page = await openApp(await shop.shopper(), `videos/${id}`);
+  await button(page, 'More').click();
+  await shown(page, 'Data saver').click();
+  await expect(page.getByRole('switch', { name: /Data saver/ })).toBeChecked();
+  await expectAccessible(page);
 });

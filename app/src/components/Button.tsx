@@ -33,10 +33,13 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const contentTone = variant === 'filled' ? 'onAccent' : tone;
+  // Greyed, not faded, so that the label, which often holds a price, can still be read.
+  const isGreyed = disabled && !loading;
+  const contentTone = isGreyed ? 'muted' : variant === 'filled' ? 'onAccent' : tone;
+  const color = colors[isGreyed ? 'field' : tone];
   const looks: Record<typeof variant, ViewStyle> = {
-    filled: { backgroundColor: colors[tone] },
-    outlined: { borderWidth: 1.5, borderColor: colors[tone] },
+    filled: { backgroundColor: color },
+    outlined: { borderWidth: 1.5, borderColor: color },
     plain: { paddingHorizontal: space.sm },
   };
   return (
@@ -50,6 +53,7 @@ export function Button({
         compact && styles.compact,
         looks[variant],
         grow && styles.grow,
+        isGreyed && styles.greyed,
         loading && styles.busy,
         style,
       ]}
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: space.md, gap: 6 },
   grow: { flex: 1 },
+  greyed: { opacity: 1 },
   busy: { opacity: 0.8 },
   label: { flexShrink: 1, userSelect: 'none' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { radius, space, TOUCH_TARGET, wash } from '@/constants';
+import { radius, space, tint, TOUCH_TARGET, wash } from '@/constants';
 import { makeStyles } from '@/context';
 import { haptics } from '@/services/haptics';
 import { Icon, type IconName } from './Icon';
@@ -44,12 +44,7 @@ export function Chip({
       <View style={[styles.pill, selected && styles.selected]}>
         {emoji ? <Text variant="secondary">{emoji}</Text> : null}
         {icon && <Icon name={icon} size={16} tone={selected ? 'primary' : 'muted'} />}
-        <Text
-          variant="label"
-          tone={selected ? 'primary' : 'text'}
-          numberOfLines={1}
-          style={styles.label}
-        >
+        <Text variant="label" tone={selected ? 'primary' : 'text'} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -64,7 +59,12 @@ export function ChipRow(props: ViewProps): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   pill: {
     minWidth: TOUCH_TARGET,
     flexDirection: 'row',
@@ -75,7 +75,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
     borderRadius: radius.chip,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: tint(colors.muted, 0.35),
     backgroundColor: colors.card,
   },
   selected: {

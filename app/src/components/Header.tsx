@@ -38,7 +38,7 @@ export function Header({ title, subtitle, actions, back = true }: HeaderProps): 
   const replacement = typeof back === 'function' ? back : undefined;
   useSystemBack(replacement);
   return (
-    <View style={[surface !== 'navy' && styles.bar, { paddingTop: top }]}>
+    <View style={[surface !== 'navy' && styles.raised, title && styles.ruled, { paddingTop: top }]}>
       <Row gap="xs" style={[styles.row, !back && styles.withoutBack]}>
         {back && <BackButton onPress={replacement} />}
         <Column grow gap="none">
@@ -60,7 +60,8 @@ export function Header({ title, subtitle, actions, back = true }: HeaderProps): 
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
+  raised: { backgroundColor: colors.card },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { minHeight: HEADER_HEIGHT, paddingLeft: space.xs, paddingRight: space.sm },
   withoutBack: { paddingLeft: space.lg },
 }));

@@ -16,6 +16,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
+  /** Given, the whole row is a switch. */
+  checked?: boolean;
   onPress?: () => void;
   disabled?: boolean;
 }
@@ -27,6 +29,7 @@ export function ListRow({
   tone = 'primary',
   leading,
   trailing,
+  checked,
   onPress,
   disabled,
 }: ListRowProps): ReactElement {
@@ -48,7 +51,13 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} disabled={disabled} style={styles.row}>
+    <Touchable
+      role={checked === undefined ? 'button' : 'switch'}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

@@ -34,13 +34,11 @@ export function Tag({ label, tone = 'muted', icon, style }: TagProps): ReactElem
 /** A tag that stays readable over any picture or video. */
 export function MediaTag({ tone = 'onMedia', style, ...rest }: TagProps): ReactElement {
   const { colors } = useTheme();
+  // Only white text keeps its contrast when a bright picture shows through.
+  const backgroundColor = tone === 'onMedia' ? colors.mediaLabel : colors.mediaBackdrop;
   return (
     <Surface name="dark">
-      <Tag
-        tone={tone}
-        style={[styles.overMedia, { backgroundColor: colors.mediaLabel }, style]}
-        {...rest}
-      />
+      <Tag tone={tone} style={[styles.overMedia, { backgroundColor }, style]} {...rest} />
     </Surface>
   );
 }

@@ -115,5 +115,5 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, lineHeight: 22, paddingVertical: space.md, textAlignVertical: 'top' },
 }));

@@ -62,7 +62,7 @@ export const commonMessages = defineMessages({
       failed: '실패',
       removed: '삭제됨',
       followers: '팔로워 공개',
-      draft: '임시 저장',
+      draft: '임시저장',
     },
     decrease: (what) => `${what} 줄이기`,
     increase: (what) => `${what} 늘리기`,

@@ -127,7 +127,7 @@ export const messages = defineMessages({
     startPremiereHint: '이 영상에서 한 시간 동안 실시간 채팅을 열어요',
     edit: '영상 수정',
     editHint: '설명, 상품, 공개 범위',
-    marks: { followers: '팔로워 공개', draft: '임시 저장 · 나만 볼 수 있어요' },
+    marks: { followers: '팔로워 공개', draft: '임시저장 · 나만 볼 수 있어요' },
     publish: '게시',
     remove: '삭제',
 

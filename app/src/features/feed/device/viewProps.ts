@@ -1,7 +1,7 @@
 import type { SwitchProps, ViewProps, ViewStyle } from 'react-native';
 
-/** Takes an off-screen card out of reach of touches and screen readers. */
-export const OFF_SCREEN: ViewProps = { 'aria-hidden': true, pointerEvents: 'none' };
+/** Takes a view, such as an off-screen card, out of reach of touches and screen readers. */
+export const OUT_OF_REACH: ViewProps = { 'aria-hidden': true, pointerEvents: 'none' };
 
 /** For a sideways scroller inside the pager, which must leave vertical drags alone. */
 export const SIDEWAYS_ONLY: ViewStyle = {};

@@ -2,7 +2,7 @@ import type { CSSProperties, HTMLAttributes } from 'react';
 
 type DomProps = HTMLAttributes<HTMLElement>;
 
-export const OFF_SCREEN: DomProps = { 'aria-hidden': true, inert: true };
+export const OUT_OF_REACH: DomProps = { 'aria-hidden': true, inert: true };
 
 export const SIDEWAYS_ONLY: CSSProperties = { touchAction: 'pan-x' };
 

@@ -58,12 +58,13 @@ function FollowButton({ video: { creator, isFollowed } }: { video: Video }): Rea
 }
 
 export function Caption({ caption }: { caption: string }): ReactElement {
+  const styles = useStyles();
   const [isUnfolded, setUnfolded] = useState(false);
   return (
     <Touchable
       aria-expanded={isUnfolded}
-      hitSlop={space.md}
       onPress={() => setUnfolded(!isUnfolded)}
+      style={styles.caption}
     >
       <Text variant="secondary" tone="onMedia" numberOfLines={isUnfolded ? undefined : 2}>
         {/* Line breaks could push a long caption off the card. */}
@@ -85,6 +86,8 @@ const useStyles = makeStyles((colors) => ({
   ring: { borderWidth: 1.5, borderRadius: radius.round, borderColor: colors.onMedia },
   handle: { flexShrink: 1 },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  // One line is too low for a thumb, so the target reaches down over the commission label.
+  caption: { paddingBottom: space.xxl, marginBottom: -space.xxl },
   pill: {
     paddingVertical: 5,
     paddingHorizontal: space.md,

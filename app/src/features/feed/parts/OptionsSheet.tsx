@@ -1,14 +1,14 @@
 import type { Video } from '@bogosa/contract';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 import { Divider, ListRow, Sheet } from '@/components';
 import { useMessages, useTheme } from '@/context';
 import { useOwnVideo } from '@/features/editor';
 import { useStartPremiere } from '@/features/chat';
 import { useMe } from '@/services/session';
 import { appLinkTo } from '../device/share';
-import { switchThumb } from '../device/viewProps';
+import { OUT_OF_REACH, switchThumb } from '../device/viewProps';
 import { pathOfVideo } from '../hooks/useShare';
 import { messages } from '../messages';
 import { usePlaybackSettings } from '../playbackSettings';
@@ -68,14 +68,16 @@ function DataSaverRow(): ReactElement {
       icon="cellular"
       title={text.dataSaver}
       subtitle={text.dataSaverHint}
+      checked={savesData}
+      onPress={() => void usePlaybackSettings.setState({ savesData: !savesData })}
       trailing={
-        <Switch
-          aria-label={text.dataSaver}
-          value={savesData}
-          {...switchThumb(colors.onMedia)}
-          trackColor={{ true: colors.primary, false: colors.muted }}
-          onValueChange={(isOn) => void usePlaybackSettings.setState({ savesData: isOn })}
-        />
+        <View {...OUT_OF_REACH}>
+          <Switch
+            value={savesData}
+            {...switchThumb(colors.onMedia)}
+            trackColor={{ true: colors.primary, false: colors.muted }}
+          />
+        </View>
       }
     />
   );

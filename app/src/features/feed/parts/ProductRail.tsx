@@ -40,7 +40,7 @@ export function ProductRail({ video: { id, products } }: { video: Video }): Reac
 export function CommissionLabel(): ReactElement {
   const text = useMessages(messages);
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.commission}>
       <Icon name="pricetag" size={12} tone="gold" />
       <Text variant="caption" weight="500" tone="onMedia" style={styles.label}>
         {text.commission}
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
   chips: { gap: space.sm, paddingHorizontal: space.lg },
   only: { marginHorizontal: space.lg },
   oneOfMany: { width: CHIP_WIDTH },
+  commission: { pointerEvents: 'none' },
   label: { flexShrink: 1 },
 });

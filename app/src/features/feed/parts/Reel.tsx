@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useForeground } from '@/services/foreground';
 import { PagerInput } from '../device/PagerInput';
-import { OFF_SCREEN } from '../device/viewProps';
+import { OUT_OF_REACH } from '../device/viewProps';
 import { usePager } from '../hooks/usePager';
 import { cueFor } from '../logic/cues';
 import { usePlaybackSettings } from '../playbackSettings';
@@ -122,7 +122,7 @@ function Slot({ page, position, height, isCurrent, children }: SlotProps): React
   return (
     <Animated.View
       testID={isCurrent ? 'current-card' : 'card'}
-      {...(!isCurrent && OFF_SCREEN)}
+      {...(!isCurrent && OUT_OF_REACH)}
       style={[styles.slot, place]}
     >
       {children}

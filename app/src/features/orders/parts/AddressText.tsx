@@ -19,8 +19,10 @@ export function AddressText({ address }: { address: Address }): ReactElement {
   const [person, place] = addressLines(address);
   return (
     <Column gap="xs">
-      <Text variant="label">{person}</Text>
-      <Text variant="secondary" tone="muted">
+      <Text selectable variant="label">
+        {person}
+      </Text>
+      <Text selectable variant="secondary" tone="muted">
         {place}
       </Text>
     </Column>

@@ -30,6 +30,7 @@ function CopyButton({ label, value }: { label: string; value: string }): ReactEl
   const text = useMessages(messages);
   const copy = async (): Promise<void> => {
     if (await setStringAsync(value)) toast.success(text.copied);
+    else toast.error(text.copyFailed);
   };
   return <IconButton icon="copy-outline" size={20} tone="info" label={label} onPress={copy} />;
 }

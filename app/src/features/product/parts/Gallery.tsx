@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Picture } from '@/components';
 import { space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
+import { messages } from '../messages';
 import { PhotoPager } from './PhotoPager';
 
 export function Gallery({ photos }: { photos: string[] }): ReactElement {
   const styles = useStyles();
   const text = useMessages(commonMessages);
+  const { photos: photosTitle } = useMessages(messages);
   const { top, bottom } = useSafeAreaInsets();
   const [enlarged, setEnlarged] = useState<number>();
   const close = (): void => setEnlarged(undefined);
@@ -19,6 +21,7 @@ export function Gallery({ photos }: { photos: string[] }): ReactElement {
       <PhotoPager photos={photos} fit="cover" onEnlarge={setEnlarged} style={styles.square} />
       {enlarged !== undefined && (
         <Modal
+          aria-label={photosTitle}
           statusBarTranslucent
           navigationBarTranslucent
           animationType="fade"

@@ -1,6 +1,7 @@
 import { api } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Bone, QueryPlaceholder, Screen, Skeleton } from '@/components';
+import { space } from '@/constants';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { isNotFound, useApiQuery } from '@/services/api';
@@ -9,9 +10,9 @@ import { ProductView } from '../parts/ProductView';
 
 const skeleton = (
   <Skeleton>
-    <Bone aspectRatio={1} />
-    <Bone width="80%" height={20} />
+    <Bone aspectRatio={1} margin={-space.lg} marginBottom={space.xs} borderRadius={0} />
     <Bone width="40%" height={28} />
+    <Bone width="80%" height={20} />
   </Skeleton>
 );
 

@@ -1,5 +1,6 @@
 import type { Metrics } from '@bogosa/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '@/components';
 import { useMetricText } from '../hooks/useMetricText';
 import type { MetricName } from '../looks';
@@ -13,12 +14,19 @@ interface StatsProps<Name extends MetricName> {
 export function Stats<Name extends MetricName>({ names, of }: StatsProps<Name>): ReactElement {
   const metricText = useMetricText();
   return (
-    <Row wrap justify="space-between" align="flex-start">
+    <Row wrap align="flex-start">
       {names.map((metric) => {
         const { name, exact } = metricText(metric);
         const value = exact(of[metric]);
         return (
-          <Column key={metric} accessible role="group" aria-label={`${name} ${value}`} gap="none">
+          <Column
+            key={metric}
+            accessible
+            role="group"
+            aria-label={`${name} ${value}`}
+            gap="none"
+            style={styles.stat}
+          >
             <Text variant="caption" tone="muted">
               {name}
             </Text>
@@ -31,3 +39,6 @@ export function Stats<Name extends MetricName>({ names, of }: StatsProps<Name>):
     </Row>
   );
 }
+
+// Equal shares line the figures up from card to card.
+const styles = StyleSheet.create({ stat: { minWidth: '31%' } });
