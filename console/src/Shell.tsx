@@ -22,7 +22,7 @@ const PAGES = [
   { hash: '#payouts', Page: Payouts, title: { en: 'Payouts', ko: '정산' } },
   { hash: '#refunds', Page: Refunds, title: { en: 'Stuck refunds', ko: '지연된 환불' } },
   { hash: '#renders', Page: Renders, title: { en: 'Failed renders', ko: '실패한 영상 처리' } },
-  { hash: '#preferences', Page: Preferences, title: { en: 'Preference items', ko: '취향 항목' } },
+  { hash: '#preferences', Page: Preferences, title: { en: 'Preference items', ko: '관심사 항목' } },
   { hash: '#presets', Page: Presets, title: { en: 'Presets', ko: '프리셋' } },
   { hash: '#recipes', Page: Recipes, title: { en: 'Recipes', ko: '레시피' } },
   { hash: '#log', Page: ActionLog, title: { en: 'Action log', ko: '작업 기록' } },
@@ -31,6 +31,11 @@ const PAGES = [
 function onHashChange(notify: () => void): () => void {
   addEventListener('hashchange', notify);
   return () => removeEventListener('hashchange', notify);
+}
+
+/** On a narrow screen the links scroll sideways. */
+function bringIntoView(link: HTMLElement | null): void {
+  link?.scrollIntoView({ inline: 'center', block: 'nearest' });
 }
 
 export function Shell(): ReactNode {
@@ -47,6 +52,7 @@ export function Shell(): ReactNode {
             <a
               key={page.hash}
               href={page.hash}
+              ref={page === current ? bringIntoView : undefined}
               aria-current={page === current ? 'page' : undefined}
             >
               {t(page.title)}

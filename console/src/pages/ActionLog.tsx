@@ -14,7 +14,7 @@ const ACTIONS: Record<OperatorAction, Localized> = {
   remove_comment: { en: 'Removed a comment', ko: '댓글 삭제' },
   remove_message: { en: 'Removed a message', ko: '메시지 삭제' },
   hide_product: { en: 'Hid a product', ko: '상품 숨김' },
-  edit_preference_item: { en: 'Edited a preference item', ko: '취향 항목 수정' },
+  edit_preference_item: { en: 'Edited a preference item', ko: '관심사 항목 수정' },
   save_preset: { en: 'Saved a preset', ko: '프리셋 저장' },
   save_recipe: { en: 'Saved a recipe', ko: '레시피 저장' },
   view_payout_account: { en: 'Viewed an account number', ko: '계좌번호 조회' },

@@ -2,6 +2,8 @@ import { isLocalized, type Language, type Localized } from '@bogosa/contract';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const useLanguage = create(
   persist(
     (): { language: Language } => ({ language: navigator.language.startsWith('ko') ? 'ko' : 'en' }),
@@ -20,6 +22,8 @@ export function useTranslator(): Translator {
   return {
     t: (text) => (isLocalized(text) ? text[language] : text),
     time: (iso) =>
-      new Date(iso).toLocaleString(language, { dateStyle: 'medium', timeStyle: 'short' }),
+      new Date(iso)
+        .toLocaleString(language, { dateStyle: 'medium', timeStyle: 'short' })
+        .replaceAll(' ', NO_BREAK_SPACE),
   };
 }
