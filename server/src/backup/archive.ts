@@ -1,4 +1,5 @@
 // A backup is a tar file of the data folder, with the database as one JSON Lines file per table.
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type Database, openDatabase } from '../platform/db/database';
@@ -21,6 +22,10 @@ export function manifestFile(dumpFolder: string): string {
   return path.join(dumpFolder, 'manifest.json');
 }
 
+export async function readManifest(dumpFolder: string): Promise<Manifest> {
+  return JSON.parse(await readFile(manifestFile(dumpFolder), 'utf8')) as Manifest;
+}
+
 export function tableFile(dumpFolder: string, table: string): string {
   return path.join(dumpFolder, `${table}.jsonl`);
 }
@@ -29,7 +34,7 @@ export function totalRows({ rowCounts }: Manifest): number {
   return Object.values(rowCounts).reduce((sum, count) => sum + count, 0);
 }
 
-/** Opens the database alone: nothing is seeded, and no secret key is made. */
+/** Opens the database alone: nothing is migrated or seeded, and no secret key is made. */
 export async function withDatabase<T>(
   settings: Settings,
   work: (database: Database) => Promise<T>,

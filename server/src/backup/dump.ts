@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { appendFile, readFile, writeFile } from 'node:fs/promises';
+import { appendFile, writeFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 
 import type { Tx } from '../platform/db';
@@ -65,11 +65,10 @@ async function loadTable(tx: Tx, { identifier, columns }: Table, file: string): 
 }
 
 /** As pg_restore does, it loads with triggers off and checks the foreign keys afterwards. */
-export async function loadDump(tx: Tx, folder: string): Promise<Manifest> {
-  const manifest = JSON.parse(await readFile(manifestFile(folder), 'utf8')) as Manifest;
+export async function loadDump(tx: Tx, folder: string, manifest: Manifest): Promise<void> {
   if (manifest.schemaVersion !== (await schemaVersion(tx))) {
     throw new StartupError(
-      'Another version of Bogosa made this backup. Restore it with that version, then upgrade.',
+      'The database has the tables of a later version. Set DATABASE_URL to a new one.',
     );
   }
   const foreignKeys = await listForeignKeys(tx);
@@ -86,5 +85,4 @@ export async function loadDump(tx: Tx, folder: string): Promise<Manifest> {
   for (const [name, value] of Object.entries(manifest.sequences)) {
     await tx.executeSql('select setval($1::text::regclass, $2)', [name, value]);
   }
-  return manifest;
 }

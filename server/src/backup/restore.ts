@@ -3,12 +3,13 @@ import path from 'node:path';
 
 import * as tar from 'tar';
 
-import type { Tx } from '../platform/db';
+import type { TextRunner } from '../platform/db/types';
 import { SECRET_FILE } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 import { StartupError } from '../platform/startup-error';
-import { DUMP_PREFIX, totalRows, withDatabase } from './archive';
+import { DUMP_PREFIX, readManifest, totalRows, withDatabase } from './archive';
 import { loadDump } from './dump';
+import { migrateUpTo } from './migrations';
 import { listTables, rowsOf } from './schema';
 
 async function requireEmptyFolder(dataDir: string): Promise<void> {
@@ -17,9 +18,9 @@ async function requireEmptyFolder(dataDir: string): Promise<void> {
   throw new StartupError(`${dataDir} is not empty. Set DATA_DIR to a new folder to restore into.`);
 }
 
-async function requireEmptyDatabase(tx: Tx): Promise<void> {
-  for (const { identifier } of await listTables(tx)) {
-    if ((await rowsOf(tx, `select from ${identifier} limit 1`)).length === 0) continue;
+async function requireEmptyDatabase(db: TextRunner): Promise<void> {
+  for (const { identifier } of await listTables(db)) {
+    if ((await rowsOf(db, `select from ${identifier} limit 1`)).length === 0) continue;
     throw new StartupError('The database is not empty. Set DATABASE_URL to a new one.');
   }
 }
@@ -38,21 +39,25 @@ async function unpack(file: string, dataDir: string): Promise<string> {
   throw new StartupError(`${file} is not a Bogosa backup.`);
 }
 
-/** Restores into an empty target, which a failure leaves empty. Gives the number of rows. */
+/**
+ * Restores into an empty target, which a failure leaves empty, and gives the number of rows. The
+ * tables are those of the backup's version, so that the next start migrates its rows like any others.
+ */
 export async function restore(settings: Settings, file: string): Promise<number> {
   const { dataDir } = settings;
   await requireEmptyFolder(dataDir);
   try {
     const dumpFolder = await unpack(file, dataDir);
-    const manifest = await withDatabase(settings, ({ transaction }) =>
-      transaction(async (tx) => {
-        await requireEmptyDatabase(tx);
-        const loaded = await loadDump(tx, dumpFolder);
+    const manifest = await readManifest(dumpFolder);
+    await withDatabase(settings, async (database) => {
+      await requireEmptyDatabase(database.db);
+      await migrateUpTo(database, manifest.schemaVersion);
+      await database.transaction(async (tx) => {
+        await loadDump(tx, dumpFolder, manifest);
         await tx.executeSql('analyze');
         await rm(dumpFolder, { recursive: true });
-        return loaded;
-      }),
-    );
+      });
+    });
     return totalRows(manifest);
   } catch (error) {
     for (const name of await readdir(dataDir))

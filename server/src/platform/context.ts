@@ -5,6 +5,7 @@ import type { Db } from './db';
 import { type Database, openDatabase } from './db/database';
 import { type Jobs, startJobs } from './jobs';
 import { createLog, type Log } from './log';
+import { paths } from './paths';
 import { createRealtime, type Realtime } from './realtime';
 import { loadSecrets, type Secrets } from './secrets';
 import type { Settings } from './settings';
@@ -37,6 +38,7 @@ export async function openContext(
   const log = createLog(settings);
   const secrets = await loadSecrets(settings.dataDir);
   const database = await openDatabase(settings, log);
+  await database.migrate(paths.migrations);
   const jobs = await startJobs(database, log);
   const realtime = createRealtime(database.pool, settings.corsOrigins, log);
   return {

@@ -1,11 +1,12 @@
 import { describeError, type Log } from '../log';
-import { paths } from '../paths';
 import type { Settings } from '../settings';
 import { isDeadlock } from './errors';
 import { openPostgres } from './postgres';
 import type { Driver, Tx } from './types';
 
 export interface Database extends Pick<Driver, 'db' | 'pool' | 'exclusively' | 'close'> {
+  /** Applies those of a folder's migrations that are new, one process at a time. */
+  migrate: Driver['migrate'];
   /** The work may run again after a deadlock, so whatever else it does belongs in `afterCommit`. */
   transaction: <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
 }
@@ -21,10 +22,10 @@ async function openDriver(settings: Settings, log: Log): Promise<Driver> {
   return openEmbedded(settings.dataDir);
 }
 
-/** Opens the database that the settings name, and brings its tables up to date. */
+/** Opens the database that the settings name, with its tables as they are. */
 export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
   const driver = await openDriver(settings, log);
-  await driver.exclusively(() => driver.migrate(paths.migrations));
+  const migrate: Database['migrate'] = (folder) => driver.exclusively(() => driver.migrate(folder));
 
   async function transaction<T>(
     work: (tx: Tx) => Promise<T>,
@@ -45,5 +46,5 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
     return result;
   }
 
-  return { ...driver, transaction };
+  return { ...driver, migrate, transaction };
 }
