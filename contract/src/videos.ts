@@ -88,6 +88,8 @@ export const videoCalls = {
       edit: editSchema.required(),
       /** If this key has made a video already, make it what this request says. Otherwise 409. */
       amend: flag(),
+      /** With `amend`: if that video is published with another cut, remove it. Otherwise 409. */
+      replace: flag(),
     }),
     response: videoSchema,
     status: 202,

@@ -23,6 +23,12 @@ type Retry = BodyOf<typeof api.retryVideo>;
 type Render = typeof renders.$inferSelect;
 type Cut = Pick<Render, 'edit' | 'coverMs'>;
 
+interface Amendment {
+  details: VideoDetails;
+  cut: Cut;
+  replace?: boolean;
+}
+
 export interface RenderedVideo extends VideoDetails {
   creatorId: string;
   videoFile: string;
@@ -46,6 +52,14 @@ function keyReused({ videoId }: Render): Refusal {
     ko: '이미 다른 내용으로 보낸 영상이에요',
   };
   return new Refusal(409, 'key_reused', text, { videoId });
+}
+
+function alreadyPublished(videoId: string): Refusal {
+  const text = {
+    en: 'An earlier cut of this video is already published',
+    ko: '이 영상의 이전 편집본이 이미 게시됐어요',
+  };
+  return new Refusal(409, 'already_published', text, { videoId });
 }
 
 async function renderOf(tx: Tx, video: VideoRow): Promise<Render> {
@@ -81,17 +95,17 @@ async function startRender(
 
 /**
  * Brings an earlier try's video up to date, and gives true. A published video never changes its
- * file, so one with another cut is removed instead, which frees its key for a new one.
+ * file, so one with another cut can only be replaced: it is removed, which frees its key.
  */
 async function amendVideo(
   ctx: Context,
   tx: Tx,
   { creatorId, videoId }: Render,
-  details: VideoDetails,
-  cut: Cut,
+  { details, cut, replace }: Amendment,
 ): Promise<boolean> {
   const video = await lockOwnVideo(tx, creatorId, videoId);
   if (video.status === 'published' && !isCutAs(await renderOf(tx, video), cut)) {
+    if (!replace) throw alreadyPublished(videoId);
     await removeVideo(tx, videoId, ctx);
     await tx.update(renders).set({ requestKey: null }).where(eq(renders.videoId, videoId));
     return false;
@@ -105,7 +119,7 @@ async function amendVideo(
 export function createVideo(
   ctx: Context,
   creatorId: string,
-  { amend, ...request }: BodyOf<typeof api.createVideo>,
+  { amend, replace, ...request }: BodyOf<typeof api.createVideo>,
   requestKey?: string,
 ): Promise<string> {
   const { edit, coverMs = 0, ...details } = request;
@@ -114,8 +128,8 @@ export function createVideo(
     const earlier = requestKey && (await findEarlierTry(tx, creatorId, requestKey));
     if (earlier) {
       if (!amend && earlier.requestHash !== requestHash) throw keyReused(earlier);
-      const stands = !amend || (await amendVideo(ctx, tx, earlier, details, { edit, coverMs }));
-      if (stands) return earlier.videoId;
+      const amendment = { details, cut: { edit, coverMs }, replace };
+      if (!amend || (await amendVideo(ctx, tx, earlier, amendment))) return earlier.videoId;
     }
     const checked = await checkEdit(ctx, tx, creatorId, edit);
     const { look, durationMs } = checked;

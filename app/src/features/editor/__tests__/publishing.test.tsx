@@ -1,7 +1,7 @@
 import { mockFiles, me, upload, draftId, draft, saveDraft } from './device';
 import { api } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import {
   aPage,
   aProduct,
@@ -149,6 +149,25 @@ describe('publishing', () => {
     const sent = fakeServer.calls(api.createVideo);
     expect(new Set(sent.map(({ headers }) => headers['Idempotency-Key'])).size).toBe(1);
     expect(sent.at(-1)?.body).toMatchObject({ caption: 'Second try', amend: true });
+  });
+
+  test('an earlier cut that turns out to be published is replaced only if the creator agrees', async () => {
+    saveDraft();
+    serve(processing);
+    fakeServer.on(api.createVideo, ({ body }) =>
+      body.replace ? processing : refuse(409, 'already_published', 'Out'),
+    );
+    await openPublish();
+    await press('Publish');
+    await screen.findByText('Replace the published video?');
+    const dialog = within(screen.UNSAFE_getByProps({ role: 'alertdialog' }));
+    await fireEvent.press(dialog.getByRole('button', { name: 'Cancel' }));
+    await waitFor(() => expect(draft()?.stage).toBe('editing'));
+    expect(fakeServer.calls(api.createVideo)).toHaveLength(1);
+
+    await press('Publish');
+    await press('Replace');
+    expect(await screen.findByText('Processing')).toBeTruthy();
   });
 
   test('a draft outlives a sign-out, but not its account', async () => {

@@ -1,7 +1,10 @@
 import { api, type Video } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { confirm } from '@/components';
+import { currentLanguage } from '@/context';
 import { call, errorMessage, invalidate, isRefusal, setCached } from '@/services/api';
+import { messages } from '../messages';
 import { isUnderway, toEdit, toVideoDetails, type Draft } from './draft';
 import { changeDraft, deleteDraft, findDraft } from './store';
 import { Cancelled, withUploadedClips } from './uploading';
@@ -10,11 +13,26 @@ import { Cancelled, withUploadedClips } from './uploading';
 export const usePublished = create<Record<string, Video | undefined>>(() => ({}));
 
 /** Every try names the same key, so the server amends the video that an earlier one made. */
-function send(draft: Draft): Promise<Video> {
+function send(draft: Draft, replace?: boolean): Promise<Video> {
+  const cut = { edit: toEdit(draft), coverMs: draft.coverMs };
   return call(api.createVideo, {
-    body: { ...toVideoDetails(draft), edit: toEdit(draft), coverMs: draft.coverMs, amend: true },
+    body: { ...toVideoDetails(draft), ...cut, amend: true, replace },
     idempotencyKey: draft.requestKey,
   });
+}
+
+/** After a lost reply the creator may not know that an earlier cut is out, so they are asked. */
+async function sendOrOfferToReplace(draft: Draft): Promise<Video> {
+  try {
+    return await send(draft);
+  } catch (error) {
+    if (!isRefusal(error) || error.code !== 'already_published') throw error;
+    const text = messages[currentLanguage()];
+    const question = { title: text.replaceCut, message: text.replaceCutHint, destructive: true };
+    if (await confirm({ ...question, confirmLabel: text.replace })) return send(draft, true);
+    void invalidate(api.listMemberVideos);
+    throw new Cancelled();
+  }
 }
 
 export function failDraft(draftId: string, error: unknown): void {
@@ -29,7 +47,7 @@ export async function publishDraft(draftId: string): Promise<void> {
   if (!draft || isUnderway(draft)) return;
   changeDraft(draftId, { stage: 'uploading', failure: undefined });
   try {
-    const video = await withUploadedClips(draftId, send);
+    const video = await withUploadedClips(draftId, sendOrOfferToReplace);
     setCached(api.getVideo, { params: { id: video.id } }, video);
     changeDraft(draftId, { stage: 'processing', videoId: video.id });
     void invalidate(api.listMemberVideos);

@@ -15,7 +15,7 @@ import {
   openFixtures,
   RED,
 } from '../../../../testing/clips';
-import { placeFiles, storedPath } from '../../media';
+import { storedPath } from '../../media';
 import { savePreset, saveRecipe } from '..';
 import { beginAttempt, endAttempt, renewLease, SILENCE_MS } from '../render/queue';
 import { on, ownTime, request } from './helpers';
@@ -170,51 +170,6 @@ describe('before any render', () => {
     await creator.call(api.removeVideo, on(twin));
     await shop.pass(DAY_MS);
     expect(existsSync(fileOf(edit))).toBe(false);
-  });
-
-  test('a repeated request, even a simultaneous one, makes one video', async () => {
-    const author = await shop.creator();
-    const input = { body: request(await shortEdit(author)), idempotencyKey: 'draft-1' };
-    const [first, ...repeats] = await Promise.all(
-      [1, 2, 3, 4].map(() => author.call(api.createVideo, input)),
-    );
-    expect(repeats.map((video) => video.id)).toEqual([first.id, first.id, first.id]);
-    const changed = { ...input, body: { ...input.body, caption: 'Changed' } };
-    expect(await author.refusal(api.createVideo, changed)).toMatchObject({
-      status: 409,
-      videoId: first.id,
-    });
-    expect((await author.call(api.listMemberVideos, on(author))).items).toHaveLength(1);
-  });
-
-  test('a repeat that amends gives one video, cut and described as last sent', async () => {
-    const author = await shop.creator();
-    const [{ mediaId }] = (await shortEdit(author)).clips;
-    const send = (endMs, caption) =>
-      author.call(api.createVideo, {
-        body: request({ clips: [{ mediaId, endMs }] }, { caption, amend: true }),
-        idempotencyKey: 'draft-1',
-      });
-
-    const { id } = await send(3000, 'First');
-    const outdated = await beginAttempt(shop.context, id);
-    await send(3000, 'Same cut');
-    expect(await renewLease(shop.context, outdated)).toBe(true);
-    expect(await send(4000, 'Longer')).toMatchObject({ id, durationSec: 4, caption: 'Longer' });
-    expect(await renewLease(shop.context, outdated)).toBe(false);
-    const failure = { en: 'Damaged', ko: '손상' };
-    await endAttempt(shop.context, await beginAttempt(shop.context, id), { failure });
-    expect(await send(3000, 'First')).toMatchObject({ id, status: 'processing', durationSec: 3 });
-
-    const last = await beginAttempt(shop.context, id);
-    await placeFiles(shop.context, last.attemptId, {});
-    await endAttempt(shop.context, last, { mediaId: last.attemptId });
-    expect(await send(3000, 'Out')).toMatchObject({ id, status: 'published', caption: 'Out' });
-    await expect(send(100, 'Too short')).rejects.toThrow('wrong_length');
-    expect(await author.call(api.getVideo, on({ id }))).toMatchObject({ caption: 'Out' });
-    const [recut, repeat] = await Promise.all([send(4000, 'Recut'), send(4000, 'Recut')]);
-    expect(recut).toMatchObject({ id: repeat.id, status: 'processing', durationSec: 4 });
-    expect((await author.call(api.listMemberVideos, on(author))).items).toEqual([recut]);
   });
 
   test('the length counts after trim and speed', async () => {

@@ -90,7 +90,7 @@ describe.each([
     'mute at 60 fps': { filters: 'fps=60', sound: null, encoding: '-c:v libx264 -f mp4' },
     'still during the trim': {
       filters: "select='not(mod(n,29))'",
-      encoding: '-vsync vfr -c:v libx264 -f mp4',
+      encoding: '-fps_mode vfr -c:v libx264 -f mp4',
     },
     'WebM of odd size with no duration': {
       filters: 'scale=181:321',
