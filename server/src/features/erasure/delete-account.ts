@@ -2,7 +2,7 @@ import { formatWon } from '@bogosa/contract';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import type { Tx } from '../../platform/db';
+import { lockByName, type Tx } from '../../platform/db';
 import { memberRoom } from '../../platform/realtime';
 import { Refusal } from '../../platform/refusal';
 import { eraseAccountOf, users } from '../accounts';
@@ -55,6 +55,8 @@ export function deleteAccount(
   forfeitEarnings: boolean,
 ): Promise<void> {
   return ctx.transaction(async (tx) => {
+    // Two at once would each hold their own videos and wait for those that they had liked.
+    await lockByName(tx, 'delete account');
     // Whatever would add a row that names the member waits for this lock and is then refused: an
     // order by its foreign key and its product, the rest by the triggers in the migrations.
     await tx.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('update');

@@ -36,7 +36,7 @@ export async function claimMedia(tx: Tx, claim: Uploads & { kind: MediaKind }): 
   if (ids.length === 0) return;
   const claimed = await tx
     .update(mediaFiles)
-    .set({ expiresAt: null })
+    .set({ expiresAt: null, isReleased: false })
     .where(isAmong(claim, kind))
     .returning({ id: mediaFiles.id });
   if (claimed.length !== new Set(ids).size) throw unusable('media_missing');

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@bogosa/contract';
 
 import type { Feature } from '../../platform/feature';
-import { deleteLooseFiles } from './loose';
+import { watchLooseFiles } from './loose';
 import { deleteExpiredMedia } from './release';
 import { mediaRoutes } from './routes';
 import { clearAbandonedScratch } from './store';
@@ -21,7 +21,7 @@ export const media: Feature = (ctx) => ({
   routes: mediaRoutes(ctx),
   sweeps: [
     { name: 'expired uploads', run: () => deleteExpiredMedia(ctx) },
-    { name: 'loose files', everyMs: MINUTE_MS, run: () => deleteLooseFiles(ctx) },
+    { name: 'loose files', everyMs: MINUTE_MS, run: watchLooseFiles(ctx) },
     { name: 'abandoned scratch', everyMs: HOUR_MS, run: () => clearAbandonedScratch(ctx.settings) },
   ],
 });

@@ -1,7 +1,7 @@
 // A file is noted in a row before it enters the store, so whatever a kill leaves there is known by
 // name. The folder is never compared with the database, which might be the wrong one.
 import { MINUTE_MS } from '@bogosa/contract';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
@@ -38,14 +38,27 @@ export async function adoptFiles(tx: Tx, id: string): Promise<void> {
   });
 }
 
-export async function deleteLooseFiles(ctx: Context): Promise<void> {
+async function deleteLooseFiles(ctx: Context, ids: string[]): Promise<void> {
   const abandoned = await ctx.db
     .update(looseFiles)
     .set({ expiresAt: GIVEN_UP })
-    .where(lte(looseFiles.expiresAt, ctx.clock.now()))
+    .where(inArray(looseFiles.id, ids))
     .returning();
   for (const { id, extensions } of abandoned) {
     await removeStored(ctx.settings, id, extensions);
     await ctx.db.delete(looseFiles).where(eq(looseFiles.id, id));
   }
+}
+
+/** Gives the sweep. A jump of the clock makes every note overdue, so one gets until the next run. */
+export function watchLooseFiles(ctx: Context): () => Promise<void> {
+  let overdueIds: string[] = [];
+  return async () => {
+    if (overdueIds.length > 0) await deleteLooseFiles(ctx, overdueIds);
+    const overdue = await ctx.db
+      .select({ id: looseFiles.id })
+      .from(looseFiles)
+      .where(lte(looseFiles.expiresAt, ctx.clock.now()));
+    overdueIds = overdue.map(({ id }) => id);
+  };
 }

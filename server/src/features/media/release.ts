@@ -1,5 +1,7 @@
-import { eq, inArray, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { limits } from '@bogosa/contract';
+import { and, eq, inArray, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
+import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
 import { GIVEN_UP, removeStored } from './store';
@@ -17,18 +19,22 @@ export async function letGoOfPhotos(tx: Tx, ids: string[]): Promise<void> {
   await tx.update(mediaFiles).set({ mayBeUnused: true }).where(inArray(mediaFiles.id, ids));
 }
 
-async function keepOnlyShown(tx: Tx, which: SQL, isShown: PhotoCheck): Promise<void> {
-  const givenUp = sql.param(GIVEN_UP, mediaFiles.expiresAt);
+async function releaseUnshown(
+  tx: Tx,
+  which: SQL,
+  isShown: PhotoCheck,
+  expiresAt: Date,
+): Promise<void> {
   await tx
     .update(mediaFiles)
-    .set({
-      mayBeUnused: false,
-      expiresAt: sql`case when ${isShown(mediaFiles)} then ${mediaFiles.expiresAt} else ${givenUp}::timestamptz end`,
-    })
-    .where(which);
+    .set({ mayBeUnused: false, isReleased: true, expiresAt })
+    .where(and(which, not(isShown(mediaFiles))));
 }
 
-/** Of the photos that were let go of, those that nothing else shows are served no more. */
+/**
+ * Of the photos that were let go of, those that nothing else shows are served no more. Their files
+ * wait a day, like any unused upload, for another product or a form that was left open.
+ */
 export function releaseUnusedPhotos(ctx: Context, isShown: PhotoCheck): Promise<void> {
   return ctx.transaction(async (tx) => {
     // Locked before the look, so a claim has either committed and is seen, or waits and is refused.
@@ -40,13 +46,19 @@ export function releaseUnusedPhotos(ctx: Context, isShown: PhotoCheck): Promise<
       .for('update', { skipLocked: true });
     if (photos.length === 0) return;
     const ids = photos.map(({ id }) => id);
-    await keepOnlyShown(tx, inArray(mediaFiles.id, ids), isShown);
+    const isChecked = inArray(mediaFiles.id, ids);
+    await releaseUnshown(tx, isChecked, isShown, later(ctx.clock.now(), limits.upload.unusedForMs));
+    // Only the rest: a row written twice has its foreign key checked, which waits for its owner.
+    await tx
+      .update(mediaFiles)
+      .set({ mayBeUnused: false })
+      .where(and(isChecked, mediaFiles.mayBeUnused));
   });
 }
 
 /** Nothing else of theirs is served from now on, and the next clean-up takes the files. */
 export function eraseMediaOf(tx: Tx, memberId: string, isStillShown: PhotoCheck): Promise<void> {
-  return keepOnlyShown(tx, eq(mediaFiles.ownerId, memberId), isStillShown);
+  return releaseUnshown(tx, eq(mediaFiles.ownerId, memberId), isStillShown, GIVEN_UP);
 }
 
 export async function deleteExpiredMedia(ctx: Context): Promise<void> {

@@ -21,6 +21,8 @@ export const mediaFiles = pgTable(
     expiresAt: moment(),
     /** Something has stopped showing this photo. A sweep will find out if anything else does. */
     mayBeUnused: boolean().notNull().default(false),
+    /** Nothing shows this photo any more, so it is not served. Until it expires, it can be claimed. */
+    isReleased: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.ownerId),

@@ -2,7 +2,7 @@ import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { api, limits, type Media, MEGABYTE, MINUTE_MS, pathOf } from '@bogosa/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 
 import { takeAllowance } from '../../platform/allowance';
@@ -57,13 +57,13 @@ async function roomLeft(ctx: Context, db: Db, ownerId: string): Promise<number> 
 async function keep(ctx: Context, ownerId: string, file: string, media: NewMedia): Promise<string> {
   const id = newId();
   const { size: bytes } = await stat(file);
-  const createdAt = ctx.clock.now();
-  const expiresAt = later(createdAt, limits.upload.unusedForMs);
   await placeFiles(ctx, id, { '': file });
   try {
     await ctx.transaction(async (tx) => {
       await lockByName(tx, `uploads ${ownerId}`);
       if (bytes > (await roomLeft(ctx, tx, ownerId))) throw quotaFull();
+      const createdAt = ctx.clock.now();
+      const expiresAt = later(createdAt, limits.upload.unusedForMs);
       await tx.insert(mediaFiles).values({ ...media, id, ownerId, bytes, createdAt, expiresAt });
       await adoptFiles(tx, id);
     });
@@ -134,7 +134,7 @@ export async function findUpload(
   const [media] = await ctx.db
     .select()
     .from(mediaFiles)
-    .where(and(eq(mediaFiles.id, id), isKept(ctx.clock.now())));
+    .where(and(eq(mediaFiles.id, id), not(mediaFiles.isReleased), isKept(ctx.clock.now())));
   const isPhoto = media?.kind === 'image';
   if (!media || !(isPhoto || signedViewer(ctx, id, signature) === media.ownerId)) throw notFound();
   return {

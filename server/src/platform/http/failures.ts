@@ -11,7 +11,7 @@ export function languageOf(request: Request): Language {
 }
 
 /** Express and its body parser mark the client's own mistakes with a 4xx `status`. */
-function refusalFor(error: unknown): Refusal | undefined {
+function clientMistake(error: unknown): Refusal | undefined {
   const { status = 500 } = error as { status?: number };
   if (status === 404) return notFound();
   if (status === 413) {
@@ -35,7 +35,7 @@ const BROKEN = {
 
 export function answerFailures(log: Log): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const refusal = refusalOf(error) ?? refusalFor(error);
+    const refusal = refusalOf(error) ?? clientMistake(error);
     if (!refusal) {
       const requestId = response.get('X-Request-Id');
       log.error('Request failed', { requestId, error: describeError(error) });

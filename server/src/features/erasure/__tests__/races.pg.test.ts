@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { api, DAY_MS, MINUTE_MS } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import {
   buy,
@@ -170,6 +170,22 @@ test('Delete account waits for a write that began first, and erases it too', asy
   expect(await runAudit(shop.context.db)).toEqual([]);
 });
 
+test("members who liked each other's videos leave at once, with no deadlock", async () => {
+  const pair = [await shop.creator(), await shop.creator()];
+  for (const [place, member] of pair.entries()) {
+    const { id } = await publishVideo(shop, pair[1 - place]);
+    await sendEvents(member, { type: 'like', videoId: id });
+  }
+  const warn = vi.spyOn(shop.context.log, 'warn');
+  onTestFinished(() => warn.mockRestore());
+  const goOn = await holdRows(sql`likes`);
+  const leaving = pair.map((member) => member.call(api.deleteAccount));
+  await stalled(...leaving);
+  await goOn();
+  await Promise.all(leaving);
+  expect(warn).not.toHaveBeenCalled();
+});
+
 test('an order placed while the cover is replaced gets a picture that is kept', async () => {
   const [seller, buyer] = [await shop.seller(), await shop.shopper()];
   const [oldCover, newCover] = [await seller.upload(PHOTO), await seller.upload(PHOTO)];
@@ -185,7 +201,7 @@ test('an order placed while the cover is replaced gets a picture that is kept', 
   const [{ imageUrl }] = (await buying).items;
   expect([imageUrl, (await fetch(shop.url + imageUrl)).status]).toEqual([newCover.url, 200]);
   await shop.sweep();
-  await expect.poll(async () => (await storedFiles()).join()).not.toMatch(oldCover.id);
+  await expect.poll(async () => (await fetch(shop.url + oldCover.url)).status).toBe(404);
 });
 
 describe('files that no row names yet', () => {
@@ -209,25 +225,27 @@ describe('files that no row names yet', () => {
 
     await member.call(api.deleteAccount);
     await shop.pass(10 * MINUTE_MS);
+    await shop.sweep();
     await expect.poll(storedFiles).toEqual(before);
   });
 
-  test('are left to their commit, and an upload that outwaits the sweep is refused', async () => {
+  test('are left to their commit through a jump of the clock, but not for ever', async () => {
     const member = await shop.member();
-    async function uploadTaking(ms) {
+    async function uploadDuring(wait) {
       const goOn = await holdUploads(member);
       const uploading = member.upload(PHOTO).catch((error) => error.message);
       await stalled(uploading);
-      await shop.pass(ms);
+      await wait();
       await goOn();
       return uploading;
     }
-    const { url } = await uploadTaking(5 * MINUTE_MS);
+    const { url } = await uploadDuring(() => shop.pass(8 * DAY_MS));
     await shop.pass(10 * MINUTE_MS);
     expect((await fetch(shop.url + url)).status).toBe(200);
 
     const before = await storedFiles();
-    expect(await uploadTaking(10 * MINUTE_MS)).toMatch('unavailable');
+    const twoSweeps = () => shop.pass(10 * MINUTE_MS).then(shop.sweep);
+    expect(await uploadDuring(twoSweeps)).toMatch('unavailable');
     expect(await storedFiles()).toEqual(before);
   });
 
@@ -237,6 +255,7 @@ describe('files that no row names yet', () => {
     const mistaken = await openShop({ env: { DATA_DIR: shop.env.DATA_DIR } });
     onTestFinished(() => mistaken.close());
     await mistaken.pass(30 * DAY_MS);
+    await mistaken.sweep();
     expect(await storedFiles()).toEqual(before);
   });
 });

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { appendFile, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 
-import { api, DAY_MS, MEGABYTE } from '@bogosa/contract';
+import { api, DAY_MS, HOUR_MS, MEGABYTE } from '@bogosa/contract';
 import sharp from 'sharp';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -78,6 +78,18 @@ describe('photos', () => {
     expect([await statusOf(face.url), await statusOf(logo.url)]).toEqual([404, 200]);
   });
 
+  test('that leave a product can be put on another for a day', async () => {
+    const seller = await shop.seller();
+    const { id, url } = await seller.upload(PHOTO);
+    await seller.call(api.deleteProduct, { params: await listProduct(seller, { imageIds: [id] }) });
+    await shop.sweep();
+    await shop.pass(DAY_MS - HOUR_MS);
+    expect(await statusOf(url)).toBe(404);
+    await listProduct(seller, { imageIds: [id] });
+    await shop.pass(DAY_MS);
+    expect(await statusOf(url)).toBe(200);
+  });
+
   test('that leave a product are deleted, unless a product, avatar or order shows them', async () => {
     const seller = await shop.seller();
     const photos = {};
@@ -86,8 +98,8 @@ describe('photos', () => {
     }
     const { ordered, shared, face, last } = photos;
     async function kept() {
-      // One sweep releases a photo, and the next deletes its file.
-      for (let sweeps = 0; sweeps < 2; sweeps++) await shop.sweep();
+      await shop.sweep();
+      await shop.pass(DAY_MS);
       const names = Object.keys(photos).filter((name) => isOnDisk(photos[name]));
       for (const [name, { url }] of Object.entries(photos)) {
         expect(await statusOf(url)).toBe(names.includes(name) ? 200 : 404);
@@ -183,7 +195,7 @@ describe('limits and clean-up', () => {
     expect(await sender.upload(large)).toMatchObject({ kind: 'video' });
   });
 
-  test('a photo that nothing shows any more gives its space back', async () => {
+  test('a photo that nothing shows any more gives its space back a day later', async () => {
     const [seller, filler] = [await shop.seller(), fixtures.path('filler.mp4')];
     const { id, url } = await seller.upload(PHOTO);
     const product = await listProduct(seller, { imageIds: [id] });
@@ -192,11 +204,13 @@ describe('limits and clean-up', () => {
       filler,
       Buffer.concat([await readFile(clip)], (3 * MEGABYTE - photoBytes) >> 1),
     );
+    await seller.call(api.deleteProduct, { params: { id: product.id } });
+    await shop.sweep();
+    await shop.pass(HOUR_MS);
     for (let halves = 0; halves < 2; halves++) await seller.upload(filler);
     await expect(seller.upload(PHOTO)).rejects.toThrow('quota_full');
 
-    await seller.call(api.deleteProduct, { params: { id: product.id } });
-    await shop.sweep();
+    await shop.pass(DAY_MS - HOUR_MS);
     await writeFile(filler, await sharp(PHOTO).resize(8).toBuffer());
     expect(await seller.upload(filler)).toMatchObject({ kind: 'image' });
   });

@@ -1,0 +1,1 @@
+ALTER TABLE "media_files" ADD COLUMN "is_released" boolean DEFAULT false NOT NULL;
