@@ -29,7 +29,7 @@ export const messages = defineMessages({
     seoulDays: 'Seoul time',
     period: 'Period',
     days: (days: number) => `${days} days`,
-    earnedIn: (days: number) => `in ${days} days`,
+    earnedOver: (days: number) => `${days}-day earnings`,
     metric: 'Figure to chart',
     metrics: {
       views: 'Views',
@@ -106,7 +106,7 @@ export const messages = defineMessages({
     seoulDays: '한국 시간 기준',
     period: '기간',
     days: (days) => `${days}일`,
-    earnedIn: (days) => `${days}일 수익`,
+    earnedOver: (days) => `${days}일 수익`,
     metric: '차트로 볼 지표',
     metrics: {
       views: '조회수',

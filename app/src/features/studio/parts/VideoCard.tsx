@@ -27,7 +27,7 @@ export function VideoCard({ video, days }: VideoCardProps): ReactElement {
         {formatWon(video.earnedKrw)}
       </Text>
       <Text variant="caption" tone="muted">
-        {text.earnedIn(days)}
+        {text.earnedOver(days)}
       </Text>
     </Column>
   );
