@@ -25,6 +25,7 @@ export async function meetCast(shop: Shop) {
     newcomer: await shop.member(),
     newShopper: await shop.shopper(),
     newCreator: await shop.creator('first_day'),
+    publisher: await shop.creator('busy_day'),
     newSeller: await shop.seller('새 가게'),
     video: first(await shopper.call(api.listMemberVideos, { params: { id: creator.id } })),
     products: {

@@ -1,6 +1,15 @@
 import { CLIP } from '../../server/testing/world';
 import type { Stage } from '../stage';
-import { bothEnds, goOffline, press, scrollToEnd, type Step, view, type View } from './view';
+import {
+  answering,
+  bothEnds,
+  goOffline,
+  press,
+  scrollToEnd,
+  type Step,
+  view,
+  type View,
+} from './view';
 
 const importClips: Step = async (page) => {
   const choosing = page.waitForEvent('filechooser');
@@ -11,6 +20,9 @@ const importClips: Step = async (page) => {
 const denyCamera: Step = (page) => page.context().grantPermissions(['microphone']);
 const toSubtitles = [importClips, press(/Subtitles|자막/, 'tab')];
 const toPublish = [...toSubtitles, press(/^(Next|다음)$/)];
+const publish = press(/^(Publish|게시)$/);
+const awaitRender: Step = (page) =>
+  page.getByRole('button', { name: /^(Watch it|영상 보기)/ }).waitFor();
 const showCharts: Step = (page) =>
   page
     .getByRole('heading', { name: /^(Performance|성과)/ })
@@ -56,6 +68,23 @@ export function creatorViews(stage: Stage): View[] {
     view('publish', creator, 'editor', ...toPublish),
     { ...view('publish-offline', creator, 'editor', ...toPublish, goOffline), scroll: scrollToEnd },
     view('publish-tags', creator, 'editor', ...toPublish, press(/^(Tag products|상품 태그하기)/)),
+    view(
+      'publish-uploading',
+      creator,
+      'editor',
+      ...toPublish,
+      answering('/media/upload', 'never'),
+      publish,
+    ),
+    view(
+      'publish-failed',
+      creator,
+      'editor',
+      ...toPublish,
+      answering('/media/upload', 'badly'),
+      publish,
+    ),
+    view('publish-done', stage.publisher, 'editor', ...toPublish, publish, awaitRender),
     view('drafts', creator, 'editor', importClips, (page) => page.goto('drafts')),
     view('drafts-empty', newCreator, 'drafts'),
     view('own-draft', creator, `videos/${draftId}`),

@@ -1,16 +1,9 @@
 import type { Stage } from '../stage';
 import { first } from '../stage/cast';
-import { bothEnds, goOffline, press, type Step, view, type View } from './view';
+import { answering, bothEnds, goOffline, press, view, type View } from './view';
 
 const more = press(/^(More|더 보기)$/);
 const comments = press(/^(Comments|댓글)/);
-const answering =
-  (address: string, answer: 'never' | 'badly'): Step =>
-  (page) =>
-    page.route(
-      ({ pathname }) => pathname === address,
-      (route) => answer === 'badly' && route.fulfill({ status: 500 }),
-    );
 
 export function shopperViews(stage: Stage): View[] {
   const { shopper, newShopper, dawdler, orders, products, unpaid, extremes } = stage;

@@ -43,6 +43,14 @@ export const scrollToEnd: Step = (page) =>
 
 export const goOffline: Step = (page) => page.context().setOffline(true);
 
+export function answering(address: string, how: 'never' | 'badly'): Step {
+  return (page) =>
+    page.route(
+      ({ pathname }) => pathname === address,
+      (route) => how === 'badly' && route.fulfill({ status: 500 }),
+    );
+}
+
 /** The top of a screen that scrolls, and its end. */
 export function bothEnds(top: View): View[] {
   return [top, { ...top, name: `${top.name}-end`, scroll: scrollToEnd }];
