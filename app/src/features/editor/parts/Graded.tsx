@@ -26,8 +26,10 @@ export function Graded({ look, style, children }: GradedProps): ReactElement {
     },
   ];
   return (
-    <View style={[styles.frame, { backgroundColor: colors.mediaBackdrop }, style]}>
-      <View style={[StyleSheet.absoluteFill, { filter }]}>{children}</View>
+    <View style={[styles.frame, style]}>
+      <View style={[StyleSheet.absoluteFill, { filter, backgroundColor: colors.mediaBackdrop }]}>
+        {children}
+      </View>
       {washes.map(
         (wash) =>
           Number(wash.opacity) > 0 && (
