@@ -20,6 +20,7 @@ import {
   shop,
   tally,
   times,
+  WAITING,
 } from './rig';
 
 const DEFAULTS = readSettings({});
@@ -62,7 +63,7 @@ const publish = (creator, clips) =>
 
 async function rendered(creator, { id }) {
   const read = () => creator.call(api.getVideo, { params: { id } });
-  await expect.poll(async () => (await read()).status, { timeout: 100_000 }).not.toBe('processing');
+  await expect.poll(async () => (await read()).status, WAITING).not.toBe('processing');
   return read();
 }
 

@@ -15,7 +15,7 @@ import {
   sendEvents,
 } from '../../../testing';
 import { takeAllowance } from '../../platform/allowance';
-import { newCreator, newMember, nobody, pass, server, shop, tally, times } from './rig';
+import { newCreator, newMember, nobody, pass, server, shop, tally, times, WAITING } from './rig';
 
 const KIB = 1024;
 const newContact = () => `${randomUUID()}@example.test`;
@@ -136,7 +136,7 @@ export const RATE_TRIALS = {
     let cursor;
     // The feed's index is refreshed by the process's own time.
     await expect
-      .poll(async () => (cursor = (await member.call(api.getFeed)).nextCursor))
+      .poll(async () => (cursor = (await member.call(api.getFeed)).nextCursor), WAITING)
       .not.toBeNull();
     const readOn = async () => (await member.send(api.getFeed, { query: { cursor } })).status;
     pass(hours * HOUR_MS - 1);

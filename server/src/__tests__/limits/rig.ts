@@ -45,6 +45,9 @@ export const nobody = createClient(() => server.url);
 export const newMember = async () => (await shop.shopper()).at(server.url);
 export const newCreator = async () => (await shop.creator()).at(server.url);
 
+/** While the clock stands still a member's second never ends, so a wait must keep within its requests. */
+export const WAITING = { timeout: 100_000, interval: 400 };
+
 export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** Sends all at once, and counts the answers by status. */
