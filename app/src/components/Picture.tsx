@@ -1,9 +1,10 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { serverUrl } from '@/config/server';
 import { radius } from '@/constants';
 import { makeStyles } from '@/context';
+import { useSocketEvent } from '@/services/socket';
 import { Icon } from './Icon';
 
 interface PictureProps {
@@ -28,11 +29,14 @@ export function Picture({
   children,
 }: PictureProps): ReactElement {
   const styles = useStyles();
+  const { attempt, onError } = useRetryOnReconnect();
   const thumbnail = size !== undefined && { width: size, height: size, borderRadius: radius.thumb };
   return (
     <View style={[styles.frame, thumbnail, style]}>
       {uri ? (
         <Image
+          key={attempt}
+          onError={onError}
           source={{ uri: serverUrl(uri) }}
           recyclingKey={uri}
           accessible={label !== ''}
@@ -47,6 +51,17 @@ export function Picture({
       {children}
     </View>
   );
+}
+
+/** An image that failed stays blank until it is mounted anew. */
+function useRetryOnReconnect(): { attempt: number; onError: () => void } {
+  const hasFailed = useRef(false);
+  const [attempt, setAttempt] = useState(0);
+  useSocketEvent('connect', () => {
+    if (hasFailed.current) setAttempt(attempt + 1);
+    hasFailed.current = false;
+  });
+  return { attempt, onError: () => void (hasFailed.current = true) };
 }
 
 const useStyles = makeStyles((colors) => ({

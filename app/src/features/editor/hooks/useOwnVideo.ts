@@ -21,18 +21,22 @@ export function useOwnVideo(
 ): OwnVideoActions {
   const text = useMessages(messages);
   const params = { id: video.id };
-  const finishWith = (message: string) => (): void => {
+  const finishWith = (message: string): void => {
     toast.success(message);
     onDone?.();
   };
   const update = useApiMutation(api.updateVideo, {
     invalidates,
-    onSuccess: finishWith(text.saved),
+    onSuccess: ({ status, visibility }) => {
+      const wentOut =
+        status === 'published' && video.visibility === 'draft' && visibility !== 'draft';
+      finishWith(wentOut ? text.visibility[visibility].done : text.saved);
+    },
   });
   const retry = useApiMutation(api.retryVideo, { invalidates, onSuccess: onDone });
   const removal = useApiMutation(api.removeVideo, {
     invalidates,
-    onSuccess: finishWith(text.removed),
+    onSuccess: () => finishWith(text.removed),
   });
 
   return {

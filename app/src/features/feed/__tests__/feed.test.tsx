@@ -1,6 +1,7 @@
 import { api, type Video } from '@bogosa/contract';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { clearVideoCacheAsync, setVideoCacheSizeAsync } from 'expo-video';
 import { Platform, Share } from 'react-native';
 import {
@@ -10,6 +11,7 @@ import {
   aUser,
   aVideo,
   fakeServer,
+  fakeSocket,
   loseReply,
   press,
   refuse,
@@ -161,6 +163,28 @@ it('offers Retry on a video that fails, and shares its link', async () => {
   expect(share).toHaveBeenCalledWith(Platform.OS === 'ios' ? { url: link } : { message: link });
 });
 
+it('tries a video that failed to preload again when its turn comes', async () => {
+  await openFeed(clips(2));
+  await waitFor(() => expect(alive().map(idOf)).toEqual(['v1', 'v2']));
+  await act(async () => alive()[1]?.fire('statusChange', { status: 'error' }));
+  await drag(-600);
+  await waitFor(() => expect(playing()).toEqual(['v2']));
+});
+
+it('loads a failed video and picture again once the server is back, and no other picture', async () => {
+  await openFeed([aVideo({ id: 'v1', products: [aProduct({ imageUrl: '/cream.jpg' })] })]);
+  const [failed, loaded] = screen.UNSAFE_getAllByType(Image).map(({ instance }) => instance);
+  await act(async () => fakeSocket.drop());
+  await fire('statusChange', { status: 'error' });
+  await act(async () => failed.props.onError?.({ error: 'Refused' }));
+  expect(playing()).toEqual([]);
+
+  await act(async () => fakeSocket.connect());
+  await waitFor(() => expect(playing()).toEqual(['v1']));
+  const pictures = screen.UNSAFE_getAllByType(Image).map(({ instance }) => instance);
+  expect([pictures.includes(failed), pictures.includes(loaded)]).toEqual([false, true]);
+});
+
 it('shows Retry after a failure, and the empty message only after an empty answer', async () => {
   fakeServer.on(api.getFeed, loseReply);
   await renderScreen(Feed);
@@ -232,6 +256,7 @@ it("takes one's own failed draft through retry and processing to publishing", as
   serve([ready]);
   await act(() => invalidate(api.getVideo));
   await press('Publish');
+  await screen.findByText('Your video is published');
   await screen.findByRole('button', { name: 'Share, 0' });
   expect(fakeServer.calls(api.updateVideo)[0]?.body).toMatchObject({ visibility: 'public' });
 });

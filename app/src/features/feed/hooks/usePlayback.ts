@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { invalidate } from '@/services/api';
 import { useOnline } from '@/services/online';
+import { useSocketEvent } from '@/services/socket';
 import type { Cue } from '../logic/cues';
 import { usePlayerTurn } from './usePlayerTurn';
 import { useWatchMeter } from './useWatchMeter';
@@ -41,10 +42,13 @@ export function usePlayback(video: Video, { need, isCurrent, isLive }: Cue): Pla
   if (isPaused && !isCurrent && !isLive) setPaused(false);
 
   // A failure is forgotten once the address or the connection changes, either of which may cure it.
-  const conditions = `${useOnline()} ${video.url}`;
+  // One from preloading is forgotten when the card's turn comes.
+  const conditions = `${useOnline()} ${isCurrent} ${video.url}`;
   const [failedUnder, setFailedUnder] = useState<string | null>(null);
   if (failedUnder !== null && failedUnder !== conditions) setFailedUnder(null);
   const hasFailed = failedUnder === conditions;
+  // A short outage ends before the app counts as offline, but the socket notices it.
+  useSocketEvent('connect', () => setFailedUnder(null));
 
   const hasPlayer = usePlayerTurn(hasFailed ? null : need);
   const isPlaying = hasPlayer && isLive && !isPaused && !isScrubbing;
