@@ -14,6 +14,8 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: (item: Item, index: number) => ReactElement;
   empty: EmptyStateProps;
+  /** Leaves out the items that the screen shows elsewhere. */
+  omit?: (item: Item) => boolean;
   /** Scrolls with the list, edge to edge, and stays through every state. */
   header?: ReactElement;
   columns?: number;
@@ -29,6 +31,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   empty,
+  omit,
   header,
   columns = 1,
   gap = space.md,
@@ -36,7 +39,7 @@ export function PagedList<Item extends { id: string }>({
   onRefresh,
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
-  const items = query.data ?? [];
+  const items = (query.data ?? []).filter((item) => !omit?.(item));
   const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
     Array.from({ length: columns }, (__, column) => items[row * columns + column]),
   );

@@ -14,8 +14,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import {
+  aPage,
   arriveAt,
   aUser,
+  aVideo,
   fakeServer,
   press,
   refuse,
@@ -25,6 +27,7 @@ import {
 } from '@testing';
 import { changeDraft } from '../drafts/store';
 import { parseSeconds } from '../drafts/timeline';
+import { DraftsScreen } from '../screens/DraftsScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 
 const picked = (...durations: number[]) => ({
@@ -161,4 +164,17 @@ describe('the editor', () => {
       NaN,
     ]);
   });
+});
+
+test.each([
+  ['failed', 'Retry'],
+  ['processing', 'Edit video'],
+] as const)('Drafts lists a %s video once, with %s', async (stage, action) => {
+  const video = aVideo({ caption: 'My find', status: stage });
+  saveDraft({ caption: 'My find', stage, videoId: video.id });
+  fakeServer.on(api.listMemberVideos, aPage([video, aVideo({ caption: 'An older one' })]));
+  await renderScreen(DraftsScreen, { me });
+  await screen.findByText('An older one');
+  expect(screen.getAllByText('My find')).toHaveLength(1);
+  expect(screen.getAllByRole('button', { name: action })).toHaveLength(stage === 'failed' ? 1 : 2);
 });

@@ -14,14 +14,22 @@ import { OwnVideoSheet } from '../parts/OwnVideoSheet';
 
 export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElement {
   const text = useMessages(messages);
-  const drafts = useDrafts();
   const videos = useApiList(api.listMemberVideos, { params: { id: useMe().id } });
   const [editing, setEditing] = useState<Video>();
+  // A video that is in both places is listed where it can be acted on: a failed one can be cut
+  // anew only from the device, and one that is processing can be edited only on the server.
+  const drafts = useDrafts().filter(
+    ({ stage, videoId }) =>
+      stage !== 'processing' || !videos.data?.some(({ id }) => id === videoId),
+  );
+  const isFailedDraft = ({ id, status }: Video): boolean =>
+    status === 'failed' && drafts.some(({ videoId }) => videoId === id);
 
   return (
     <Screen title={text.draftsAndVideos} scroll={false}>
       <PagedList
         query={videos}
+        omit={isFailedDraft}
         header={
           <Column style={styles.header}>
             {drafts.length > 0 && (
