@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { api } from '@bogosa/contract';
 
-import { buy, lineOf, listProduct, publishVideo, tap } from '../server/testing';
+import { buy, lineOf, listProduct, publishVideo, ship, tap } from '../server/testing';
 import { expect, expectAccessible, test } from './support';
 import { button, field, heading, shown } from './support/locators';
 
@@ -89,6 +89,41 @@ test('a seller messages the buyer from the order', async ({ shop, openApp }) => 
   await button(page, 'Message buyer').click();
   await expect(page).toHaveURL(/conversations/);
   await expect(shown(page, /first_buyer/).first()).toBeVisible();
+});
+
+test('an order from a seller who has left says so, and offers no message', async ({
+  shop,
+  openApp,
+}) => {
+  const [seller, buyer] = [await shop.seller(), await shop.shopper()];
+  const { id } = await ship(seller, await buy(buyer, await listProduct(seller)));
+  await buyer.call(api.receiveOrder, { params: { id } });
+  await seller.call(api.deleteAccount);
+  const page = await openApp(buyer, `orders/${id}`);
+  await expect(heading(page, 'Closed shop')).toBeVisible();
+  await expect(button(page, 'Message seller')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test("the browser's Back takes a question away with its screen", async ({ shop, openApp }) => {
+  const buyer = await shop.shopper();
+  await buy(buyer, await listProduct(await shop.seller()));
+  const page = await openApp(buyer, 'orders');
+  await button(page, /^Paid/).click();
+  await button(page, 'Cancel order').click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  await expect(button(page, /^Paid/)).toBeVisible();
+});
+
+test('a quantity changed at checkout outlives a reload', async ({ shop, openApp }) => {
+  const { id } = await listProduct(await shop.seller(), { priceKrw: 10_000 });
+  const page = await openApp(await shop.shopper(), `checkout?productId=${id}`);
+  await button(page, 'Increase quantity').click();
+  await expect(page).toHaveURL(/qty=2/);
+  await page.reload();
+  await expect(button(page, 'Pay ₩20,000')).toBeVisible();
 });
 
 test("another seller's product opens no form", async ({ shop, openApp }) => {

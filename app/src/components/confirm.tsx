@@ -24,9 +24,14 @@ interface OpenQuestion extends Question {
 
 const useDialog = create<{ question?: OpenQuestion }>(() => ({}));
 
+/** Answers the open question, if there is one, with no. */
+export function dismissDialog(): void {
+  useDialog.getState().question?.answer(false);
+}
+
 /** Asks in a dialog, and resolves to whether the member agreed. */
 export function confirm(question: Question): Promise<boolean> {
-  useDialog.getState().question?.answer(false);
+  dismissDialog();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useDialog.setState({ question: undefined });

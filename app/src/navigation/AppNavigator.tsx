@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { dismissDialog } from '@/components';
 import { useTheme } from '@/context';
 import { useSession } from '@/services/session';
 import { addresses, type Stage } from './addresses';
@@ -44,6 +45,14 @@ function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }
     if (stage === 'member' || hasSignedOut) awaitedLink.setState({ path: null });
   }, [stage, isLaunch]);
 
+  // A browser's Back can take the screen from under the question that it asked.
+  const screenInFront = useRef<string>(undefined);
+  const noteScreen = (): void => {
+    const key = navigationRef.getCurrentRoute()?.key;
+    if (key !== screenInFront.current) dismissDialog();
+    screenInFront.current = key;
+  };
+
   const names = Object.keys(addresses[stage].screens) as (keyof StackRoutes)[];
   return (
     <NavigationContainer
@@ -52,6 +61,8 @@ function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }
       linking={linking}
       initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
     >
       <Stack.Navigator screenLayout={frameRoute} screenOptions={stackOptions}>
         {names.map((name) => (

@@ -58,7 +58,8 @@ export const messages = defineMessages({
     signOutHint: 'You can sign in again with a new code.',
     deleteAccount: 'Delete account',
     deleteTitle: 'Delete your account?',
-    deleteHint: "Your profile, videos, comments and messages will be erased. This can't be undone.",
+    deleteHint:
+      "Your profile, videos, products, comments and messages will be erased. This can't be undone.",
     forfeitTitle: 'Give up unpaid earnings?',
     forfeit: 'Give up and delete',
     accountDeleted: 'Your account was deleted',
@@ -119,7 +120,7 @@ export const messages = defineMessages({
     signOutHint: '인증번호를 받아 언제든 다시 로그인할 수 있어요.',
     deleteAccount: '회원 탈퇴',
     deleteTitle: '정말 탈퇴할까요?',
-    deleteHint: '프로필, 영상, 댓글, 메시지가 모두 지워지고 되돌릴 수 없어요.',
+    deleteHint: '프로필, 영상, 상품, 댓글, 메시지가 모두 지워지고 되돌릴 수 없어요.',
     forfeitTitle: '받지 않은 수익을 포기할까요?',
     forfeit: '포기하고 탈퇴',
     accountDeleted: '탈퇴가 완료됐어요',

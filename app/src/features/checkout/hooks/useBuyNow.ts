@@ -43,7 +43,11 @@ export function useBuyNow({ productId, option, qty }: BuyNowChoice): Basket {
 
   return {
     query: { data: item && [item], error, fetchStatus, refetch },
-    change: (changed) => setAgreed({ qty: changed.qty, unitPriceKrw: changed.unitPriceKrw }),
+    change(changed) {
+      setAgreed({ qty: changed.qty, unitPriceKrw: changed.unitPriceKrw });
+      // A browser reloads from the address.
+      navigation.setParams({ qty: changed.qty });
+    },
     remove: () => navigation.goBack(),
   };
 }

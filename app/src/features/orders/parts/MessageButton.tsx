@@ -13,8 +13,8 @@ export function MessageButton({ order }: { order: Order }): ReactElement | null 
   const isOnline = useOnline();
   const startConversation = useStartConversation();
   const isBuyer = useMe().id === order.buyerId;
-  // An order loses its address when the buyer deletes their account.
-  if (order.buyerId === order.sellerId || !order.address) return null;
+  // Deleting an account takes the buyer's address, or the seller's shop name, off the order.
+  if (order.buyerId === order.sellerId || !order.address || !order.shopName) return null;
   return (
     <IconButton
       icon="chatbubble-ellipses-outline"

@@ -82,11 +82,12 @@ export function ProgressSection({ order }: { order: Order }): ReactElement {
 }
 
 export function ItemsSection({ order }: { order: Order }): ReactElement {
+  const text = useMessages(messages);
   const navigation = useAppNavigation();
   const proceeds = proceedsOf(order);
   return (
     <Card>
-      <SectionTitle icon="storefront-outline" title={order.shopName} />
+      <SectionTitle icon="storefront-outline" title={order.shopName || text.shopErased} />
       {order.items.map((line, index) => (
         <Touchable key={index} onPress={() => navigation.push('Product', { id: line.productId })}>
           <LineSummary line={line} />
