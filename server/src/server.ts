@@ -8,7 +8,8 @@ import type { RunningFeature } from './platform/feature';
 import { createGate } from './platform/gate';
 import { housekeeping } from './platform/housekeeping';
 import { createHttpApp } from './platform/http/app';
-import { createHttpServer, drain, listen } from './platform/http/listen';
+import { prepareDrain } from './platform/http/drain';
+import { createHttpServer, listen } from './platform/http/listen';
 import { requireNamedPlugins } from './platform/plugins';
 import type { Settings } from './platform/settings';
 import { acceptSockets } from './platform/sockets';
@@ -40,6 +41,7 @@ export async function startServer(
     const gate = createGate(ctx.tokens, createAccessCheck(ctx), createSessionCheck(ctx));
     const routes = running.flatMap((feature) => feature.routes);
     const http = createHttpServer(createHttpApp(ctx, routes, gate));
+    const drain = prepareDrain(http);
     acceptSockets(ctx, gate, running);
     ctx.realtime.io.attach(http);
     const url = await listen(http, settings);
@@ -51,7 +53,7 @@ export async function startServer(
       context: ctx,
       sweep: sweeper.runAll,
       async stop() {
-        const drained = drain(http);
+        const drained = drain();
         ctx.realtime.io.engine.close();
         await Promise.all([drained, sweeper.stop()]);
         await closeData();

@@ -8,8 +8,6 @@ import type { Express } from 'express';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 
-const DRAIN_MS = 20 * SECOND_MS;
-
 export function createHttpServer(app: Express): Server {
   // Express gives each request and response its own prototype, and V8 is slow at objects whose
   // prototype has changed. These are born with it, so there is nothing to change.
@@ -42,13 +40,4 @@ export async function listen(server: Server, { host, port }: Settings): Promise<
   );
   const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
   return `http://${isIPv6(name) ? `[${name}]` : name}:${(server.address() as AddressInfo).port}`;
-}
-
-/** Takes no new connection, and lets the requests in flight finish, within a limit. */
-export async function drain(server: Server): Promise<void> {
-  const closingIdle = setInterval(() => server.closeIdleConnections(), 20);
-  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-  await new Promise((resolve) => server.close(resolve));
-  clearInterval(closingIdle);
-  clearTimeout(deadline);
 }
