@@ -1,6 +1,6 @@
 import { formatWon, lineTotalKrw, type OrderLine } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Column, Picture, Row, Text } from '@/components';
+import { ProductLine, Text } from '@/components';
 import { useMessages } from '@/context';
 import { messages } from '../messages';
 
@@ -18,17 +18,11 @@ export function LineSummary({ line, whole }: LineSummaryProps): ReactElement {
     whole?.otherLines && text.andMore(whole.otherLines),
   ];
   return (
-    <Row gap="md">
-      <Picture uri={line.imageUrl} size={64} />
-      <Column grow gap="none">
-        <Text variant="label" numberOfLines={2}>
-          {line.title}
-        </Text>
-        <Text variant="secondary" tone="muted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        <Text weight="800">{formatWon(whole?.totalKrw ?? lineTotalKrw(line))}</Text>
-      </Column>
-    </Row>
+    <ProductLine product={line}>
+      <Text variant="secondary" tone="muted">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+      <Text weight="800">{formatWon(whole?.totalKrw ?? lineTotalKrw(line))}</Text>
+    </ProductLine>
   );
 }

@@ -1,7 +1,17 @@
 import { formatWon, lineTotalKrw, type Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Chip, Column, Picture, Row, Sheet, Stepper, Text } from '@/components';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  Column,
+  ProductLine,
+  Row,
+  Sheet,
+  Stepper,
+  Text,
+} from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import type { Purchase } from '../hooks/usePurchase';
@@ -20,7 +30,7 @@ export function Choice({ product, purchase }: ChoiceProps): ReactElement {
       {product.options.length > 0 && (
         <Column gap="none" style={styles.option}>
           <Text variant="label">{text.option}</Text>
-          <Row wrap role="radiogroup" aria-label={text.option} gap="none" style={styles.options}>
+          <ChipRow role="radiogroup" aria-label={text.option}>
             {product.options.map((name) => (
               <Chip
                 key={name}
@@ -30,7 +40,7 @@ export function Choice({ product, purchase }: ChoiceProps): ReactElement {
                 onPress={() => setOption(name)}
               />
             ))}
-          </Row>
+          </ChipRow>
         </Column>
       )}
       <Row justify="space-between">
@@ -66,23 +76,14 @@ export function ChoiceSheet({ product, purchase }: ChoiceProps): ReactElement | 
         />
       }
     >
-      <Row gap="md">
-        <Picture uri={product.imageUrl} size={64} />
-        <Column grow gap="none">
-          <Text variant="label" numberOfLines={2}>
-            {product.title}
-          </Text>
-          <Text weight="800" tone="price">
-            {formatWon(product.priceKrw)}
-          </Text>
-        </Column>
-      </Row>
+      <ProductLine product={product}>
+        <Text weight="800" tone="price">
+          {formatWon(product.priceKrw)}
+        </Text>
+      </ProductLine>
       <Choice product={product} purchase={purchase} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  option: { paddingTop: space.xs },
-  options: { columnGap: space.sm },
-});
+const styles = StyleSheet.create({ option: { paddingTop: space.xs } });

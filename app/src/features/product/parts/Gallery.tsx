@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Picture } from '@/components';
+import { IconButton, Layer, Picture } from '@/components';
 import { space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
 import { messages } from '../messages';
@@ -20,13 +20,7 @@ export function Gallery({ photos }: { photos: string[] }): ReactElement {
     <>
       <PhotoPager photos={photos} fit="cover" onEnlarge={setEnlarged} style={styles.square} />
       {enlarged !== undefined && (
-        <Modal
-          aria-label={photosTitle}
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          onRequestClose={close}
-        >
+        <Layer label={photosTitle} fades onDismiss={close}>
           <View style={[styles.fullScreen, { paddingTop: top, paddingBottom: bottom }]}>
             <IconButton
               icon="close"
@@ -37,7 +31,7 @@ export function Gallery({ photos }: { photos: string[] }): ReactElement {
             />
             <PhotoPager photos={photos} firstIndex={enlarged} fit="contain" style={styles.fill} />
           </View>
-        </Modal>
+        </Layer>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { formatWon, type FunnelProduct } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Button, Card, Column, Notice, Picture, Row, Tag, Text } from '@/components';
+import { Button, Card, Notice, ProductLine, Row, Tag, Text } from '@/components';
 import { useMessages } from '@/context';
 import { Availability } from '@/features/tagging';
 import { messages } from '../messages';
@@ -17,24 +17,18 @@ export function ProductFigures({ figures, onReplace }: ProductFiguresProps): Rea
   const { product, isTagged } = figures;
   return (
     <Card>
-      <Row gap="md">
-        <Picture uri={product.imageUrl} size={48} />
-        <Column grow gap="none">
-          <Text variant="label" numberOfLines={2}>
-            {product.title}
+      <ProductLine product={product} size={48}>
+        <Row wrap>
+          <Text variant="secondary" tone="muted">
+            {formatWon(product.priceKrw)}
           </Text>
-          <Row wrap>
-            <Text variant="secondary" tone="muted">
-              {formatWon(product.priceKrw)}
-            </Text>
-            {isTagged ? (
-              <Availability status={product.status} />
-            ) : (
-              <Tag label={text.noLongerTagged} />
-            )}
-          </Row>
-        </Column>
-      </Row>
+          {isTagged ? (
+            <Availability status={product.status} />
+          ) : (
+            <Tag label={text.noLongerTagged} />
+          )}
+        </Row>
+      </ProductLine>
       <Stats names={['productClicks', 'orders', 'earnedKrw']} of={figures} />
       {onReplace && isTagged && product.status !== 'active' && (
         <Notice

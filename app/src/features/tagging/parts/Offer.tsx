@@ -1,6 +1,6 @@
 import { commissionKrw, formatWon, type ProductSummary } from '@bogosa/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { Column, Picture, Row, Text } from '@/components';
+import { ProductLine, Row, Text } from '@/components';
 import { useMessages } from '@/context';
 import { messages } from '../messages';
 import { Availability } from './Availability';
@@ -15,25 +15,18 @@ export function Offer({ product, trailing }: OfferProps): ReactElement {
   const text = useMessages(messages);
   const earnedKrw = commissionKrw({ unitPriceKrw: product.priceKrw, qty: 1 });
   return (
-    <Row gap="md">
-      <Picture uri={product.imageUrl} size={56} />
-      <Column grow gap="none">
-        <Text variant="label" numberOfLines={2}>
-          {product.title}
+    <ProductLine product={product} size={56} trailing={trailing}>
+      <Row wrap>
+        <Text variant="secondary" tone="muted">
+          {formatWon(product.priceKrw)}
         </Text>
-        <Row wrap>
-          <Text variant="secondary" tone="muted">
-            {formatWon(product.priceKrw)}
-          </Text>
-          <Availability status={product.status} />
-        </Row>
-        {product.status === 'active' && (
-          <Text variant="caption" tone="gold" weight="600">
-            {text.earns(formatWon(earnedKrw))}
-          </Text>
-        )}
-      </Column>
-      {trailing}
-    </Row>
+        <Availability status={product.status} />
+      </Row>
+      {product.status === 'active' && (
+        <Text variant="caption" tone="gold" weight="600">
+          {text.earns(formatWon(earnedKrw))}
+        </Text>
+      )}
+    </ProductLine>
   );
 }
