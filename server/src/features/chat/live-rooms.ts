@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import { prepared, type Slots } from '../../platform/db';
 import { describeError } from '../../platform/log';
 import type { MemberSocket } from '../../platform/realtime';
+import { corkForThisTick } from '../../platform/streams';
 import { hiddenItems, users } from '../accounts';
 import { videos, visibleTo } from '../videos';
 import { createRounds } from './rounds';
@@ -82,8 +83,6 @@ export function screenLiveRooms(ctx: Context): void {
 /** Sends a socket the packets of one tick in one write. Writes are most of a large room's cost. */
 export function gatherWrites({ conn, request: { socket: stream } }: MemberSocket): void {
   conn.on('flush', (packets: unknown[]) => {
-    if (packets.length === 1) return;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
+    if (packets.length !== 1) corkForThisTick(stream);
   });
 }

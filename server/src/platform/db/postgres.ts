@@ -4,6 +4,7 @@ import pg from 'pg';
 
 import type { Log } from '../log';
 import { StartupError } from '../startup-error';
+import { corkForThisTick } from '../streams';
 import { together } from './together';
 import { type Driver, DRIZZLE_OPTIONS, type Session } from './types';
 
@@ -16,9 +17,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 /** Sends the statements of one tick in one write. A write costs more than a small statement does. */
 class BatchingClient extends pg.Client {
   override query(...given: unknown[]): never {
-    const { stream } = this.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
+    corkForThisTick(this.connection.stream);
     return Reflect.apply(pg.Client.prototype.query, this, given) as never;
   }
 }
