@@ -12,6 +12,7 @@ import {
 } from '../server/testing';
 import { expect, expectAccessible, test } from './support';
 import { payAndApprove, pendingEarnings, typeAddress } from './support/buying';
+import { chooseFiles } from './support/files';
 import { button, field, heading, shown } from './support/locators';
 
 const ordersOf = async (buyer: TestMember) => (await buyer.call(api.listOrders)).items;
@@ -197,11 +198,7 @@ test('a seller opens a shop, lists a product with a photo and ships it, and the 
   await button(hub, 'Open shop').click();
   await button(hub, 'Add product').click();
 
-  const [picker] = await Promise.all([
-    hub.waitForEvent('filechooser'),
-    button(hub, 'Add photos').click(),
-  ]);
-  await picker.setFiles('demo/media/products/ceramic-mug-1.jpg');
+  await chooseFiles(button(hub, 'Add photos'), 'demo/media/products/ceramic-mug-1.jpg');
   await field(hub, 'Title').fill('Ceramic mug');
   await field(hub, 'Price').fill('12,900원');
   await field(hub, 'Stock').fill('4');

@@ -4,6 +4,7 @@ import { api } from '@bogosa/contract';
 
 import { buy, lineOf, listProduct, publishVideo, ship, tap } from '../server/testing';
 import { expect, expectAccessible, test } from './support';
+import { chooseFiles } from './support/files';
 import { button, field, heading, shown } from './support/locators';
 
 const DESKTOP = { viewport: { width: 1280, height: 720 }, isMobile: false, hasTouch: false };
@@ -66,13 +67,13 @@ test('a photo of a type unknown to the browser is taken, and a reload asks befor
   openApp,
 }) => {
   const page = await openApp(await shop.seller(), 'seller/product');
-  const [picker] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Add photos').click(),
-  ]);
   const buffer = await readFile('demo/media/products/ceramic-mug-1.jpg');
   const upload = page.waitForResponse('**/media/upload');
-  await picker.setFiles({ name: 'IMG_1.HEIC', mimeType: 'application/octet-stream', buffer });
+  await chooseFiles(button(page, 'Add photos'), {
+    name: 'IMG_1.HEIC',
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
   expect((await upload).ok()).toBe(true);
   await field(page, 'Title').fill('Mug');
 

@@ -2,6 +2,7 @@ import { api, limits } from '@bogosa/contract';
 
 import { listProduct } from '../server/testing';
 import { expect, expectAccessible, type Page, test } from './support';
+import { chooseFiles } from './support/files';
 import { button, field, tab } from './support/locators';
 
 async function askForCode(page: Page, contact: string) {
@@ -111,9 +112,7 @@ test('a shopper completes their profile, becomes a creator and signs out', async
   await button(page, 'Save').click();
   await expect(field(page, 'Handle')).toHaveAttribute('aria-invalid', 'true');
 
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Change photo').click();
-  await (await chooser).setFiles('app/assets/icon.png');
+  await chooseFiles(button(page, 'Change photo'), 'app/assets/icon.png');
   await expect(button(page, 'Remove photo')).toBeVisible();
 
   await field(page, 'Handle').fill('Minji_K');

@@ -3,6 +3,7 @@ import { api } from '@bogosa/contract';
 import { listProduct } from '../server/testing';
 import { colourAt, frameOf, inkOf, openFixtures, type Fixtures } from '../server/testing/clips';
 import { expect, expectAccessible, test, type Page } from './support';
+import { chooseFiles } from './support/files';
 import { button } from './support/locators';
 
 const RENDERED = { timeout: 90_000 };
@@ -19,9 +20,7 @@ test.beforeAll(async () => {
 test.afterAll(() => fixtures.remove());
 
 async function importClips(page: Page, files: string[]) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Library').click();
-  await (await choosing).setFiles(files);
+  await chooseFiles(button(page, 'Library'), files);
   await expect(page.getByRole('radio', { name: /^Clip \d/ })).toHaveCount(files.length);
 }
 

@@ -1,6 +1,6 @@
 import { api, type Order, type Product } from '@bogosa/contract';
 
-import { buy, lineOf, placeOrder, ship, type Shop, tap } from '../../server/testing';
+import { buy, lineOf, listProduct, placeOrder, ship, type Shop, tap } from '../../server/testing';
 import type { Cast } from './cast';
 
 /** An order in each state, a cart, and a second cart whose lines have gone stale. */
@@ -21,6 +21,12 @@ export async function stageShopping(shop: Shop, { shopper, seller, video, produc
     shipped: await ship(seller, await buy(shopper, cream, { qty: 2 })),
     paid: await buy(shopper, lipstick, { option: lipstick.options[0] }),
   };
+  const leaver = await shop.seller();
+  const fromClosedShop = await buy(shopper, await listProduct(leaver));
+  await act(api.cancelOrder, fromClosedShop);
+  await shop.sweep();
+  await leaver.call(api.deleteAccount, { query: {} });
+
   const lines = [
     lineOf(cream, { qty: 2 }),
     lineOf(lipstick, { option: lipstick.options[1] }),
@@ -37,5 +43,5 @@ export async function stageShopping(shop: Shop, { shopper, seller, video, produc
 
   for (const text of ['크림', 'camping lantern'])
     await shopper.call(api.saveSearch, { body: { text } });
-  return { orders, dawdler, unpaid };
+  return { orders, fromClosedShop, dawdler, unpaid };
 }

@@ -1,3 +1,5 @@
+import { chooseFiles } from '../../e2e/support/files';
+import { button } from '../../e2e/support/locators';
 import { CLIP } from '../../server/testing/world';
 import type { Stage } from '../stage';
 import {
@@ -12,9 +14,7 @@ import {
 } from './view';
 
 const importClips: Step = async (page) => {
-  const choosing = page.waitForEvent('filechooser');
-  await press(/^(Library|앨범)/)(page);
-  await (await choosing).setFiles([CLIP, CLIP]);
+  await chooseFiles(button(page, /^(Library|앨범)/), [CLIP, CLIP]);
   await page.getByRole('radio').nth(1).waitFor();
 };
 const denyCamera: Step = (page) => page.context().grantPermissions(['microphone']);
@@ -23,6 +23,10 @@ const toPublish = [...toSubtitles, press(/^(Next|다음)$/)];
 const publish = press(/^(Publish|게시)$/);
 const awaitRender: Step = (page) =>
   page.getByRole('button', { name: /^(Watch it|영상 보기)/ }).waitFor();
+const findPublished: Step = (page) =>
+  page.route('/videos', (route) =>
+    route.fulfill({ status: 409, json: { code: 'already_published', message: '' } }),
+  );
 const showCharts: Step = (page) =>
   page
     .getByRole('heading', { name: /^(Performance|성과)/ })
@@ -84,6 +88,18 @@ export function creatorViews(stage: Stage): View[] {
       answering('/media/upload', 'badly'),
       publish,
     ),
+    {
+      ...view(
+        'publish-replace',
+        stage.publisher,
+        'editor',
+        ...toPublish,
+        findPublished,
+        publish,
+        (page) => page.getByRole('alertdialog').waitFor(),
+      ),
+      isLoading: true,
+    },
     view('publish-done', stage.publisher, 'editor', ...toPublish, publish, awaitRender),
     view('drafts', creator, 'editor', importClips, (page) => page.goto('drafts')),
     view('drafts-empty', newCreator, 'drafts'),

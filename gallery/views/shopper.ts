@@ -84,6 +84,7 @@ export function shopperViews(stage: Stage): View[] {
     view('order-unpaid', dawdler, `orders/${first({ items: unpaid.orders }).id}`),
     view('order-shipped', shopper, `orders/${orders.shipped.id}`),
     view('order-refunded', shopper, `orders/${orders.refunded.id}`),
+    view('order-closed-shop', shopper, `orders/${stage.fromClosedShop.id}`),
     view('order-longest', extremes.buyer, `orders/${extremes.order.id}`),
   ];
 }
