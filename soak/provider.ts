@@ -7,7 +7,7 @@ import { json } from 'node:stream/consumers';
 
 import type { Checkout, PaymentOutcome } from '@bogosa/contract';
 
-import type { Payment, PaymentNotice, RefundRequest } from '../server/src/features/checkout';
+import type { Payment, PaymentNotice, RefundRequest } from '../server/src/features/payments';
 import type { Clock } from '../server/src/platform/clock';
 import type { RawInput } from '../server/testing';
 import type { Environment } from '../server/testing/process';

@@ -1,10 +1,10 @@
 import * as yup from 'yup';
 
 import { accountCalls } from './accounts';
-import { backOfficeCalls } from './back-office';
 import { cartCalls } from './cart';
 import { catalogCalls } from './catalog';
 import { chatCalls } from './chat';
+import { checkoutCalls } from './checkouts';
 import { commentCalls } from './comments';
 import { endpoint } from './endpoint';
 import { feedCalls } from './feed';
@@ -13,8 +13,11 @@ import { mediaCalls } from './media';
 import { moderationCalls } from './moderation';
 import { operatorCalls } from './operator';
 import { orderCalls } from './orders';
+import { payeeCalls } from './payees';
+import { paymentCalls } from './payments';
 import { payoutCalls } from './payouts';
 import { preferenceCalls } from './preferences';
+import { renderCalls } from './renders';
 import { reportCalls } from './reports';
 import { searchCalls } from './search';
 import { studioCalls } from './studio';
@@ -36,6 +39,8 @@ export const api = {
   ...videoCalls,
   ...feedCalls,
   ...cartCalls,
+  ...checkoutCalls,
+  ...paymentCalls,
   ...orderCalls,
   ...studioCalls,
   ...payoutCalls,
@@ -45,5 +50,6 @@ export const api = {
   ...reportCalls,
   ...operatorCalls,
   ...moderationCalls,
-  ...backOfficeCalls,
+  ...payeeCalls,
+  ...renderCalls,
 };

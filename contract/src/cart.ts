@@ -2,8 +2,17 @@ import * as yup from 'yup';
 
 import { productSummarySchema } from './catalog';
 import { endpoint } from './endpoint';
-import { shown } from './fields';
-import { wantedLineSchema } from './orders';
+import { id, integer, shown, text } from './fields';
+import { limits } from './limits';
+
+export const wantedLineSchema = yup.object({
+  productId: id().required(),
+  option: text(limits.product.option).nullable(),
+  qty: integer(1, limits.checkout.qty).required(),
+  /** The price that the shopper saw. */
+  unitPriceKrw: integer(0, limits.product.maxPriceKrw).required(),
+});
+export type WantedLine = yup.InferType<typeof wantedLineSchema>;
 
 export const cartItemSchema = yup.object({
   id: shown.id,

@@ -1,9 +1,8 @@
 import * as yup from 'yup';
 
-import { phoneField } from './contact';
+import { addressSchema } from './addresses';
 import { endpoint, page, pageQuery } from './endpoint';
-import { choice, digitText, flag, id, integer, list, shown, text } from './fields';
-import { limits } from './limits';
+import { choice, shown, text } from './fields';
 
 export const ORDER_STATUSES = [
   'pending_payment',
@@ -33,19 +32,6 @@ export const ORDER_MOVES = [
   ...(Object.keys(ORDER_TRANSITIONS) as OrderTransition[]),
 ] as const;
 export type OrderMove = (typeof ORDER_MOVES)[number];
-
-export const addressSchema = yup.object({
-  recipient: text(40).required(),
-  phone: phoneField,
-  postcode: digitText(20, /\s/g)
-    .required()
-    .matches(/^\d{5}$/, {
-      message: { en: 'Enter the 5-digit postcode', ko: '우편번호 5자리를 입력해 주세요' },
-    }),
-  line1: text(120).required(),
-  line2: text(120),
-});
-export type Address = yup.InferType<typeof addressSchema>;
 
 export const orderLineSchema = yup.object({
   productId: shown.id,
@@ -95,93 +81,12 @@ export const orderSchema = yup.object({
 });
 export type Order = yup.InferType<typeof orderSchema>;
 
-export const checkoutSchema = yup.object({
-  checkoutId: shown.id,
-  totalKrw: shown.integer,
-  expiresAt: shown.time,
-  orders: shown.list(orderSchema),
-});
-export type Checkout = yup.InferType<typeof checkoutSchema>;
-
-export const wantedLineSchema = yup.object({
-  productId: id().required(),
-  option: text(limits.product.option).nullable(),
-  qty: integer(1, limits.checkout.qty).required(),
-  /** The price that the shopper saw. */
-  unitPriceKrw: integer(0, limits.product.maxPriceKrw).required(),
-});
-export type WantedLine = yup.InferType<typeof wantedLineSchema>;
-
-export const PAYMENT_OUTCOMES = ['success', 'failure', 'timeout'] as const;
-export type PaymentOutcome = (typeof PAYMENT_OUTCOMES)[number];
-
-export const paymentResultSchema = yup.object({
-  status: choice(PAYMENT_OUTCOMES).required(),
-  paymentRef: shown.text,
-});
-export type PaymentResult = yup.InferType<typeof paymentResultSchema>;
-
 export const shipmentSchema = yup.object({
   carrier: text(40).required(),
   trackingNo: text(40).required(),
 });
 
 export const orderCalls = {
-  placeOrder: endpoint({
-    summary:
-      'Reserve stock and open a checkout. 409 `price_changed`, `out_of_stock` or `product_withdrawn` names the `productId`, with its `priceKrw` and `stock`',
-    method: 'post',
-    path: '/orders',
-    access: 'member',
-    idempotencyKey: 'required',
-    body: yup.object({
-      items: list(wantedLineSchema, limits.checkout.lines).required().min(1),
-      address: addressSchema.required(),
-      fromCart: flag(),
-    }),
-    response: checkoutSchema,
-    status: 201,
-  }),
-  getCheckoutDetails: endpoint({
-    summary: 'Read your last address and your checkouts that still wait for payment',
-    method: 'get',
-    path: '/me/checkout',
-    access: 'member',
-    response: yup.object({
-      address: addressSchema.nullable(),
-      pending: shown.list(checkoutSchema),
-    }),
-  }),
-  getCheckout: endpoint({
-    summary: 'Read your checkout',
-    method: 'get',
-    path: '/checkouts/:id',
-    access: 'member',
-    response: checkoutSchema,
-  }),
-  confirmPayment: endpoint({
-    summary: 'Have the server ask the provider about a payment',
-    method: 'post',
-    path: '/checkouts/:id/confirm',
-    access: 'member',
-    body: yup.object({ paymentRef: text(200).required() }),
-    response: yup.object({ orders: shown.list(orderSchema) }),
-  }),
-  payLocally: endpoint({
-    summary: 'Make a test payment, with the outcome that you ask for',
-    method: 'post',
-    path: '/local-payments',
-    access: 'member',
-    body: yup.object({ checkoutId: id().required(), outcome: choice(PAYMENT_OUTCOMES).required() }),
-    response: paymentResultSchema,
-  }),
-  receivePaymentCallback: endpoint({
-    summary: "Take the payment provider's signed word that a payment has changed",
-    method: 'post',
-    path: '/payment-callbacks',
-    access: 'public',
-    consumes: '*/*',
-  }),
   listOrders: endpoint({
     summary: 'List what you bought, newest first',
     method: 'get',

@@ -1,7 +1,7 @@
 import { api, DAY_MS, type Order } from '@bogosa/contract';
 import { eq } from 'drizzle-orm';
 
-import { refunds } from '../../server/src/features/checkout/tables';
+import { refunds } from '../../server/src/features/payments/tables';
 import { videos } from '../../server/src/features/videos';
 import { later } from '../../server/src/platform/clock';
 import { newId } from '../../server/src/platform/ids';

@@ -46,7 +46,7 @@ export async function startServer(
     ctx.realtime.io.attach(http);
     const url = await listen(http, settings);
     const sweeps = [...running.flatMap((feature) => feature.sweeps ?? []), ...housekeeping(ctx)];
-    const sweeper = startSweeps(sweeps, ctx.log);
+    const sweeper = startSweeps(sweeps, ctx);
 
     return {
       url,

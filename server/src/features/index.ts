@@ -1,9 +1,10 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { activity } from './activity';
+import { carts } from './carts';
 import { catalog } from './catalog';
 import { chat } from './chat';
-import { checkout } from './checkout';
+import { claims } from './claims';
 import { commenting } from './comments';
 import { creatorEarnings } from './earnings';
 import { erasure } from './erasure';
@@ -11,6 +12,8 @@ import { feed } from './feed';
 import { media } from './media';
 import { moderation } from './moderation';
 import { operators } from './operators';
+import { ordering } from './orders';
+import { payments } from './payments';
 import { search } from './search';
 import { studio } from './studio';
 import { publishing } from './videos';
@@ -26,7 +29,10 @@ export const features: Feature[] = [
   commenting,
   chat,
   creatorEarnings,
-  checkout,
+  carts,
+  ordering,
+  payments,
+  claims,
   feed,
   search,
   studio,

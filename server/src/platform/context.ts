@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 
 import { type Clock, systemClock } from './clock';
@@ -24,6 +25,8 @@ export interface Context {
   tokens: Tokens;
   realtime: Realtime;
   jobs: Jobs;
+  /** Emitting a sweep's name runs it now, for work that should not wait for its timer. */
+  sweepCalls: EventEmitter;
   close(): Promise<void>;
 }
 
@@ -52,6 +55,7 @@ export async function openContext(
     tokens: createTokens(secrets, clock),
     realtime,
     jobs,
+    sweepCalls: new EventEmitter(),
     async close() {
       await jobs.stop({ graceful: false });
       await realtime.close();

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@bogosa/contract';
 
-import { describeError, type Log } from './log';
+import type { Context } from './context';
+import { describeError } from './log';
 
 /** Acts on deadlines that are kept in rows. Several processes may run the same sweep at once. */
 export interface Sweep {
@@ -8,8 +9,6 @@ export interface Sweep {
   /** 5 s unless given. */
   everyMs?: number;
   run(): Promise<unknown>;
-  /** Is given a way to run the sweep now, for work that should not wait for the timer. */
-  onStart?(wake: () => void): void;
 }
 
 export interface Sweeper {
@@ -21,7 +20,10 @@ export interface Sweeper {
 const DEFAULT_EVERY_MS = 5 * SECOND_MS;
 
 /** Each sweep has its own timer, so a slow provider delays no other deadline. */
-function repeat(sweep: Sweep, log: Log): { runNow(): Promise<void>; stop(): Promise<void> } {
+function repeat(
+  sweep: Sweep,
+  { log, sweepCalls }: Context,
+): { runNow(): Promise<void>; stop(): Promise<void> } {
   let latest = Promise.resolve();
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;
@@ -45,7 +47,7 @@ function repeat(sweep: Sweep, log: Log): { runNow(): Promise<void>; stop(): Prom
     return latest;
   };
 
-  sweep.onStart?.(() => void runNow());
+  sweepCalls.on(sweep.name, () => void runNow());
   void runNow();
   return {
     runNow,
@@ -57,8 +59,8 @@ function repeat(sweep: Sweep, log: Log): { runNow(): Promise<void>; stop(): Prom
   };
 }
 
-export function startSweeps(sweeps: Sweep[], log: Log): Sweeper {
-  const running = sweeps.map((sweep) => repeat(sweep, log));
+export function startSweeps(sweeps: Sweep[], ctx: Context): Sweeper {
+  const running = sweeps.map((sweep) => repeat(sweep, ctx));
   return {
     async runAll() {
       for (const sweep of running) await sweep.runNow();

@@ -1,9 +1,9 @@
 import type { Feature } from '../../platform/feature';
+import { consoleRoutes } from './console-routes';
 import { payoutRoutes } from './routes';
 
 export { eraseEarningsOf } from './erase';
 export { expectSettlement, settleEarnings, voidEarnings } from './follow-order';
-export { payoutAccountColumns, revealPayoutAccount, verifyPayoutAccount } from './payout-accounts';
 export { owedKrw, recordPayout } from './payouts';
 export { recordEarnings } from './record';
 export {
@@ -17,4 +17,6 @@ export {
 } from './tables';
 export { readTotals, unpaidKrwOf } from './totals';
 
-export const creatorEarnings: Feature = (ctx) => ({ routes: payoutRoutes(ctx) });
+export const creatorEarnings: Feature = (ctx) => ({
+  routes: [...payoutRoutes(ctx), ...consoleRoutes(ctx)],
+});

@@ -7,14 +7,16 @@ import { memberRoom } from '../../platform/realtime';
 import { Refusal } from '../../platform/refusal';
 import { eraseAccountOf, users } from '../accounts';
 import { eraseActivityOf } from '../activity';
+import { eraseCartOf } from '../carts';
 import { eraseProductsOf } from '../catalog';
 import { eraseMessagesOf } from '../chat';
-import { eraseCheckoutOf, hasOpenOrders, isOrderPicture } from '../checkout';
 import { eraseCommentsOf } from '../comments';
 import { eraseEarningsOf, unpaidKrwOf } from '../earnings';
 import { eraseFeedOf } from '../feed';
 import { eraseMediaOf } from '../media';
 import { eraseReportsOf } from '../moderation';
+import { eraseOrdersOf, hasOpenOrders, isOrderPicture } from '../orders';
+import { hasRefundsOwed } from '../payments';
 import { eraseSearchesOf } from '../search';
 import { eraseVideosOf } from '../videos';
 
@@ -27,11 +29,14 @@ const ERASERS: ((tx: Tx, memberId: string) => Promise<void>)[] = [
   eraseCommentsOf,
   eraseMessagesOf,
   eraseEarningsOf,
-  eraseCheckoutOf,
+  eraseCartOf,
+  eraseOrdersOf,
   eraseFeedOf,
   eraseSearchesOf,
   eraseReportsOf,
 ];
+
+const UNFINISHED_BUSINESS = [hasOpenOrders, hasRefundsOwed];
 
 function openOrders(): Refusal {
   return new Refusal(409, 'open_orders', {
@@ -60,7 +65,7 @@ export function deleteAccount(
     // Whatever would add a row that names the member waits for this lock and is then refused: an
     // order by its foreign key and its product, the rest by the triggers in the migrations.
     await tx.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('update');
-    if (await hasOpenOrders(tx, memberId)) throw openOrders();
+    for (const hasSome of UNFINISHED_BUSINESS) if (await hasSome(tx, memberId)) throw openOrders();
     const unpaidKrw = await unpaidKrwOf(tx, memberId);
     if (unpaidKrw > 0 && !forfeitEarnings) throw unpaidEarnings(unpaidKrw);
 

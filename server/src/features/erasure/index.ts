@@ -4,7 +4,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { isProductPhoto } from '../catalog';
-import { isOrderPicture } from '../checkout';
+import { isOrderPicture } from '../orders';
 import { isAvatar, type Photo, releaseUnusedPhotos } from '../media';
 import { deleteAccount } from './delete-account';
 

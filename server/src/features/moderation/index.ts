@@ -1,10 +1,9 @@
 import type { Feature } from '../../platform/feature';
-import { backOfficeRoutes } from './routes/back-office';
 import { curationRoutes } from './routes/curation';
 import { reportRoutes } from './routes/reports';
 
 export { eraseReportsOf } from './reports';
 
 export const moderation: Feature = (ctx) => ({
-  routes: [...reportRoutes(ctx), ...curationRoutes(ctx), ...backOfficeRoutes(ctx)],
+  routes: [...reportRoutes(ctx), ...curationRoutes(ctx)],
 });

@@ -10,7 +10,7 @@ export { listVideos, loadVideos } from './cards';
 export { addLikes, changeCounts, removeLikes } from './counts';
 export { operatorVideoUrls, videoUrls } from './files';
 export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
-export { addRenderedVideo, retryRender } from './publishing';
+export { addRenderedVideo } from './publishing';
 export { encodeVideo, type Tuning } from './render/encode';
 export type { RenderPlan } from './render/plan';
 export { productTags, videos, videoStats } from './tables';

@@ -4,10 +4,12 @@ import type { Context } from '../../platform/context';
 import { languageOf } from '../../platform/http/failures';
 import { route, type Route } from '../../platform/http/route';
 import { sendStored } from '../media';
+import { asOperator } from '../operators';
 import { listMemberVideos, listProductVideos, readVideo } from './cards';
 import { findVideoPart } from './files';
 import { removeOwnVideo, updateVideo } from './lifecycle';
-import { createVideo, retryOwnRender } from './publishing';
+import { createVideo, retryOwnRender, retryRender } from './publishing';
+import { listFailedRenders } from './render/failed';
 import { recordShare } from './sharing';
 import { listPresets, listRecipes } from './templates';
 import { draftSubtitles } from './transcribers/drafting';
@@ -54,5 +56,12 @@ export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
       });
       return { subtitles };
     }),
+
+    route(api.listFailedRenders, ({ query }) => listFailedRenders(ctx.db, query.cursor)),
+    route(api.retryRender, ({ operatorId, params: { id } }) =>
+      asOperator(ctx, { operatorId, action: 'retry_render', target: id }, (tx) =>
+        retryRender(ctx, tx, id),
+      ),
+    ),
   ];
 }

@@ -1,0 +1,8 @@
+import type { Feature } from '../../platform/feature';
+import { cartRoutes } from './routes';
+
+export { lockBuyer } from './buyer-lock';
+export { eraseCartOf, removePaidLines } from './cart';
+export { findOffers, type OfferedLine, pairWithOffers, requireAvailable } from './offers';
+
+export const carts: Feature = (ctx) => ({ routes: cartRoutes(ctx) });

@@ -1,0 +1,299 @@
+import { api, type Checkout, DAY_MS, limits, MINUTE_MS, PAYMENT_OUTCOMES } from '@bogosa/contract';
+import fc from 'fast-check';
+import { afterAll, expect, test } from 'vitest';
+
+import {
+  lineOf,
+  listProduct,
+  openShop,
+  orderInput,
+  publishVideo,
+  SHIPMENT,
+  stockOf,
+  tap,
+} from '../../../../testing';
+import { runAudit } from '../../audit';
+import { confirmation, earningsOf, ordersOf } from './helpers';
+import { Model, type ModelCheckout, sum, totalOf } from './model';
+import {
+  books,
+  CALLBACK_HEADERS,
+  type Fault,
+  PAYMENT_PROVIDER,
+  recordPayment,
+  refundsOf,
+} from '../../payments/__tests__/scripted-provider';
+
+const shop = await openShop({ env: { PAYMENT_PROVIDER, LOG_LEVEL: 'error' } });
+shop.clock.hold();
+afterAll(() => shop.close());
+
+const now = () => shop.clock.now().getTime();
+const pick = <T>(items: T[], place: number) => items[place % items.length] as T;
+
+/** Three members who all buy, two of whom also sell and two of whom also publish. */
+async function openWorld() {
+  const members = await Promise.all([shop.creator(), shop.creator(), shop.shopper()]);
+  const [creators, sellers] = [members.slice(0, 2), members.slice(1)];
+  for (const seller of sellers) await seller.call(api.setUpSeller, { body: { shopName: 'Shop' } });
+  const products = await Promise.all(
+    [19_990, 7, 100_000_000].map(async (priceKrw, place) => {
+      const product = await listProduct(pick(sellers, place), { priceKrw, stock: 4 + 4 * place });
+      return { ...product, listed: product.stock };
+    }),
+  );
+  const productIds = products.map(({ id }) => id);
+  const videos = await Promise.all(
+    creators.map((creator) => publishVideo(shop, creator, { productIds })),
+  );
+  const member = (id: string) =>
+    pick(
+      members,
+      members.findIndex((one) => one.id === id),
+    );
+  return { members, creators, products, videos, member, model: new Model(now) };
+}
+
+type World = Awaited<ReturnType<typeof openWorld>>;
+type Step = (world: World) => Promise<unknown>;
+
+/** Names a step by its arguments, so that a failing run can be read. */
+function steps<Given>(
+  name: string,
+  given: fc.Arbitrary<Given>,
+  run: (world: World, given: Given) => Promise<unknown>,
+) {
+  return given.map((values): Step =>
+    Object.assign((world: World) => run(world, values), {
+      toString: () => `${name}(${JSON.stringify(values)})`,
+    }),
+  );
+}
+
+const any = fc.nat(11);
+
+const taps = steps(
+  'tap',
+  fc.tuple(any, any),
+  async ({ members, products, videos, model }, [who, where]) => {
+    const [buyer, video] = [pick(members, who), pick(videos, where)];
+    for (const product of products.slice(where % 3)) {
+      await tap(buyer, video.id, product.id);
+      model.tap(buyer.id, product, video.creatorId);
+    }
+  },
+);
+
+const carts = fc.uniqueArray(fc.tuple(fc.nat(2), fc.integer({ min: 1, max: 3 })), {
+  minLength: 1,
+  selector: ([product]) => product,
+});
+
+const orders = steps(
+  'order',
+  fc.tuple(any, carts),
+  async ({ members, products, model }, [who, cart]) => {
+    const buyer = pick(members, who);
+    const lines = cart.map(([place, qty]) => {
+      const product = pick(products, place);
+      return { product, qty, earnerId: model.earnerOf(buyer.id, product) };
+    });
+    const reply = await buyer.send(
+      api.placeOrder,
+      orderInput(lines.map((line) => lineOf(line.product, line))),
+    );
+    expect(reply.status).toBe(model.mayPlace(buyer.id, lines) ? 201 : 409);
+    if (!reply.ok) return;
+
+    const { checkoutId, orders } = (await reply.json()) as Checkout;
+    const checkout: ModelCheckout = {
+      checkoutId,
+      buyerId: buyer.id,
+      placedAt: now(),
+      isMoneyKnown: false,
+      orders: [],
+    };
+    checkout.orders = orders.map(({ id, sellerId }) => ({
+      id,
+      checkout,
+      status: 'pending_payment',
+      lines: lines.filter(({ product }) => product.sellerId === sellerId),
+    }));
+    model.checkouts.push(checkout);
+  },
+);
+
+const attempts = fc.tuple(
+  fc.nat(2),
+  fc.constantFrom(...PAYMENT_OUTCOMES, 'success' as const, 'success' as const),
+  fc.constantFrom('confirm', 'callback', 'both', 'nobody'),
+);
+
+const payments = steps('pay', attempts, async ({ model, member }, [age, status, toldBy]) => {
+  const untaken = model.checkouts.filter(({ takenAt }) => takenAt === undefined);
+  const checkout = pick(untaken.toReversed(), age) as ModelCheckout | undefined;
+  if (!checkout) return;
+  const { checkoutId } = checkout;
+  const paymentRef = recordPayment(checkoutId, {
+    status,
+    amountKrw: totalOf(checkout.orders),
+    at: new Date(now()),
+  });
+  if (status === 'success') checkout.takenAt = now();
+
+  const confirm = () =>
+    member(checkout.buyerId).send(api.confirmPayment, confirmation(checkout, paymentRef));
+  const callback = () => callBack(checkoutId, paymentRef);
+  const tellers = {
+    confirm: [confirm],
+    callback: [callback],
+    both: [confirm, callback],
+    nobody: [],
+  }[toldBy];
+  for (const reply of await Promise.all(tellers.map((tell) => tell()))) {
+    expect(reply.ok).toBe(books.fault !== 'down');
+    if (reply.ok) model.hear(checkout, status === 'failure');
+  }
+});
+
+function callBack(checkoutId: string, paymentRef: string) {
+  return shop.nobody.send(api.receivePaymentCallback, {
+    body: { checkoutId, paymentRef },
+    headers: CALLBACK_HEADERS,
+  });
+}
+
+const ACTIONS = {
+  cancel: { endpoint: api.cancelOrder, from: 'paid', to: 'cancelled' },
+  ship: { endpoint: api.shipOrder, from: 'paid', to: 'shipped' },
+  receive: { endpoint: api.receiveOrder, from: 'shipped', to: 'delivered' },
+} as const;
+const choices = fc.tuple(
+  any,
+  fc.constantFrom<keyof typeof ACTIONS>('cancel', 'ship', 'receive'),
+  fc.nat(3),
+);
+
+// One in four acts on any order at all, whose status must then stay as it is unless the move fits.
+const actions = steps('act', choices, async ({ model, member }, [place, name, aim]) => {
+  const { endpoint, from, to } = ACTIONS[name];
+  const candidates = model.orders.filter((order) => aim === 0 || order.status === from);
+  if (candidates.length === 0) return;
+  const order = pick(candidates, place);
+  const actor = member(
+    name === 'ship' ? pick(order.lines, 0).product.sellerId : order.checkout.buyerId,
+  );
+  const reply = await actor.send(endpoint, { params: { id: order.id }, body: SHIPMENT });
+  expect(order.status === from ? [200] : [200, 404, 409]).toContain(reply.status);
+  if (order.status === from) Object.assign(order, { status: to, shippedAt: now() });
+});
+
+const jumps = steps(
+  'wait',
+  fc.constantFrom(10 * MINUTE_MS, 30 * MINUTE_MS, DAY_MS, 7 * DAY_MS),
+  async (_world, ms) => shop.clock.advance(ms),
+);
+
+async function setFault(fault: Fault | undefined) {
+  books.fault = fault;
+  // Whatever the last fault put off is due again.
+  shop.clock.advance(limits.refund.longestRetryMs);
+}
+const faults = steps(
+  'provider',
+  fc.constantFrom(undefined, undefined, 'down' as const, 'loses_replies' as const),
+  (_world, fault) => setFault(fault),
+);
+
+async function expectAgreement({ model, member, members, creators, products }: World) {
+  await shop.sweep();
+  model.sweep({ canLookUp: books.fault !== 'down', canRefund: !books.fault });
+
+  const lists = await Promise.all(
+    members.map(async (buyer) => {
+      const mine = model.checkouts.filter(({ buyerId }) => buyerId === buyer.id);
+      const { items, nextCursor } = await buyer.call(api.listOrders);
+      return nextCursor
+        ? (await Promise.all(mine.map((checkout) => ordersOf(buyer, checkout)))).flat()
+        : items;
+    }),
+  );
+  const stored = lists.flat();
+  const statuses = (all: { id: string; status: string }[]) =>
+    new Map(all.map(({ id, status }) => [id, status]));
+  expect(statuses(stored)).toEqual(statuses(model.orders));
+
+  for (const product of products)
+    expect(await stockOf(member(product.sellerId), product)).toBe(model.stockOf(product));
+  for (const creator of creators)
+    expect(await earningsOf(creator)).toEqual(model.earningsOf(creator.id));
+
+  for (const { checkoutId, orders, isMoneyKnown } of model.checkouts) {
+    const totalWhere = (test: (order: (typeof stored)[number]) => boolean) =>
+      sum(
+        stored
+          .filter((order) => order.checkoutId === checkoutId && test(order))
+          .map((order) => order.totalKrw),
+      );
+    const live = totalWhere(({ status }) => ['paid', 'shipped', 'delivered'].includes(status));
+    const made = totalWhere(({ status }) => status === 'refunded');
+    const owed = totalWhere(({ isRefundOwed }) => isRefundOwed);
+    expect(live + made + owed).toBe(isMoneyKnown ? totalOf(orders) : 0);
+
+    // A refund whose reply was lost has left the provider while we still count it as owed.
+    const givenBack = sum(refundsOf(checkoutId).map((refund) => refund.amountKrw));
+    expect(givenBack).toBeGreaterThanOrEqual(made);
+    expect(givenBack).toBeLessThanOrEqual(made + owed);
+  }
+}
+
+/** With the provider well again and its callbacks delivered, no money is unknown or still owed. */
+async function expectAllSettled(world: World) {
+  await setFault(undefined);
+  for (const checkout of world.model.checkouts) {
+    const taken = books.payments
+      .get(checkout.checkoutId)
+      ?.find(({ status }) => status === 'success');
+    if (!taken) continue;
+    expect((await callBack(checkout.checkoutId, taken.paymentRef)).status).toBe(204);
+    world.model.hear(checkout);
+  }
+  await expectAgreement(world);
+  expect(await runAudit(shop.context.db)).toEqual([]);
+}
+
+test('stock, money and earnings follow the model through random histories', async () => {
+  const step = fc.oneof(
+    ...(
+      [
+        [taps, 2],
+        [orders, 4],
+        [payments, 5],
+        [actions, 5],
+        [jumps, 2],
+        [faults, 2],
+      ] as const
+    ).map(([arbitrary, weight]) => ({ arbitrary, weight })),
+  );
+  const reached = new Set<string>();
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 40 }), async (history) => {
+      await setFault(undefined);
+      const world = await openWorld();
+      for (const takeStep of history) {
+        await takeStep(world);
+        await expectAgreement(world);
+        for (const { status } of world.model.orders) reached.add(status);
+      }
+      await expectAllSettled(world);
+    }),
+    {
+      seed: Number(process.env.MODEL_SEED ?? 1),
+      numRuns: Number(process.env.MODEL_RUNS ?? 5),
+      unbiased: true,
+      endOnFailure: true,
+    },
+  );
+  expect(reached.size).toBe(6);
+}, 0);

@@ -1,0 +1,133 @@
+import { type Address, limits, totalKrw } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
+
+import { later } from '../../platform/clock';
+import { preparedSql, type Tx } from '../../platform/db';
+import { newId } from '../../platform/ids';
+import type { OfferedLine } from '../carts';
+import type { LineRecord, OrderRecord } from './order-records';
+
+interface Purchase {
+  buyerId: string;
+  address: Address;
+  lines: OfferedLine[];
+  now: Date;
+}
+
+interface Draft {
+  id: string;
+  buyerId: string;
+  address: Address;
+  totalKrw: number;
+  createdAt: Date;
+  expiresAt: Date;
+  orders: OrderRecord[];
+  lines: LineRecord[];
+}
+
+/** Freezes the product and the attribution: later edits and later taps change neither. */
+function draftLine(
+  { offer, option, qty }: OfferedLine,
+  orderId: string,
+  buyerId: string,
+): LineRecord {
+  return {
+    id: newId(),
+    orderId,
+    productId: offer.id,
+    title: offer.title,
+    imageId: offer.imageIds[0] ?? null,
+    option,
+    qty,
+    unitPriceKrw: offer.priceKrw,
+    preferenceItemIds: offer.preferenceItemIds,
+    attributedVideoId: offer.tappedVideoId,
+    creatorId: offer.tappedCreatorId === buyerId ? null : offer.tappedCreatorId,
+  };
+}
+
+/** Splits a purchase into one order for each seller, in the order in which the buyer listed them. */
+export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft {
+  const checkoutId = newId();
+  const shared = {
+    buyerId,
+    address,
+    createdAt: now,
+    expiresAt: later(now, limits.checkout.paymentMs),
+  };
+  const shopNames = new Map(lines.map(({ offer }) => [offer.sellerId, offer.shopName]));
+
+  const orders = [...shopNames].map(([sellerId, shopName]): OrderRecord => {
+    const id = newId();
+    const sellersLines = lines.filter(({ offer }) => offer.sellerId === sellerId);
+    return {
+      id,
+      checkoutId,
+      sellerId,
+      shopName,
+      status: 'pending_payment',
+      totalKrw: totalKrw(sellersLines),
+      lines: sellersLines.map((line) => draftLine(line, id, buyerId)),
+      history: [{ move: 'place', status: 'pending_payment', at: now.toISOString() }],
+      paymentRef: null,
+      paidAt: null,
+      carrier: null,
+      trackingNo: null,
+      deliversAt: null,
+      ...shared,
+    };
+  });
+  return {
+    id: checkoutId,
+    totalKrw: totalKrw(lines),
+    orders,
+    lines: orders.flatMap((order) => order.lines),
+    ...shared,
+  };
+}
+
+type NewCheckout = Draft & { idempotencyKey: string; requestHash: string; fromCart: boolean };
+type AsJson = Record<'address' | 'orders' | 'lines', string>;
+
+const insertCheckout = preparedSql<Omit<NewCheckout, keyof AsJson> & AsJson>(
+  (draft) => sql`
+    with checkout as (
+      insert into checkouts (id, buyer_id, idempotency_key, request_hash, from_cart, total_krw,
+        address, status, expires_at, due_at, created_at)
+      values (${draft.id}, ${draft.buyerId}, ${draft.idempotencyKey}, ${draft.requestHash},
+        ${draft.fromCart}, ${draft.totalKrw}, ${draft.address}, 'pending',
+        ${draft.expiresAt}, ${draft.expiresAt}, ${draft.createdAt})
+      returning id, buyer_id, created_at
+    ), placed as (
+      insert into orders (id, seller_id, shop_name, total_krw, status, checkout_id, buyer_id,
+        created_at)
+      select draft.*, 'pending_payment', checkout.*
+      from checkout, json_to_recordset(${draft.orders})
+        as draft(id uuid, "sellerId" uuid, "shopName" text, "totalKrw" bigint)
+      returning id, status, created_at
+    ), history as (
+      insert into order_history (order_id, status, at, move) select *, 'place' from placed
+    )
+    insert into order_lines (id, order_id, product_id, title, image_id, option, qty,
+      unit_price_krw, preference_item_ids, attributed_video_id, creator_id)
+    select * from json_to_recordset(${draft.lines})
+      as draft(id uuid, "orderId" uuid, "productId" uuid, title text, "imageId" uuid, option text,
+        qty smallint, "unitPriceKrw" integer, "preferenceItemIds" smallint[],
+        "attributedVideoId" uuid, "creatorId" uuid)`,
+);
+
+/** Stores the checkout, its orders, their lines and their first history rows in one round trip. */
+export async function saveCheckout(tx: Tx, checkout: NewCheckout): Promise<void> {
+  const orders = checkout.orders.map(({ id, sellerId, shopName, totalKrw }) => ({
+    id,
+    sellerId,
+    shopName,
+    totalKrw,
+  }));
+  await insertCheckout(tx, {
+    ...checkout,
+    address: JSON.stringify(checkout.address),
+    orders: JSON.stringify(orders),
+    lines: JSON.stringify(checkout.lines),
+  });
+}

@@ -1,0 +1,82 @@
+import { type api, type BodyOf, type Checkout, limits } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
+
+import type { Context } from '../../platform/context';
+import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
+import { digestOf } from '../../platform/digest';
+import { findOffers, lockBuyer, pairWithOffers, requireAvailable } from '../carts';
+import { ProductChanged, reserveStock } from '../catalog';
+import { draftCheckout, saveCheckout } from './drafting';
+import { presentCheckout } from './presenting';
+import { readCheckout } from './reading';
+import { keyReused, tooManyPending } from './refusals';
+import { announceOrders } from './transitions';
+
+type OrderRequest = BodyOf<typeof api.placeOrder> & { buyerId: string; idempotencyKey: string };
+
+interface Standing {
+  pending: number;
+  /** The checkout that the key has already made. */
+  earlier: { id: string; requestHash: string } | null;
+}
+
+const findStanding = preparedSql<{ buyerId: string; idempotencyKey: string }, Standing>(
+  ({ buyerId, idempotencyKey }) => sql`
+    select
+      (select count(*) from checkouts where buyer_id = ${buyerId} and status = 'pending') as pending,
+      (select json_build_object('id', id, 'requestHash', request_hash) from checkouts
+        where buyer_id = ${buyerId} and idempotency_key = ${idempotencyKey}) as earlier`,
+);
+
+/** The same for requests that mean the same, however their keys are ordered or left out. */
+function hashOf({ items, address, fromCart = false }: OrderRequest): string {
+  const { recipient, phone, postcode, line1, line2 = '' } = address;
+  const lines = items.map((line) => [
+    line.productId,
+    line.option ?? '',
+    line.qty,
+    line.unitPriceKrw,
+  ]);
+  const meaning = [lines, recipient, phone, postcode, line1, line2, fromCart];
+  return digestOf(meaning);
+}
+
+async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promise<Checkout> {
+  const { buyerId, idempotencyKey, items, address, fromCart = false } = request;
+  const requestHash = hashOf(request);
+
+  const now = ctx.clock.now();
+  const [, standing, offers] = await together(
+    lockBuyer(tx, buyerId),
+    findStanding(tx, { buyerId, idempotencyKey }),
+    findOffers(tx, buyerId, items, now),
+  );
+  const { earlier, pending } = onlyRow(standing);
+  if (earlier) {
+    if (earlier.requestHash !== requestHash) throw keyReused();
+    return readCheckout(tx, buyerId, earlier.id);
+  }
+  if (pending >= limits.checkout.pending) throw tooManyPending();
+
+  const lines = pairWithOffers(items, offers);
+  requireAvailable(lines);
+  const draft = draftCheckout({ buyerId, address, lines, now });
+  await together(
+    saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart }),
+    // Last, because other buyers of these products wait from here until the commit.
+    reserveStock(tx, draft.lines, now),
+  );
+  announceOrders(ctx, tx, draft.orders, 'place');
+  return presentCheckout(draft.orders, buyerId);
+}
+
+/** Opens a checkout with one order for each seller, holding all of its stock or none. */
+export async function placeOrder(ctx: Context, request: OrderRequest): Promise<Checkout> {
+  try {
+    return await ctx.transaction((tx) => openCheckout(ctx, tx, request));
+  } catch (error) {
+    // Someone got to a product after it was read. A fresh look says what is wrong, if anything is.
+    if (error instanceof ProductChanged) return placeOrder(ctx, request);
+    throw error;
+  }
+}

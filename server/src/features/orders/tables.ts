@@ -1,0 +1,129 @@
+import type { Address, OrderMove, OrderStatus } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { moment, won } from '../../platform/db';
+import { member } from '../accounts/tables';
+
+/** One payment for one or more orders. */
+export const checkouts = pgTable(
+  'checkouts',
+  {
+    id: uuid().primaryKey(),
+    buyerId: member(),
+    idempotencyKey: text().notNull(),
+    requestHash: text().notNull(),
+    fromCart: boolean().notNull(),
+    totalKrw: won().notNull(),
+    /** Null once the buyer has deleted their account. */
+    address: jsonb().$type<Address>(),
+    status: text().$type<'pending' | 'paid' | 'cancelled'>().notNull(),
+    /** Set once its total has been taken. On a cancelled checkout, the money came too late. */
+    paymentRef: text(),
+    expiresAt: moment().notNull(),
+    /** While pending: when to ask the provider, so as to expire it. */
+    dueAt: moment(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    unique('checkout_key').on(table.buyerId, table.idempotencyKey),
+    index().on(table.buyerId, table.id),
+    index('checkouts_pending')
+      .on(table.buyerId)
+      .where(sql`status = 'pending'`),
+    index()
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
+    check('paid_has_payment', sql`${table.status} <> 'paid' or ${table.paymentRef} is not null`),
+  ],
+);
+
+export const checkout = () =>
+  uuid()
+    .notNull()
+    .references(() => checkouts.id);
+
+/** What one seller owes one buyer. */
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid().primaryKey(),
+    checkoutId: checkout(),
+    buyerId: uuid().notNull(),
+    sellerId: member(),
+    shopName: text().notNull(),
+    status: text().$type<OrderStatus>().notNull(),
+    totalKrw: won().notNull(),
+    carrier: text(),
+    trackingNo: text(),
+    /** From then on its seller sees it, whatever becomes of it. */
+    paidAt: moment(),
+    /** While shipped: when it counts as delivered. */
+    deliversAt: moment(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.checkoutId),
+    index().on(table.buyerId, table.id),
+    index()
+      .on(table.sellerId, table.id)
+      .where(sql`paid_at is not null`),
+    index().on(table.sellerId, table.status, table.id),
+    index()
+      .on(table.deliversAt)
+      .where(sql`delivers_at is not null`),
+  ],
+);
+
+export const order = () => uuid().references(() => orders.id);
+
+/**
+ * A copy of the product as it was bought, which nothing changes afterwards. It names the product
+ * with no foreign key, whose check would lock a best-seller's row.
+ */
+export const orderLines = pgTable(
+  'order_lines',
+  {
+    id: uuid().primaryKey(),
+    orderId: order().notNull(),
+    productId: uuid().notNull(),
+    title: text().notNull(),
+    imageId: uuid(),
+    option: text(),
+    qty: smallint().notNull(),
+    unitPriceKrw: integer().notNull(),
+    preferenceItemIds: smallint().array().notNull(),
+    attributedVideoId: uuid(),
+    /** Who earns on the line. Null with no attributed video, and on a creator's own purchase. */
+    creatorId: uuid(),
+  },
+  (table) => [
+    index().on(table.orderId),
+    index().on(table.imageId),
+    check('line_is_positive', sql`${table.qty} > 0 and ${table.unitPriceKrw} > 0`),
+  ],
+);
+
+/** One row for each status that an order has entered; the key lets it enter each only once. */
+export const orderHistory = pgTable(
+  'order_history',
+  {
+    orderId: order().notNull(),
+    status: text().$type<OrderStatus>().notNull(),
+    move: text().$type<OrderMove>().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orderId, table.status] })],
+);

@@ -1,0 +1,81 @@
+import { together, type Tx } from '../../platform/db';
+import { learnFrom } from '../accounts';
+import { removePaidLines } from '../carts';
+import { recordEarnings } from '../earnings';
+import {
+  type CheckoutState,
+  endCheckout,
+  findOrdersOf,
+  moveOrdersOf,
+  type OrderRecord,
+  requireCheckout,
+} from '../orders';
+import type { PaymentContext } from './context';
+import { oweRefundsFor, oweStrayPayments } from './refunds';
+import { unwind } from './unwinding';
+import { judge, type ProviderAnswer, type Verdict } from './verdict';
+
+async function markPaid(
+  ctx: PaymentContext,
+  tx: Tx,
+  checkout: CheckoutState,
+): Promise<OrderRecord[]> {
+  const orders = await moveOrdersOf(ctx, tx, checkout.id, 'pay');
+  const lines = orders.flatMap((order) => order.lines);
+  const itemIds = lines.flatMap((line) => line.preferenceItemIds);
+  if (checkout.fromCart) await removePaidLines(ctx, tx, checkout.buyerId, lines);
+  const attributed = lines.flatMap(({ id, creatorId, attributedVideoId, ...line }) =>
+    creatorId && attributedVideoId
+      ? { ...line, lineId: id, creatorId, videoId: attributedVideoId }
+      : [],
+  );
+  await together(
+    learnFrom(tx, checkout.buyerId, itemIds, ctx.clock.now()),
+    // Last, because a popular creator's totals are a row that many purchases wait for.
+    recordEarnings(ctx, tx, attributed),
+  );
+  return orders;
+}
+
+/** Gives the orders as the verdict leaves them, or nothing if another process got there first. */
+async function carryOut(
+  ctx: PaymentContext,
+  tx: Tx,
+  checkout: CheckoutState,
+  { move, payment, strays }: Verdict,
+): Promise<OrderRecord[] | undefined> {
+  const { id } = checkout;
+  const to = move === 'pay' ? 'paid' : 'cancelled';
+  if (!(await endCheckout(tx, checkout, to, payment?.paymentRef ?? null))) return undefined;
+  await oweStrayPayments(ctx, tx, id, strays);
+  if (move === 'pay') return markPaid(ctx, tx, checkout);
+  if (move) {
+    const cancelled = await moveOrdersOf(ctx, tx, id, move);
+    await unwind(ctx, tx, cancelled);
+    return cancelled;
+  }
+  // Money for orders that were cancelled earlier.
+  const orders = await findOrdersOf(tx, id);
+  await oweRefundsFor(ctx, tx, orders);
+  return orders;
+}
+
+/**
+ * Brings a checkout into line with the provider's answer, and gives its orders. The app's
+ * confirm, the provider's callback and the expiry all end here, in any order and any number.
+ */
+export async function reconcile(
+  ctx: PaymentContext,
+  checkout: CheckoutState,
+  answer: ProviderAnswer,
+): Promise<OrderRecord[]> {
+  const verdict = judge(checkout, answer);
+  if (verdict.move || verdict.payment) {
+    const orders = await ctx.transaction((tx) => carryOut(ctx, tx, checkout, verdict));
+    return orders ?? reconcile(ctx, await requireCheckout(ctx.db, checkout.id), answer);
+  }
+  if (verdict.strays.length > 0) {
+    await ctx.transaction((tx) => oweStrayPayments(ctx, tx, checkout.id, verdict.strays));
+  }
+  return findOrdersOf(ctx.db, checkout.id);
+}

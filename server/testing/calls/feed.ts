@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+
+import { BOTH, MEMBERS } from '../outcomes';
+import { at, type Rows, withQuery } from './rows';
+
+export const feedRows = {
+  getFeed: [MEMBERS, withQuery({ tab: 'for_you' })],
+  explainVideo: [BOTH, (w) => at(w.video())],
+  sendEvents: [
+    MEMBERS,
+    async (w) => ({
+      body: {
+        events: [
+          { id: randomUUID(), type: 'watch', videoId: (await w.video()).id, watchMs: 1, ageMs: 1 },
+        ],
+      },
+    }),
+  ],
+  shareVideo: [BOTH, (w) => at(w.video())],
+  unlikeVideo: [MEMBERS, (w) => at(w.video())],
+} satisfies Rows;

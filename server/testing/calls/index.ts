@@ -1,0 +1,29 @@
+import { accountRows } from './accounts';
+import { catalogRows } from './catalog';
+import { communityRows } from './community';
+import { earningRows } from './earnings';
+import { feedRows } from './feed';
+import { mediaRows } from './media';
+import { moderationRows } from './moderation';
+import { orderRows } from './orders';
+import { paymentRows } from './payments';
+import type { CallName, Row } from './rows';
+import { searchRows } from './search';
+import { videoRows } from './videos';
+
+export type { CallName } from './rows';
+
+/** Every call of the API: who may make it, and a valid input in a fresh world. */
+export const CALLS: Record<CallName, Row> = {
+  ...accountRows,
+  ...mediaRows,
+  ...catalogRows,
+  ...videoRows,
+  ...feedRows,
+  ...paymentRows,
+  ...orderRows,
+  ...earningRows,
+  ...communityRows,
+  ...searchRows,
+  ...moderationRows,
+};
