@@ -64,16 +64,56 @@ export function isId(value: unknown): value is string {
   return typeof value === 'string' && ID.test(value);
 }
 
-/** Text as it is stored: composed (NFC) and without outer spaces. */
-export function tidyText(value: string): string {
-  return value.normalize('NFC').trim();
+// Unicode's marks that draw nothing, among them the Hangul fillers, and the blank Braille cell.
+const INVISIBLE = '\\p{Default_Ignorable_Code_Point}\\u2800';
+const VISIBLE = `[^\\s\\p{Cc}${INVISIBLE}]`;
+// These draw nothing either, but belong to the emoji or flag before them.
+const EMOJI_TAIL = '[\\p{Variation_Selector}\\u{E0020}-\\u{E007F}]*';
+const FIRST_TO_LAST_VISIBLE = new RegExp(`${VISIBLE}(?:.*${VISIBLE})?${EMOJI_TAIL}`, 'su');
+const INVISIBLE_MARKS = new RegExp(`[${INVISIBLE}]`, 'gu');
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+/** A field holds a line for each 25 characters of its limit: 1 in a name, 20 in a comment. */
+const CHARACTERS_PER_LINE = 25;
+
+function visiblePart(value: string): string {
+  return FIRST_TO_LAST_VISIBLE.exec(value)?.[0] ?? '';
+}
+
+/** Leaves one blank line at most between two others, and runs the lines past the last together. */
+function foldLines(value: string, maxLines: number): string {
+  const lines = value
+    .split(LINE_BREAK)
+    .map((line) => visiblePart(line) && line)
+    .filter((line, place, all) => line || all[place - 1]);
+  if (lines.length > maxLines)
+    lines.push(
+      lines
+        .splice(maxLines - 1)
+        .filter(Boolean)
+        .join(' '),
+    );
+  return lines.join('\n');
+}
+
+/**
+ * Text as a field of `max` characters stores it: composed (NFC), with nothing invisible around it,
+ * and its line breaks folded. Text that shows nothing is empty.
+ */
+export function tidyText(value: string, max = Infinity): string {
+  const maxLines = Math.max(1, Math.floor(max / CHARACTERS_PER_LINE));
+  return foldLines(visiblePart(value.normalize('NFC')), maxLines);
+}
+
+/** A number, address or word as it is compared: at ordinary width, with no invisible marks. */
+export function plainText(typed: string): string {
+  return typed.replace(INVISIBLE_MARKS, '').normalize('NFKC').trim();
 }
 
 /** Text that a person typed, of at most `max` code points. */
 export function text(max: number): yup.StringSchema {
   return yup
     .string()
-    .transform((_cast, sent) => (typeof sent === 'string' ? tidyText(sent) : sent))
+    .transform((_cast, sent) => (typeof sent === 'string' ? tidyText(sent, max) : sent))
     .test('storable', unstorable, (value) => !value || !UNSTORABLE.test(value))
     .test({
       name: 'max',
@@ -86,7 +126,7 @@ export function text(max: number): yup.StringSchema {
 /** Digits as people type them: full-width ones are folded, and `separators` are dropped. */
 export function digitText(max: number, separators: RegExp): yup.StringSchema {
   return text(max).transform((typed: unknown) =>
-    typeof typed === 'string' ? typed.normalize('NFKC').replace(separators, '') : typed,
+    typeof typed === 'string' ? plainText(typed).replace(separators, '') : typed,
   );
 }
 

@@ -1,3 +1,5 @@
+import { plainText } from './fields';
+
 export const COMMISSION_PERCENT = 5;
 
 export interface PricedLine {
@@ -27,6 +29,6 @@ const TYPED_WON = /^(?:[₩\\]|KRW)?\s*(\d+|\d{1,3}(?:[, ]\d{3})+)\s*(?:원|won|
 
 /** Reads `12,900`, `₩12900` or `12900원`. Anything ambiguous, such as `12.900`, gives null. */
 export function parseWon(typed: string): number | null {
-  const digits = TYPED_WON.exec(typed.normalize('NFKC').trim())?.[1];
+  const digits = TYPED_WON.exec(plainText(typed))?.[1];
   return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
 }
