@@ -21,6 +21,7 @@ import { renderCalls } from './renders';
 import { reportCalls } from './reports';
 import { searchCalls } from './search';
 import { studioCalls } from './studio';
+import { timelineCalls } from './timeline';
 import { videoCalls } from './videos';
 
 /** Every HTTP call of the product. */
@@ -43,6 +44,7 @@ export const api = {
   ...paymentCalls,
   ...orderCalls,
   ...studioCalls,
+  ...timelineCalls,
   ...payoutCalls,
   ...commentCalls,
   ...chatCalls,

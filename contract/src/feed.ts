@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 
 import { endpoint, page } from './endpoint';
-import { choice, decimal, id, list, shown, text } from './fields';
+import { choice, decimal, flag, id, list, shown, text } from './fields';
 import { limits } from './limits';
 import { videoSchema } from './videos';
 
@@ -45,6 +45,12 @@ export const videoEventSchema = yup.object({
   videoId: id().required(),
   productId: id(),
   watchMs: durationField,
+  /** Of a `watch`: where in the video it began. It goes on from the start if the video loops. */
+  fromMs: durationField,
+  /** Of a `product_click`: where the video was. */
+  positionMs: durationField,
+  /** Of a `product_click`: the video was opened from a shared link. */
+  viaLink: flag(),
   /** How long ago it happened. A negative age counts as none. */
   ageMs: decimal(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
 });

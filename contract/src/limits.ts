@@ -31,6 +31,7 @@ export const limits = {
   video: {
     caption: 300,
     tags: 5,
+    moments: 30,
     clips: 10,
     minMs: 3 * SECOND_MS,
     maxMs: 180 * SECOND_MS,

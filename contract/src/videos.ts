@@ -8,6 +8,7 @@ import { choice, flag, id, list, shown, text, withoutRepeats } from './fields';
 import { limits } from './limits';
 import { LANGUAGES } from './localized';
 import { signedQuery } from './media';
+import { momentSchema } from './moments';
 
 export const VISIBILITIES = ['public', 'followers', 'draft'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
@@ -36,9 +37,12 @@ export const videoSchema = yup.object({
   /** The rendered file. It, `url` and `coverUrl` are null until the video is published. */
   mediaId: shown.id.nullable(),
   url: shown.text.nullable(),
+  /** The sizes in which it can be played, tallest first. The first is `url`. */
+  renditions: shown.list(yup.object({ height: shown.integer, url: shown.text })),
   coverUrl: shown.text.nullable(),
   caption: shown.text,
   durationSec: shown.integer,
+  durationMs: shown.integer,
   visibility: choice(VISIBILITIES).required(),
   status: choice(VIDEO_STATUSES).required(),
   /** Why the render failed. */
@@ -46,6 +50,8 @@ export const videoSchema = yup.object({
   presetId: shown.text.nullable(),
   recipeId: shown.text.nullable(),
   products: shown.list(productSummarySchema),
+  /** Earliest first, and only of `products`. */
+  moments: shown.list(momentSchema),
   viewCount: shown.integer,
   likeCount: shown.integer,
   commentCount: shown.integer,
@@ -67,12 +73,14 @@ export const TOO_MANY_TAGS = {
   ko: `상품은 ${video.tags}개까지 태그할 수 있어요`,
 };
 const tagsField = list(id().required(), video.tags, TOO_MANY_TAGS).transform(withoutRepeats);
+const momentsField = list(momentSchema, video.moments);
 
 /** What a creator says about a video, as opposed to how it is cut. */
 export const videoDetailsSchema = yup.object({
   caption: text(video.caption).defined(),
   visibility: choice(VISIBILITIES).required(),
   productIds: tagsField.required(),
+  moments: momentsField,
 });
 export type VideoDetails = yup.InferType<typeof videoDetailsSchema>;
 
@@ -102,7 +110,7 @@ export const videoCalls = {
     response: videoSchema,
   }),
   updateVideo: endpoint({
-    summary: "Edit your video's caption, visibility or tags",
+    summary: "Edit your video's caption, visibility, tags or moments",
     method: 'patch',
     path: '/videos/:id',
     access: 'member',
@@ -110,6 +118,8 @@ export const videoCalls = {
       caption: text(video.caption),
       visibility: choice(VISIBILITIES),
       productIds: tagsField,
+      /** The whole list. Left out, a product's moments stay for as long as its tag does. */
+      moments: momentsField,
     }),
     response: videoSchema,
   }),

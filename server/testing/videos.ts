@@ -26,6 +26,7 @@ export async function publishVideo(
     caption = 'My find of the week',
     visibility = 'public',
     productIds = [],
+    moments,
   }: VideoFixture = {},
 ): Promise<Video> {
   const id = await withScratchFolder(shop.context.settings, async (folder) => {
@@ -38,6 +39,7 @@ export async function publishVideo(
       caption,
       visibility,
       productIds,
+      moments,
       videoFile: file('.mp4'),
       coverFile: file('.jpg'),
       durationMs: DEMO_CLIP_MS,

@@ -8,6 +8,7 @@ export const earningRows = {
   getStudio: [MEMBERS, withQuery({ days: 7 })],
   listStudioVideos: [MEMBERS],
   getFunnel: [OWNER, (w) => at(w.video())],
+  getTimeline: [OWNER, (w) => at(w.video())],
   listEarnings: [MEMBERS],
   exportEarnings: [MEMBERS],
   getPayoutAccount: [MEMBERS],

@@ -5,6 +5,7 @@ import { earlier } from '../../platform/clock';
 import { preparedSql, type Tx } from '../../platform/db';
 import { validated } from '../../platform/validate';
 import { visibleTo } from '../videos';
+import { secondAt } from './seconds';
 
 /** An event that is well formed, dated by the server's clock. */
 export interface DatedEvent {
@@ -13,6 +14,9 @@ export interface DatedEvent {
   videoId: string;
   productId?: string;
   watchMs?: number;
+  fromMs?: number;
+  positionMs?: number;
+  viaLink?: boolean;
   at: Date;
 }
 
@@ -23,7 +27,7 @@ interface VideoFacts {
   itemIds: number[];
 }
 
-export type AcceptedEvent = Omit<DatedEvent, 'id'> & VideoFacts;
+export type AcceptedEvent = Omit<DatedEvent, 'id'> & VideoFacts & { tapSecond?: number };
 
 /** A null field counts as left out: the sender would never learn that its event was dropped. */
 function readEvent(sent: unknown, now: Date): DatedEvent[] {
@@ -36,10 +40,12 @@ function readEvent(sent: unknown, now: Date): DatedEvent[] {
       productId,
       watchMs = 0,
       ageMs = 0,
+      ...place
     } = validated(videoEventSchema, Object.fromEntries(given));
     if (ageMs > limits.events.staleAfterMs) return [];
     return [
       {
+        ...place,
         id,
         type,
         videoId,
@@ -99,6 +105,8 @@ export async function acceptEvents(
   const factsById = new Map(stored.map((facts) => [facts.id, facts]));
   return events.flatMap((event) => {
     const facts = factsById.get(event.id);
-    return facts ? [{ ...event, ...facts }] : [];
+    if (!facts) return [];
+    const tapSecond = event.positionMs && secondAt(event.positionMs, facts.durationMs);
+    return [{ ...event, ...facts, tapSecond }];
   });
 }

@@ -7,7 +7,7 @@ import { activityRoutes } from './routes';
 export { recordImpliedView } from './events';
 export { eraseActivityOf } from './forgetting';
 export { rollUp } from './roll-ups';
-export { chipDays, lastTaps, videoDays } from './tables';
+export { chipDays, lastTaps, NO_SECOND, videoDays, videoSeconds } from './tables';
 
 export const activity: Feature = (ctx) => ({
   routes: activityRoutes(ctx),

@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 
 import { seoulDay } from '../../platform/clock';
 import { preparedSql, type Tx } from '../../platform/db';
+import type { WatchingChange } from './seconds';
+import { NO_SECOND } from './tables';
 
 /** Something to add to a video's figures for the day of `at`. */
 export interface Tally {
@@ -12,13 +14,31 @@ export interface Tally {
   watchMs?: number;
   /** Set for a tap on that product's chip. */
   productId?: string;
+  tapSecond?: number;
+  viaLink?: boolean;
+  watching?: WatchingChange[];
 }
 
 const addTallies = preparedSql<{ tallies: string }>(
   ({ tallies }) => sql`
     with tally as (
       select * from jsonb_to_recordset(${tallies}::jsonb)
-        as tally("videoId" uuid, "creatorId" uuid, day date, views int, "watchMs" int, "productId" uuid)
+        as tally("videoId" uuid, "creatorId" uuid, day date, views int, "watchMs" int, "productId" uuid,
+          "tapSecond" smallint, "viaLink" boolean, watching jsonb)
+    ), seconds as (
+      insert into video_seconds (video_id, second, watching_change, taps, link_taps)
+      select "videoId", second, sum("watchingChange"), sum(taps), sum(link_taps) from (
+        select "videoId", change.*, 0 as taps, 0 as link_taps
+        from tally, jsonb_to_recordset(watching) as change(second smallint, "watchingChange" int)
+        union all
+        select "videoId", coalesce("tapSecond", ${sql.raw(String(NO_SECOND))}), 0, 1, ("viaLink" is true)::int
+        from tally where "productId" is not null
+      ) as parts
+      group by 1, 2 order by 1, 2
+      on conflict (video_id, second) do update set
+        watching_change = video_seconds.watching_change + excluded.watching_change,
+        taps = video_seconds.taps + excluded.taps,
+        link_taps = video_seconds.link_taps + excluded.link_taps
     ), chips as (
       insert into chip_days (video_id, day, product_id, product_clicks)
       select "videoId", day, "productId", count(*) from tally where "productId" is not null

@@ -8,6 +8,7 @@ import {
   jsonb,
   pgTable,
   primaryKey,
+  smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -33,6 +34,8 @@ export interface CountedView {
   atMs: number;
   /** The watch time counted for it so far. */
   watchedMs: number;
+  /** A hexadecimal number with a bit for each of the video's seconds that it has covered. */
+  seconds?: string;
 }
 
 /** What one member has done with one video. */
@@ -52,6 +55,14 @@ export const viewings = pgTable(
   ],
 );
 
+/** Where a tap was made. It is copied to the order line and the sale that the tap leads to. */
+export const tapOrigin = () => ({
+  /** The video's second, if the app said. */
+  tapSecond: smallint(),
+  /** The video was opened from a shared link. */
+  viaLink: boolean().notNull().default(false),
+});
+
 /** The video in which a member last tapped a product's chip. */
 export const lastTaps = pgTable(
   'last_taps',
@@ -60,6 +71,7 @@ export const lastTaps = pgTable(
     productId: uuid().notNull(),
     videoId: uuid().notNull(),
     creatorId: uuid().notNull(),
+    ...tapOrigin(),
     at: moment().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.productId] })],
@@ -92,4 +104,21 @@ export const chipDays = pgTable(
     productClicks: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.videoId, table.day, table.productId] })],
+);
+
+/** Stands in a roll-up's key for the second of a tap that named none. */
+export const NO_SECOND = -1;
+
+/** A video's all-time figures for one of its own seconds. */
+export const videoSeconds = pgTable(
+  'video_seconds',
+  {
+    videoId: uuid().notNull(),
+    second: smallint().notNull(),
+    /** How many more views covered this second than the one before, so a watch writes two rows. */
+    watchingChange: integer().notNull(),
+    taps: integer().notNull(),
+    linkTaps: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.videoId, table.second] })],
 );

@@ -5,12 +5,14 @@ import type { AcceptedEvent } from './accept';
 
 const keepLatest = preparedSql<{ memberId: string; taps: string }>(
   ({ memberId, taps }) => sql`
-    insert into last_taps (user_id, product_id, video_id, creator_id, at)
-    select ${memberId}, tap.* from jsonb_to_recordset(${taps}::jsonb)
-      as tap("productId" uuid, "videoId" uuid, "creatorId" uuid, at timestamptz)
+    insert into last_taps (user_id, product_id, video_id, creator_id, at, tap_second, via_link)
+    select ${memberId}, "productId", "videoId", "creatorId", at, "tapSecond", "viaLink" is true
+    from jsonb_to_recordset(${taps}::jsonb) as tap("productId" uuid, "videoId" uuid,
+      "creatorId" uuid, at timestamptz, "tapSecond" smallint, "viaLink" boolean)
     order by "productId"
     on conflict (user_id, product_id) do update
-      set video_id = excluded.video_id, creator_id = excluded.creator_id, at = excluded.at
+      set video_id = excluded.video_id, creator_id = excluded.creator_id, at = excluded.at,
+        tap_second = excluded.tap_second, via_link = excluded.via_link
       where excluded.at >= last_taps.at`,
 );
 

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Tx } from '../../platform/db';
 import type { AcceptedEvent } from './accept';
 import type { Tally } from './roll-ups';
+import { coverSeconds } from './seconds';
 import { type CountedView, viewings } from './tables';
 
 type Viewing = typeof viewings.$inferSelect;
@@ -38,10 +39,12 @@ function applyWatch(viewing: Viewing, event: AcceptedEvent): Tally[] {
   const { videoId, creatorId, at } = event;
   const view = viewAround(viewing, at);
   if (!view) return [];
-  const watchMs = Math.min(event.watchMs ?? 0, event.durationMs - view.watchedMs);
+  const { fromMs = view.watchedMs, watchMs: playedMs = 0, durationMs } = event;
+  const watching = coverSeconds(view, { fromMs, watchMs: playedMs, durationMs });
+  const watchMs = Math.min(playedMs, durationMs - view.watchedMs);
   view.watchedMs += watchMs;
   // On its view's day, so that a day's average is over that day's views.
-  return [{ videoId, creatorId, at: new Date(view.atMs), watchMs }];
+  return [{ videoId, creatorId, at: new Date(view.atMs), watchMs, watching }];
 }
 
 const VIEWING_KEY = [viewings.userId, viewings.videoId];

@@ -22,6 +22,8 @@ const selectOffers = prepared(
         shopName: sql<string>`coalesce(${users.shopName}, '')`,
         tappedVideoId: lastTaps.videoId,
         tappedCreatorId: creators.id,
+        tapSecond: lastTaps.tapSecond,
+        viaLink: lastTaps.viaLink,
       })
       .from(products)
       .innerJoin(users, eq(users.id, products.sellerId))

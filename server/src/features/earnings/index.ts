@@ -14,6 +14,7 @@ export {
   earningTotals,
   payoutAccounts,
   videoSaleDays,
+  videoSaleSeconds,
 } from './tables';
 export { readTotals, unpaidKrwOf } from './totals';
 

@@ -16,6 +16,8 @@ export interface AttributedLine extends PricedLine {
   videoId: string;
   productId: string;
   title: string;
+  tapSecond?: number | null;
+  viaLink?: boolean;
 }
 
 // One statement, since every purchase waits for it with its creators' totals locked.
@@ -24,11 +26,13 @@ const record = preparedSql<{ lines: string; at: string; day: string }, CreatorUp
     with lines as (
       select *, ${day}::date as day from json_to_recordset(${lines}::json) as line(
         id uuid, line_id uuid, order_id uuid, creator_id uuid, video_id uuid, product_id uuid,
-        title text, unit_price_krw int, qty int, amount_krw bigint)
+        title text, unit_price_krw int, qty int, amount_krw bigint, tap_second smallint, via_link boolean)
     ), sales as (
       insert into attributed_sales
-        (line_id, order_id, creator_id, video_id, product_id, title, unit_price_krw, qty, day)
-      select line_id, order_id, creator_id, video_id, product_id, title, unit_price_krw, qty, day
+        (line_id, order_id, creator_id, video_id, product_id, title, unit_price_krw, qty, day,
+          tap_second, via_link)
+      select line_id, order_id, creator_id, video_id, product_id, title, unit_price_krw, qty, day,
+        tap_second, via_link
       from lines
     ), moved as (
       insert into earnings (id, line_id, order_id, creator_id, video_id, amount_krw, created_at)
@@ -63,6 +67,8 @@ export async function recordEarnings(ctx: Context, tx: Tx, lines: AttributedLine
     title: line.title,
     unit_price_krw: line.unitPriceKrw,
     qty: line.qty,
+    tap_second: line.tapSecond,
+    via_link: line.viaLink ?? false,
     amount_krw: commissionKrw(line),
   }));
   const values = { lines: JSON.stringify(rows), at: now.toISOString(), day: seoulDay(now) };

@@ -9,6 +9,7 @@ import {
   integer,
   pgTable,
   primaryKey,
+  smallint,
   text,
   uniqueIndex,
   uuid,
@@ -16,6 +17,7 @@ import {
 
 import { moment, won } from '../../platform/db';
 import { member } from '../accounts/tables';
+import { tapOrigin } from '../activity/tables';
 
 /** A copy of each paid order line that a video led to, even one too small to earn a won. */
 export const attributedSales = pgTable(
@@ -29,6 +31,7 @@ export const attributedSales = pgTable(
     title: text().notNull(),
     unitPriceKrw: integer().notNull(),
     qty: integer().notNull(),
+    ...tapOrigin(),
     /** The Seoul day on which it was paid. */
     day: date().notNull(),
     isCancelled: boolean().notNull().default(false),
@@ -140,6 +143,20 @@ export const creatorSaleDays = pgTable(
   'creator_sale_days',
   { creatorId: uuid().notNull(), ...daySales() },
   (table) => [primaryKey({ columns: [table.creatorId, table.day] })],
+);
+
+/** What the taps in one of a video's seconds have sold over all time, less what was refunded. */
+export const videoSaleSeconds = pgTable(
+  'video_sale_seconds',
+  {
+    videoId: uuid().notNull(),
+    second: smallint().notNull(),
+    salesKrw: won().notNull(),
+    /** The part of those sales that came from shared links. */
+    linkSalesKrw: won().notNull(),
+    earnedKrw: won().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.videoId, table.second] })],
 );
 
 export const payoutAccounts = pgTable('payout_accounts', {

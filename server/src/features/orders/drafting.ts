@@ -43,6 +43,8 @@ function draftLine(
     preferenceItemIds: offer.preferenceItemIds,
     attributedVideoId: offer.tappedVideoId,
     creatorId: offer.tappedCreatorId === buyerId ? null : offer.tappedCreatorId,
+    tapSecond: offer.tapSecond,
+    viaLink: offer.viaLink ?? false,
   };
 }
 
@@ -109,11 +111,11 @@ const insertCheckout = preparedSql<Omit<NewCheckout, keyof AsJson> & AsJson>(
       insert into order_history (order_id, status, at, move) select *, 'place' from placed
     )
     insert into order_lines (id, order_id, product_id, title, image_id, option, qty,
-      unit_price_krw, preference_item_ids, attributed_video_id, creator_id)
+      unit_price_krw, preference_item_ids, attributed_video_id, creator_id, tap_second, via_link)
     select * from json_to_recordset(${draft.lines})
       as draft(id uuid, "orderId" uuid, "productId" uuid, title text, "imageId" uuid, option text,
         qty smallint, "unitPriceKrw" integer, "preferenceItemIds" smallint[],
-        "attributedVideoId" uuid, "creatorId" uuid)`,
+        "attributedVideoId" uuid, "creatorId" uuid, "tapSecond" smallint, "viaLink" boolean)`,
 );
 
 /** Stores the checkout, its orders, their lines and their first history rows in one round trip. */

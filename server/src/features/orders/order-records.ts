@@ -18,7 +18,8 @@ const linesOfOrder = sql<LineRecord[]>`(
     'id', id, 'orderId', order_id, 'productId', product_id, 'title', title, 'imageId', image_id,
     'option', option, 'qty', qty, 'unitPriceKrw', unit_price_krw,
     'preferenceItemIds', preference_item_ids,
-    'attributedVideoId', attributed_video_id, 'creatorId', creator_id
+    'attributedVideoId', attributed_video_id, 'creatorId', creator_id,
+    'tapSecond', tap_second, 'viaLink', via_link
   ) order by id)
   from order_lines where order_id = orders.id
 )`;

@@ -16,6 +16,7 @@ import {
 
 import { moment, won } from '../../platform/db';
 import { member } from '../accounts/tables';
+import { tapOrigin } from '../activity/tables';
 
 /** One payment for one or more orders. */
 export const checkouts = pgTable(
@@ -108,6 +109,7 @@ export const orderLines = pgTable(
     attributedVideoId: uuid(),
     /** Who earns on the line. Null with no attributed video, and on a creator's own purchase. */
     creatorId: uuid(),
+    ...tapOrigin(),
   },
   (table) => [
     index().on(table.orderId),

@@ -10,6 +10,7 @@ import { readStudio } from './overview';
 import { type Period, periodUpTo } from './period';
 import { readStatement } from './statement';
 import { writeStatementCsv } from './statement-csv';
+import { readTimeline } from './timeline';
 import { listStudioVideos } from './video-list';
 
 export function studioRoutes(ctx: Context): Route[] {
@@ -22,6 +23,7 @@ export function studioRoutes(ctx: Context): Route[] {
     route(api.getFunnel, ({ memberId, params, query }) =>
       readFunnel(ctx, memberId, params.id, periodOf(query)),
     ),
+    route(api.getTimeline, ({ memberId, params }) => readTimeline(ctx.db, memberId, params.id)),
     route(api.listEarnings, async ({ memberId, query }) =>
       pageOf(await readStatement(ctx.db, memberId, query, PAGE_LIMIT)),
     ),

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { olderThan, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { isFollowing, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
-import { videoUrls } from './files';
+import { renditionsOf, videoUrls } from './files';
 import { likes, productTags, videos, videoStats } from './tables';
 import { listedFor, videoNotFound, visibleTo } from './visibility';
 
@@ -26,6 +26,8 @@ const findCards = prepared((db, { ids, viewerId }: Slots<{ ids: string[]; viewer
       presetId: videos.presetId,
       recipeId: videos.recipeId,
       durationMs: videos.durationMs,
+      hasSmallRendition: videos.hasSmallRendition,
+      moments: videos.moments,
       premiereId: videos.premiereId,
       premiereEndsAt: videos.premiereEndsAt,
       createdAt: videos.createdAt,
@@ -47,15 +49,18 @@ const findCards = prepared((db, { ids, viewerId }: Slots<{ ids: string[]; viewer
 type CardRow = Awaited<ReturnType<typeof findCards>>[number];
 
 function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
-  const { durationMs, premiereId, premiereEndsAt, createdAt, tagged, ...asStored } = row;
+  const { hasSmallRendition, premiereId, premiereEndsAt, createdAt, tagged, ...asStored } = row;
   // A withdrawn product has no chip, except for the creator, who may want to replace it.
   const shown = tagged?.filter((product) => !product.hiddenBy || row.creator.id === viewerId);
+  const urls = videoUrls(ctx, viewerId, row);
   return {
     ...asStored,
-    ...videoUrls(ctx, viewerId, row),
+    ...urls,
+    renditions: renditionsOf(urls, hasSmallRendition),
     creatorId: row.creator.id,
-    durationSec: Math.round(durationMs / SECOND_MS),
+    durationSec: Math.round(row.durationMs / SECOND_MS),
     products: shown?.map(summarizeProduct) ?? [],
+    moments: row.moments.filter(({ productId }) => shown?.some(({ id }) => id === productId)),
     premiere:
       premiereId && premiereEndsAt && premiereEndsAt > ctx.clock.now()
         ? { conversationId: premiereId, endsAt: premiereEndsAt.toISOString() }

@@ -1,4 +1,4 @@
-import { api, pathOf } from '@bogosa/contract';
+import { api, pathOf, type Video } from '@bogosa/contract';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
@@ -11,6 +11,7 @@ import {
   type StoredFile,
   storedPath,
 } from '../media';
+import { OUTPUT } from './render/plan';
 import { videos } from './tables';
 import { isPublic, requireVisibleVideo, videoNotFound, type VideoRow } from './visibility';
 
@@ -44,6 +45,10 @@ export function videoUrls(
 ): VideoUrls | { url: null; coverUrl: null } {
   if (video.status !== 'published') return { url: null, coverUrl: null };
   return urlsOf(video.id, isPublic(video) ? '' : signedQueryFor(ctx, video.id, viewerId));
+}
+
+export function renditionsOf({ url }: Pick<Video, 'url'>, _hasSmall: boolean): Video['renditions'] {
+  return url ? [{ height: OUTPUT.height, url }] : [];
 }
 
 /** Lets an operator watch a published video, whatever its visibility. */

@@ -1,4 +1,11 @@
-import { VIDEO_TRANSITIONS, type VideoDetails, type VideoStatus } from '@bogosa/contract';
+import {
+  fitMoments,
+  type Moment,
+  momentProblem,
+  VIDEO_TRANSITIONS,
+  type VideoDetails,
+  type VideoStatus,
+} from '@bogosa/contract';
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
@@ -65,6 +72,15 @@ async function setTags(tx: Tx, videoId: string, productIds: string[]): Promise<v
     .values(productIds.map((productId, index) => ({ videoId, productId, position: index + 1 })));
 }
 
+/** Moments that were sent must all be able to show. Stored ones give way to the tags and the length. */
+async function momentsFor(tx: Tx, video: VideoRow, sent?: Moment[]): Promise<Moment[]> {
+  const tags = await tx.select().from(productTags).where(eq(productTags.videoId, video.id));
+  const tagged = { productIds: tags.map((tag) => tag.productId), durationMs: video.durationMs };
+  const problem = sent && momentProblem(sent, tagged);
+  if (problem) throw new Refusal(400, 'wrong_moment', problem);
+  return fitMoments(sent ?? video.moments, tagged);
+}
+
 /** Gives the new video, which is `processing`. */
 export async function insertVideo(tx: Tx, given: NewVideo, now: Date): Promise<VideoRow> {
   const { creatorId, caption, visibility, durationMs } = given;
@@ -80,8 +96,7 @@ export async function insertVideo(tx: Tx, given: NewVideo, now: Date): Promise<V
     createdAt: now,
   });
   await tx.insert(videoStats).values({ videoId: id });
-  await setTags(tx, id, given.productIds);
-  return lockVideo(tx, id);
+  return changeDetails(tx, await lockVideo(tx, id), given, now);
 }
 
 export async function publishVideo(
@@ -100,10 +115,11 @@ export async function changeDetails(
   video: VideoRow,
   details: Partial<VideoDetails>,
   now: Date,
-): Promise<void> {
+): Promise<VideoRow> {
   const { caption = video.caption, visibility = video.visibility, productIds } = details;
   if (productIds) await setTags(tx, video.id, productIds);
-  await changeVideo(tx, video, {
+  return changeVideo(tx, video, {
+    moments: await momentsFor(tx, video, details.moments),
     caption,
     searchText: searchKey(caption),
     visibility,
@@ -116,7 +132,7 @@ export function updateVideo(
   memberId: string,
   id: string,
   details: Partial<VideoDetails>,
-): Promise<void> {
+): Promise<VideoRow> {
   return ctx.transaction(async (tx) =>
     changeDetails(tx, await lockOwnVideo(tx, memberId, id), details, ctx.clock.now()),
   );

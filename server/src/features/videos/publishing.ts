@@ -110,8 +110,9 @@ async function amendVideo(
     await tx.update(renders).set({ requestKey: null }).where(eq(renders.videoId, videoId));
     return false;
   }
-  await changeDetails(tx, video, details, ctx.clock.now());
+  // The cut comes first, since the moments must fit its length.
   if (video.status !== 'published') await retryRender(ctx, tx, videoId, cut);
+  await changeDetails(tx, await lockVideo(tx, videoId), details, ctx.clock.now());
   return true;
 }
 
@@ -163,6 +164,8 @@ export async function retryRender(
     .set({ edit, coverMs, look: checked.look, attempts: 0 })
     .where(eq(renders.videoId, id));
   await startRender(ctx, tx, video, edit, checked);
+  // A shorter cut may leave moments past its end.
+  await changeDetails(tx, await lockVideo(tx, id), {}, ctx.clock.now());
   await letGoOfClips(tx, last, ctx.clock.now());
 }
 

@@ -1,6 +1,7 @@
 import type {
   Edit,
   Localized,
+  Moment,
   PresetParams,
   RecipeSlot,
   VideoStatus,
@@ -8,6 +9,7 @@ import type {
 } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -50,6 +52,9 @@ export const videos = pgTable(
     durationMs: integer().notNull(),
     /** Names the rendered file and its cover, for as long as they are on disk. */
     mediaId: uuid(),
+    /** False until a video that an earlier release rendered has been given one. */
+    hasSmallRendition: boolean().notNull().default(false),
+    moments: jsonb().$type<Moment[]>().notNull().default([]),
     presetId: uuid(),
     recipeId: uuid(),
     failure: jsonb().$type<Localized>(),
@@ -65,6 +70,9 @@ export const videos = pgTable(
     index('videos_failed')
       .on(table.id)
       .where(sql`status = 'failed'`),
+    index('videos_to_shrink')
+      .on(table.id)
+      .where(sql`status = 'published' and not has_small_rendition`),
     index('videos_to_delete')
       .on(table.id)
       .where(sql`status = 'removed' and media_id is not null`),
