@@ -33,44 +33,52 @@ export interface CommandResult {
 /** The line that `bogosa serve` prints once it is ready, with its address and its port. */
 export const SERVING = /running at (http:\S+:(\d+))\s/;
 
-const BUNDLE = path.join(paths.root, '.cache', 'bogosa.js');
-let bundling: Promise<void> | undefined;
-
-async function spawnCommand(args: string[], env: Environment): Promise<Child> {
-  await (bundling ??= bundleServer(BUNDLE));
-  return spawn(process.execPath, [BUNDLE, ...args], { env: { PATH: process.env.PATH, ...env } });
+/** One version of the `bogosa` command, run as a process. */
+export interface Command {
+  /** Runs `bogosa serve`, on a free port unless `env` names one. */
+  serve(env: ServerEnvironment, args?: string[]): Promise<ServerProcess>;
+  /** Runs one command to its end. */
+  run(args: string[], env: Environment, input?: string): Promise<CommandResult>;
 }
 
-/** Runs `bogosa serve` from a fresh bundle, on a free port unless `env` names one. */
-export async function startServerProcess(
-  env: ServerEnvironment,
-  args: string[] = [],
-): Promise<ServerProcess> {
-  const child = await spawnCommand(['serve', ...args], { PORT: '0', ...env });
-  const running = await superviseChild(child, SERVING, 'SIGKILL');
-  const [, url = '', port] = running.ready;
+/** `bundle` makes the file to run and gives its path. It is called once, when first needed. */
+export function commandFrom(bundle: () => Promise<string>): Command {
+  let bundling: Promise<string> | undefined;
+  const spawnCommand = async (args: string[], env: Environment): Promise<Child> =>
+    spawn(process.execPath, [await (bundling ??= bundle()), ...args], {
+      env: { PATH: process.env.PATH, ...env },
+    });
+
   return {
-    url,
-    pid: Number(child.pid),
-    env: { ...env, PORT: port },
-    output: running.output,
-    kill: async () => void (await running.end('SIGKILL')),
-    stop: () => running.end('SIGTERM'),
+    async serve(env, args = []) {
+      const child = await spawnCommand(['serve', ...args], { PORT: '0', ...env });
+      const running = await superviseChild(child, SERVING, 'SIGKILL');
+      const [, url = '', port] = running.ready;
+      return {
+        url,
+        pid: Number(child.pid),
+        env: { ...env, PORT: port },
+        output: running.output,
+        kill: async () => void (await running.end('SIGKILL')),
+        stop: () => running.end('SIGTERM'),
+      };
+    },
+    async run(args, env, input = '') {
+      const child = await spawnCommand(args, env);
+      child.stdin.end(input);
+      const [stdout, stderr] = await Promise.all([
+        text(child.stdout),
+        text(child.stderr),
+        once(child, 'close'),
+      ]);
+      return { exitCode: child.exitCode, stdout, stderr };
+    },
   };
 }
 
-/** Runs one `bogosa` command to its end. */
-export async function runCommand(
-  args: string[],
-  env: Environment,
-  input = '',
-): Promise<CommandResult> {
-  const child = await spawnCommand(args, env);
-  child.stdin.end(input);
-  const [stdout, stderr] = await Promise.all([
-    text(child.stdout),
-    text(child.stderr),
-    once(child, 'close'),
-  ]);
-  return { exitCode: child.exitCode, stdout, stderr };
-}
+/** Today's command, from a fresh bundle. */
+export const { serve: startServerProcess, run: runCommand } = commandFrom(async () => {
+  const file = path.join(paths.root, '.cache', 'bogosa.js');
+  await bundleServer(file);
+  return file;
+});

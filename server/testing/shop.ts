@@ -7,7 +7,7 @@ import { type Client, createClient } from '../src/platform/http/client';
 import { createTestClock, type TestClock } from './clock';
 import { createMember, type MemberHost, type TestMember } from './members';
 import { codeSentTo } from './sign-in';
-import { createStorage } from './storage';
+import { createStorage, type Storage } from './storage';
 
 /** A real server on fresh data, in this process, with a clock that the test moves. */
 export interface Shop {
@@ -38,15 +38,18 @@ export interface ShopOptions {
   env?: Record<string, string>;
   /** The PostgreSQL cluster to make its database in. By default, the test run's, if it has one. */
   clusterUrl?: string;
+  /** Data to open in place of fresh data. Closing the shop removes it. */
+  storage?: Storage;
+  clock?: TestClock;
 }
 
 /** True in the test run's `postgres` project. */
 export const isPostgres = Boolean(process.env.TEST_CLUSTER_URL);
 
 export async function openShop(options: ShopOptions = {}): Promise<Shop> {
-  const storage = await createStorage(options.clusterUrl ?? process.env.TEST_CLUSTER_URL);
+  const { clusterUrl = process.env.TEST_CLUSTER_URL, clock = createTestClock() } = options;
+  const storage = options.storage ?? (await createStorage(clusterUrl));
   const env = { PORT: '0', LOG_LEVEL: 'warn', ...storage.env, ...options.env };
-  const clock = createTestClock();
   const start = (PORT = env.PORT): Promise<RunningServer> =>
     startServer(readSettings({ ...env, PORT }), { clock });
   let server = await start();

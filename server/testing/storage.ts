@@ -44,15 +44,15 @@ async function runOnCluster(clusterUrl: string, statement: string): Promise<void
   await client.query(statement).finally(() => client.end());
 }
 
-/** A new database in the PostgreSQL cluster at that address, or with none, an embedded one. */
-export async function createStorage(clusterUrl?: string): Promise<Storage> {
+/** With no tables yet, or as a copy of `original`, which no server may have open. */
+export async function createBareStorage(clusterUrl?: string, original?: Storage): Promise<Storage> {
   const DATA_DIR = await scratchFolder();
-  if (!clusterUrl) {
-    await cp(await embeddedTemplate(), path.join(DATA_DIR, EMBEDDED_FOLDER), { recursive: true });
-    return { env: { DATA_DIR }, remove: () => removeFolder(DATA_DIR) };
-  }
+  if (original) await cp(original.env.DATA_DIR, DATA_DIR, { recursive: true });
+  if (!clusterUrl) return { env: { DATA_DIR }, remove: () => removeFolder(DATA_DIR) };
+
   const name = `shop_${randomUUID().replaceAll('-', '')}`;
-  await runOnCluster(clusterUrl, `create database ${name}`);
+  const template = original?.env.DATABASE_URL?.split('/').at(-1) ?? 'default';
+  await runOnCluster(clusterUrl, `create database ${name} template ${template}`);
   return {
     env: { DATA_DIR, DATABASE_URL: new URL(`/${name}`, clusterUrl).href },
     async remove() {
@@ -60,4 +60,14 @@ export async function createStorage(clusterUrl?: string): Promise<Storage> {
       await removeFolder(DATA_DIR);
     },
   };
+}
+
+/** A new database in the PostgreSQL cluster at that address, or with none, an embedded one. */
+export async function createStorage(clusterUrl?: string): Promise<Storage> {
+  const storage = await createBareStorage(clusterUrl);
+  if (!clusterUrl) {
+    const folder = path.join(storage.env.DATA_DIR, EMBEDDED_FOLDER);
+    await cp(await embeddedTemplate(), folder, { recursive: true });
+  }
+  return storage;
 }
