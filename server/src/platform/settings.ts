@@ -14,6 +14,8 @@ const LOG_LEVELS = ['error', 'warn', 'info', 'http'] as const;
 export interface Settings {
   port: number;
   host: string;
+  /** The origin at which buyers reach the server. Read it through `publicUrlOf`. */
+  publicUrl: string | undefined;
   dataDir: string;
   databaseUrl: string | undefined;
   databasePoolSize: number;
@@ -52,9 +54,16 @@ function wholeNumber(min: number, max: number, fallback: number) {
     .default(fallback);
 }
 
+function isOrigin(address: string | undefined): boolean {
+  return !address || (/^https?:\/\/[^/?#@]+\/?$/i.test(address) && URL.canParse(address));
+}
+
 const environment = yup.object({
   PORT: wholeNumber(0, 65_535, 4000),
   HOST: yup.string().default('127.0.0.1'),
+  PUBLIC_URL: yup
+    .string()
+    .test('origin', 'must be an address with no path, such as https://shop.example', isOrigin),
   DATA_DIR: yup.string().default('data'),
   DATABASE_URL: yup.string().matches(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: wholeNumber(4, 500, 20),
@@ -91,7 +100,7 @@ function readEnvironment(env: NodeJS.ProcessEnv): yup.InferType<typeof environme
   }
 }
 
-function isLoopback(host: string): boolean {
+export function isLoopback(host: string): boolean {
   return host === 'localhost' || host === '::1' || /^127(\.\d+){3}$/.test(host);
 }
 
@@ -106,6 +115,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   return {
     port: given.PORT,
     host: given.HOST,
+    publicUrl: given.PUBLIC_URL && new URL(given.PUBLIC_URL).origin,
     dataDir: path.resolve(given.DATA_DIR),
     databaseUrl: given.DATABASE_URL,
     databasePoolSize: given.DATABASE_POOL_SIZE,
