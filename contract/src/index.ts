@@ -3,6 +3,7 @@ export * from './addresses';
 export * from './api';
 export * from './cart';
 export * from './catalog';
+export * from './changes';
 export * from './chat';
 export * from './checkouts';
 export * from './comments';

@@ -36,6 +36,7 @@ export * from './toast';
 export * from './Touchable';
 export * from './useBottomInset';
 export * from './useDiscardGuard';
+export * from './useFormSave';
 export * from './useHasLasted';
 export * from './useIsArmed';
 export * from './usePullToRefresh';

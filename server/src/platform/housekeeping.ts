@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 
 import { forgetSpentAllowances } from './allowance';
 import type { Context } from './context';
+import { forgetRequestKeys } from './request-keys';
 import type { Sweep } from './sweeps';
 
 export function housekeeping(ctx: Context): Sweep[] {
@@ -11,7 +12,12 @@ export function housekeeping(ctx: Context): Sweep[] {
     everyMs: MINUTE_MS,
     run: () => forgetSpentAllowances(ctx.db, ctx.clock.now()),
   };
-  if (ctx.database.pool) return [allowances];
+  const requestKeys: Sweep = {
+    name: 'request keys',
+    everyMs: MINUTE_MS,
+    run: () => forgetRequestKeys(ctx.db, ctx.clock.now()),
+  };
+  if (ctx.database.pool) return [allowances, requestKeys];
 
   // The embedded database has no autovacuum. This is upkeep, so it keeps the process's own time.
   let vacuumedAt = performance.now();
@@ -24,5 +30,5 @@ export function housekeeping(ctx: Context): Sweep[] {
       await ctx.db.execute(sql`vacuum analyze`);
     },
   };
-  return [allowances, vacuum];
+  return [allowances, requestKeys, vacuum];
 }

@@ -1,4 +1,4 @@
-import { bigint, customType, index, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { bigint, customType, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from './db';
 
@@ -10,6 +10,13 @@ export const allowances = pgTable(
     usedAt: bigint({ mode: 'number' }).array().notNull(),
     expiresAt: moment().notNull(),
   },
+  (table) => [index().on(table.expiresAt)],
+);
+
+/** What each recent Idempotency-Key made. */
+export const requestKeys = pgTable(
+  'request_keys',
+  { digest: text().primaryKey(), createdId: uuid().notNull(), expiresAt: moment().notNull() },
   (table) => [index().on(table.expiresAt)],
 );
 

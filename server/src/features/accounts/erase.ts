@@ -9,6 +9,7 @@ import {
   hiddenItems,
   refreshTokens,
   signInCodes,
+  suspensions,
   userPreferences,
   users,
 } from './tables';
@@ -19,6 +20,7 @@ export async function eraseAccountOf(tx: Tx, memberId: string, now: Date): Promi
   await tx.delete(signInCodes).where(inArray(signInCodes.contact, contact));
   await tx.delete(refreshTokens).where(eq(refreshTokens.userId, memberId));
   await tx.delete(userPreferences).where(eq(userPreferences.userId, memberId));
+  await tx.delete(suspensions).where(eq(suspensions.memberId, memberId));
   await tx.delete(hiddenItems).where(eq(hiddenItems.userId, memberId));
   await tx
     .delete(follows)

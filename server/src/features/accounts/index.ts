@@ -21,6 +21,7 @@ export { updatePreferenceItem } from './preference-items';
 export { learnFrom } from './preferences';
 export { hideFromMember, isFollowing, isHiddenFrom, isShownTo } from './relations';
 export { issueAccessToken, startSession } from './sessions';
+export { isSuspended } from './suspensions';
 export { blocks, hiddenItems, users } from './tables';
 
 export const accounts: Feature = async (ctx) => {

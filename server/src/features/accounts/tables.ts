@@ -47,6 +47,13 @@ export const member = () =>
     .notNull()
     .references(() => users.id);
 
+/** A row for as long as the member is suspended. */
+export const suspensions = pgTable('suspensions', {
+  memberId: member().primaryKey(),
+  reason: text().notNull(),
+  createdAt: moment().notNull(),
+});
+
 /** A contact's latest code. */
 export const signInCodes = pgTable('sign_in_codes', {
   contact: text().primaryKey(),

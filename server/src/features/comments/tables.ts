@@ -18,6 +18,8 @@ export const comments = pgTable(
     parentId: uuid(),
     text: text().notNull(),
     deleted: boolean().notNull().default(false),
+    /** While its author is suspended. It is then in no count. */
+    hidden: boolean().notNull().default(false),
     replyCount: integer().notNull().default(0),
     createdAt: moment().notNull(),
   },

@@ -30,5 +30,7 @@ export const operatorActions = pgTable('operator_actions', {
     .references(() => operators.id),
   action: text().$type<OperatorAction>().notNull(),
   targetId: text(),
+  /** The author of a comment or message that was removed, since nothing else is left of it. */
+  authorId: uuid(),
   at: moment().notNull(),
 });

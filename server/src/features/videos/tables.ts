@@ -30,6 +30,8 @@ export const presets = pgTable('presets', {
   name: text().notNull(),
   nameKo: text().notNull(),
   params: jsonb().$type<PresetParams>().notNull(),
+  /** A retired preset or recipe is no longer offered, but drafts that have it still publish. */
+  active: boolean().notNull().default(true),
 });
 
 export const recipes = pgTable('recipes', {
@@ -38,6 +40,7 @@ export const recipes = pgTable('recipes', {
   nameKo: text().notNull(),
   slots: jsonb().$type<RecipeSlot[]>().notNull(),
   presetId: uuid().references(() => presets.id),
+  active: boolean().notNull().default(true),
 });
 
 export const videos = pgTable(
@@ -131,7 +134,7 @@ export const videoStats = pgTable(
     likes: integer().notNull().default(0),
     comments: integer().notNull().default(0),
     shares: integer().notNull().default(0),
-    /** Likes and comments, less the creator's own. */
+    /** Likes, and each member's first few comments, less the creator's own. */
     reactions: integer().notNull().default(0),
     /** Moves with these counts, and with the video's status, visibility and tags. */
     changedIn: changeMark(),

@@ -1,0 +1,11 @@
+import { expect, test } from 'vitest';
+
+import { trackChanges } from '..';
+
+test('a form sends what was changed in it, and what an earlier try may have saved', () => {
+  const opened = { name: 'Mina', bio: '', slots: [{ label: 'Open', seconds: 5 }] };
+  const changesIn = trackChanges(opened);
+  expect(changesIn({ ...opened, slots: [{ seconds: 5, label: 'Open' }] })).toEqual({});
+  expect(changesIn({ ...opened, name: 'Min' })).toEqual({ name: 'Min' });
+  expect(changesIn({ ...opened, bio: 'Hi' })).toEqual({ name: 'Mina', bio: 'Hi' });
+});
