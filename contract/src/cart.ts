@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { productSummarySchema } from './catalog';
+import { offeringSchema } from './catalog';
 import { endpoint } from './endpoint';
 import { id, integer, shown, text } from './fields';
 import { limits } from './limits';
@@ -21,10 +21,9 @@ export const cartItemSchema = yup.object({
   qty: shown.integer,
   /** The price that the shopper last accepted; `product` has today's. */
   unitPriceKrw: shown.integer,
-  product: productSummarySchema.shape({
+  product: offeringSchema.shape({
     sellerId: shown.id,
     shopName: shown.text,
-    options: shown.list(shown.text),
   }),
 });
 export type CartItem = yup.InferType<typeof cartItemSchema>;

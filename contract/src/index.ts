@@ -18,6 +18,7 @@ export * from './media';
 export * from './moderation';
 export * from './moments';
 export * from './money';
+export * from './offers';
 export * from './operator';
 export * from './orders';
 export * from './payees';

@@ -25,7 +25,7 @@ export const limits = {
     maxPriceKrw: 100_000_000,
     stock: 1_000_000,
     images: 10,
-    options: 30,
+    options: 100,
     option: 40,
   },
   video: {

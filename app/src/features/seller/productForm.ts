@@ -35,7 +35,7 @@ const readWith =
   };
 
 /** The contract's rules, over figures as they are typed. Photos are kept beside the form. */
-export const productFormSchema = newProductSchema.omit(['imageIds']).shape({
+export const productFormSchema = newProductSchema.omit(['imageIds', 'variants']).shape({
   priceKrw: priceField.transform(readWith(parseWon)).typeError(UNREADABLE_PRICE).required(),
   stock: stockField.transform(readWith(parseUnits)).typeError(UNREADABLE_STOCK).required(),
   options: yup.array(yup.object({ name: optionField.defined() })).required(),

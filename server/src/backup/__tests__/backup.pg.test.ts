@@ -99,7 +99,7 @@ it('moves the embedded demo shop into PostgreSQL, where it adds up and trades on
   );
   expect(await readdir(overData.DATA_DIR)).toEqual([]);
 
-  await server.context.database.db.executeSql('update products set stock = stock + 1');
+  await server.context.database.db.executeSql('update skus set stock = stock + 1');
   expect(await runCommand(['audit'], env)).toMatchObject({
     exitCode: 1,
     stdout: expect.stringContaining(product.id),

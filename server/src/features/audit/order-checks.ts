@@ -9,19 +9,34 @@ const STATUS_PLACE = sql`array_position(${`{${ORDER_STATUSES.join()}}`}::text[],
 export const stockChecks: Check[] = [
   {
     name: 'stock',
-    recorded: sql`select id, stock from products where stock <> 0`,
+    recorded: sql`select id, stock from skus where stock <> 0`,
     recomputed: sql`
-      select product_id, sum(units) from stock_moves group by product_id having sum(units) <> 0`,
+      select sku_id, sum(units) from stock_moves group by sku_id having sum(units) <> 0`,
+  },
+  {
+    name: 'units taken by orders',
+    recorded: sql`select id, taken from skus where taken <> 0`,
+    recomputed: sql`
+      select sku_id, -sum(units) from stock_moves
+      where order_id is not null group by sku_id having sum(units) <> 0`,
+  },
+  {
+    name: 'units awaiting payment',
+    recorded: sql`select concat_ws('/', order_id, sku_id), units from stock_holds`,
+    recomputed: sql`
+      select concat_ws('/', order_id, sku_id), sum(qty)
+      from order_lines join orders on orders.id = order_id
+      where status = 'pending_payment' group by order_id, sku_id`,
   },
   {
     name: 'units held by an order',
     recorded: sql`
-      select concat_ws('/', order_id, product_id), -sum(units) from stock_moves
-      where order_id is not null group by order_id, product_id having sum(units) <> 0`,
+      select concat_ws('/', order_id, sku_id), -sum(units) from stock_moves
+      where order_id is not null group by order_id, sku_id having sum(units) <> 0`,
     recomputed: sql`
-      select concat_ws('/', order_id, product_id), sum(qty)
+      select concat_ws('/', order_id, sku_id), sum(qty)
       from order_lines join orders on orders.id = order_id
-      where not ${IS_CANCELLED} group by order_id, product_id`,
+      where not ${IS_CANCELLED} group by order_id, sku_id`,
   },
 ];
 

@@ -1,14 +1,14 @@
 import { type Cart, limits, type WantedLine } from '@bogosa/contract';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, prepared, type Slots, type Tx } from '../../platform/db';
+import { type Db, prepared, preparedSql, type Slots, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberRoom } from '../../platform/realtime';
 import { users } from '../accounts';
-import { products, productSummaryColumns, summarizeProduct } from '../catalog';
+import { offeringColumns, presentOffering, products } from '../catalog';
 import { lockBuyer } from './buyer-lock';
-import { findOffers, pairWithOffers } from './offers';
+import { findOffers, requireLines } from './offers';
 import { cartFull } from './refusals';
 import { cartItems } from './tables';
 
@@ -20,11 +20,10 @@ const findCart = prepared((db, { buyerId }: Slots<{ buyerId: string }>) =>
       option: cartItems.option,
       qty: cartItems.qty,
       unitPriceKrw: cartItems.unitPriceKrw,
-      summary: productSummaryColumns,
+      offering: offeringColumns,
       details: {
         sellerId: products.sellerId,
         shopName: sql<string>`coalesce(${users.shopName}, '')`,
-        options: products.options,
       },
     })
     .from(cartItems)
@@ -37,9 +36,9 @@ const findCart = prepared((db, { buyerId }: Slots<{ buyerId: string }>) =>
 export async function readCart(db: Db, buyerId: string): Promise<Cart> {
   const rows = await findCart(db, { buyerId });
   return {
-    items: rows.map(({ summary, details, ...line }) => ({
+    items: rows.map(({ offering, details, ...line }) => ({
       ...line,
-      product: { ...summarizeProduct(summary), ...details },
+      product: { ...presentOffering(offering), ...details },
     })),
   };
 }
@@ -52,10 +51,11 @@ function announceCart(ctx: Context, tx: Tx, buyerId: string): void {
 export function putCartItem(ctx: Context, buyerId: string, wanted: WantedLine): Promise<Cart> {
   return ctx.transaction(async (tx) => {
     await lockBuyer(tx, buyerId);
-    const lines = pairWithOffers(
-      [wanted],
-      await findOffers(tx, buyerId, [wanted], ctx.clock.now()),
-    );
+    const lines = requireLines([wanted], await findOffers(tx, buyerId, [wanted], ctx.clock.now()), [
+      'soldOut',
+      'short',
+      'repriced',
+    ]);
     await tx
       .insert(cartItems)
       .values(lines.map((line) => ({ ...line, id: newId(), userId: buyerId })))
@@ -78,19 +78,25 @@ export function removeCartItem(ctx: Context, buyerId: string, id: string): Promi
   });
 }
 
+const takeOut = preparedSql<{ buyerId: string; lines: string }>(
+  ({ buyerId, lines }) => sql`
+    merge into cart_items using (
+      select "productId", option, sum(qty) as qty
+      from json_to_recordset(${lines}) as line("productId" uuid, option text, qty int) group by 1, 2
+    ) paid on user_id = ${buyerId} and product_id = paid."productId"
+      and cart_items.option is not distinct from paid.option
+    when matched and cart_items.qty > paid.qty then update set qty = cart_items.qty - paid.qty
+    when matched then delete`,
+);
+
+/** Only the units that were paid for leave: a line may have been raised since its checkout. */
 export async function removePaidLines(
   ctx: Context,
   tx: Tx,
   buyerId: string,
-  lines: { productId: string; option: string | null }[],
+  lines: { productId: string; option: string | null; qty: number }[],
 ): Promise<void> {
-  const matches = lines.map(({ productId, option }) =>
-    and(
-      eq(cartItems.productId, productId),
-      option ? eq(cartItems.option, option) : isNull(cartItems.option),
-    ),
-  );
-  await tx.delete(cartItems).where(and(eq(cartItems.userId, buyerId), or(...matches)));
+  await takeOut(tx, { buyerId, lines: JSON.stringify(lines) });
   announceCart(ctx, tx, buyerId);
 }
 

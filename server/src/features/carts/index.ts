@@ -3,6 +3,6 @@ import { cartRoutes } from './routes';
 
 export { lockBuyer } from './buyer-lock';
 export { eraseCartOf, removePaidLines } from './cart';
-export { findOffers, type OfferedLine, pairWithOffers, requireAvailable } from './offers';
+export { findOffers, type PurchaseLine, requireLines } from './offers';
 
 export const carts: Feature = (ctx) => ({ routes: cartRoutes(ctx) });

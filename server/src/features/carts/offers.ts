@@ -1,4 +1,4 @@
-import { limits, type WantedLine } from '@bogosa/contract';
+import { checkLines, limits, type LineProblem, type WantedLine } from '@bogosa/contract';
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
@@ -6,8 +6,15 @@ import { earlier } from '../../platform/clock';
 import { type Db, prepared, type Slots } from '../../platform/db';
 import { users } from '../accounts';
 import { lastTaps } from '../activity';
-import { productNotFound, products, productSummaryColumns } from '../catalog';
-import { invalidOption, outOfStock, priceChanged, productWithdrawn } from './refusals';
+import {
+  offeringColumns,
+  presentOffering,
+  productNotFound,
+  products,
+  type Sku,
+  skuFor,
+} from '../catalog';
+import { lineRefusal } from './refusals';
 
 const creators = alias(users, 'creators');
 
@@ -15,8 +22,7 @@ const selectOffers = prepared(
   (db, given: Slots<{ buyerId: string; productIds: string[]; tappedSince: Date }>) =>
     db
       .select({
-        ...productSummaryColumns,
-        options: products.options,
+        ...offeringColumns,
         preferenceItemIds: products.preferenceItemIds,
         sellerId: products.sellerId,
         shopName: sql<string>`coalesce(${users.shopName}, '')`,
@@ -43,7 +49,7 @@ const selectOffers = prepared(
 /** A product as it stands for one buyer now, with the video that led them to it. */
 type Offer = Awaited<ReturnType<typeof selectOffers>>[number];
 
-export type OfferedLine = WantedLine & { option: string | null; offer: Offer };
+export type PurchaseLine = WantedLine & { option: string | null; offer: Offer; sku: Sku };
 
 export function findOffers(
   db: Db,
@@ -58,26 +64,19 @@ export function findOffers(
   });
 }
 
-/** Pairs each line with its product, which must be on sale and have the line's option. */
-export function pairWithOffers(lines: WantedLine[], offers: Offer[]): OfferedLine[] {
-  return lines.map((line) => {
+/** Pairs each line with what it buys, and refuses the first with a problem that is not `allowed`. */
+export function requireLines(
+  wanted: WantedLine[],
+  offers: Offer[],
+  allowed: LineProblem[] = [],
+): PurchaseLine[] {
+  const lines = wanted.map((line) => {
     const offer = offers.find(({ id }) => id === line.productId);
     if (!offer) throw productNotFound();
-    if (offer.hiddenBy) throw productWithdrawn(offer);
-    const option = line.option || null;
-    const isChoice = option ? offer.options.includes(option) : offer.options.length === 0;
-    if (!isChoice) throw invalidOption(offer, option);
-    return { ...line, option, offer };
+    return { ...line, option: line.option || null, offer, product: presentOffering(offer) };
   });
-}
-
-/** Refuses the first line whose price has changed or whose stock, shared by options, is short. */
-export function requireAvailable(lines: OfferedLine[]): void {
-  const unitsWanted = new Map<Offer, number>();
-  for (const { offer, qty, unitPriceKrw } of lines) {
-    if (unitPriceKrw !== offer.priceKrw) throw priceChanged(offer);
-    const units = (unitsWanted.get(offer) ?? 0) + qty;
-    if (units > offer.stock) throw outOfStock(offer);
-    unitsWanted.set(offer, units);
-  }
+  return checkLines(lines).map(({ line, offer, problem }) => {
+    if (problem && !allowed.includes(problem)) throw lineRefusal(problem, line, offer);
+    return { ...line, sku: skuFor(line.offer, line.option) };
+  });
 }

@@ -1,49 +1,51 @@
-import { formatWon, limits, type Localized } from '@bogosa/contract';
+import {
+  formatWon,
+  limits,
+  type LineProblem,
+  type Localized,
+  type Offer,
+  type OfferedLine,
+} from '@bogosa/contract';
 
 import { Refusal } from '../../platform/refusal';
 
-interface ProductNow {
-  id: string;
-  title: string;
-  priceKrw: number;
-  stock: number;
-}
-
-/** Tells the app which line to mark, and what the product is like now. */
-function aboutLine(code: string, product: ProductNow, text: Localized): Refusal {
-  const { id: productId, priceKrw, stock } = product;
-  return new Refusal(409, code, text, { productId, priceKrw, stock });
-}
-
-export function priceChanged(product: ProductNow): Refusal {
-  const price = formatWon(product.priceKrw);
-  return aboutLine('price_changed', product, {
-    en: `The price of ${product.title} is now ${price}`,
-    ko: `${product.title} 가격이 바뀌었어요. 지금은 ${price}이에요`,
-  });
-}
-
-export function outOfStock(product: ProductNow): Refusal {
-  const { title, stock } = product;
-  const text =
-    stock === 0
-      ? { en: `${title} is sold out`, ko: `${title} 상품은 품절됐어요` }
-      : { en: `Only ${stock} left of ${title}`, ko: `${title} 상품은 ${stock}개만 남았어요` };
-  return aboutLine('out_of_stock', product, text);
-}
-
-export function productWithdrawn(product: ProductNow): Refusal {
-  return aboutLine('product_withdrawn', product, {
-    en: `${product.title} is no longer on sale`,
-    ko: `${product.title} 상품은 더 이상 판매하지 않아요`,
-  });
-}
-
-export function invalidOption({ id, title }: ProductNow, chosen: string | null): Refusal {
-  const text = chosen
-    ? { en: `${title} has no option "${chosen}"`, ko: `${title} 상품에 "${chosen}" 옵션이 없어요` }
+function invalidOption({ product: { id, title }, option }: OfferedLine): Refusal {
+  const text = option
+    ? { en: `${title} has no option "${option}"`, ko: `${title} 상품에 "${option}" 옵션이 없어요` }
     : { en: `Choose an option for ${title}`, ko: `${title} 상품의 옵션을 선택해 주세요` };
   return new Refusal(400, 'invalid_option', text, { productId: id, field: 'option' });
+}
+
+/** Tells the app which line to mark, and what its price and stock are now. */
+export function lineRefusal(problem: LineProblem, line: OfferedLine, offer?: Offer): Refusal {
+  const { product, option } = line;
+  const { priceKrw, stock } = offer ?? product;
+  const name = product.variants.length > 0 ? `${product.title} (${option})` : product.title;
+  const conflict = (code: string, text: Localized): Refusal =>
+    new Refusal(409, code, text, { productId: product.id, option, priceKrw, stock });
+
+  switch (problem) {
+    case 'optionGone':
+      return invalidOption(line);
+    case 'withdrawn':
+      return conflict('product_withdrawn', {
+        en: `${product.title} is no longer on sale`,
+        ko: `${product.title} 상품은 더 이상 판매하지 않아요`,
+      });
+    case 'repriced':
+      return conflict('price_changed', {
+        en: `The price of ${name} is now ${formatWon(priceKrw)}`,
+        ko: `${name} 가격이 바뀌었어요. 지금은 ${formatWon(priceKrw)}이에요`,
+      });
+    case 'soldOut':
+    case 'short':
+      return conflict(
+        'out_of_stock',
+        stock === 0
+          ? { en: `${name} is sold out`, ko: `${name} 상품은 품절됐어요` }
+          : { en: `Only ${stock} left of ${name}`, ko: `${name} 상품은 ${stock}개만 남았어요` },
+      );
+  }
 }
 
 export function cartFull(): Refusal {

@@ -1,16 +1,27 @@
 import type { Feature } from '../../platform/feature';
 import { catalogRoutes } from './routes';
 
+export { listProducts, productNotFound } from './reading';
+export { eraseProductsOf, hideProductAsOperator, isProductPhoto } from './selling';
 export {
-  listProducts,
-  productNotFound,
+  ProductChanged,
+  releaseStock,
+  type Reservation,
+  reserveStock,
+  restockUnits,
+  sellHeldStock,
+  writeOffUnits,
+} from './stock';
+export {
+  offeringColumns,
+  presentOffering,
   productSummaryColumns,
   productSummaryJson,
   type ProductSummaryRow,
+  type Sku,
+  skuFor,
   summarizeProduct,
-} from './reading';
-export { eraseProductsOf, hideProductAsOperator, isProductPhoto } from './selling';
-export { ProductChanged, releaseStock, reserveStock } from './stock';
-export { products, stockMoves } from './tables';
+} from './summaries';
+export { products, skus, stockMoves } from './tables';
 
 export const catalog: Feature = (ctx) => ({ routes: catalogRoutes(ctx) });

@@ -1,5 +1,5 @@
-import type { Page, Product, ProductStatus, ProductSummary } from '@bogosa/contract';
-import { and, desc, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import type { Page, Product } from '@bogosa/contract';
+import { and, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
 
 import {
   type Db,
@@ -14,56 +14,29 @@ import {
 import { notFound, type Refusal } from '../../platform/refusal';
 import { users, userSummaryColumns } from '../accounts';
 import { imageUrl } from '../media';
+import { offeringColumns, presentOffering } from './summaries';
 import { products } from './tables';
-
-/** The columns that `summarizeProduct` needs, for other features' joins. */
-export const productSummaryColumns = {
-  id: products.id,
-  title: products.title,
-  priceKrw: products.priceKrw,
-  stock: products.stock,
-  imageIds: products.imageIds,
-  hiddenBy: products.hiddenBy,
-};
-export type ProductSummaryRow = Pick<
-  typeof products.$inferSelect,
-  keyof typeof productSummaryColumns
->;
-
-/** The same columns as one JSON object, for subqueries that gather several products. */
-export const productSummaryJson: SQL<ProductSummaryRow> = sql`json_build_object(${sql.join(
-  Object.entries(productSummaryColumns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`),
-  sql`, `,
-)})`;
-
-function statusOf({ hiddenBy, stock }: ProductSummaryRow): ProductStatus {
-  if (hiddenBy) return 'hidden';
-  return stock > 0 ? 'active' : 'soldout';
-}
-
-export function summarizeProduct(row: ProductSummaryRow): ProductSummary {
-  const { id, title, priceKrw, stock, imageIds } = row;
-  const cover = imageIds[0];
-  return {
-    id,
-    title,
-    priceKrw,
-    stock,
-    status: statusOf(row),
-    imageUrl: cover ? imageUrl(cover) : null,
-  };
-}
 
 export function productNotFound(): Refusal {
   return notFound({ en: 'This product is no longer on sale', ko: '판매하지 않는 상품이에요' });
 }
 
+const holds = sql<NonNullable<Product['held']>>`to_json(array(
+  select json_build_object('option', option, 'units', sum(units))
+  from skus join stock_holds on sku_id = skus.id
+  where product_id = products.id and not is_retired group by skus.id))`;
+
+const soldCount = sql<number>`(
+  select sum(taken - (select coalesce(sum(units), 0) from stock_holds where sku_id = skus.id))::int
+  from skus where product_id = products.id)`;
+
 const selectProducts = (db: Db) =>
   db
     .select({
-      ...productSummaryColumns,
+      ...offeringColumns,
       description: products.description,
-      options: products.options,
+      soldCount,
+      held: holds,
       preferenceItemIds: products.preferenceItemIds,
       createdAt: products.createdAt,
       seller: { ...userSummaryColumns, shopName: sql<string>`coalesce(${users.shopName}, '')` },
@@ -71,17 +44,20 @@ const selectProducts = (db: Db) =>
     .from(products)
     .innerJoin(users, eq(users.id, products.sellerId));
 
-function presentProduct(row: Awaited<ReturnType<typeof selectProducts>>[number]): Product {
-  const { description, imageIds, options, preferenceItemIds, seller } = row;
+type ProductRow = Awaited<ReturnType<typeof selectProducts>>[number];
+
+function presentProduct(row: ProductRow, viewerId: string): Product {
+  const { description, imageIds, preferenceItemIds, seller } = row;
   return {
-    ...summarizeProduct(row),
+    ...presentOffering(row),
     sellerId: seller.id,
     seller,
     description,
     images: imageIds.map(imageUrl),
     imageIds,
-    options,
     preferenceItemIds,
+    soldCount: row.soldCount,
+    held: seller.id === viewerId ? row.held : undefined,
     createdAt: row.createdAt.toISOString(),
   };
 }
@@ -96,7 +72,7 @@ const findProduct = prepared((db, { id, viewerId }: Slots<{ id: string; viewerId
 export async function readProduct(db: Db, viewerId: string, id: string): Promise<Product> {
   const [row] = await findProduct(db, { id, viewerId });
   if (!row) throw productNotFound();
-  return presentProduct(row);
+  return presentProduct(row, viewerId);
 }
 
 export function listProducts(
@@ -117,6 +93,6 @@ export function listProducts(
       )
       .orderBy(desc(products.id))
       .limit(PAGE_LIMIT);
-    return pageOf(rows.map(presentProduct));
+    return pageOf(rows.map((row) => presentProduct(row, viewerId)));
   });
 }

@@ -1,14 +1,15 @@
 import type { NewProduct, Product, ProductEdit } from '@bogosa/contract';
-import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { type Db, onlyRow, searchKey, THIS_TRANSACTION, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
 import { newId } from '../../platform/ids';
-import { Refusal } from '../../platform/refusal';
 import { claimMedia, letGoOfPhotos, type Photo } from '../media';
 import { productNotFound, readProduct } from './reading';
-import { products, stockMoves } from './tables';
+import { optionsOf, planSkus, UNLISTED } from './sku-plan';
+import { reviseSkus, saveSkus } from './skus';
+import { products } from './tables';
 
 const WITHDRAWN = { hiddenBy: 'seller' as const, imageIds: [], changedIn: THIS_TRANSACTION };
 
@@ -30,7 +31,7 @@ export function createProduct(
           ...given,
           id: freshId,
           sellerId,
-          options: [...new Set(given.options)],
+          options: optionsOf(given) ?? [],
           searchText: searchKey(given.title),
           requestHash,
           createdAt: now,
@@ -43,20 +44,10 @@ export function createProduct(
     );
     if (id === freshId) {
       await claimMedia(tx, { ownerId: sellerId, ids: given.imageIds, kind: 'image', now });
-      await tx
-        .insert(stockMoves)
-        .values({ id: newId(), productId: id, units: given.stock, reason: 'listed', at: now });
+      await saveSkus(tx, id, planSkus(UNLISTED, given), now);
     }
     return readProduct(tx, sellerId, id);
   });
-}
-
-function stockChanged(stock: number): Refusal {
-  const text = {
-    en: `The stock is now ${stock}, because of an order. Check it and save again`,
-    ko: `주문이 있어 재고가 ${stock}개로 바뀌었어요. 확인하고 다시 저장해 주세요`,
-  };
-  return new Refusal(409, 'stock_changed', text, { stock, field: 'stock' });
 }
 
 const isOwned = (id: string, sellerId: string) =>
@@ -72,18 +63,14 @@ export function editProduct(
   ctx: Context,
   sellerId: string,
   id: string,
-  { stockSeen, ...edit }: ProductEdit,
+  edit: ProductEdit,
 ): Promise<Product> {
   const now = ctx.clock.now();
   return ctx.transaction(async (tx) => {
     const before = await lockProduct(tx, and(isOwned(id, sellerId), isNull(products.hiddenBy)));
-    if (edit.stock !== undefined && stockSeen !== before.stock) throw stockChanged(before.stock);
-    const units = (edit.stock ?? before.stock) - before.stock;
-    if (units !== 0) {
-      await tx
-        .insert(stockMoves)
-        .values({ id: newId(), productId: id, units, reason: 'edited', at: now });
-    }
+    const skus = await reviseSkus(tx, [id]);
+    const standing = { ...(await readProduct(tx, sellerId, id)), skus };
+    await saveSkus(tx, id, planSkus(standing, edit), now);
     const { imageIds = before.imageIds } = edit;
     const removedIds = before.imageIds.filter((imageId) => !imageIds.includes(imageId));
     await letGoOfPhotos(tx, removedIds);
@@ -92,7 +79,7 @@ export function editProduct(
       .update(products)
       .set({
         ...edit,
-        options: edit.options && [...new Set(edit.options)],
+        options: optionsOf(edit),
         searchText: searchKey(edit.title ?? before.title),
         changedIn: edit.preferenceItemIds && THIS_TRANSACTION,
       })
@@ -105,6 +92,7 @@ export function editProduct(
 export function withdrawProduct(ctx: Context, sellerId: string, id: string): Promise<void> {
   return ctx.transaction(async (tx) => {
     const { imageIds } = await lockProduct(tx, isOwned(id, sellerId));
+    await reviseSkus(tx, [id]);
     await letGoOfPhotos(tx, imageIds);
     await tx.update(products).set(WITHDRAWN).where(eq(products.id, id));
   });
@@ -118,6 +106,7 @@ export async function hideProductAsOperator(db: Db, id: string): Promise<void> {
     .where(eq(products.id, id))
     .returning({ id: products.id });
   if (hidden.length === 0) throw productNotFound();
+  await reviseSkus(db, [id]);
 }
 
 export function isProductPhoto({ id, ownerId }: Photo): SQL {
@@ -127,15 +116,13 @@ export function isProductPhoto({ id, ownerId }: Photo): SQL {
 }
 
 export async function eraseProductsOf(tx: Tx, sellerId: string): Promise<void> {
-  // Locked in the order in which a checkout locks them.
-  const owned = tx
-    .select({ id: products.id })
-    .from(products)
-    .where(eq(products.sellerId, sellerId))
-    .orderBy(products.id)
-    .for('no key update');
-  await tx
+  const erased = await tx
     .update(products)
     .set({ ...WITHDRAWN, description: '' })
-    .where(inArray(products.id, owned));
+    .where(eq(products.sellerId, sellerId))
+    .returning({ id: products.id });
+  await reviseSkus(
+    tx,
+    erased.map(({ id }) => id),
+  );
 }

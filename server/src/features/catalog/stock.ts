@@ -1,58 +1,101 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
-import { preparedSql, type Tx } from '../../platform/db';
+import { preparedSql, together, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
+import { Refusal } from '../../platform/refusal';
 
-/** Units of a product, held for an order at the price and with the cover that the order shows. */
-interface Holding {
+/** Some or all of the units of an order's line. */
+interface Units {
   orderId: string;
-  productId: string;
+  skuId: string;
   qty: number;
-  unitPriceKrw: number;
-  imageId: string | null;
 }
 
-type Move = Holding & { id: string; at: Date };
+/** Units wanted, with the revision of the SKU at which they were found fit to buy. */
+export type Reservation = Units & { revision: number };
 
-const takeUnits = preparedSql<Move, { id: string }>(
-  ({ id, orderId, productId, qty, unitPriceKrw, imageId, at }) => sql`
-    with taken as (
-      update products set stock = stock - ${qty}
-      where id = ${productId} and stock >= ${qty} and price_krw = ${unitPriceKrw}
-        and hidden_by is null and image_ids[1] is not distinct from ${imageId}::uuid
+/** Everyone locks SKUs in id order, so no two carts can wait for each other. */
+function inLockOrder<Each extends Units>(all: Each[]): Each[] {
+  return all.toSorted((one, other) => (one.skuId < other.skuId ? -1 : 1));
+}
+
+const takeUnits = preparedSql<Reservation & { id: string; at: Date }, { id: string }>(
+  ({ id, orderId, skuId, qty, revision, at }) => sql`
+    with sku as (
+      update skus set stock = stock - ${qty}, taken = taken + ${qty}
+      where id = ${skuId} and revision = ${revision} and stock >= ${qty}
       returning id
+    ), held as (
+      insert into stock_holds (order_id, sku_id, units) select ${orderId}, sku.id, ${qty} from sku
+      on conflict (order_id, sku_id) do update set units = stock_holds.units + excluded.units
     )
-    insert into stock_moves (id, product_id, units, reason, order_id, at)
-    select ${id}, taken.id, -${qty}::integer, 'reserved', ${orderId}, ${at} from taken
+    insert into stock_moves (id, sku_id, units, reason, order_id, at)
+    select ${id}, sku.id, -${qty}::integer, 'reserved', ${orderId}, ${at} from sku
     returning id`,
 );
 
-const returnUnits = preparedSql<Move>(
-  ({ id, orderId, productId, qty, at }) => sql`
-    with returned as (update products set stock = stock + ${qty} where id = ${productId})
-    insert into stock_moves (id, product_id, units, reason, order_id, at)
-    values (${id}, ${productId}, ${qty}, 'released', ${orderId}, ${at})`,
-);
-
-/** Everyone locks products in id order, so no two carts can wait for each other. */
-function movesInLockOrder(holdings: Holding[], at: Date): Move[] {
-  return holdings
-    .toSorted((one, other) => (one.productId < other.productId ? -1 : 1))
-    .map((holding) => ({ ...holding, id: newId(), at }));
-}
-
-/**
- * A product is short, withdrawn or priced otherwise, or has lost the cover, which may be deleted
- * by now. Thrown, it rolls back what was reserved.
- */
-export class ProductChanged extends Error {}
-
-export async function reserveStock(tx: Tx, holdings: Holding[], at: Date): Promise<void> {
-  for (const move of movesInLockOrder(holdings, at)) {
-    if ((await takeUnits(tx, move)).length === 0) throw new ProductChanged();
+/** A product was edited, or ran short, after it was read. Thrown, it rolls back what was reserved. */
+export class ProductChanged extends Refusal {
+  constructor() {
+    super(409, 'product_changed', {
+      en: 'This product is changing just now. Try again',
+      ko: '상품 정보가 바뀌고 있어요. 다시 시도해 주세요',
+    });
   }
 }
 
-export async function releaseStock(tx: Tx, holdings: Holding[], at: Date): Promise<void> {
-  for (const move of movesInLockOrder(holdings, at)) await returnUnits(tx, move);
+export async function reserveStock(tx: Tx, reservations: Reservation[], at: Date): Promise<void> {
+  const taken = await together(
+    ...inLockOrder(reservations).map((each) => takeUnits(tx, { ...each, id: newId(), at })),
+  );
+  if (taken.some((moves) => moves.length === 0)) throw new ProductChanged();
 }
+
+const endHolds = preparedSql<{ orderId: string }>(
+  ({ orderId }) => sql`delete from stock_holds where order_id = ${orderId}`,
+);
+
+/** The orders are paid for, so what they held counts as sold. */
+export async function sellHeldStock(tx: Tx, orders: { id: string }[]): Promise<void> {
+  await together(...orders.map(({ id }) => endHolds(tx, { orderId: id })));
+}
+
+type GiveBack = (tx: Tx, units: Units[], at: Date) => Promise<void>;
+
+/** Takes units from their orders. They go on sale if the SKU meets `resells`, or are written off. */
+function giveBackIf(resells: SQL): GiveBack {
+  const giveBack = preparedSql<Units & { id: string; writeOffId: string; at: Date }>(
+    ({ id, writeOffId, orderId, skuId, qty, at }) => sql`
+      with sku as (
+        update skus set taken = taken - ${qty},
+          stock = stock + case when ${resells} then ${qty}::integer else 0 end,
+          is_marked_sold_out = is_marked_sold_out and not (${resells})
+        where id = ${skuId}
+        returning ${resells} as resells
+      ), unheld as (
+        delete from stock_holds where order_id = ${orderId} and sku_id = ${skuId}
+      )
+      insert into stock_moves (id, sku_id, units, reason, order_id, at)
+      select ${id}::uuid, ${skuId}::uuid, ${qty}::integer, 'released', ${orderId}::uuid,
+        ${at}::timestamptz
+      union all
+      select ${writeOffId}, ${skuId}, -${qty}::integer, 'written_off', null, ${at}
+      from sku where not resells`,
+  );
+  return async (tx, units, at) => {
+    await together(
+      ...inLockOrder(units).map((each) =>
+        giveBack(tx, { ...each, id: newId(), writeOffId: newId(), at }),
+      ),
+    );
+  };
+}
+
+/** For orders that ended unpaid or were cancelled. What the seller marked sold out stays so. */
+export const releaseStock: GiveBack = giveBackIf(sql`not (is_retired or is_marked_sold_out)`);
+
+/** For returned units that the seller says can be sold again. */
+export const restockUnits: GiveBack = giveBackIf(sql`not is_retired`);
+
+/** For cancelled or refunded units that do not go back on sale. */
+export const writeOffUnits: GiveBack = giveBackIf(sql`false`);

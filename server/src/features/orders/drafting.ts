@@ -4,13 +4,14 @@ import { sql } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import { preparedSql, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
-import type { OfferedLine } from '../carts';
+import type { PurchaseLine } from '../carts';
+import type { Reservation } from '../catalog';
 import type { LineRecord, OrderRecord } from './order-records';
 
 interface Purchase {
   buyerId: string;
   address: Address;
-  lines: OfferedLine[];
+  lines: PurchaseLine[];
   now: Date;
 }
 
@@ -23,11 +24,12 @@ interface Draft {
   expiresAt: Date;
   orders: OrderRecord[];
   lines: LineRecord[];
+  reservations: Reservation[];
 }
 
 /** Freezes the product and the attribution: later edits and later taps change neither. */
 function draftLine(
-  { offer, option, qty }: OfferedLine,
+  { offer, sku, option, qty }: PurchaseLine,
   orderId: string,
   buyerId: string,
 ): LineRecord {
@@ -35,11 +37,12 @@ function draftLine(
     id: newId(),
     orderId,
     productId: offer.id,
+    skuId: sku.id,
     title: offer.title,
     imageId: offer.imageIds[0] ?? null,
     option,
     qty,
-    unitPriceKrw: offer.priceKrw,
+    unitPriceKrw: sku.priceKrw,
     preferenceItemIds: offer.preferenceItemIds,
     attributedVideoId: offer.tappedVideoId,
     creatorId: offer.tappedCreatorId === buyerId ? null : offer.tappedCreatorId,
@@ -59,9 +62,14 @@ export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft
   };
   const shopNames = new Map(lines.map(({ offer }) => [offer.sellerId, offer.shopName]));
 
+  const reservations: Reservation[] = [];
+
   const orders = [...shopNames].map(([sellerId, shopName]): OrderRecord => {
     const id = newId();
     const sellersLines = lines.filter(({ offer }) => offer.sellerId === sellerId);
+    for (const { sku, qty } of sellersLines) {
+      reservations.push({ orderId: id, skuId: sku.id, revision: sku.revision, qty });
+    }
     return {
       id,
       checkoutId,
@@ -84,6 +92,7 @@ export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft
     totalKrw: totalKrw(lines),
     orders,
     lines: orders.flatMap((order) => order.lines),
+    reservations,
     ...shared,
   };
 }
@@ -110,11 +119,11 @@ const insertCheckout = preparedSql<Omit<NewCheckout, keyof AsJson> & AsJson>(
     ), history as (
       insert into order_history (order_id, status, at, move) select *, 'place' from placed
     )
-    insert into order_lines (id, order_id, product_id, title, image_id, option, qty,
+    insert into order_lines (id, order_id, product_id, sku_id, title, image_id, option, qty,
       unit_price_krw, preference_item_ids, attributed_video_id, creator_id, tap_second, via_link)
     select * from json_to_recordset(${draft.lines})
-      as draft(id uuid, "orderId" uuid, "productId" uuid, title text, "imageId" uuid, option text,
-        qty smallint, "unitPriceKrw" integer, "preferenceItemIds" smallint[],
+      as draft(id uuid, "orderId" uuid, "productId" uuid, "skuId" uuid, title text, "imageId" uuid,
+        option text, qty smallint, "unitPriceKrw" integer, "preferenceItemIds" smallint[],
         "attributedVideoId" uuid, "creatorId" uuid, "tapSecond" smallint, "viaLink" boolean)`,
 );
 

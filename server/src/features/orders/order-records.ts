@@ -15,8 +15,8 @@ export interface Step {
 
 const linesOfOrder = sql<LineRecord[]>`(
   select json_agg(json_build_object(
-    'id', id, 'orderId', order_id, 'productId', product_id, 'title', title, 'imageId', image_id,
-    'option', option, 'qty', qty, 'unitPriceKrw', unit_price_krw,
+    'id', id, 'orderId', order_id, 'productId', product_id, 'skuId', sku_id, 'title', title,
+    'imageId', image_id, 'option', option, 'qty', qty, 'unitPriceKrw', unit_price_krw,
     'preferenceItemIds', preference_item_ids,
     'attributedVideoId', attributed_video_id, 'creatorId', creator_id,
     'tapSecond', tap_second, 'viaLink', via_link

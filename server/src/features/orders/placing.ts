@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
-import { findOffers, lockBuyer, pairWithOffers, requireAvailable } from '../carts';
+import { findOffers, lockBuyer, requireLines } from '../carts';
 import { ProductChanged, reserveStock } from '../catalog';
 import { draftCheckout, saveCheckout } from './drafting';
 import { presentCheckout } from './presenting';
@@ -58,25 +58,27 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
   }
   if (pending >= limits.checkout.pending) throw tooManyPending();
 
-  const lines = pairWithOffers(items, offers);
-  requireAvailable(lines);
+  const lines = requireLines(items, offers);
   const draft = draftCheckout({ buyerId, address, lines, now });
   await together(
     saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart }),
     // Last, because other buyers of these products wait from here until the commit.
-    reserveStock(tx, draft.lines, now),
+    reserveStock(tx, draft.reservations, now),
   );
   announceOrders(ctx, tx, draft.orders, 'place');
   return presentCheckout(draft.orders, buyerId);
 }
 
+const TRIES = 5;
+
 /** Opens a checkout with one order for each seller, holding all of its stock or none. */
 export async function placeOrder(ctx: Context, request: OrderRequest): Promise<Checkout> {
-  try {
-    return await ctx.transaction((tx) => openCheckout(ctx, tx, request));
-  } catch (error) {
-    // Someone got to a product after it was read. A fresh look says what is wrong, if anything is.
-    if (error instanceof ProductChanged) return placeOrder(ctx, request);
-    throw error;
+  for (let tries = 1; ; tries++) {
+    try {
+      return await ctx.transaction((tx) => openCheckout(ctx, tx, request));
+    } catch (error) {
+      // Someone got to a product after it was read. A fresh look says what is wrong, if anything is.
+      if (!(error instanceof ProductChanged) || tries === TRIES) throw error;
+    }
   }
 }

@@ -92,7 +92,7 @@ export const order = () => uuid().references(() => orders.id);
 
 /**
  * A copy of the product as it was bought, which nothing changes afterwards. It names the product
- * with no foreign key, whose check would lock a best-seller's row.
+ * and its SKU with no foreign key, whose check would lock a best-seller's row.
  */
 export const orderLines = pgTable(
   'order_lines',
@@ -100,6 +100,7 @@ export const orderLines = pgTable(
     id: uuid().primaryKey(),
     orderId: order().notNull(),
     productId: uuid().notNull(),
+    skuId: uuid().notNull(),
     title: text().notNull(),
     imageId: uuid(),
     option: text(),

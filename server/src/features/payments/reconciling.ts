@@ -1,6 +1,7 @@
 import { together, type Tx } from '../../platform/db';
 import { learnFrom } from '../accounts';
 import { removePaidLines } from '../carts';
+import { sellHeldStock } from '../catalog';
 import { recordEarnings } from '../earnings';
 import {
   type CheckoutState,
@@ -30,6 +31,7 @@ async function markPaid(
       : [],
   );
   await together(
+    sellHeldStock(tx, orders),
     learnFrom(tx, checkout.buyerId, itemIds, ctx.clock.now()),
     // Last, because a popular creator's totals are a row that many purchases wait for.
     recordEarnings(ctx, tx, attributed),

@@ -1,4 +1,4 @@
-import { limits, TOO_MANY_TAGS, type ProductSummary } from '@bogosa/contract';
+import { limits, productSummarySchema, TOO_MANY_TAGS, type ProductSummary } from '@bogosa/contract';
 import { useState } from 'react';
 import { useLocalize } from '@/context';
 import { haptics } from '@/services/haptics';
@@ -16,15 +16,8 @@ interface Tagging {
 }
 
 /** A search gives whole products; a draft need keep only this much of each. */
-function summarize({
-  id,
-  title,
-  priceKrw,
-  stock,
-  status,
-  imageUrl,
-}: ProductSummary): ProductSummary {
-  return { id, title, priceKrw, stock, status, imageUrl };
+function summarize(product: ProductSummary): ProductSummary {
+  return productSummarySchema.cast(product, { stripUnknown: true });
 }
 
 export function useTagging({ value, onChange }: TagsProps): Tagging {

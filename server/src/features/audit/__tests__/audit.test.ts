@@ -67,7 +67,9 @@ test('a shop that has sold, delivered, refunded and paid out has no differences'
 });
 
 test.each([
-  ['stock', 'update products set stock = stock + 1'],
+  ['stock', 'update skus set stock = stock + 1'],
+  ['units taken by orders', 'update skus set taken = taken + 1'],
+  ['units awaiting payment', 'insert into stock_holds select order_id, id, qty from order_lines'],
   ['units held by an order', `delete from stock_moves where reason = 'released'`],
   ['order total', `update orders set total_krw = 1 where id = '${paid.id}'`],
   ['checkout total', 'update checkouts set total_krw = total_krw - 1'],

@@ -6,7 +6,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { listProduct, openShop, publishVideo } from '../../../../testing';
 import { newId } from '../../../platform/ids';
 import { runAudit } from '../../audit';
-import { products } from '../tables';
+import { products, skus } from '../tables';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -117,18 +117,20 @@ describe('search', async () => {
     const { id: sellerId } = await shop.seller();
     const rows = Array.from({ length: 1500 }, (_, place) => {
       const title = `${place % 20 ? '접시' : '텀블러'} ${place % 60 ? '' : '한정판'}`;
-      const empty = { description: '', imageIds: [], options: [], preferenceItemIds: [], stock: 0 };
+      const empty = { description: '', imageIds: [], options: [], preferenceItemIds: [] };
       return {
         ...empty,
         id: newId(),
         sellerId,
         title,
         searchText: title,
-        priceKrw: 1,
         createdAt: new Date(),
       };
     });
     await shop.context.db.insert(products).values(rows);
+    await shop.context.db
+      .insert(skus)
+      .values(rows.map(({ id }) => ({ id, productId: id, priceKrw: 1, stock: 0 })));
 
     for (const q of ['텀블러', '한정판']) {
       const found = [];

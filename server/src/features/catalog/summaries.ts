@@ -1,0 +1,83 @@
+import { type Offering, type ProductStatus, type ProductSummary, tidyText } from '@bogosa/contract';
+import { type SQL, sql } from 'drizzle-orm';
+
+import { onlyRow } from '../../platform/db';
+import { imageUrl } from '../media';
+import { products, type skus } from './tables';
+
+type ProductRow = typeof products.$inferSelect;
+type Figures = Pick<ProductSummary, 'priceKrw' | 'hasPriceRange' | 'stock'>;
+export type Sku = Pick<
+  typeof skus.$inferSelect,
+  'id' | 'option' | 'priceKrw' | 'stock' | 'revision'
+>;
+
+const OF_PRODUCT = sql`from skus where skus.product_id = products.id and not skus.is_retired`;
+
+/** The price of a sold-out option counts only once all are sold out. */
+const priceOnSale = (pick: SQL): SQL =>
+  sql`coalesce(${pick}(skus.price_krw) filter (where skus.stock > 0), ${pick}(skus.price_krw))`;
+
+const figures = sql<Figures>`(
+  select json_build_object('stock', sum(skus.stock), 'priceKrw', ${priceOnSale(sql`min`)},
+    'hasPriceRange', ${priceOnSale(sql`min`)} < ${priceOnSale(sql`max`)})
+  ${OF_PRODUCT})`;
+
+/** The columns that `summarizeProduct` needs, for other features' joins. */
+export const productSummaryColumns = {
+  id: products.id,
+  title: products.title,
+  imageIds: products.imageIds,
+  hiddenBy: products.hiddenBy,
+  figures,
+};
+export type ProductSummaryRow = Pick<ProductRow, 'id' | 'title' | 'imageIds' | 'hiddenBy'> & {
+  figures: Figures;
+};
+
+/** The same columns as one JSON object, for subqueries that gather several products. */
+export const productSummaryJson: SQL<ProductSummaryRow> = sql`json_build_object(${sql.join(
+  Object.entries(productSummaryColumns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`),
+  sql`, `,
+)})`;
+
+function statusOf({ hiddenBy, figures: { stock } }: ProductSummaryRow): ProductStatus {
+  if (hiddenBy) return 'hidden';
+  return stock > 0 ? 'active' : 'soldout';
+}
+
+export function summarizeProduct(row: ProductSummaryRow): ProductSummary {
+  const cover = row.imageIds[0];
+  return {
+    id: row.id,
+    title: row.title,
+    ...row.figures,
+    status: statusOf(row),
+    imageUrl: cover ? imageUrl(cover) : null,
+  };
+}
+
+/** The columns that `presentOffering` needs. */
+export const offeringColumns = {
+  ...productSummaryColumns,
+  options: products.options,
+  skus: sql<Sku[]>`to_json(array(
+    select json_build_object('id', skus.id, 'option', skus.option, 'priceKrw', skus.price_krw,
+      'stock', skus.stock, 'revision', skus.revision)
+    ${OF_PRODUCT} order by array_position(products.options, skus.option)))`,
+};
+type OfferingRow = ProductSummaryRow & { options: string[]; skus: Sku[] };
+
+export function presentOffering(row: OfferingRow): Offering {
+  const variants = row.skus.flatMap(({ option, priceKrw, stock }) =>
+    option === null ? [] : { option, priceKrw, stock },
+  );
+  // A line's option arrives tidied, and one stored long ago may still hold invisible marks.
+  const options = row.options.map((option) => tidyText(option)).filter(Boolean);
+  return { ...summarizeProduct(row), options, variants };
+}
+
+/** The SKU behind an option that the product offers. */
+export function skuFor(row: OfferingRow, option: string | null): Sku {
+  return onlyRow(row.skus.filter((sku) => sku.option === null || sku.option === option));
+}
