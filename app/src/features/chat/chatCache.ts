@@ -1,6 +1,7 @@
 import { api, type Conversation, type Message, type RemovedMessage } from '@bogosa/contract';
 import type { QueryKey } from '@tanstack/react-query';
-import { invalidate, keyOf, queryClient, rewriteCached, updateCachedLists } from '@/services/api';
+import { invalidate, keyOf, queryClient, updateCachedLists } from '@/services/api';
+import { latest } from '@/services/latest';
 import { withArrival, withRemoval, type Thread } from './thread';
 
 export function threadKey(id: string): QueryKey {
@@ -33,13 +34,12 @@ export function dropMessage({ id, conversationId, kind }: RemovedMessage): void 
   void refreshInbox();
 }
 
-/** Puts a premiere's badge on every cached card of its video, or takes it off. */
+/** Puts a premiere's badge on every card of its video, or takes it off. */
 export function showPremiereOnCards({ id, videoId, endsAt, closure }: Conversation): void {
+  if (!videoId || !endsAt) return;
   const premiere = closure ? null : { conversationId: id, endsAt };
-  rewriteCached((record) => {
-    if (record.id !== videoId || !('premiere' in record)) return record;
-    const shown = record.premiere as { conversationId: string } | null;
+  latest.videos.change(videoId, (video) =>
     // That an old chat has ended says nothing of a newer one on the same video.
-    return premiere || shown?.conversationId === id ? { ...record, premiere } : record;
-  });
+    premiere || video.premiere?.conversationId === id ? { ...video, premiere } : video,
+  );
 }

@@ -1,14 +1,14 @@
 import { api, type Comment, type Reply } from '@bogosa/contract';
-import { rewriteCached, updateCachedLists } from '@/services/api';
+import { updateCachedLists } from '@/services/api';
+import { latest } from '@/services/latest';
 
 // Writes are applied here and not refetched: a new reply past the first three would vanish.
 
 function changeCommentCount(videoId: string, by: number): void {
-  rewriteCached((record) =>
-    record.id === videoId && typeof record.commentCount === 'number'
-      ? { ...record, commentCount: Math.max(0, record.commentCount + by) }
-      : record,
-  );
+  latest.videos.change(videoId, (video) => ({
+    ...video,
+    commentCount: Math.max(0, video.commentCount + by),
+  }));
 }
 
 function withReply(thread: Comment, reply: Reply): Comment {

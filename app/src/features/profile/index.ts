@@ -6,7 +6,7 @@ import { ProfileScreen } from './screens/ProfileScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 export { useOpenAsCreator } from './hooks/useCreatorMode';
-export { useFollow } from './hooks/useFollow';
+export { FOLLOWING_KEY, useFollow } from './hooks/useFollow';
 
 export const profileFeature: Feature = {
   screens: {

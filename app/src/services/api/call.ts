@@ -1,4 +1,5 @@
 import type { Endpoint, InputOf, ResponseOf } from '@bogosa/contract';
+import { learningFrom } from '@/services/latest';
 import { withAccessToken } from '@/services/session';
 import { send, type Request } from './http';
 
@@ -9,9 +10,11 @@ export type InputAnd<E extends Endpoint, Options> =
     : [input: InputOf<E>, options?: Options];
 
 export function request<E extends Endpoint>(endpoint: E, input: Request): Promise<ResponseOf<E>> {
-  return endpoint.access === 'public'
-    ? send(endpoint, input)
-    : withAccessToken((token) => send(endpoint, input, token));
+  return learningFrom(endpoint, input, () =>
+    endpoint.access === 'public'
+      ? send(endpoint, input)
+      : withAccessToken((token) => send(endpoint, input, token)),
+  );
 }
 
 /** Calls the server as the contract describes. It rejects with an `ApiError`. */

@@ -1,4 +1,4 @@
-import type { Endpoint, InputOf, Page, ResponseOf } from '@bogosa/contract';
+import type { Endpoint, InputOf, Page, ResponseOf, Video } from '@bogosa/contract';
 import { NavigationContext } from '@react-navigation/native';
 import {
   useInfiniteQuery,
@@ -12,7 +12,8 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useCallback, useEffect, useEffectEvent } from 'react';
+import { useGoneVideoIds, videosIn } from '@/services/latest';
 import { invalidate, keyOf, type ItemOf } from './cache';
 import { request, type InputAnd } from './call';
 import { PERSISTED_FOR_MS, queryClient } from './queryClient';
@@ -58,17 +59,25 @@ export function useApiQuery<E extends Endpoint>(
   });
 }
 
-function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap((page) => page.items);
-}
-
-/** Walks a `{ items, nextCursor }` endpoint. Its data is the items of every page loaded so far. */
+/**
+ * Walks a `{ items, nextCursor }` endpoint. Its data is the items of every page loaded so far, less
+ * any video that has since gone.
+ */
 export function useApiList<E extends Endpoint>(
   endpoint: E,
   ...[input, { persist, ...options } = {}]: InputAnd<E, ListOptions>
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   const queryKey = keyOf(endpoint, 'list', input);
   useRefetchOnReturn(queryKey);
+  const goneIds = useGoneVideoIds(() => {
+    const pages = queryClient.getQueryData<InfiniteData<unknown>>(queryKey)?.pages ?? [];
+    return pages.flatMap((page) => videosIn(endpoint, { ...input }, page));
+  });
+  const allItems = useCallback(
+    ({ pages }: InfiniteData<Page<ItemOf<E>>>) =>
+      pages.flatMap((page) => page.items).filter((item) => !goneIds.includes((item as Video).id)),
+    [goneIds],
+  );
   return useInfiniteQuery({
     queryKey,
     initialPageParam: null as string | null,

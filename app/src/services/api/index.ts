@@ -3,5 +3,4 @@ export { call, download } from './call';
 export * from './errors';
 export * from './hooks';
 export { PERSISTED_FOR_MS, persistOptions, queryClient } from './queryClient';
-export * from './rewrite';
 export { serverNow } from './serverTime';

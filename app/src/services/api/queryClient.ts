@@ -1,9 +1,13 @@
-import { DAY_MS, SECOND_MS } from '@bogosa/contract';
+import { api, DAY_MS, SECOND_MS, type Page, type Video } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { toast } from '@/components/toast';
+import { latestVideos } from '@/services/latest';
 import { onSignOut } from '@/services/session';
 import { errorMessage, isRefusal } from './errors';
 
@@ -26,7 +30,22 @@ export const queryClient = new QueryClient({
   }),
 });
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'server-cache' });
+/** Feeds are saved as they now stand, so that a reported video does not return with a restart. */
+function withLatestFeeds(client: PersistedClient): PersistedClient {
+  const queries = client.clientState.queries.map((query) => {
+    if (query.queryKey[0] !== api.getFeed.path) return query;
+    const feed = query.state.data as { pages: Page<Video>[] };
+    const pages = feed.pages.map((page) => ({ ...page, items: latestVideos(page.items) }));
+    return { ...query, state: { ...query.state, data: { ...feed, pages } } };
+  });
+  return { ...client, clientState: { ...client.clientState, queries } };
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'server-cache',
+  serialize: (client) => JSON.stringify(withLatestFeeds(client)),
+});
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,

@@ -16,6 +16,7 @@ import { randomUUID } from 'expo-crypto';
 import { Text } from '@/components';
 import { ReportSheet } from '@/features/reports';
 import { useApiList } from '@/services/api';
+import { useLatestVideos } from '@/services/latest';
 import { CommentsSheet } from '..';
 
 const me = aUser();
@@ -47,7 +48,7 @@ function Cards() {
     { query: { tab: 'for_you' } },
     { persist: true, staleTime: Infinity },
   );
-  return feed.data?.map(({ id, caption, commentCount }) => (
+  return useLatestVideos(feed.data ?? []).map(({ id, caption, commentCount }) => (
     <Text key={id}>{`${caption}: ${commentCount}`}</Text>
   ));
 }

@@ -14,60 +14,27 @@ import {
   fakeSocket,
   loseReply,
   press,
-  refuse,
   renderScreen,
   setOnline,
-  swipe,
   videoPlayers,
 } from '@testing';
-import { navigationRef, type ScreenProps } from '@/navigation';
+import { navigationRef } from '@/navigation';
 import { invalidate, keyOf, queryClient } from '@/services/api';
 import { flushEvents } from '@/services/events';
 import { forgetSession } from '@/services/session';
-import { FeedUpkeep } from '../FeedUpkeep';
-import { FeedScreen } from '../screens/FeedScreen';
-import { VideoScreen } from '../screens/VideoScreen';
-
-const Feed = () => (
-  <>
-    <FeedUpkeep />
-    <FeedScreen />
-  </>
-);
-const OneVideo = (props: ScreenProps<'Video'>) => (
-  <>
-    <FeedUpkeep />
-    <VideoScreen {...props} />
-  </>
-);
-
-const clips = (count: number) =>
-  Array.from({ length: count }, (_, at) => aVideo({ id: `v${at + 1}`, caption: `Clip ${at + 1}` }));
-const alive = () => videoPlayers.filter((player) => !player.released);
-const idOf = (player: { source: unknown }) =>
-  /videos\/(\w+)/.exec(JSON.stringify(player.source))?.[1];
-const playing = () => videoPlayers.filter((player) => player.playing).map(idOf);
-const sentEvents = () => fakeServer.calls(api.sendEvents).flatMap(({ body }) => body.events);
-const fire = (event: string, payload: object) =>
-  act(async () => videoPlayers.find((player) => player.playing)?.fire(event, payload));
-
-function serve(videos: Video[]) {
-  fakeServer.on(api.getFeed, aPage(videos));
-  fakeServer.on(
-    api.getVideo,
-    ({ params }) => videos.find(({ id }) => id === params.id) ?? refuse(404, 'not_found', 'Gone'),
-  );
-  fakeServer.on(api.sendEvents);
-}
-
-async function openFeed(videos: Video[]) {
-  serve(videos);
-  await renderScreen(Feed);
-  await waitFor(() => expect(playing()).toEqual([videos[0]?.id]));
-  await act(async () => fireEvent(screen.getByTestId('video-view'), 'firstFrameRender'));
-}
-
-const drag = (translationY: number) => swipe('pager', translationY);
+import {
+  alive,
+  clips,
+  drag,
+  Feed,
+  fire,
+  idOf,
+  OneVideo,
+  openFeed,
+  playing,
+  sentEvents,
+  serve,
+} from '../../../../testing/feed';
 
 afterEach(() => focusManager.setFocused(undefined));
 

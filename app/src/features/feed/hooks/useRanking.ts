@@ -1,69 +1,73 @@
-import { api, type FeedTab, type Page, type Video } from '@bogosa/contract';
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { ApiError, call, keyOf, PERSISTED_FOR_MS, queryClient } from '@/services/api';
-import { nextCursorOf, upTo, withPage, type Place, type Ranking } from '../logic/ranking';
+import { api, limits, type FeedTab, type Page, type Video } from '@bogosa/contract';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { ApiError, call, keyOf, PERSISTED_FOR_MS } from '@/services/api';
+import { HISTORY_KEPT } from '../logic/place';
 
-const keyOfFeed = (tab: FeedTab): QueryKey => keyOf(api.getFeed, 'list', { query: { tab } });
-
-function beginningWith(page: Page<Video>): Ranking {
-  return { id: randomUUID(), rankedAt: Date.now(), pages: [page] };
+interface Start {
+  rankedAt: number;
+  pages: Page<Video>[];
 }
 
-/** A feed's order. Fetching it again ranks anew only what lies beyond the shopper's place. */
-export function useRanking(
-  tab: FeedTab,
-  enabled: boolean,
-  currentPlace: () => Place | null,
-): UseQueryResult<Ranking> {
-  return useQuery({
-    queryKey: keyOfFeed(tab),
+export interface Ranking {
+  /** The top of the feed, which is also saved on the device. Fetching it again ranks anew. */
+  start: UseQueryResult<Start>;
+  /** The pages that follow from `start`'s cursor. */
+  rest: UseInfiniteQueryResult<unknown>;
+  videos: Video[];
+  /** Where the next page begins, or null after the last. */
+  cursor: string | null;
+}
+
+const PAGES_KEPT = HISTORY_KEPT / limits.request.pageSize;
+
+export function useRanking(tab: FeedTab, enabled: boolean): Ranking {
+  const start = useQuery({
+    queryKey: keyOf(api.getFeed, 'list', { query: { tab } }),
     enabled,
     staleTime: Infinity,
     gcTime: PERSISTED_FOR_MS,
     meta: { persist: true },
-    // It compares by position, so it would copy every card after one that left.
     structuralSharing: false,
-    queryFn: async ({ queryKey, signal }): Promise<Ranking> => {
+    queryFn: async ({ signal }): Promise<Start> => {
       const page = await call(api.getFeed, { query: { tab } }, { signal });
-      const held = queryClient.getQueryData<Ranking>(queryKey);
-      const place = currentPlace();
-      return held && place
-        ? withPage({ ...upTo(place, held), rankedAt: Date.now() }, page)
-        : beginningWith(page);
+      return { rankedAt: Date.now(), pages: [page] };
     },
   });
-}
 
-export async function startOver(tab: FeedTab): Promise<void> {
-  const page = await call(api.getFeed, { query: { tab } });
-  await queryClient.cancelQueries({ queryKey: keyOfFeed(tab) });
-  queryClient.setQueryData(keyOfFeed(tab), beginningWith(page));
-}
-
-async function appendPage(tab: FeedTab, cursor: string): Promise<void> {
-  const queryKey = keyOfFeed(tab);
-  try {
-    const page = await call(api.getFeed, { query: { tab, cursor } });
-    queryClient.setQueryData<Ranking>(queryKey, (held) =>
-      held && nextCursorOf(held) === cursor ? withPage(held, page) : undefined,
-    );
-  } catch (error) {
-    const isExpired = error instanceof ApiError && error.code === 'cursor_expired';
-    if (!isExpired) throw error;
-    await queryClient.refetchQueries({ queryKey }, { throwOnError: true });
-  }
-}
-
-/** Adds the page at `cursor` to the ranking. As a query, it waits out being offline and retries. */
-export function useNextPage(tab: FeedTab, cursor: string | null): UseQueryResult<unknown> {
-  return useQuery({
-    queryKey: ['next-feed-page', tab, cursor],
-    enabled: cursor !== null,
+  const firstCursor = start.data?.pages.at(-1)?.nextCursor ?? undefined;
+  const rest = useInfiniteQuery({
+    queryKey: ['later-feed-pages', tab, start.data?.rankedAt],
+    // Only `useNextPage` fetches.
+    enabled: false,
     gcTime: 0,
-    queryFn: async () => {
-      if (cursor) await appendPage(tab, cursor);
-      return null;
-    },
+    maxPages: PAGES_KEPT,
+    structuralSharing: false,
+    initialPageParam: firstCursor,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      call(api.getFeed, { query: { tab, cursor } }, { signal }),
+    getNextPageParam: (page) => page.nextCursor,
   });
+
+  const pages = [...(start.data?.pages ?? []), ...(rest.data?.pages ?? [])].slice(-PAGES_KEPT);
+  const videos = pages.flatMap((page) => page.items);
+  return { start, rest, videos, cursor: pages.at(-1)?.nextCursor ?? null };
+}
+
+/** Fetches one more page; where the cursor has expired, by ranking anew. */
+export async function loadMore({ start, rest }: Ranking): Promise<void> {
+  const { error } = await rest.fetchNextPage({ cancelRefetch: false });
+  if (error instanceof ApiError && error.code === 'cursor_expired') await start.refetch();
+}
+
+/** Keeps fetching pages for as long as `isWanted`. */
+export function useNextPage(ranking: Ranking, isWanted: boolean): void {
+  const due = isWanted && !ranking.start.isFetching && !ranking.start.isError && ranking.cursor;
+  const load = useEffectEvent(() => loadMore(ranking));
+  useEffect(() => void (due && load()), [due]);
 }

@@ -3,7 +3,7 @@ import { toast } from '@/components';
 import { webAddress } from '@/config/server';
 import { useMessages } from '@/context';
 import { useApiMutation } from '@/services/api';
-import { changeVideo } from '../cachedVideos';
+import { latest } from '@/services/latest';
 import { shareLink } from '../device/share';
 import { messages } from '../messages';
 
@@ -16,7 +16,8 @@ export function useShare(video: Video): () => void {
   // The link is shared whether or not the server hears of it, so a failure is not shown.
   const counting = useApiMutation(api.shareVideo, {
     inlineError: true,
-    onSuccess: (counted, { params }) => changeVideo(params.id, (card) => ({ ...card, ...counted })),
+    onSuccess: (counted, { params }) =>
+      latest.videos.change(params.id, (card) => ({ ...card, ...counted })),
   });
   return () =>
     void shareLink(link).then(

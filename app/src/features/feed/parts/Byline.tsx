@@ -7,7 +7,6 @@ import { makeStyles, useMessages } from '@/context';
 import { useFollow } from '@/features/profile';
 import { useAppNavigation } from '@/navigation';
 import { useMe } from '@/services/session';
-import { stopRereading } from '../cachedVideos';
 import { messages } from '../messages';
 
 export function Byline({ video }: { video: Video }): ReactElement {
@@ -38,14 +37,10 @@ function FollowButton({ video: { creator, isFollowed } }: { video: Video }): Rea
   const styles = useStyles();
   const text = useMessages(messages);
   const setFollowed = useFollow(creator.id);
-  const toggle = (): void => {
-    stopRereading();
-    setFollowed(!isFollowed);
-  };
   return (
     <Touchable
       aria-label={(isFollowed ? text.unfollowName : text.followName)(creator.handle)}
-      onPress={toggle}
+      onPress={() => setFollowed(!isFollowed)}
       style={styles.target}
     >
       <View style={[styles.pill, isFollowed && styles.followed]}>

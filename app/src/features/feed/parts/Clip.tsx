@@ -39,7 +39,7 @@ export function Clip({ coverUrl, onFirstFrame, ...props }: ClipProps): ReactElem
   return (
     <View style={styles.clip}>
       {hasPlayer && <Source {...props} onFirstFrame={showFrame} onLoadingChange={setLoading} />}
-      <Picture uri={cover} style={[StyleSheet.absoluteFill, hasFrame && styles.lifted]} />
+      <Picture uri={cover} fit="contain" style={[styles.cover, hasFrame && styles.lifted]} />
       {showsSpinner && <Spinner />}
     </View>
   );
@@ -73,7 +73,7 @@ function Player({
       player={player}
       nativeControls={false}
       allowsVideoFrameAnalysis={false}
-      contentFit="cover"
+      contentFit="contain"
       playsInline
       // Android's default surface cannot slide, or lie under the cover.
       surfaceType="textureView"
@@ -102,6 +102,7 @@ const useStyles = makeStyles((colors) => ({
     pointerEvents: 'none',
   },
   video: { position: 'absolute', width: '100%', height: '100%' },
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.page },
   lifted: { opacity: 0 },
   spinner: { padding: space.md, borderRadius: radius.round, backgroundColor: colors.scrim },
 }));

@@ -5,12 +5,13 @@ import { useMessages } from '@/context';
 import { openTab, useAppNavigation } from '@/navigation';
 import type { Feed } from '../hooks/useFeed';
 import { useFreshVideo } from '../hooks/useFreshVideo';
+import { loadMore } from '../hooks/useRanking';
 import { messages } from '../messages';
 import { Reel } from './Reel';
 
 export function FeedBody({ tab, feed }: { tab: FeedTab; feed: Feed }): ReactElement {
   const { videos, index } = feed;
-  if (!videos) return <QueryPlaceholder query={feed.query} />;
+  if (feed.isPending) return <QueryPlaceholder query={feed.ranking.start} />;
   const current = videos[index];
   return (
     <>
@@ -35,11 +36,15 @@ function Reread({ id }: { id: string }): null {
 function Ending({ tab, feed }: { tab: FeedTab; feed: Feed }): ReactElement {
   const text = useMessages(messages);
   const navigation = useAppNavigation();
-  const { query, nextPage, videos } = feed;
+  const { ranking, videos } = feed;
+  const { start, rest, cursor } = ranking;
 
-  if (query.isError && videos?.length === 0) return <QueryPlaceholder query={query} />;
-  if (nextPage) return <QueryPlaceholder query={query.isPaused ? query : nextPage} />;
-  if (videos?.length !== 0) {
+  if (cursor) {
+    const { error, fetchStatus } = rest;
+    const nextPage = { error, fetchStatus, refetch: () => loadMore(ranking) };
+    return <QueryPlaceholder query={start.isSuccess && !start.isPaused ? nextPage : start} />;
+  }
+  if (videos.length > 0) {
     const action = { label: text.refresh, onPress: feed.refresh };
     return (
       <EmptyState

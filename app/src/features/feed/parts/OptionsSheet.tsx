@@ -18,7 +18,7 @@ interface OptionsSheetProps {
   video: Video;
   openSheet: OpenSheet;
   onClose: () => void;
-  onRemoved: () => void;
+  onRemoved?: () => void;
 }
 
 export function OptionsSheet(props: OptionsSheetProps): ReactElement {

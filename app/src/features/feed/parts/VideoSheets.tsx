@@ -6,7 +6,6 @@ import { useMessages } from '@/context';
 import { CommentsSheet } from '@/features/comments';
 import { OwnVideoSheet } from '@/features/editor';
 import { ReportSheet } from '@/features/reports';
-import { dropVideo } from '../cachedVideos';
 import { useOpenProduct } from '../hooks/useOpenProduct';
 import { messages } from '../messages';
 import { OptionsSheet } from './OptionsSheet';
@@ -46,10 +45,6 @@ export function VideoSheets({
 }: VideoSheetsProps): ReactElement | null {
   if (!shown) return null;
   const video = videos.find(({ id }) => id === shown.video.id) ?? shown.video;
-  const afterRemoval = (): void => {
-    onRemoved?.();
-    dropVideo(video.id);
-  };
 
   switch (shown.name) {
     case 'comments':
@@ -61,11 +56,9 @@ export function VideoSheets({
     case 'products':
       return <ProductsSheet video={video} onClose={close} />;
     case 'edit':
-      return <OwnVideoSheet video={video} onClose={close} onRemoved={afterRemoval} />;
+      return <OwnVideoSheet video={video} onClose={close} onRemoved={onRemoved} />;
     case 'options':
-      return (
-        <OptionsSheet video={video} openSheet={open} onClose={close} onRemoved={afterRemoval} />
-      );
+      return <OptionsSheet video={video} openSheet={open} onClose={close} onRemoved={onRemoved} />;
   }
 }
 

@@ -3,6 +3,7 @@ import { BackButton, EmptyState, QueryPlaceholder } from '@/components';
 import { useMessages } from '@/context';
 import { openTab, type ScreenProps } from '@/navigation';
 import { isNotFound } from '@/services/api';
+import { latest, useLatestVideos } from '@/services/latest';
 import { useFreshVideo } from '../hooks/useFreshVideo';
 import { messages } from '../messages';
 import { Glass } from '../parts/Glass';
@@ -15,10 +16,12 @@ const stayPut = (): void => undefined;
 export function VideoScreen({ route, navigation }: ScreenProps<'Video'>): ReactElement {
   const text = useMessages(messages);
   const query = useFreshVideo(route.params.id);
-  const video = query.data;
+  // Whichever list the video was opened from has told of it already.
+  const copy = query.data ?? latest.videos.lastAnswer(route.params.id);
+  const [video] = useLatestVideos(copy ? [copy] : []);
 
   const body = (): ReactElement => {
-    if (isNotFound(query.error) || video?.status === 'removed') {
+    if (isNotFound(query.error) || (copy && !video)) {
       const action = { label: text.backToFeed, onPress: () => openTab('Feed') };
       return (
         <EmptyState

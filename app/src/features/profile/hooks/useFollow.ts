@@ -1,39 +1,32 @@
-import { api, type Profile, type Video } from '@bogosa/contract';
+import { api } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
-import { call, invalidate, queryClient, updateCached, updateCachedLists } from '@/services/api';
+import { call, invalidate, keyOf, queryClient } from '@/services/api';
 import { haptics } from '@/services/haptics';
+import { latest } from '@/services/latest';
 
-function showFollowed(id: string, isFollowed: boolean): void {
-  const markProfile = (profile: Profile): Profile =>
-    profile.isFollowed === isFollowed
-      ? profile
-      : { ...profile, isFollowed, followerCount: profile.followerCount + (isFollowed ? 1 : -1) };
-  const markVideo = (video: Video): Video =>
-    video.creatorId === id ? { ...video, isFollowed } : video;
+/** The key of every follow and unfollow that is on its way. */
+export const FOLLOWING_KEY = ['following'];
 
-  updateCached(api.getProfile, markProfile, { params: { id } });
-  updateCached(api.getVideo, markVideo);
-  updateCachedLists(api.getFeed, (videos) => videos.map(markVideo));
+async function rereadWhatDependsOnFollows(): Promise<void> {
+  const followingFeed = { queryKey: keyOf(api.getFeed, 'list', { query: { tab: 'following' } }) };
+  // An answer that is on its way was ranked without this change.
+  await queryClient.cancelQueries(followingFeed);
+  void invalidate(api.getProfile, api.listMemberVideos);
+  await queryClient.invalidateQueries(followingFeed);
 }
 
 /** Follows or unfollows at once on screen, and takes it back if the server does not agree. */
 export function useFollow(id: string): (isFollowed: boolean) => void {
-  const mutationKey = ['follow', id];
-  const { mutate } = useMutation({
-    mutationKey,
+  const { mutateAsync } = useMutation({
+    mutationKey: FOLLOWING_KEY,
     // Quick taps reach the server in order.
-    scope: { id: mutationKey.join() },
+    scope: { id: `follow ${id}` },
     mutationFn: (isFollowed: boolean) =>
       call(isFollowed ? api.follow : api.unfollow, { params: { id } }),
-    onMutate: (isFollowed) => {
-      haptics.tap();
-      showFollowed(id, isFollowed);
-    },
-    onError: (_error, isFollowed) => showFollowed(id, !isFollowed),
-    onSettled: () => {
-      const isLastTap = queryClient.isMutating({ mutationKey }) === 1;
-      if (isLastTap) void invalidate(api.getProfile, api.listMemberVideos);
-    },
+    onSuccess: rereadWhatDependsOnFollows,
   });
-  return mutate;
+  return (isFollowed) => {
+    haptics.tap();
+    latest.members.attempt(id, () => ({ isFollowed }), mutateAsync(isFollowed));
+  };
 }

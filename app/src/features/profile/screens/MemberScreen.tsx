@@ -1,9 +1,10 @@
-import { api } from '@bogosa/contract';
+import { api, type Profile } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { QueryView, Screen } from '@/components';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiQuery } from '@/services/api';
+import { useLatestProfile } from '@/services/latest';
 import { useMe } from '@/services/session';
 import { messages } from '../messages';
 import { MemberMenu } from '../parts/MemberMenu';
@@ -24,8 +25,18 @@ function OtherMember({ id, shelf }: ScreenProps<'Member'>['route']['params']): R
       actions={query.data && <MemberMenu profile={query.data} />}
     >
       <QueryView query={query}>
-        {(profile) => <Showcase key={id} profile={profile} firstShelf={shelf} />}
+        {(profile) => <LatestShowcase key={id} profile={profile} shelf={shelf} />}
       </QueryView>
     </Screen>
   );
+}
+
+function LatestShowcase({
+  profile,
+  shelf,
+}: {
+  profile: Profile;
+  shelf?: 'products';
+}): ReactElement {
+  return <Showcase profile={useLatestProfile(profile)} firstShelf={shelf} />;
 }

@@ -1,0 +1,2 @@
+export { learningFrom, videosIn } from './answers';
+export * from './states';
