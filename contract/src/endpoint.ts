@@ -41,11 +41,18 @@ export type QueryOf<E extends Endpoint> = Inferred<E, 'query', undefined>;
 export type BodyOf<E extends Endpoint> = Inferred<E, 'body', undefined>;
 export type ResponseOf<E extends Endpoint> = Inferred<E, 'response', void>;
 
+/** A body with no required field can be left out. */
+type BodyInput<Body> = [Body] extends [undefined]
+  ? { body?: undefined }
+  : Record<never, never> extends Body
+    ? { body?: Body }
+    : { body: Body };
+
 /** What a caller passes to make the call. */
 export type InputOf<E extends Endpoint> = ([ParamNames<E['path']>] extends [never]
   ? { params?: undefined }
   : { params: ParamsOf<E> }) &
-  (E extends { body: unknown } ? { body: BodyOf<E> } : { body?: undefined }) & {
+  BodyInput<BodyOf<E>> & {
     query?: QueryOf<E>;
     idempotencyKey?: string;
   };

@@ -62,11 +62,15 @@ export const limits = {
     qty: 99,
     pending: 5,
     paymentMs: 30 * MINUTE_MS,
+    shipWithinMs: 3 * DAY_MS,
     autoDeliveryMs: 7 * DAY_MS,
     attributionMs: DAY_MS,
     /** How long the payment provider has to answer one call. */
     providerMs: 10 * SECOND_MS,
   },
+  claim: { windowMs: 7 * DAY_MS, answerMs: 7 * DAY_MS, note: 500, photos: 5, perOrder: 50 },
+  /** A spreadsheet of tracking numbers, which ships a `batch` of rows at a time. */
+  shippingSheet: { rows: 5000, fileBytes: 5 * MEGABYTE, unpackedBytes: 20 * MEGABYTE, batch: 100 },
   refund: { firstRetryMs: 2 * SECOND_MS, longestRetryMs: 5 * MINUTE_MS },
   payout: { name: 40, minAccountDigits: 8, maxAccountDigits: 16 },
   comment: { text: 500, perMinute: 10, repliesShown: 3 },

@@ -1,8 +1,10 @@
 import * as yup from 'yup';
 
 import { addressSchema } from './addresses';
+import { cancellationSchema, claimSchema, orderRefundSchema } from './claims';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown, text } from './fields';
+import { shipmentSchema } from './shipments';
 
 export const ORDER_STATUSES = [
   'pending_payment',
@@ -16,15 +18,18 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 /** Every way in which an order can move. */
 export const ORDER_TRANSITIONS = {
-  pay: { from: 'pending_payment', to: 'paid' },
-  fail_payment: { from: 'pending_payment', to: 'cancelled' },
-  expire: { from: 'pending_payment', to: 'cancelled' },
-  ship: { from: 'paid', to: 'shipped' },
-  cancel: { from: 'paid', to: 'cancelled' },
-  receive: { from: 'shipped', to: 'delivered' },
-  auto_deliver: { from: 'shipped', to: 'delivered' },
-  refund: { from: 'cancelled', to: 'refunded' },
-} as const satisfies Record<string, { from: OrderStatus; to: OrderStatus }>;
+  pay: { from: ['pending_payment'], to: 'paid' },
+  fail_payment: { from: ['pending_payment'], to: 'cancelled' },
+  give_up: { from: ['pending_payment'], to: 'cancelled' },
+  expire: { from: ['pending_payment'], to: 'cancelled' },
+  ship: { from: ['paid'], to: 'shipped' },
+  cancel: { from: ['paid'], to: 'cancelled' },
+  seller_cancel: { from: ['paid'], to: 'cancelled' },
+  operator_cancel: { from: ['paid'], to: 'cancelled' },
+  receive: { from: ['shipped'], to: 'delivered' },
+  auto_deliver: { from: ['shipped'], to: 'delivered' },
+  refund: { from: ['cancelled', 'shipped', 'delivered'], to: 'refunded' },
+} as const satisfies Record<string, { from: OrderStatus[]; to: OrderStatus }>;
 export type OrderTransition = keyof typeof ORDER_TRANSITIONS;
 
 export const ORDER_MOVES = [
@@ -33,12 +38,29 @@ export const ORDER_MOVES = [
 ] as const;
 export type OrderMove = (typeof ORDER_MOVES)[number];
 
+/** What can happen to an order without moving it. */
+export type OrderNews =
+  | 'change_address'
+  | 'late'
+  | 'correct_shipment'
+  | 'claim'
+  | 'approve'
+  | 'decline'
+  | 'escalate'
+  | 'withdraw'
+  | 'reject'
+  | 'operator_refund'
+  | 'refund_part';
+
 export const orderLineSchema = yup.object({
   productId: shown.id,
   title: shown.text,
   imageUrl: shown.text.nullable(),
   option: shown.text.nullable(),
   qty: shown.integer,
+  refundedQty: shown.integer,
+  /** The units that are neither refunded nor under a claim. */
+  claimableQty: shown.integer,
   unitPriceKrw: shown.integer,
   attributedVideoId: shown.id.nullable(),
 });
@@ -46,6 +68,8 @@ export type OrderLine = yup.InferType<typeof orderLineSchema>;
 
 export const orderSchema = yup.object({
   id: shown.id,
+  /** What people call it by. */
+  number: shown.text,
   checkoutId: shown.id,
   buyerId: shown.id,
   sellerId: shown.id,
@@ -54,6 +78,7 @@ export const orderSchema = yup.object({
   totalKrw: shown.integer,
   /** Null once the buyer has deleted their account. */
   address: addressSchema.nullable(),
+  addressChangedAt: shown.time.nullable(),
   attributedVideoId: shown.id.nullable(),
   status: choice(ORDER_STATUSES).required(),
   paymentRef: shown.text.nullable(),
@@ -61,9 +86,18 @@ export const orderSchema = yup.object({
   trackingNo: shown.text.nullable(),
   /** When an unpaid order expires. */
   expiresAt: shown.time,
-  /** When a shipped order counts as delivered without the buyer's word. */
+  /** It should have shipped by now, and has not. */
+  isLate: shown.flag,
+  shipmentCorrectedAt: shown.time.nullable(),
+  /** When a shipped order counts as delivered without the buyer's word. Null while claimed on. */
   deliversAt: shown.time.nullable(),
-  /** Money was taken for this cancelled order and is on its way back. */
+  /** For a delivered order: when the buyer can no longer claim. */
+  claimableUntil: shown.time.nullable(),
+  claims: shown.list(claimSchema),
+  refunds: shown.list(orderRefundSchema),
+  /** What has been given back, or is on its way. */
+  refundedKrw: shown.integer,
+  /** Some of that is still on its way. */
   isRefundOwed: shown.flag,
   history: shown.list(
     yup.object({
@@ -81,10 +115,7 @@ export const orderSchema = yup.object({
 });
 export type Order = yup.InferType<typeof orderSchema>;
 
-export const shipmentSchema = yup.object({
-  carrier: text(40).required(),
-  trackingNo: text(40).required(),
-});
+export const shipRequestSchema = shipmentSchema.shape({ addressChangedAt: text(40).nullable() });
 
 export const orderCalls = {
   listOrders: endpoint({
@@ -111,10 +142,11 @@ export const orderCalls = {
     response: orderSchema,
   }),
   cancelOrder: endpoint({
-    summary: 'Cancel your paid order before it ships',
+    summary: 'Cancel a paid order before it ships. Its seller must give a `reason`',
     method: 'post',
     path: '/orders/:id/cancel',
     access: 'member',
+    body: cancellationSchema,
     response: orderSchema,
   }),
   receiveOrder: endpoint({
@@ -125,9 +157,18 @@ export const orderCalls = {
     response: orderSchema,
   }),
   shipOrder: endpoint({
-    summary: 'Mark an order that you sold as shipped',
+    summary:
+      'Mark an order that you sold as shipped. With the `addressChangedAt` that you saw, 409 `address_changed` if the address is another by now',
     method: 'post',
     path: '/orders/:id/ship',
+    access: 'member',
+    body: shipRequestSchema,
+    response: orderSchema,
+  }),
+  correctShipment: endpoint({
+    summary: 'Correct the carrier or tracking number of an order that is not yet delivered',
+    method: 'put',
+    path: '/orders/:id/shipment',
     access: 'member',
     body: shipmentSchema,
     response: orderSchema,

@@ -1,6 +1,6 @@
 import type { Message, OutgoingMessage, RemovedMessage, Room } from './chat';
 import type { Localized } from './localized';
-import type { OrderMove, OrderStatus } from './orders';
+import type { OrderMove, OrderNews, OrderStatus } from './orders';
 import type { EarningStatus, EarningTotals } from './studio';
 import type { VideoStatus } from './videos';
 
@@ -22,8 +22,8 @@ export interface OrderUpdate {
   orderId: string;
   checkoutId: string;
   status: OrderStatus;
-  /** What brought it there. */
-  move: OrderMove;
+  /** What brought it there, or what else has happened to it. */
+  move: OrderMove | OrderNews;
   role: 'buyer' | 'seller';
 }
 

@@ -1,9 +1,9 @@
-import type { OrderMove, OrderUpdate } from '@bogosa/contract';
+import type { OrderUpdate } from '@bogosa/contract';
 import { defineMessages } from '@/context';
 
 interface Messages {
   /** A move without a line is the member's own doing, and no news to them. */
-  orders: Record<OrderUpdate['role'], Partial<Record<OrderMove, string>>>;
+  orders: Record<OrderUpdate['role'], Partial<Record<OrderUpdate['move'], string>>>;
   viewOrder: string;
 }
 

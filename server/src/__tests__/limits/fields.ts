@@ -99,7 +99,7 @@ export const FIELD_TRIALS = {
     });
     await tryBounds('shipOrder', {
       carrier: characters(carrier),
-      trackingNo: characters(trackingNo),
+      trackingNo: atMost(trackingNo, (count) => '6'.repeat(count)),
     });
   },
 

@@ -34,9 +34,9 @@ export const stockChecks: Check[] = [
       select concat_ws('/', order_id, sku_id), -sum(units) from stock_moves
       where order_id is not null group by order_id, sku_id having sum(units) <> 0`,
     recomputed: sql`
-      select concat_ws('/', order_id, sku_id), sum(qty)
+      select concat_ws('/', order_id, sku_id), sum(qty - refunded_qty)
       from order_lines join orders on orders.id = order_id
-      where not ${IS_CANCELLED} group by order_id, sku_id`,
+      where not ${IS_CANCELLED} and refunded_qty < qty group by order_id, sku_id`,
   },
 ];
 
@@ -66,16 +66,54 @@ export const orderChecks: Check[] = [
       select orders.id, 'paid' from orders join checkouts on checkouts.id = checkout_id
       where checkouts.status = 'paid'`,
   },
+];
+
+const REFUNDED_UNITS = sql`(
+  select order_refunds.id as refund_id, units."lineId" as line_id, units.qty
+  from order_refunds, jsonb_to_recordset(units) as units("lineId" uuid, qty integer)) refunded`;
+
+export const refundChecks: Check[] = [
+  {
+    // With the lines' constraint, this says that no unit is refunded twice.
+    name: 'refunded units',
+    recorded: sql`select id, refunded_qty from order_lines where refunded_qty <> 0`,
+    recomputed: sql`select line_id, sum(qty) from ${REFUNDED_UNITS} group by line_id`,
+  },
+  {
+    name: 'refund amount',
+    recorded: sql`select id, amount_krw from order_refunds`,
+    recomputed: sql`
+      select refund_id, sum(refunded.qty * unit_price_krw::bigint)
+      from ${REFUNDED_UNITS} join order_lines on order_lines.id = line_id group by refund_id`,
+  },
   {
     name: 'refund',
     recorded: sql`
-      select order_id, concat(amount_krw, case when refunded_at is null then ' owed' else ' made' end)
+      select id, concat(amount_krw, case when refunded_at is null then ' owed' else ' made' end)
       from refunds where order_id is not null`,
     recomputed: sql`
-      select orders.id,
-        concat(orders.total_krw, case orders.status when 'cancelled' then ' owed' else ' made' end)
-      from orders join checkouts on checkouts.id = checkout_id
+      select id, concat(amount_krw, case when refunded_at is null then ' owed' else ' made' end)
+      from order_refunds`,
+  },
+  {
+    name: 'whole refund',
+    recorded: sql`
+      select orders.id, orders.status = 'refunded' from orders join checkouts on checkouts.id = checkout_id
       where ${IS_CANCELLED} and payment_ref is not null`,
+    recomputed: sql`
+      select orders.id, bool_and(refunded_at is not null)
+      from order_refunds join orders on orders.id = order_id group by orders.id
+      having sum(amount_krw) >= total_krw and (${IS_CANCELLED} or bool_and(refunded_at is not null))`,
+  },
+  {
+    name: 'claimed units',
+    recorded: sql`
+      select order_lines.id, 'more than are kept'
+      from claims, jsonb_to_recordset(units) as units("lineId" uuid, qty integer, "refundedQty" integer)
+        join order_lines on order_lines.id = units."lineId"
+      where ended_at is null group by order_lines.id
+      having sum(units.qty - units."refundedQty") > order_lines.qty - refunded_qty`,
+    recomputed: sql`select null::uuid, null where false`,
   },
 ];
 

@@ -5,5 +5,9 @@ import { route, type Route } from '../../platform/http/route';
 import { cancelOrder } from './cancelling';
 
 export function claimRoutes(ctx: Context): Route[] {
-  return [route(api.cancelOrder, ({ memberId, params }) => cancelOrder(ctx, memberId, params.id))];
+  return [
+    route(api.cancelOrder, ({ memberId, params, body }) =>
+      cancelOrder(ctx, memberId, params.id, body),
+    ),
+  ];
 }

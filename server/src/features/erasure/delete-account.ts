@@ -16,7 +16,6 @@ import { eraseFeedOf } from '../feed';
 import { eraseMediaOf } from '../media';
 import { eraseReportsOf } from '../moderation';
 import { eraseOrdersOf, hasOpenOrders, isOrderPicture } from '../orders';
-import { hasRefundsOwed } from '../payments';
 import { eraseSearchesOf } from '../search';
 import { eraseVideosOf } from '../videos';
 
@@ -36,12 +35,10 @@ const ERASERS: ((tx: Tx, memberId: string) => Promise<void>)[] = [
   eraseReportsOf,
 ];
 
-const UNFINISHED_BUSINESS = [hasOpenOrders, hasRefundsOwed];
-
 function openOrders(): Refusal {
   return new Refusal(409, 'open_orders', {
-    en: 'You have orders under way. Delete your account once they are delivered or refunded',
-    ko: '진행 중인 주문이 있어요. 배송이나 환불이 끝난 뒤에 탈퇴할 수 있어요',
+    en: 'You have orders or refunds under way, or sales that can still be returned. Delete your account once they are finished',
+    ko: '진행 중인 주문이나 환불, 반품 기간이 남은 판매가 있어요. 모두 끝난 뒤에 탈퇴할 수 있어요',
   });
 }
 
@@ -65,7 +62,7 @@ export function deleteAccount(
     // Whatever would add a row that names the member waits for this lock and is then refused: an
     // order by its foreign key and its product, the rest by the triggers in the migrations.
     await tx.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('update');
-    for (const hasSome of UNFINISHED_BUSINESS) if (await hasSome(tx, memberId)) throw openOrders();
+    if (await hasOpenOrders(tx, memberId, ctx.clock.now())) throw openOrders();
     const unpaidKrw = await unpaidKrwOf(tx, memberId);
     if (unpaidKrw > 0 && !forfeitEarnings) throw unpaidEarnings(unpaidKrw);
 

@@ -1,52 +1,41 @@
-import { type Order, ORDER_TRANSITIONS } from '@bogosa/contract';
+import type { Order } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
-import type { OrderRecord } from './order-records';
-import { presentOrder } from './presenting';
-import { requireOrder } from './reading';
-import { onlyFor, wrongStatus } from './refusals';
-import { moveOrder, type Shipment } from './transitions';
+import { lockOrder, type OrderRecord } from './order-records';
+import { readOrder, requireVisible } from './reading';
+import { onlyFor } from './refusals';
 
-interface Action {
-  party: 'buyer' | 'seller';
-  move: 'cancel' | 'ship' | 'receive';
-  shipment?: Shipment;
-  /** What else changes with the order, in its transaction. */
-  follow(tx: Tx, order: OrderRecord): Promise<void>;
+export type Party = 'buyer' | 'seller';
+
+interface Actor {
+  memberId: string;
+  orderId: string;
+  /** Left out, either party may act. */
+  party?: Party;
 }
 
-/** Whether the order has already been where the action leads, and got there the same way. */
-function isRepeat(order: OrderRecord, { move, shipment }: Action): boolean {
-  const { from, to } = ORDER_TRANSITIONS[move];
-  const hasBeen = [from, to].every((status) =>
-    order.history.some((step) => step.status === status),
-  );
-  const isSameParcel =
-    !shipment || (shipment.carrier === order.carrier && shipment.trackingNo === order.trackingNo);
-  return hasBeen && isSameParcel;
+export function requireParty(order: OrderRecord, memberId: string, party: Party): void {
+  if (memberId !== order[`${party}Id`]) throw onlyFor(party);
 }
 
-/** Carries out one party's move. A repeat changes nothing and gives the order as it is. */
-export async function actOnOrder(
+export async function lockOrderFor(
+  tx: Tx,
+  { memberId, orderId, party }: Actor,
+): Promise<OrderRecord> {
+  const order = requireVisible(memberId, await lockOrder(tx, orderId));
+  if (party) requireParty(order, memberId, party);
+  return order;
+}
+
+/** Carries out a member's action under the order's lock, and gives the order as it then is. */
+export function actOnOrder(
   ctx: Context,
-  memberId: string,
-  orderId: string,
-  action: Action,
+  actor: Actor,
+  act: (tx: Tx, order: OrderRecord) => Promise<void>,
 ): Promise<Order> {
-  const { party, move, shipment } = action;
-  const { buyerId, sellerId } = await requireOrder(ctx.db, memberId, orderId);
-  if (memberId !== (party === 'buyer' ? buyerId : sellerId)) throw onlyFor(party);
-
-  const order = await ctx.transaction(async (tx) => {
-    const moved = await moveOrder(ctx, tx, orderId, move, shipment);
-    if (moved) {
-      await action.follow(tx, moved);
-      return moved;
-    }
-    const unmoved = await requireOrder(tx, memberId, orderId);
-    if (isRepeat(unmoved, action)) return unmoved;
-    throw wrongStatus(unmoved.status);
+  return ctx.transaction(async (tx) => {
+    await act(tx, await lockOrderFor(tx, actor));
+    return readOrder(tx, actor.memberId, actor.orderId);
   });
-  return presentOrder(order, memberId);
 }

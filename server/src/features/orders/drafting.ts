@@ -2,7 +2,7 @@ import { type Address, limits, totalKrw } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
-import { preparedSql, type Tx } from '../../platform/db';
+import { onlyRow, preparedSql, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import type { PurchaseLine } from '../carts';
 import type { Reservation } from '../catalog';
@@ -15,6 +15,8 @@ interface Purchase {
   now: Date;
 }
 
+type UnsavedOrder = Omit<OrderRecord, 'number' | 'fromCart'>;
+
 interface Draft {
   id: string;
   buyerId: string;
@@ -22,7 +24,7 @@ interface Draft {
   totalKrw: number;
   createdAt: Date;
   expiresAt: Date;
-  orders: OrderRecord[];
+  orders: UnsavedOrder[];
   lines: LineRecord[];
   reservations: Reservation[];
 }
@@ -42,6 +44,7 @@ function draftLine(
     imageId: offer.imageIds[0] ?? null,
     option,
     qty,
+    refundedQty: 0,
     unitPriceKrw: sku.priceKrw,
     preferenceItemIds: offer.preferenceItemIds,
     attributedVideoId: offer.tappedVideoId,
@@ -64,7 +67,7 @@ export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft
 
   const reservations: Reservation[] = [];
 
-  const orders = [...shopNames].map(([sellerId, shopName]): OrderRecord => {
+  const orders = [...shopNames].map(([sellerId, shopName]): UnsavedOrder => {
     const id = newId();
     const sellersLines = lines.filter(({ offer }) => offer.sellerId === sellerId);
     for (const { sku, qty } of sellersLines) {
@@ -78,7 +81,12 @@ export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft
       status: 'pending_payment',
       totalKrw: totalKrw(sellersLines),
       lines: sellersLines.map((line) => draftLine(line, id, buyerId)),
-      history: [{ move: 'place', status: 'pending_payment', at: now.toISOString() }],
+      history: [{ orderId: id, move: 'place', status: 'pending_payment', at: now }],
+      claims: [],
+      refunds: [],
+      addressChangedAt: null,
+      lateAt: null,
+      shipmentCorrectedAt: null,
       paymentRef: null,
       paidAt: null,
       carrier: null,
@@ -100,7 +108,10 @@ export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft
 type NewCheckout = Draft & { idempotencyKey: string; requestHash: string; fromCart: boolean };
 type AsJson = Record<'address' | 'orders' | 'lines', string>;
 
-const insertCheckout = preparedSql<Omit<NewCheckout, keyof AsJson> & AsJson>(
+const insertCheckout = preparedSql<
+  Omit<NewCheckout, keyof AsJson> & AsJson,
+  { id: string; number: number }
+>(
   (draft) => sql`
     with checkout as (
       insert into checkouts (id, buyer_id, idempotency_key, request_hash, from_cart, total_krw,
@@ -115,30 +126,38 @@ const insertCheckout = preparedSql<Omit<NewCheckout, keyof AsJson> & AsJson>(
       select draft.*, 'pending_payment', checkout.*
       from checkout, json_to_recordset(${draft.orders})
         as draft(id uuid, "sellerId" uuid, "shopName" text, "totalKrw" bigint)
-      returning id, status, created_at
+      returning id, number, status, created_at
     ), history as (
-      insert into order_history (order_id, status, at, move) select *, 'place' from placed
+      insert into order_history (order_id, status, at, move)
+      select id, status, created_at, 'place' from placed
+    ), lines as (
+      insert into order_lines (id, order_id, product_id, sku_id, title, image_id, option, qty,
+        unit_price_krw, preference_item_ids, attributed_video_id, creator_id, tap_second, via_link)
+      select * from json_to_recordset(${draft.lines})
+        as draft(id uuid, "orderId" uuid, "productId" uuid, "skuId" uuid, title text, "imageId" uuid,
+          option text, qty smallint, "unitPriceKrw" integer, "preferenceItemIds" smallint[],
+          "attributedVideoId" uuid, "creatorId" uuid, "tapSecond" smallint, "viaLink" boolean)
     )
-    insert into order_lines (id, order_id, product_id, sku_id, title, image_id, option, qty,
-      unit_price_krw, preference_item_ids, attributed_video_id, creator_id, tap_second, via_link)
-    select * from json_to_recordset(${draft.lines})
-      as draft(id uuid, "orderId" uuid, "productId" uuid, "skuId" uuid, title text, "imageId" uuid,
-        option text, qty smallint, "unitPriceKrw" integer, "preferenceItemIds" smallint[],
-        "attributedVideoId" uuid, "creatorId" uuid, "tapSecond" smallint, "viaLink" boolean)`,
+    select id, number from placed`,
 );
 
 /** Stores the checkout, its orders, their lines and their first history rows in one round trip. */
-export async function saveCheckout(tx: Tx, checkout: NewCheckout): Promise<void> {
+export async function saveCheckout(tx: Tx, checkout: NewCheckout): Promise<OrderRecord[]> {
   const orders = checkout.orders.map(({ id, sellerId, shopName, totalKrw }) => ({
     id,
     sellerId,
     shopName,
     totalKrw,
   }));
-  await insertCheckout(tx, {
+  const placed = await insertCheckout(tx, {
     ...checkout,
     address: JSON.stringify(checkout.address),
     orders: JSON.stringify(orders),
     lines: JSON.stringify(checkout.lines),
   });
+  return checkout.orders.map((order) => ({
+    ...order,
+    fromCart: checkout.fromCart,
+    number: onlyRow(placed.filter(({ id }) => id === order.id)).number,
+  }));
 }

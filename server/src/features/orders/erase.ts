@@ -2,21 +2,23 @@ import { and, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Tx } from '../../platform/db';
 import type { Photo } from '../media';
-import { checkouts, orderLines, orders } from './tables';
+import { isInClaimWindow, isUnfinished } from './standing';
+import { checkouts, claims, orderLines, orderRefunds, orders } from './tables';
 
-export function isPartyTo(memberId: string): SQL | undefined {
+function isPartyTo(memberId: string): SQL | undefined {
   return or(eq(orders.buyerId, memberId), eq(orders.sellerId, memberId));
 }
 
 /**
- * Whether an order that the member bought or sold is pending, paid or shipped. With
- * the member's `users` row locked FOR UPDATE, no new order can name them until the commit.
+ * Whether an order that the member bought or sold is unfinished, or a sale can still be claimed on.
+ * With the member's `users` row locked FOR UPDATE, no new order or claim can name them meanwhile.
  */
-export async function hasOpenOrders(tx: Tx, memberId: string): Promise<boolean> {
+export async function hasOpenOrders(tx: Tx, memberId: string, now: Date): Promise<boolean> {
+  const isClaimableSale = and(eq(orders.sellerId, memberId), isInClaimWindow(now));
   const open = await tx
     .select({ id: orders.id })
     .from(orders)
-    .where(and(isPartyTo(memberId), inArray(orders.status, ['pending_payment', 'paid', 'shipped'])))
+    .where(and(isPartyTo(memberId), or(isUnfinished, isClaimableSale)))
     .limit(1);
   return open.length > 0;
 }
@@ -37,4 +39,24 @@ export async function eraseOrdersOf(tx: Tx, memberId: string): Promise<void> {
     .set({ trackingNo: null })
     .where(and(eq(orders.buyerId, memberId), isNotNull(orders.trackingNo)));
   await tx.update(orders).set({ shopName: '' }).where(eq(orders.sellerId, memberId));
+
+  // Whoever wrote a note, it may speak of either party.
+  const theirOrders = tx.select({ id: orders.id }).from(orders).where(isPartyTo(memberId));
+  await tx
+    .update(claims)
+    .set({ note: null, sellerNote: null, operatorNote: null, requestHash: '' })
+    .where(inArray(claims.orderId, theirOrders));
+  await tx
+    .update(claims)
+    .set({ photoIds: [] })
+    .where(
+      inArray(
+        claims.orderId,
+        tx.select({ id: orders.id }).from(orders).where(eq(orders.buyerId, memberId)),
+      ),
+    );
+  await tx
+    .update(orderRefunds)
+    .set({ note: null, requestHash: null })
+    .where(inArray(orderRefunds.orderId, theirOrders));
 }

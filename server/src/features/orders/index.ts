@@ -1,22 +1,50 @@
 import type { Feature } from '../../platform/feature';
-import { deliverOverdueOrders } from './fulfilment';
+import { deliverOverdueOrders, flagLateOrders } from './fulfilment';
 import { orderRoutes } from './routes';
 
-export { actOnOrder } from './actions';
+export { actOnOrder, lockOrderFor, type Party, requireParty } from './actions';
 export {
   type CheckoutState,
   claimOverdueCheckouts,
   endCheckout,
   requireCheckout,
 } from './checkout-state';
-export { eraseOrdersOf, hasOpenOrders, isOrderPicture, isPartyTo } from './erase';
-export { findOrdersOf, type OrderRecord } from './order-records';
-export { presentOrder } from './presenting';
-export { checkoutNotFound } from './refusals';
+export {
+  type ClaimRecord,
+  findOrderIdOfClaim,
+  findUnansweredClaims,
+  saveClaim,
+} from './claim-records';
+export { eraseOrdersOf, hasOpenOrders, isOrderPicture } from './erase';
+export {
+  findOrder,
+  findOrdersOf,
+  lockOrder,
+  type OrderRecord,
+  selectOrders,
+} from './order-records';
+export { presentClaim, presentOrder } from './presenting';
+export { isVisibleTo, requireFound } from './reading';
+export { addRefund, finishRefund, type NewRefund } from './refund-records';
+export { checkoutNotFound, keyReused, wrongStatus } from './refusals';
+export { claimableUntil, isUnderWay } from './standing';
 export { checkouts, orders } from './tables';
-export { moveOrder, moveOrdersOf } from './transitions';
+export { announceOrders, moveOrder, moveOrdersOf } from './transitions';
+export {
+  claimableQty,
+  coverClaims,
+  dueUnits,
+  isAllKept,
+  keptQty,
+  keptUnits,
+  linesOf,
+  pickUnits,
+} from './units';
 
 export const ordering: Feature = (ctx) => ({
   routes: orderRoutes(ctx),
-  sweeps: [{ name: 'automatic delivery', run: () => deliverOverdueOrders(ctx) }],
+  sweeps: [
+    { name: 'automatic delivery', run: () => deliverOverdueOrders(ctx) },
+    { name: 'late orders', run: () => flagLateOrders(ctx) },
+  ],
 });

@@ -1,39 +1,55 @@
-import type { OrderMove, OrderStatus } from '@bogosa/contract';
-import { and, desc, eq, isNotNull, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { OrderStatus } from '@bogosa/contract';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  lt,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { MAX as AFTER_EVERY_ID } from 'uuid';
 
-import { type Db, PAGE_LIMIT, prepared, type Slots } from '../../platform/db';
-import { checkouts, type orderLines, orders } from './tables';
+import {
+  type Db,
+  fixedLimit,
+  PAGE_LIMIT,
+  prepared,
+  preparedSql,
+  type Slots,
+  together,
+  type Tx,
+} from '../../platform/db';
+import { checkouts, claims, orderHistory, orderLines, orderRefunds, orders } from './tables';
 
 export type LineRecord = typeof orderLines.$inferSelect;
 
-export interface Step {
-  move: OrderMove;
-  status: OrderStatus;
-  at: string;
+/** The order's rows of another table, as one column. JSON has no times, so those are read back. */
+function rowsOfOrder<Table extends PgTable>(
+  table: Table,
+  sortKey = sql`id`,
+): SQL<Table['$inferSelect'][]> {
+  const columns = Object.entries(getTableColumns(table));
+  const fields = columns.map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
+  const times = columns.filter(([, { dataType }]) => dataType === 'date').map(([name]) => name);
+  return sql`(
+    select coalesce(json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${sortKey}), '[]')
+    from ${table} where order_id = orders.id
+  )`.mapWith((rows: Record<string, unknown>[]) => {
+    for (const row of rows) for (const name of times) row[name] &&= new Date(String(row[name]));
+    return rows as Table['$inferSelect'][];
+  });
 }
 
-const linesOfOrder = sql<LineRecord[]>`(
-  select json_agg(json_build_object(
-    'id', id, 'orderId', order_id, 'productId', product_id, 'skuId', sku_id, 'title', title,
-    'imageId', image_id, 'option', option, 'qty', qty, 'unitPriceKrw', unit_price_krw,
-    'preferenceItemIds', preference_item_ids,
-    'attributedVideoId', attributed_video_id, 'creatorId', creator_id,
-    'tapSecond', tap_second, 'viaLink', via_link
-  ) order by id)
-  from order_lines where order_id = orders.id
-)`;
-
-const historyOfOrder = sql<Step[]>`(
-  select json_agg(json_build_object('move', move, 'status', status, 'at', at))
-  from order_history where order_id = orders.id
-)`;
-
 // One statement, so that an order's status and its history always agree.
-const selectOrders = (db: Db, which: SQL | undefined) =>
+export const selectOrders = (db: Db, which: SQL | undefined) =>
   db
     .select({
       id: orders.id,
+      number: orders.number,
       checkoutId: orders.checkoutId,
       buyerId: orders.buyerId,
       sellerId: orders.sellerId,
@@ -43,13 +59,19 @@ const selectOrders = (db: Db, which: SQL | undefined) =>
       carrier: orders.carrier,
       trackingNo: orders.trackingNo,
       paidAt: orders.paidAt,
+      addressChangedAt: orders.addressChangedAt,
+      lateAt: orders.lateAt,
+      shipmentCorrectedAt: orders.shipmentCorrectedAt,
       deliversAt: orders.deliversAt,
       createdAt: orders.createdAt,
       address: checkouts.address,
       paymentRef: checkouts.paymentRef,
       expiresAt: checkouts.expiresAt,
-      lines: linesOfOrder,
-      history: historyOfOrder,
+      fromCart: checkouts.fromCart,
+      lines: rowsOfOrder(orderLines),
+      history: rowsOfOrder(orderHistory, sql`at`),
+      claims: rowsOfOrder(claims),
+      refunds: rowsOfOrder(orderRefunds),
     })
     .from(orders)
     .innerJoin(checkouts, eq(checkouts.id, orders.checkoutId))
@@ -64,6 +86,19 @@ export async function findOrder(db: Db, id: string): Promise<OrderRecord | undef
   return (await byId(db, { id }))[0];
 }
 
+const lockRow = preparedSql<{ id: string }>(
+  ({ id }) => sql`select from orders where id = ${id} for no key update`,
+);
+
+/**
+ * Everything that happens to a paid order takes this lock first, so the record stays true until
+ * the commit. The read is a statement of its own, to see what the lock's last holder wrote.
+ */
+export async function lockOrder(tx: Tx, id: string): Promise<OrderRecord | undefined> {
+  const [, order] = await together(lockRow(tx, { id }), findOrder(tx, id));
+  return order;
+}
+
 const byCheckout = prepared((db, { checkoutId }: Slots<{ checkoutId: string }>) =>
   selectOrders(db, eq(orders.checkoutId, checkoutId)).orderBy(orders.id),
 );
@@ -75,8 +110,7 @@ export function findOrdersOf(db: Db, checkoutId: string): Promise<OrderRecord[]>
 const selectPage = (db: Db, cursor: Placeholder, ...conditions: SQL[]) =>
   selectOrders(db, and(lt(orders.id, cursor), ...conditions))
     .orderBy(desc(orders.id))
-    // Written into the statement: planned without its value, a limit is taken for a tenth of all.
-    .limit(sql.raw(String(PAGE_LIMIT)) as unknown as Placeholder);
+    .limit(fixedLimit(PAGE_LIMIT));
 
 interface Listing {
   memberId: string;

@@ -60,13 +60,13 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
 
   const lines = requireLines(items, offers);
   const draft = draftCheckout({ buyerId, address, lines, now });
-  await together(
+  const [orders] = await together(
     saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart }),
     // Last, because other buyers of these products wait from here until the commit.
     reserveStock(tx, draft.reservations, now),
   );
-  announceOrders(ctx, tx, draft.orders, 'place');
-  return presentCheckout(draft.orders, buyerId);
+  announceOrders(ctx, tx, orders, 'place');
+  return presentCheckout(orders, buyerId);
 }
 
 const TRIES = 5;

@@ -13,15 +13,23 @@ import { presentCheckout, presentOrder } from './presenting';
 import { orderNotFound } from './refusals';
 import { checkouts } from './tables';
 
+export function requireFound(order: OrderRecord | undefined): OrderRecord {
+  if (!order) throw orderNotFound();
+  return order;
+}
+
 /** An order is there for its buyer, and for its seller once it has been paid. */
-export async function requireOrder(db: Db, viewerId: string, id: string): Promise<OrderRecord> {
-  const order = await findOrder(db, id);
-  if (order?.buyerId === viewerId || (order?.sellerId === viewerId && order.paidAt)) return order;
-  throw orderNotFound();
+export function isVisibleTo(viewerId: string, order: OrderRecord): boolean {
+  return order.buyerId === viewerId || (order.sellerId === viewerId && order.paidAt !== null);
+}
+
+export function requireVisible(viewerId: string, order: OrderRecord | undefined): OrderRecord {
+  if (!order || !isVisibleTo(viewerId, order)) throw orderNotFound();
+  return order;
 }
 
 export async function readOrder(db: Db, viewerId: string, id: string): Promise<Order> {
-  return presentOrder(await requireOrder(db, viewerId, id), viewerId);
+  return presentOrder(requireVisible(viewerId, await findOrder(db, id)), viewerId);
 }
 
 export async function readCheckout(db: Db, buyerId: string, id: string): Promise<Checkout> {

@@ -12,8 +12,8 @@ export function checkoutNotFound(): Refusal {
 
 export function keyReused(): Refusal {
   return new Refusal(409, 'idempotency_key_reused', {
-    en: 'That Idempotency-Key was used for a different order',
-    ko: '다른 주문에 이미 사용한 Idempotency-Key예요',
+    en: 'That Idempotency-Key was used for a different request',
+    ko: '다른 요청에 이미 사용한 Idempotency-Key예요',
   });
 }
 
@@ -40,9 +40,16 @@ const WHERE_IT_STANDS: Record<OrderStatus, Localized> = {
   shipped: { en: 'This order has already shipped', ko: '이미 발송된 주문이에요' },
   delivered: { en: 'This order has been delivered', ko: '이미 배송이 끝난 주문이에요' },
   cancelled: { en: 'This order was cancelled', ko: '취소된 주문이에요' },
-  refunded: { en: 'This order was cancelled and refunded', ko: '취소되어 환불된 주문이에요' },
+  refunded: { en: 'This order was refunded in full', ko: '전액 환불된 주문이에요' },
 };
 
 export function wrongStatus(orderStatus: OrderStatus): Refusal {
   return new Refusal(409, 'wrong_status', WHERE_IT_STANDS[orderStatus], { orderStatus });
+}
+
+export function addressChanged(): Refusal {
+  return new Refusal(409, 'address_changed', {
+    en: 'The buyer has changed the address. Check the new one before you ship',
+    ko: '구매자가 배송지를 바꿨어요. 새 배송지를 확인한 뒤 발송해 주세요',
+  });
 }

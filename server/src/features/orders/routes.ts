@@ -2,7 +2,7 @@ import { api } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
 import { route, type Route } from '../../platform/http/route';
-import { receiveOrder, shipOrder } from './fulfilment';
+import { correctShipment, receiveOrder, shipOrder } from './fulfilment';
 import { placeOrder } from './placing';
 import { listPurchases, listSales, readCheckout, readCheckoutDetails, readOrder } from './reading';
 
@@ -20,5 +20,8 @@ export function orderRoutes(ctx: Context): Route[] {
 
     route(api.receiveOrder, ({ memberId, params }) => receiveOrder(ctx, memberId, params.id)),
     route(api.shipOrder, ({ memberId, params, body }) => shipOrder(ctx, memberId, params.id, body)),
+    route(api.correctShipment, ({ memberId, params, body }) =>
+      correctShipment(ctx, memberId, params.id, body),
+    ),
   ];
 }

@@ -1,27 +1,24 @@
 import {
-  limits,
   ORDER_TRANSITIONS,
-  type OrderMove,
   type OrderStatus,
   type OrderTransition,
+  type OrderUpdate,
+  type Shipment,
 } from '@bogosa/contract';
 import { type SQL, sql } from 'drizzle-orm';
 
-import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { preparedSql, together, type Tx } from '../../platform/db';
 import { memberRoom } from '../../platform/realtime';
-import { findOrder, findOrdersOf, type OrderRecord } from './order-records';
+import { findOrdersOf, type OrderRecord } from './order-records';
+import { wrongStatus } from './refusals';
 
-export interface Shipment {
-  carrier: string;
-  trackingNo: string;
-}
+type Dispatch = Shipment & { deliversAt: Date };
 
 interface Move {
   id: string;
   move: OrderTransition;
-  from: OrderStatus;
+  from: readonly OrderStatus[];
   to: OrderStatus;
   at: Date;
   paidAt: Date | null;
@@ -38,7 +35,7 @@ const moveBy = (key: SQL) =>
         update orders set status = ${to}, delivers_at = ${deliversAt},
           paid_at = coalesce(paid_at, ${paidAt}),
           carrier = coalesce(carrier, ${carrier}), tracking_no = coalesce(tracking_no, ${trackingNo})
-        where ${key} = ${id} and status = ${from}
+        where ${key} = ${id} and status = any(${from})
         returning id, status
       )
       insert into order_history (order_id, status, move, at)
@@ -48,7 +45,7 @@ const moveBy = (key: SQL) =>
 const moveOne = moveBy(sql`id`);
 const moveAll = moveBy(sql`checkout_id`);
 
-function describeMove(id: string, move: OrderTransition, at: Date, shipment?: Shipment): Move {
+function describeMove(id: string, move: OrderTransition, at: Date, dispatch?: Dispatch): Move {
   const { from, to } = ORDER_TRANSITIONS[move];
   return {
     id,
@@ -57,13 +54,24 @@ function describeMove(id: string, move: OrderTransition, at: Date, shipment?: Sh
     to,
     at,
     paidAt: to === 'paid' ? at : null,
-    deliversAt: to === 'shipped' ? later(at, limits.checkout.autoDeliveryMs) : null,
-    carrier: shipment?.carrier ?? null,
-    trackingNo: shipment?.trackingNo ?? null,
+    deliversAt: null,
+    carrier: null,
+    trackingNo: null,
+    ...dispatch,
   };
 }
 
-export function announceOrders(ctx: Context, tx: Tx, orders: OrderRecord[], move: OrderMove): void {
+type Announced = Pick<
+  OrderRecord,
+  'id' | 'checkoutId' | 'status' | 'buyerId' | 'sellerId' | 'paidAt'
+>;
+
+export function announceOrders(
+  ctx: Context,
+  tx: Tx,
+  orders: Announced[],
+  move: OrderUpdate['move'],
+): void {
   tx.afterCommit(() => {
     for (const { id, checkoutId, status, buyerId, sellerId, paidAt } of orders) {
       const tell = (memberId: string, role: 'buyer' | 'seller'): void =>
@@ -80,18 +88,18 @@ export function announceOrders(ctx: Context, tx: Tx, orders: OrderRecord[], move
   });
 }
 
-/** Moves an order and gives it as it then is, or gives nothing if it was not where the move starts. */
+/** Moves a locked order, or refuses if it is not where the move starts. Gives the time of the move. */
 export async function moveOrder(
   ctx: Context,
   tx: Tx,
-  orderId: string,
+  order: OrderRecord,
   move: OrderTransition,
-  shipment?: Shipment,
-): Promise<OrderRecord | undefined> {
-  const moved = await moveOne(tx, describeMove(orderId, move, ctx.clock.now(), shipment));
-  const order = moved.length > 0 ? await findOrder(tx, orderId) : undefined;
-  if (order) announceOrders(ctx, tx, [order], move);
-  return order;
+  dispatch?: Dispatch,
+): Promise<Date> {
+  const described = describeMove(order.id, move, ctx.clock.now(), dispatch);
+  if ((await moveOne(tx, described)).length === 0) throw wrongStatus(order.status);
+  announceOrders(ctx, tx, [{ ...order, status: described.to }], move);
+  return described.at;
 }
 
 /** Unpaid orders move together. The caller has just taken their checkout out of `pending`. */
@@ -99,7 +107,7 @@ export async function moveOrdersOf(
   ctx: Context,
   tx: Tx,
   checkoutId: string,
-  move: 'pay' | 'fail_payment' | 'expire',
+  move: 'pay' | 'fail_payment' | 'give_up' | 'expire',
 ): Promise<OrderRecord[]> {
   const [, orders] = await together(
     moveAll(tx, describeMove(checkoutId, move, ctx.clock.now())),

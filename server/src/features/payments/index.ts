@@ -11,9 +11,8 @@ import { makeDueRefunds, REFUND_SWEEP } from './refunds';
 import { paymentRoutes } from './routes';
 
 export type { Payment, PaymentNotice, PaymentProvider, RefundRequest } from './provider';
-export { hasRefundsOwed } from './refunds';
+export { oweRefund } from './refunds';
 export { localPayments, localRefunds } from './tables';
-export { unwind } from './unwinding';
 
 export const payments: Feature = async (platform) => {
   const { paymentProvider = LOCAL } = platform.settings;

@@ -5,7 +5,7 @@ import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { type Db, olderThan, PAGE_LIMIT, pageOf, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
-import { isPartyTo, moveOrder, type OrderRecord, orders } from '../orders';
+import { addRefund, finishRefund, keptUnits, type NewRefund, type OrderRecord } from '../orders';
 import type { PaymentContext } from './context';
 import { actOnEach, claimDue, inBatches } from '../../platform/deadlines';
 import { refundNotOwed } from './refusals';
@@ -13,8 +13,8 @@ import { refunds } from './tables';
 import type { Payment } from './provider';
 
 type Refund = typeof refunds.$inferSelect;
-type Debt = Pick<Refund, 'checkoutId' | 'orderId' | 'paymentRef' | 'amountKrw'>;
-type DueRefund = Debt & Pick<Refund, 'id' | 'failures'>;
+type Debt = Pick<Refund, 'id' | 'checkoutId' | 'orderId' | 'paymentRef' | 'amountKrw'>;
+type DueRefund = Debt & Pick<Refund, 'failures'>;
 export type StuckRefund = DueRefund & Pick<Refund, 'lastError' | 'createdAt'> & { dueAt: Date };
 
 export const REFUND_SWEEP = 'refunds';
@@ -26,17 +26,29 @@ async function owe(ctx: Context, tx: Tx, debts: Debt[]): Promise<void> {
   const now = ctx.clock.now();
   await tx
     .insert(refunds)
-    .values(debts.map((debt) => ({ ...debt, id: newId(), dueAt: now, createdAt: now })))
+    .values(debts.map((debt) => ({ ...debt, dueAt: now, createdAt: now })))
     .onConflictDoNothing();
   tx.afterCommit(() => ctx.sweepCalls.emit(REFUND_SWEEP));
 }
 
-/** Owes back the totals of those of the cancelled orders for which money was taken. */
-export function oweRefundsFor(ctx: Context, tx: Tx, cancelled: OrderRecord[]): Promise<void> {
-  const debts = cancelled.flatMap(({ id, checkoutId, paymentRef, totalKrw }) =>
-    paymentRef ? { checkoutId, orderId: id, paymentRef, amountKrw: totalKrw } : [],
-  );
-  return owe(ctx, tx, debts);
+/** Takes units off an order for which money was taken, and owes their price back. */
+export async function oweRefund(
+  ctx: Context,
+  tx: Tx,
+  order: OrderRecord,
+  refund: NewRefund,
+): Promise<void> {
+  const { id: orderId, checkoutId, paymentRef } = order;
+  if (!paymentRef) return;
+  const added = await addRefund(tx, order, refund, ctx.clock.now());
+  await owe(ctx, tx, [{ ...added, checkoutId, orderId, paymentRef }]);
+}
+
+/** For orders that ended unpaid: owes back their totals, if the money was taken after all. */
+export async function oweRefundsFor(ctx: Context, tx: Tx, unpaid: OrderRecord[]): Promise<void> {
+  for (const order of unpaid) {
+    await oweRefund(ctx, tx, order, { cause: 'late_payment', units: keptUnits(order.lines) });
+  }
 }
 
 export function oweStrayPayments(
@@ -46,6 +58,7 @@ export function oweStrayPayments(
   strays: Payment[],
 ): Promise<void> {
   const debts = strays.map(({ paymentRef, amountKrw }) => ({
+    id: newId(),
     checkoutId,
     orderId: null,
     paymentRef,
@@ -55,17 +68,6 @@ export function oweStrayPayments(
 }
 
 const isOwed = isNotNull(refunds.dueAt);
-
-/** Whether money is still on its way back for an order that the member bought or sold. */
-export async function hasRefundsOwed(tx: Tx, memberId: string): Promise<boolean> {
-  const owed = await tx
-    .select({ id: refunds.id })
-    .from(refunds)
-    .innerJoin(orders, eq(orders.id, refunds.orderId))
-    .where(and(isOwed, isPartyTo(memberId)))
-    .limit(1);
-  return owed.length > 0;
-}
 
 async function putOff(ctx: Context, { id, failures }: DueRefund, error: unknown): Promise<void> {
   const { firstRetryMs, longestRetryMs } = limits.refund;
@@ -91,11 +93,12 @@ async function makeRefund(ctx: PaymentContext, refund: DueRefund): Promise<void>
     throw error;
   }
   await ctx.transaction(async (tx) => {
-    await tx
+    const made = await tx
       .update(refunds)
       .set({ dueAt: null, refundedAt: ctx.clock.now() })
-      .where(and(eq(refunds.id, id), isOwed));
-    if (orderId) await moveOrder(ctx, tx, orderId, 'refund');
+      .where(and(eq(refunds.id, id), isOwed))
+      .returning({ id: refunds.id });
+    if (orderId && made.length > 0) await finishRefund(ctx, tx, orderId, id);
   });
 }
 

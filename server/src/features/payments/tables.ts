@@ -21,7 +21,7 @@ export const refunds = pgTable(
     id: uuid().primaryKey(),
     checkoutId: checkout(),
     /** Null for a stray payment: one of the wrong amount, or a second one for a checkout. */
-    orderId: order().unique(),
+    orderId: order(),
     paymentRef: text().notNull(),
     amountKrw: won().notNull(),
     /** While owed: when to try next. */
@@ -32,6 +32,7 @@ export const refunds = pgTable(
     createdAt: moment().notNull(),
   },
   (table) => [
+    index().on(table.orderId),
     uniqueIndex('stray_payment')
       .on(table.checkoutId, table.paymentRef)
       .where(sql`order_id is null`),

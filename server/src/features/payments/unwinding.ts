@@ -4,7 +4,7 @@ import { releaseStock } from '../catalog';
 import type { OrderRecord } from '../orders';
 import { oweRefundsFor } from './refunds';
 
-/** For orders that have just entered `cancelled`: their units go back on sale, their money is owed. */
+/** For orders that have just ended unpaid: their units go back on sale, and late money is owed. */
 export async function unwind(ctx: Context, tx: Tx, orders: OrderRecord[]): Promise<void> {
   await oweRefundsFor(ctx, tx, orders);
   const lines = orders.flatMap((order) => order.lines);

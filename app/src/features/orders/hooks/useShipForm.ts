@@ -1,4 +1,4 @@
-import { api, shipmentSchema, type BodyOf } from '@bogosa/contract';
+import { api, shipmentSchema, type Shipment } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type Control } from 'react-hook-form';
 import { toast, useDiscardGuard } from '@/components';
@@ -9,7 +9,7 @@ import { messages } from '../messages';
 import { afterOrderMove } from '../orderCache';
 
 interface ShipForm {
-  control: Control<BodyOf<typeof api.shipOrder>>;
+  control: Control<Shipment>;
   submit: () => void;
   isSaving: boolean;
 }

@@ -23,9 +23,6 @@ import { LineSummary } from './LineSummary';
 import { STATUS_LOOKS, StatusTag } from './StatusTag';
 import { Timeline } from './Timeline';
 
-// An id begins with its time, so its end is the part that tells orders apart.
-const orderNumber = (id: string): string => id.slice(-8).toUpperCase();
-
 function CopyButton({ label, value }: { label: string; value: string }): ReactElement {
   const text = useMessages(messages);
   const copy = async (): Promise<void> => {
@@ -43,7 +40,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
       <IconDisc name="receipt-outline" size={60} tone={STATUS_LOOKS[order.status].tone} />
       <Column grow gap="xs">
         <Text selectable variant="section">
-          {text.orderNumber(orderNumber(order.id))}
+          {text.orderNumber(order.number)}
         </Text>
         <Row wrap>
           <StatusTag status={order.status} />

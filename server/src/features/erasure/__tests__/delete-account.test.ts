@@ -119,6 +119,7 @@ test('an order under way keeps both its buyer and its seller', async () => {
     });
   }
   await deliver(buyer, seller, order);
+  await shop.pass(7 * DAY_MS);
   await seller.call(api.deleteAccount);
   await expect(placeOrder(buyer, product)).rejects.toThrow('product_withdrawn');
 });
@@ -128,6 +129,7 @@ test('old orders keep their pictures when the seller leaves, and other photos go
   const [cover, back] = [await seller.upload(PHOTO), await seller.upload(PHOTO)];
   const order = await buy(buyer, await listProduct(seller, { imageIds: [cover.id, back.id] }));
   await deliver(buyer, seller, order);
+  await shop.pass(7 * DAY_MS);
   await seller.call(api.deleteAccount);
   expect(await statusOf(back.url)).toBe(404);
   await shop.pass(30 * DAY_MS);

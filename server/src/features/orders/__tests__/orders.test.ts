@@ -283,7 +283,7 @@ describe('after payment', () => {
       await buy(buyer, product),
       await ship(seller, await buy(buyer, product)),
     ];
-    const body = { ...SHIPMENT, trackingNo: 'another' };
+    const body = { ...SHIPMENT, trackingNo: '689100000000' };
 
     for (const [member, endpoint, { id }, status] of [
       [buyer, api.cancelOrder, pending, 409],
@@ -291,7 +291,7 @@ describe('after payment', () => {
       [buyer, api.cancelOrder, shipped, 409],
       [buyer, api.receiveOrder, paid, 409],
       [buyer, api.shipOrder, paid, 403],
-      [seller, api.cancelOrder, paid, 403],
+      [seller, api.cancelOrder, paid, 400],
       [seller, api.receiveOrder, shipped, 403],
       [seller, api.shipOrder, pending, 404],
       [seller, api.shipOrder, shipped, 409],
@@ -349,7 +349,11 @@ describe('who sees an order', () => {
     const { buyer, seller, product } = await setUp();
     const { transaction } = shop.context;
     const areOpen = () =>
-      Promise.all([buyer, seller].map(({ id }) => transaction((tx) => hasOpenOrders(tx, id))));
+      Promise.all(
+        [buyer, seller].map(({ id }) =>
+          transaction((tx) => hasOpenOrders(tx, id, shop.clock.now())),
+        ),
+      );
     const order = await buy(buyer, product, { outcome: 'timeout' });
     for (const next of [
       () => pay(buyer, order),
@@ -359,6 +363,8 @@ describe('who sees an order', () => {
       expect(await areOpen()).toEqual([true, true]);
       await next();
     }
+    expect(await areOpen()).toEqual([false, true]);
+    await shop.pass(limits.claim.windowMs);
     expect(await areOpen()).toEqual([false, false]);
 
     await transaction((tx) => eraseOrdersOf(tx, buyer.id));
