@@ -49,7 +49,13 @@ export const productSchema = offeringSchema.shape({
   /** Units paid for, less those cancelled or refunded. */
   soldCount: shown.integer,
   /** For its seller only: units that unpaid checkouts hold. `option` is null where options share. */
-  held: yup.array(yup.object({ option: shown.text.nullable(), units: shown.integer })),
+  held: yup.array(
+    yup.object({
+      option: shown.text.nullable(),
+      units: shown.integer,
+      isMarkedSoldOut: shown.flag,
+    }),
+  ),
   createdAt: shown.time,
 });
 export type Product = yup.InferType<typeof productSchema>;

@@ -56,3 +56,16 @@ export function checkLines<Line extends OfferedLine>(lines: readonly Line[]): Li
     return { line, offer, available, problem: problemOf(line, offer, available) };
   });
 }
+
+const PART_SEPARATOR = ' / ';
+
+/** Splits options named like `블랙 / M`. They stay whole unless all have as many parts. */
+export function partsOf(options: readonly string[]): string[][] {
+  const split = options.map((option) => option.split(PART_SEPARATOR));
+  const isRegular = split.every((parts) => parts.length === split[0]?.length);
+  return isRegular ? split : options.map((option) => [option]);
+}
+
+export function optionNamed(parts: readonly string[]): string {
+  return parts.filter(Boolean).join(PART_SEPARATOR);
+}

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Small print after the label, such as a price. */
+  detail?: string;
   onPress: () => void;
   /** Given, the chip is a checkbox (or a `radio`); left out, it is a button. */
   selected?: boolean;
@@ -20,6 +22,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  detail,
   onPress,
   selected,
   role = 'checkbox',
@@ -35,18 +38,23 @@ export function Chip({
   return (
     <Touchable
       role={selected === undefined ? 'button' : role}
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={selected}
       disabled={disabled}
       onPress={press}
       style={styles.target}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, disabled && styles.unavailable, selected && styles.selected]}>
         {emoji ? <Text variant="secondary">{emoji}</Text> : null}
         {icon && <Icon name={icon} size={16} tone={selected ? 'primary' : 'muted'} />}
         <Text variant="label" tone={selected ? 'primary' : 'text'} style={styles.label}>
           {label}
         </Text>
+        {detail ? (
+          <Text variant="caption" tone={disabled ? 'text' : 'muted'}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
@@ -83,5 +91,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: wash(colors, 'primary'),
     boxShadow: `inset 0 0 0 1px ${colors.primary}`,
   },
+  unavailable: { borderStyle: 'dashed', backgroundColor: colors.field },
   label: { flexShrink: 1 },
 }));

@@ -1,8 +1,8 @@
-import { formatWon, type Product, type ProductSummary } from '@bogosa/contract';
+import type { Product, ProductSummary } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/constants';
-import { commonMessages, useMessages } from '@/context';
+import { commonMessages, useFormats, useMessages } from '@/context';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
 import { Picture } from './Picture';
@@ -18,6 +18,7 @@ interface ProductTileProps {
 
 export function ProductTile({ product, onPress, style }: ProductTileProps): ReactElement {
   const text = useMessages(commonMessages);
+  const formats = useFormats();
   const soldOut = product.stock === 0;
   return (
     <Card onPress={onPress} style={[styles.tile, style]}>
@@ -29,7 +30,7 @@ export function ProductTile({ product, onPress, style }: ProductTileProps): Reac
           {product.title}
         </Text>
         <Text weight="800" tone={soldOut ? 'muted' : 'price'}>
-          {formatWon(product.priceKrw)}
+          {formats.price(product)}
         </Text>
         {product.seller && (
           <Row gap="xs">

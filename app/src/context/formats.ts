@@ -1,4 +1,4 @@
-import type { Language } from '@bogosa/contract';
+import { formatWon, type Language, type ProductSummary } from '@bogosa/contract';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import relativeTime from 'dayjs/plugin/relativeTime';
@@ -13,6 +13,8 @@ export interface Formats {
   number: (value: number) => string;
   /** 12.3K, or 1.2만 */
   count: (value: number) => string;
+  /** ₩39,000, or from ₩39,000 */
+  price: (product: Pick<ProductSummary, 'priceKrw' | 'hasPriceRange'>) => string;
   /** Jan 6, 2027 */
   date: (moment: Moment) => string;
   /** Jan 6 */
@@ -31,9 +33,10 @@ interface Conventions {
   patterns: Record<'date' | 'day' | 'dateTime' | 'time', string>;
   /** Largest first. Hermes has no compact notation on iOS, so the units are spelled out. */
   units: [size: number, suffix: string][];
+  from: (price: string) => string;
 }
 
-function formatsFor(language: Language, { patterns, units }: Conventions): Formats {
+function formatsFor(language: Language, { patterns, units, from }: Conventions): Formats {
   const at = (moment: Moment): dayjs.Dayjs => dayjs(moment).locale(language);
   return {
     number: (value) => value.toLocaleString(language),
@@ -41,6 +44,8 @@ function formatsFor(language: Language, { patterns, units }: Conventions): Forma
       const [size, suffix] = units.find(([unit]) => value >= unit) ?? [1, ''];
       return `${Math.floor((value * 10) / size) / 10}${suffix}`;
     },
+    price: ({ priceKrw, hasPriceRange }) =>
+      hasPriceRange ? from(formatWon(priceKrw)) : formatWon(priceKrw),
     date: (moment) => at(moment).format(patterns.date),
     day: (moment) => at(moment).format(patterns.day),
     dateTime: (moment) => at(moment).format(patterns.dateTime),
@@ -67,6 +72,7 @@ const formats: Record<Language, Formats> = {
       [1e6, 'M'],
       [1e3, 'K'],
     ],
+    from: (price) => `from ${price}`,
   }),
   ko: formatsFor('ko', {
     patterns: {
@@ -80,6 +86,7 @@ const formats: Record<Language, Formats> = {
       [1e4, '만'],
       [1e3, '천'],
     ],
+    from: (price) => `${price}부터`,
   }),
 };
 

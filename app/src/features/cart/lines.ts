@@ -1,4 +1,11 @@
-import { limits, type CartItem, type Checkout, type WantedLine } from '@bogosa/contract';
+import {
+  checkLines as checkOffers,
+  limits,
+  type CartItem,
+  type Checkout,
+  type LineCheck,
+  type WantedLine,
+} from '@bogosa/contract';
 import type { FindHold } from '@/features/orders';
 
 /** Why a line cannot be paid for as it stands. */
@@ -6,7 +13,7 @@ export type LineProblem =
   | { kind: 'withdrawn' | 'optionGone' | 'soldOut' }
   | { kind: 'held'; checkout: Checkout }
   | { kind: 'short'; available: number }
-  | { kind: 'repriced' };
+  | { kind: 'repriced'; priceKrw: number };
 
 export interface CheckedLine {
   item: CartItem;
@@ -23,30 +30,20 @@ export function maxQtyOf(stock: number): number {
   return Math.min(stock, limits.checkout.qty);
 }
 
-function problemOf(item: CartItem, available: number, ownHold?: Checkout): LineProblem | undefined {
-  const { product, option, qty } = item;
-  if (qty > available && ownHold) return { kind: 'held', checkout: ownHold };
-  if (product.status === 'hidden') return { kind: 'withdrawn' };
-  const isOffered =
-    option === null ? product.options.length === 0 : product.options.includes(option);
-  if (!isOffered) return { kind: 'optionGone' };
-  if (available === 0) return { kind: 'soldOut' };
-  if (qty > available) return { kind: 'short', available };
-  return item.unitPriceKrw === product.priceKrw ? undefined : { kind: 'repriced' };
+function describe(
+  { line, offer, available, problem }: LineCheck<CartItem>,
+  ownHold?: Checkout,
+): LineProblem | undefined {
+  if (line.qty > available && ownHold) return { kind: 'held', checkout: ownHold };
+  return problem && { kind: problem, available, priceKrw: (offer ?? line.product).priceKrw };
 }
 
-/** A product's options share its stock, so each line gets what the lines before it left. */
 export function checkLines(items: CartItem[], findHold: FindHold): CheckedLine[] {
-  const left = new Map<string, number>();
-  return items.map((item) => {
-    const available = left.get(item.productId) ?? item.product.stock;
-    left.set(item.productId, Math.max(0, available - item.qty));
-    return {
-      item,
-      maxQty: maxQtyOf(available),
-      problem: problemOf(item, available, findHold(item.productId)),
-    };
-  });
+  return checkOffers(items).map((check) => ({
+    item: check.line,
+    maxQty: maxQtyOf(check.available),
+    problem: describe(check, findHold(check.line.productId)),
+  }));
 }
 
 export function groupBySeller(

@@ -13,6 +13,7 @@ export {
   writeOffUnits,
 } from './stock';
 export {
+  isOnSale,
   offeringColumns,
   presentOffering,
   productSummaryColumns,

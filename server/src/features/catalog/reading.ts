@@ -1,5 +1,5 @@
 import type { Page, Product } from '@bogosa/contract';
-import { and, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 
 import {
   type Db,
@@ -14,7 +14,7 @@ import {
 import { notFound, type Refusal } from '../../platform/refusal';
 import { users, userSummaryColumns } from '../accounts';
 import { imageUrl } from '../media';
-import { offeringColumns, presentOffering } from './summaries';
+import { isOnSale, offeringColumns, presentOffering } from './summaries';
 import { products } from './tables';
 
 export function productNotFound(): Refusal {
@@ -22,7 +22,7 @@ export function productNotFound(): Refusal {
 }
 
 const holds = sql<NonNullable<Product['held']>>`to_json(array(
-  select json_build_object('option', option, 'units', sum(units))
+  select json_build_object('option', option, 'units', sum(units), 'isMarkedSoldOut', is_marked_sold_out)
   from skus join stock_holds on sku_id = skus.id
   where product_id = products.id and not is_retired group by skus.id))`;
 
@@ -62,8 +62,6 @@ function presentProduct(row: ProductRow, viewerId: string): Product {
   };
 }
 
-const isOnSale = isNull(products.hiddenBy);
-
 const findProduct = prepared((db, { id, viewerId }: Slots<{ id: string; viewerId: string }>) =>
   selectProducts(db).where(and(eq(products.id, id), or(isOnSale, eq(products.sellerId, viewerId)))),
 );
@@ -85,7 +83,7 @@ export function listProducts(
       .where(
         and(
           // Sellers are shown what an operator hid, so that it does not just vanish.
-          sellerId === viewerId ? or(isOnSale, ne(products.hiddenBy, 'seller')) : isOnSale,
+          sellerId === viewerId ? sql`${products.hiddenBy} is distinct from 'seller'` : isOnSale,
           sellerId ? eq(products.sellerId, sellerId) : undefined,
           matches,
           olderThan(products.id, search.cursor),

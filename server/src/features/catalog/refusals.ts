@@ -2,8 +2,8 @@ import { Refusal } from '../../platform/refusal';
 
 export function stockChanged(stock: number, option: string | null = null): Refusal {
   const text = {
-    en: `The stock${option ? ` of ${option}` : ''} is now ${stock}, because of an order. Check it and save again`,
-    ko: `주문이 있어 ${option ? `${option} ` : ''}재고가 ${stock}개로 바뀌었어요. 확인하고 다시 저장해 주세요`,
+    en: `The stock${option ? ` of ${option}` : ''} is now ${stock}, not what you saw. Check it and save again`,
+    ko: `그사이 ${option ? `${option} ` : ''}재고가 ${stock}개로 바뀌었어요. 확인하고 다시 저장해 주세요`,
   };
   return new Refusal(409, 'stock_changed', text, {
     stock,

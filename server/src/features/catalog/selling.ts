@@ -2,53 +2,15 @@ import type { NewProduct, Product, ProductEdit } from '@bogosa/contract';
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, onlyRow, searchKey, THIS_TRANSACTION, type Tx } from '../../platform/db';
-import { digestOf } from '../../platform/digest';
-import { newId } from '../../platform/ids';
+import { type Db, searchKey, THIS_TRANSACTION, type Tx } from '../../platform/db';
+import { idForCreate } from '../../platform/request-keys';
 import { claimMedia, letGoOfPhotos, type Photo } from '../media';
 import { productNotFound, readProduct } from './reading';
-import { optionsOf, planSkus, UNLISTED } from './sku-plan';
+import { optionsOf, planSkus, relisting, type SkuRow, UNLISTED } from './sku-plan';
 import { reviseSkus, saveSkus } from './skus';
 import { products } from './tables';
 
 const WITHDRAWN = { hiddenBy: 'seller' as const, imageIds: [], changedIn: THIS_TRANSACTION };
-
-/** The same request under the same key, as after a lost reply, gives the product it made before. */
-export function createProduct(
-  ctx: Context,
-  sellerId: string,
-  given: NewProduct,
-  idempotencyKey?: string,
-): Promise<Product> {
-  const freshId = newId();
-  const now = ctx.clock.now();
-  const requestHash = idempotencyKey && digestOf([idempotencyKey, given]);
-  return ctx.transaction(async (tx) => {
-    const { id } = onlyRow(
-      await tx
-        .insert(products)
-        .values({
-          ...given,
-          id: freshId,
-          sellerId,
-          options: optionsOf(given) ?? [],
-          searchText: searchKey(given.title),
-          requestHash,
-          createdAt: now,
-        })
-        .onConflictDoUpdate({
-          target: [products.sellerId, products.requestHash],
-          set: { requestHash: sql`excluded.request_hash` },
-        })
-        .returning({ id: products.id }),
-    );
-    if (id === freshId) {
-      await claimMedia(tx, { ownerId: sellerId, ids: given.imageIds, kind: 'image', now });
-      await saveSkus(tx, id, planSkus(UNLISTED, given), now);
-    }
-    return readProduct(tx, sellerId, id);
-  });
-}
 
 const isOwned = (id: string, sellerId: string) =>
   and(eq(products.id, id), eq(products.sellerId, sellerId));
@@ -59,31 +21,71 @@ async function lockProduct(tx: Tx, which?: SQL): Promise<typeof products.$inferS
   return product;
 }
 
+/** `editFor` is given the SKUs once they are locked. */
+async function changeProduct(
+  tx: Tx,
+  { sellerId, id, now }: { sellerId: string; id: string; now: Date },
+  editFor: (skus: SkuRow[]) => ProductEdit,
+): Promise<void> {
+  const before = await lockProduct(tx, and(isOwned(id, sellerId), isNull(products.hiddenBy)));
+  const skus = await reviseSkus(tx, [id]);
+  const edit = editFor(skus);
+  await saveSkus(tx, id, planSkus({ ...(await readProduct(tx, sellerId, id)), skus }, edit), now);
+  const { imageIds = before.imageIds } = edit;
+  const removedIds = before.imageIds.filter((imageId) => !imageIds.includes(imageId));
+  await letGoOfPhotos(tx, removedIds);
+  await claimMedia(tx, { ownerId: sellerId, ids: edit.imageIds ?? [], kind: 'image', now });
+  await tx
+    .update(products)
+    .set({
+      ...edit,
+      options: optionsOf(edit),
+      searchText: searchKey(edit.title ?? before.title),
+      changedIn: edit.preferenceItemIds && THIS_TRANSACTION,
+    })
+    .where(eq(products.id, id));
+}
+
+/** A repeat of the key, as after a lost reply, brings the first try's product up to date. */
+export function createProduct(
+  ctx: Context,
+  sellerId: string,
+  given: NewProduct,
+  idempotencyKey?: string,
+): Promise<Product> {
+  const now = ctx.clock.now();
+  return ctx.transaction(async (tx) => {
+    const { id, isRepeat } = await idForCreate(tx, {
+      scope: ['product', sellerId],
+      idempotencyKey,
+      now,
+    });
+    if (isRepeat) {
+      await changeProduct(tx, { sellerId, id, now }, (skus) => relisting(given, skus));
+    } else {
+      await tx.insert(products).values({
+        ...given,
+        id,
+        sellerId,
+        options: optionsOf(given) ?? [],
+        searchText: searchKey(given.title),
+        createdAt: now,
+      });
+      await claimMedia(tx, { ownerId: sellerId, ids: given.imageIds, kind: 'image', now });
+      await saveSkus(tx, id, planSkus(UNLISTED, given), now);
+    }
+    return readProduct(tx, sellerId, id);
+  });
+}
+
 export function editProduct(
   ctx: Context,
   sellerId: string,
   id: string,
   edit: ProductEdit,
 ): Promise<Product> {
-  const now = ctx.clock.now();
   return ctx.transaction(async (tx) => {
-    const before = await lockProduct(tx, and(isOwned(id, sellerId), isNull(products.hiddenBy)));
-    const skus = await reviseSkus(tx, [id]);
-    const standing = { ...(await readProduct(tx, sellerId, id)), skus };
-    await saveSkus(tx, id, planSkus(standing, edit), now);
-    const { imageIds = before.imageIds } = edit;
-    const removedIds = before.imageIds.filter((imageId) => !imageIds.includes(imageId));
-    await letGoOfPhotos(tx, removedIds);
-    await claimMedia(tx, { ownerId: sellerId, ids: edit.imageIds ?? [], kind: 'image', now });
-    await tx
-      .update(products)
-      .set({
-        ...edit,
-        options: optionsOf(edit),
-        searchText: searchKey(edit.title ?? before.title),
-        changedIn: edit.preferenceItemIds && THIS_TRANSACTION,
-      })
-      .where(eq(products.id, id));
+    await changeProduct(tx, { sellerId, id, now: ctx.clock.now() }, () => edit);
     return readProduct(tx, sellerId, id);
   });
 }

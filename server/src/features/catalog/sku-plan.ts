@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Offering, ProductEdit, VariantEdit } from '@bogosa/contract';
+import type { NewProduct, Offering, ProductEdit, VariantEdit } from '@bogosa/contract';
 
 import { newId } from '../../platform/ids';
 import { missingFigure, optionsChanged, pricedByOption, stockChanged } from './refusals';
@@ -8,7 +8,7 @@ import type { skus } from './tables';
 
 export type SkuRow = Pick<
   typeof skus.$inferSelect,
-  'id' | 'option' | 'priceKrw' | 'stock' | 'isMarkedSoldOut' | 'isRetired'
+  'id' | 'option' | 'priceKrw' | 'stock' | 'taken' | 'isMarkedSoldOut' | 'isRetired'
 >;
 
 export interface SkuChange {
@@ -59,7 +59,8 @@ function apply(entry: Entry, before: SkuRow | undefined): SkuRow {
     if (stockSeen !== before.stock) throw stockChanged(before.stock, option);
   }
   const isMarkedSoldOut = isCounted ? stock === 0 : Boolean(before?.isMarkedSoldOut);
-  return { id: before?.id ?? newId(), option, priceKrw, stock, isMarkedSoldOut, isRetired: false };
+  const { id = newId(), taken = 0 } = before ?? {};
+  return { id, option, priceKrw, stock, taken, isMarkedSoldOut, isRetired: false };
 }
 
 /** What becomes of a product's SKUs under a listing or an edit. It refuses one that is stale. */
@@ -88,4 +89,22 @@ export function planSkus(standing: Standing, edit: ProductEdit): SkuChange[] {
     after: { ...before, stock: 0, isRetired: true },
   }));
   return [...kept, ...retired];
+}
+
+/** A listing that was sent again, as an edit. Units ordered between the tries are not listed twice. */
+export function relisting(given: NewProduct, skus: SkuRow[]): ProductEdit {
+  const recount = (option: string | null, listed = 0): Pick<Entry, 'stock' | 'stockSeen'> => {
+    const sku = skus.find((each) => each.option === option);
+    const stock = Math.max(0, listed - (sku?.taken ?? 0));
+    return { stock: stock === sku?.stock ? undefined : stock, stockSeen: sku?.stock };
+  };
+  return {
+    ...given,
+    ...recount(null, given.stock),
+    stockSeen: skus.reduce((sum, { stock }) => sum + stock, 0),
+    variants: (given.variants ?? []).map((variant) => ({
+      ...variant,
+      ...recount(variant.option, variant.stock),
+    })),
+  };
 }

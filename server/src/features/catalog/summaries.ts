@@ -2,6 +2,7 @@ import { type Offering, type ProductStatus, type ProductSummary, tidyText } from
 import { type SQL, sql } from 'drizzle-orm';
 
 import { onlyRow } from '../../platform/db';
+import { isSuspended } from '../accounts';
 import { imageUrl } from '../media';
 import { products, type skus } from './tables';
 
@@ -11,6 +12,9 @@ export type Sku = Pick<
   typeof skus.$inferSelect,
   'id' | 'option' | 'priceKrw' | 'stock' | 'revision'
 >;
+
+/** Not withdrawn, and its seller is not suspended. */
+export const isOnSale: SQL<boolean> = sql`(${products.hiddenBy} is null and not ${isSuspended(products.sellerId)})`;
 
 const OF_PRODUCT = sql`from skus where skus.product_id = products.id and not skus.is_retired`;
 
@@ -28,10 +32,11 @@ export const productSummaryColumns = {
   id: products.id,
   title: products.title,
   imageIds: products.imageIds,
-  hiddenBy: products.hiddenBy,
+  isOnSale,
   figures,
 };
-export type ProductSummaryRow = Pick<ProductRow, 'id' | 'title' | 'imageIds' | 'hiddenBy'> & {
+export type ProductSummaryRow = Pick<ProductRow, 'id' | 'title' | 'imageIds'> & {
+  isOnSale: boolean;
   figures: Figures;
 };
 
@@ -41,9 +46,9 @@ export const productSummaryJson: SQL<ProductSummaryRow> = sql`json_build_object(
   sql`, `,
 )})`;
 
-function statusOf({ hiddenBy, figures: { stock } }: ProductSummaryRow): ProductStatus {
-  if (hiddenBy) return 'hidden';
-  return stock > 0 ? 'active' : 'soldout';
+function statusOf(row: ProductSummaryRow): ProductStatus {
+  if (!row.isOnSale) return 'hidden';
+  return row.figures.stock > 0 ? 'active' : 'soldout';
 }
 
 export function summarizeProduct(row: ProductSummaryRow): ProductSummary {

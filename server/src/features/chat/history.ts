@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { notFound, Refusal } from '../../platform/refusal';
 import { isShownTo, users, userSummaryColumns } from '../accounts';
-import { products, productSummaryColumns, summarizeProduct } from '../catalog';
+import { isOnSale, products, productSummaryColumns, summarizeProduct } from '../catalog';
 import { requireConversation } from './conversations';
 import { conversations, messages } from './tables';
 
@@ -34,7 +34,7 @@ const selectMessages = (db: Db) =>
     .from(messages)
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .innerJoin(users, eq(users.id, messages.senderId))
-    .leftJoin(products, and(eq(products.id, messages.productId), isNull(products.hiddenBy)));
+    .leftJoin(products, and(eq(products.id, messages.productId), isOnSale));
 
 type MessageRow = Awaited<ReturnType<typeof selectMessages>>[number];
 

@@ -51,7 +51,7 @@ type CardRow = Awaited<ReturnType<typeof findCards>>[number];
 function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
   const { hasSmallRendition, premiereId, premiereEndsAt, createdAt, tagged, ...asStored } = row;
   // A withdrawn product has no chip, except for the creator, who may want to replace it.
-  const shown = tagged?.filter((product) => !product.hiddenBy || row.creator.id === viewerId);
+  const shown = tagged?.filter((product) => product.isOnSale || row.creator.id === viewerId);
   const urls = videoUrls(ctx, viewerId, row);
   return {
     ...asStored,

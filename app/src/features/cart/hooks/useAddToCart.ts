@@ -1,41 +1,54 @@
-import type { ProductSummary } from '@bogosa/contract';
+import {
+  checkLines,
+  limits,
+  type CartItem,
+  type OfferedLine,
+  type Offering,
+} from '@bogosa/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { toast } from '@/components';
 import { useMessages } from '@/context';
 import { openTab } from '@/navigation';
-import { maxQtyOf } from '../lines';
 import { messages } from '../messages';
 import { putInCart, refreshCart, useCartStore } from '../store';
 
-interface Addition {
-  option: string | null;
-  qty: number;
+type Addition = Omit<OfferedLine, 'product'>;
+
+/** How many more units the cart can take, given its lines that draw on the same stock. */
+function roomFor(wanted: OfferedLine, items: CartItem[], inCart: number): number {
+  // The cart was read just now, so its copy of the product is the fresher one.
+  const product =
+    items.find((item) => item.productId === wanted.product.id)?.product ?? wanted.product;
+  const available = checkLines([...items, { ...wanted, product }]).at(-1)?.available ?? 0;
+  return Math.min(available, limits.checkout.qty - inCart);
 }
 
-export function useAddToCart(product: ProductSummary): UseMutationResult<void, Error, Addition> {
+/** Adds as many as there is room for, and says so if that is fewer than were asked for. */
+export function useAddToCart(product: Offering): UseMutationResult<void, Error, Addition> {
   const text = useMessages(messages);
   const isFocused = useIsFocused();
   const adding = useMutation({
-    async mutationFn({ option, qty }: Addition) {
+    async mutationFn(addition: Addition) {
+      const isItsLine = (item: CartItem): boolean =>
+        item.productId === product.id && item.option === addition.option;
+      const itemsNow = (): CartItem[] => useCartStore.getState().items ?? [];
+      const toCart = { detail: text.tapToView, onPress: () => openTab('Cart') };
+
       // The server sets a quantity rather than adding to it, so start from what it has now.
       await refreshCart();
-      const { items, loadError } = useCartStore.getState();
+      const { loadError } = useCartStore.getState();
       if (loadError) throw loadError;
-      const inCart =
-        items?.find((item) => item.productId === product.id && item.option === option)?.qty ?? 0;
-      const maxQty = maxQtyOf(product.stock);
-      const toCart = { detail: text.tapToView, onPress: () => openTab('Cart') };
-      if (inCart >= maxQty) return toast.info(text.alreadyAll(inCart), toCart);
+      const inCart = itemsNow().find(isItsLine)?.qty ?? 0;
+      const qty = Math.min(addition.qty, roomFor({ ...addition, product }, itemsNow(), inCart));
+      if (qty === 0) return toast.info(text.alreadyAll, toCart);
 
-      await putInCart({
-        productId: product.id,
-        option,
-        qty: Math.min(inCart + qty, maxQty),
-        unitPriceKrw: product.priceKrw,
-      });
-      toast.success(text.added, toCart);
+      await putInCart({ ...addition, productId: product.id, qty: inCart + qty });
+      const { problem } = checkLines(itemsNow()).find(({ line }) => isItsLine(line)) ?? {};
+      if (problem) toast.info(text.addedButChanged, toCart);
+      else if (qty < addition.qty) toast.info(text.addedSome(qty, addition.qty), toCart);
+      else toast.success(text.added, toCart);
     },
   });
   // The toast would cover the first line of the cart or the checkout.

@@ -39,7 +39,7 @@ export function ProblemNotice({
     case 'held':
       return <ResumePayment compact checkout={problem.checkout} />;
     case 'repriced': {
-      const { priceKrw } = item.product;
+      const { priceKrw } = problem;
       const message = text.priceChanged(formatWon(item.unitPriceKrw), formatWon(priceKrw));
       return notice('warning', message, text.accept, () =>
         basket.change({ ...item, unitPriceKrw: priceKrw }),

@@ -1,8 +1,9 @@
-import { formatWon, type ProductSummary } from '@bogosa/contract';
+import type { ProductSummary } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Picture, Text, Touchable } from '@/components';
 import { space } from '@/constants';
+import { useFormats } from '@/context';
 import { useAppNavigation } from '@/navigation';
 
 /** The product that a message asks about. It opens the product. */
@@ -14,6 +15,7 @@ export function ProductMention({
   caption?: string;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const formats = useFormats();
   return (
     <Touchable onPress={() => navigation.push('Product', { id: product.id })} style={styles.row}>
       <Picture uri={product.imageUrl} size={48} />
@@ -27,7 +29,7 @@ export function ProductMention({
           {product.title}
         </Text>
         <Text variant="label" tone="price">
-          {formatWon(product.priceKrw)}
+          {formats.price(product)}
         </Text>
       </Column>
     </Touchable>

@@ -1,4 +1,4 @@
-import { api, limits, type CartItem } from '@bogosa/contract';
+import { api, limits, offerFor, type CartItem } from '@bogosa/contract';
 import { useState } from 'react';
 import type { Basket } from '@/features/cart';
 import { useAppNavigation } from '@/navigation';
@@ -26,7 +26,10 @@ export function useBuyNow({ productId, option, qty }: BuyNowChoice): Basket {
   } = useApiQuery(api.getProduct, { params: { id: productId } });
   // The first price shown is kept, so that a later one has to be accepted.
   const [agreed, setAgreed] = useState<Pick<CartItem, 'qty' | 'unitPriceKrw'>>();
-  if (product && !agreed) setAgreed({ qty: usableQty(qty), unitPriceKrw: product.priceKrw });
+  if (product && !agreed) {
+    const { priceKrw } = offerFor(product, option ?? null) ?? product;
+    setAgreed({ qty: usableQty(qty), unitPriceKrw: priceKrw });
+  }
 
   const item: CartItem | undefined = product &&
     agreed && {

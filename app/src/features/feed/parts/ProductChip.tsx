@@ -1,9 +1,9 @@
-import { formatWon, type ProductSummary } from '@bogosa/contract';
+import type { ProductSummary } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Column, Icon, Picture, Row, Text, Touchable } from '@/components';
 import { radius, space, tint } from '@/constants';
-import { commonMessages, makeStyles, useMessages } from '@/context';
+import { commonMessages, makeStyles, useFormats, useMessages } from '@/context';
 import { messages } from '../messages';
 
 interface ProductChipProps {
@@ -18,9 +18,10 @@ const FEW = 10;
 export function ProductChip({ product, onPress, style }: ProductChipProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
+  const formats = useFormats();
   const { soldOut } = useMessages(commonMessages);
   const { title, stock, status } = product;
-  const price = formatWon(product.priceKrw);
+  const price = formats.price(product);
   const isOnSale = stock > 0 && status !== 'hidden';
   const absence = status === 'hidden' ? text.withdrawn : soldOut;
   const note = isOnSale ? stock <= FEW && text.left(stock) : absence;

@@ -1,14 +1,17 @@
-import type { Checkout, Product } from '@bogosa/contract';
+import { offerFor, type Checkout, type Offer, type Product } from '@bogosa/contract';
 import { useState } from 'react';
 import { maxQtyOf, useAddToCart } from '@/features/cart';
 import { useOwnHolds } from '@/features/orders';
 import { useAppNavigation } from '@/navigation';
+import { optionChosenIn, pickersFor, type Picker } from '../pickers';
 
 type Intent = 'buyNow' | 'addToCart';
 
 export interface Purchase {
-  option: string | null;
-  setOption: (option: string) => void;
+  pickers: Picker[];
+  pick: (place: number, name: string) => void;
+  /** The price and stock of what is chosen; missing while a choice is still to be made. */
+  offer: Offer | undefined;
   qty: number;
   setQty: (qty: number) => void;
   maxQty: number;
@@ -22,34 +25,33 @@ export interface Purchase {
   isAdding: boolean;
 }
 
-function optionOf({ options }: Product, picked?: string): string | null {
-  return options.find((option) => option === picked || options.length === 1) ?? null;
-}
-
 export function usePurchase(product: Product): Purchase {
   const navigation = useAppNavigation();
   const findHold = useOwnHolds();
   const adding = useAddToCart(product);
-  const [pickedOption, setOption] = useState<string>();
+  const [picks, setPicks] = useState<(string | undefined)[]>([]);
   const [wantedQty, setQty] = useState(1);
   const [waitingIntent, setWaitingIntent] = useState<Intent>();
 
   // Stock and options may change under the screen, so the choice is fitted to them on each render.
-  const option = optionOf(product, pickedOption);
-  const maxQty = maxQtyOf(product.stock);
+  const pickers = pickersFor(product, picks);
+  const option = optionChosenIn(pickers);
+  const offer = offerFor(product, option);
+  const maxQty = maxQtyOf((offer ?? product).stock);
   const qty = Math.max(1, Math.min(wantedQty, maxQty));
 
   const start = (intent: Intent): void => {
-    const lacksOption = option === null && product.options.length > 0;
-    setWaitingIntent(lacksOption ? intent : undefined);
-    if (lacksOption) return;
-    if (intent === 'addToCart') return adding.mutate({ option, qty });
+    setWaitingIntent(offer?.stock ? undefined : intent);
+    if (!offer?.stock) return;
+    if (intent === 'addToCart') return adding.mutate({ option, qty, unitPriceKrw: offer.priceKrw });
     navigation.navigate('Checkout', { productId: product.id, qty, ...(option && { option }) });
   };
 
   return {
-    option,
-    setOption,
+    pickers,
+    pick: (place, name) =>
+      setPicks((before) => pickers.map((_, at) => (at === place ? name : before[at]))),
+    offer,
     qty,
     setQty,
     maxQty,

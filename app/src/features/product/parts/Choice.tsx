@@ -1,48 +1,32 @@
 import { formatWon, lineTotalKrw, type Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  Column,
-  ProductLine,
-  Row,
-  Sheet,
-  Stepper,
-  Text,
-} from '@/components';
+import { Button, Column, ProductLine, Row, Sheet, Stepper, Text } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import type { Purchase } from '../hooks/usePurchase';
 import { messages } from '../messages';
+import { Price, StockTag } from './Offer';
+import { OptionPicker } from './OptionPicker';
 
 interface ChoiceProps {
   product: Product;
   purchase: Purchase;
 }
 
-export function Choice({ product, purchase }: ChoiceProps): ReactElement {
+export function Choice({ purchase }: Pick<ChoiceProps, 'purchase'>): ReactElement {
   const text = useMessages(messages);
-  const { option, setOption, qty, setQty, maxQty } = purchase;
+  const { pickers, pick, qty, setQty, maxQty } = purchase;
   return (
-    <Column gap="sm">
-      {product.options.length > 0 && (
-        <Column gap="none" style={styles.option}>
-          <Text variant="label">{text.option}</Text>
-          <ChipRow role="radiogroup" aria-label={text.option}>
-            {product.options.map((name) => (
-              <Chip
-                key={name}
-                role="radio"
-                label={name}
-                selected={name === option}
-                onPress={() => setOption(name)}
-              />
-            ))}
-          </ChipRow>
-        </Column>
-      )}
+    <Column gap="sm" style={pickers.length > 0 && styles.withOptions}>
+      {pickers.map((picker, place) => (
+        <OptionPicker
+          key={place}
+          label={pickers.length > 1 ? text.optionPart(place + 1) : text.option}
+          picker={picker}
+          onPick={(name) => pick(place, name)}
+        />
+      ))}
       <Row justify="space-between">
         <Text variant="label">{text.quantity}</Text>
         <Stepper
@@ -60,9 +44,9 @@ export function Choice({ product, purchase }: ChoiceProps): ReactElement {
 /** Asks for the option in place, when the shopper goes to buy without one. */
 export function ChoiceSheet({ product, purchase }: ChoiceProps): ReactElement | null {
   const text = useMessages(messages);
-  const { waitingIntent, option, qty } = purchase;
+  const { waitingIntent, offer, qty } = purchase;
   if (!waitingIntent) return null;
-  const total = formatWon(lineTotalKrw({ unitPriceKrw: product.priceKrw, qty }));
+  const total = offer?.stock && formatWon(lineTotalKrw({ unitPriceKrw: offer.priceKrw, qty }));
   return (
     <Sheet
       visible
@@ -70,20 +54,21 @@ export function ChoiceSheet({ product, purchase }: ChoiceProps): ReactElement | 
       onClose={purchase.dropIntent}
       footer={
         <Button
-          label={`${text[waitingIntent]} · ${total}`}
-          disabled={option === null}
+          label={total ? `${text[waitingIntent]} · ${total}` : text[waitingIntent]}
+          disabled={!total}
           onPress={() => purchase.start(waitingIntent)}
         />
       }
     >
       <ProductLine product={product}>
-        <Text weight="800" tone="price">
-          {formatWon(product.priceKrw)}
-        </Text>
+        <Row wrap>
+          <Price product={product} purchase={purchase} />
+          <StockTag product={product} purchase={purchase} />
+        </Row>
       </ProductLine>
-      <Choice product={product} purchase={purchase} />
+      <Choice purchase={purchase} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ option: { paddingTop: space.xs } });
+const styles = StyleSheet.create({ withOptions: { paddingTop: space.xs } });

@@ -1,38 +1,65 @@
-import { formatWon, type Product } from '@bogosa/contract';
-import type { ComponentProps, ReactElement } from 'react';
+import type { Product } from '@bogosa/contract';
+import type { ReactElement } from 'react';
 import { Column, Row, Tag, Text } from '@/components';
 import { commonMessages, useFormats, useMessages } from '@/context';
+import type { Purchase } from '../hooks/usePurchase';
 import { messages } from '../messages';
 
 const LOW_STOCK = 5;
 
-function useStockTag({ status, stock }: Product, isHeld: boolean): ComponentProps<typeof Tag> {
+interface OfferProps {
+  product: Product;
+  purchase: Purchase;
+}
+
+/** Of the chosen option, or of the whole product until one is chosen. */
+export function StockTag({ product, purchase }: OfferProps): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const formats = useFormats();
-  if (isHeld) return { label: text.heldForYou, tone: 'warning', icon: 'time' };
-  if (status === 'hidden') return { label: text.withdrawn, tone: 'danger', icon: 'close-circle' };
-  if (stock === 0) return { label: common.soldOut, tone: 'danger', icon: 'close-circle' };
+  const { stock } = purchase.offer ?? product;
+  if (purchase.ownHold) return <Tag label={text.heldForYou} tone="warning" icon="time" />;
+  if (product.status === 'hidden')
+    return <Tag label={text.withdrawn} tone="danger" icon="close-circle" />;
+  if (stock === 0) return <Tag label={common.soldOut} tone="danger" icon="close-circle" />;
   if (stock <= LOW_STOCK)
-    return { label: text.onlyLeft(stock), tone: 'warning', icon: 'alert-circle' };
-  return { label: text.inStock(formats.number(stock)), tone: 'primary', icon: 'checkmark-circle' };
+    return <Tag label={text.onlyLeft(stock)} tone="warning" icon="alert-circle" />;
+  return <Tag label={text.inStock(formats.number(stock))} tone="primary" icon="checkmark-circle" />;
 }
 
-export function Offer({ product, isHeld }: { product: Product; isHeld: boolean }): ReactElement {
+export function Price({
+  product,
+  purchase: { offer, isAvailable },
+  large,
+}: OfferProps & { large?: boolean }): ReactElement {
+  const formats = useFormats();
+  return (
+    <Text variant={large ? 'figure' : 'body'} weight="800" tone={isAvailable ? 'price' : 'muted'}>
+      {formats.price(offer ? { ...offer, hasPriceRange: false } : product)}
+    </Text>
+  );
+}
+
+export function Offer({ product, purchase }: OfferProps): ReactElement {
   const text = useMessages(messages);
-  const isOnSale = product.status === 'active';
+  const formats = useFormats();
   return (
     <Column gap="sm">
-      <Text variant="figure" tone={isOnSale ? 'price' : 'muted'}>
-        {formatWon(product.priceKrw)}
-      </Text>
+      <Row wrap justify="space-between" align="baseline">
+        <Price large product={product} purchase={purchase} />
+        {product.soldCount > 0 && (
+          <Text variant="secondary" tone="muted">
+            {text.sold(formats.number(product.soldCount))}
+          </Text>
+        )}
+      </Row>
       <Text role="heading" variant="section">
         {product.title}
       </Text>
       <Row wrap gap="xs">
-        <Tag {...useStockTag(product, isHeld)} />
-        {isOnSale && <Tag label={text.freeShipping} />}
-        {isOnSale && <Tag label={text.freeCancellation} />}
+        <StockTag product={product} purchase={purchase} />
+        {purchase.isAvailable && <Tag label={text.freeShipping} />}
+        {purchase.isAvailable && <Tag label={text.freeCancellation} />}
       </Row>
     </Column>
   );

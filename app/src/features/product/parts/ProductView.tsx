@@ -55,10 +55,10 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
     >
       <Gallery photos={product.images} />
       <Column gap="lg" style={styles.details}>
-        <Offer product={product} isHeld={purchase.ownHold !== undefined} />
+        <Offer product={product} purchase={purchase} />
         {purchase.isAvailable && (
           <Card style={styles.choice}>
-            <Choice product={product} purchase={purchase} />
+            <Choice purchase={purchase} />
           </Card>
         )}
         <RowGroup>

@@ -1,4 +1,4 @@
-import { api, formatWon, type Product } from '@bogosa/contract';
+import { api, type Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -53,7 +53,7 @@ export function ProductRow({ product }: { product: Product }): ReactElement {
             {title}
           </Text>
           <Text weight="800" tone="price">
-            {formatWon(product.priceKrw)}
+            {formats.price(product)}
           </Text>
           <Tag label={stockLabels[status]} tone={status === 'active' ? 'muted' : 'danger'} />
         </Column>

@@ -1,7 +1,7 @@
-import { formatWon, type FunnelProduct } from '@bogosa/contract';
+import type { FunnelProduct } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Button, Card, Notice, ProductLine, Row, Tag, Text } from '@/components';
-import { useMessages } from '@/context';
+import { useFormats, useMessages } from '@/context';
 import { Availability } from '@/features/tagging';
 import { messages } from '../messages';
 import { Stats } from './Stats';
@@ -14,13 +14,14 @@ interface ProductFiguresProps {
 
 export function ProductFigures({ figures, onReplace }: ProductFiguresProps): ReactElement {
   const text = useMessages(messages);
+  const formats = useFormats();
   const { product, isTagged } = figures;
   return (
     <Card>
       <ProductLine product={product} size={48}>
         <Row wrap>
           <Text variant="secondary" tone="muted">
-            {formatWon(product.priceKrw)}
+            {formats.price(product)}
           </Text>
           {isTagged ? (
             <Availability status={product.status} />

@@ -1,7 +1,7 @@
 import { commissionKrw, formatWon, type ProductSummary } from '@bogosa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { ProductLine, Row, Text } from '@/components';
-import { useMessages } from '@/context';
+import { useFormats, useMessages } from '@/context';
 import { messages } from '../messages';
 import { Availability } from './Availability';
 
@@ -13,12 +13,13 @@ interface OfferProps {
 /** A product as a creator weighs it: its price, and what one sale earns. */
 export function Offer({ product, trailing }: OfferProps): ReactElement {
   const text = useMessages(messages);
+  const formats = useFormats();
   const earnedKrw = commissionKrw({ unitPriceKrw: product.priceKrw, qty: 1 });
   return (
     <ProductLine product={product} size={56} trailing={trailing}>
       <Row wrap>
         <Text variant="secondary" tone="muted">
-          {formatWon(product.priceKrw)}
+          {formats.price(product)}
         </Text>
         <Availability status={product.status} />
       </Row>
