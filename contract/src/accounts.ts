@@ -4,6 +4,7 @@ import { contactField } from './contact';
 import { endpoint, page, pageQuery } from './endpoint';
 import { digitText, id, shown, text } from './fields';
 import { limits } from './limits';
+import type { Localized } from './localized';
 
 export const userSummarySchema = yup.object({
   id: shown.id,
@@ -12,6 +13,17 @@ export const userSummarySchema = yup.object({
   avatarUrl: shown.text.nullable(),
 });
 export type UserSummary = yup.InferType<typeof userSummarySchema>;
+
+/** The server gives these out, to a newcomer and in place of a deleted member's. Nobody chooses one. */
+export function isRandomHandle(handle: string): boolean {
+  return /^(user|deleted)_[0-9a-f]{12}$/.test(handle);
+}
+
+export function isDeletedMember({ handle }: { handle: string }): boolean {
+  return isRandomHandle(handle) && handle.startsWith('deleted');
+}
+
+export const DELETED_MEMBER: Localized = { en: 'Deleted member', ko: '탈퇴한 회원' };
 
 export const userSchema = userSummarySchema.shape({
   bio: shown.text,
@@ -33,6 +45,14 @@ export const profileSchema = userSchema.shape({
   isBlocked: shown.flag,
 });
 export type Profile = yup.InferType<typeof profileSchema>;
+
+export const suspensionSchema = yup.object({ reason: shown.text, since: shown.time });
+export type Suspension = yup.InferType<typeof suspensionSchema>;
+
+export const SUSPENDED: Localized = {
+  en: 'Your account is suspended. Your profile says why',
+  ko: '이용이 정지된 계정이에요. 프로필에서 사유를 볼 수 있어요',
+};
 
 const tokensSchema = yup.object({ accessToken: shown.text, refreshToken: shown.text });
 export type Tokens = yup.InferType<typeof tokensSchema>;
@@ -64,7 +84,8 @@ const refreshTokenBody = yup.object({ refreshToken: text(200).required() });
 
 export const accountCalls = {
   requestCode: endpoint({
-    summary: 'Send a one-time code to a phone or an e-mail address',
+    summary:
+      'Send a one-time code to a phone or an e-mail address. A 429 has `codeAgeMs` while the last code still works',
     method: 'post',
     path: '/auth/code',
     access: 'public',
@@ -166,7 +187,7 @@ export const accountCalls = {
     access: 'member',
   }),
   block: endpoint({
-    summary: 'Block a member',
+    summary: 'Keep a member out of your messages, comments, live chats and followers',
     method: 'put',
     path: '/users/:id/block',
     access: 'member',

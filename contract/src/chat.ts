@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { userSummarySchema } from './accounts';
+import { SUSPENDED, userSummarySchema } from './accounts';
 import { productSummarySchema } from './catalog';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, id, integer, shown, text } from './fields';
@@ -11,13 +11,14 @@ export const CONVERSATION_KINDS = ['dm', 'live'] as const;
 export type ConversationKind = (typeof CONVERSATION_KINDS)[number];
 
 /** Why a conversation takes no messages. `blocked` is the viewer's own block. */
-export const CLOSURES = ['blocked', 'unreachable', 'ended'] as const;
+export const CLOSURES = ['blocked', 'unreachable', 'ended', 'suspended'] as const;
 export type Closure = (typeof CLOSURES)[number];
 
 export const CLOSURE_TEXTS: Record<Closure, Localized> = {
   blocked: { en: 'You blocked this member', ko: '차단한 회원이에요' },
   unreachable: { en: "You can't message this member", ko: '메시지를 보낼 수 없는 회원이에요' },
   ended: { en: 'This premiere has ended', ko: '프리미어가 끝났어요' },
+  suspended: SUSPENDED,
 };
 
 export const messageSchema = yup.object({

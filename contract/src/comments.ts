@@ -9,6 +9,7 @@ const replySchema = yup.object({
   id: shown.id,
   videoId: shown.id,
   authorId: shown.id.nullable(),
+  /** Null, with no text, in a deleted or hidden comment that is shown for its replies. */
   author: userSummarySchema.nullable(),
   parentId: shown.id.nullable(),
   text: shown.text,
@@ -45,6 +46,7 @@ export const commentCalls = {
     method: 'post',
     path: '/comments',
     access: 'member',
+    idempotencyKey: 'optional',
     body: yup.object({
       videoId: id().required(),
       text: text(limits.comment.text).required(),
@@ -54,7 +56,7 @@ export const commentCalls = {
     status: 201,
   }),
   deleteComment: endpoint({
-    summary: 'Delete your comment',
+    summary: "Delete your comment, or anyone's on your video",
     method: 'delete',
     path: '/comments/:id',
     access: 'member',

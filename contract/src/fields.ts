@@ -66,7 +66,8 @@ export function isId(value: unknown): value is string {
 
 // Unicode's marks that draw nothing, among them the Hangul fillers, and the blank Braille cell.
 const INVISIBLE = '\\p{Default_Ignorable_Code_Point}\\u2800';
-const VISIBLE = `[^\\s\\p{Cc}${INVISIBLE}]`;
+// NUL is left in, to be refused: text that has one was not typed.
+const VISIBLE = `(?:[^\\s\\p{Cc}${INVISIBLE}]|\\0)`;
 // These draw nothing either, but belong to the emoji or flag before them.
 const EMOJI_TAIL = '[\\p{Variation_Selector}\\u{E0020}-\\u{E007F}]*';
 const FIRST_TO_LAST_VISIBLE = new RegExp(`${VISIBLE}(?:.*${VISIBLE})?${EMOJI_TAIL}`, 'su');

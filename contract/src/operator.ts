@@ -1,9 +1,17 @@
 import * as yup from 'yup';
 
-import { presetInputSchema, presetSchema, recipeInputSchema, recipeSchema } from './edits';
+import {
+  lengthProblem,
+  presetInputSchema,
+  presetParamsSchema,
+  presetSchema,
+  recipeInputSchema,
+  recipeSchema,
+  type RecipeSlot,
+} from './edits';
 import { endpoint, page, pageQuery } from './endpoint';
-import { choice, flag, integer, shown, text } from './fields';
-import { limits } from './limits';
+import { choice, flag, id, integer, shown, text } from './fields';
+import { limits, SECOND_MS } from './limits';
 import { preferenceItemSchema } from './preferences';
 
 /** Everything that the action log records. */
@@ -39,13 +47,15 @@ const loggedActionSchema = yup.object({
   operatorName: shown.text,
   action: choice(OPERATOR_ACTIONS).required(),
   targetId: shown.text.nullable(),
-  /** Whose account or payout it concerned. */
-  payeeHandle: shown.text.nullable(),
+  /** What the target is called now: a caption, a title, a name or an order's number. */
+  targetName: shown.text.nullable(),
+  /** Whose it was. */
+  memberHandle: shown.text.nullable(),
   at: shown.time,
 });
 export type LoggedAction = yup.InferType<typeof loggedActionSchema>;
 
-export const preferenceItemEditSchema = yup.object({
+export const preferenceItemInputSchema = yup.object({
   id: integer(1, limits.preferences.items).required(),
   category: text(40).required(),
   categoryKo: text(40).required(),
@@ -54,6 +64,42 @@ export const preferenceItemEditSchema = yup.object({
   emoji: text(16).required(),
   active: flag().required(),
 });
+
+/** An edit names only the fields that it changes. */
+const preferenceItemEditSchema = preferenceItemInputSchema.partial().shape({
+  id: integer(1, limits.preferences.items).required(),
+});
+
+const presetEditSchema = presetInputSchema.partial().shape({
+  params: presetParamsSchema.partial().default(undefined).optional(),
+  active: flag(),
+});
+export type PresetEdit = yup.InferType<typeof presetEditSchema>;
+
+function fitsOneVideo(
+  recipe: { slots?: RecipeSlot[] },
+  { createError }: yup.TestContext,
+): true | yup.ValidationError {
+  if (!Array.isArray(recipe.slots)) return true;
+  const seconds = recipe.slots.reduce((sum, slot) => sum + slot?.durationSec, 0);
+  // A slot that has no length is told so by its own field.
+  const problem = Number.isInteger(seconds) && lengthProblem(seconds * SECOND_MS);
+  return problem ? createError({ path: 'slots', message: problem }) : true;
+}
+
+export const newRecipeSchema = recipeInputSchema.test('length', fitsOneVideo);
+
+const recipeEditSchema = recipeInputSchema
+  .partial()
+  .shape({ presetId: id().nullable(), active: flag() })
+  .test('length', fitsOneVideo);
+export type RecipeEdit = yup.InferType<typeof recipeEditSchema>;
+
+const offeredPresetSchema = presetSchema.shape({ active: shown.flag });
+export type OfferedPreset = yup.InferType<typeof offeredPresetSchema>;
+
+const offeredRecipeSchema = recipeSchema.shape({ active: shown.flag });
+export type OfferedRecipe = yup.InferType<typeof offeredRecipeSchema>;
 
 export const operatorCalls = {
   signInOperator: endpoint({
@@ -79,7 +125,7 @@ export const operatorCalls = {
     response: page(loggedActionSchema),
   }),
   editPreferenceItem: endpoint({
-    summary: 'Edit, deactivate or reactivate a preference item',
+    summary: 'Edit, deactivate or reactivate a preference item. 409 `too_few_items` below 3 active',
     method: 'put',
     path: '/admin/api/preference-items',
     access: 'operator',
@@ -91,47 +137,49 @@ export const operatorCalls = {
     method: 'get',
     path: '/admin/api/presets',
     access: 'operator',
-    response: page(presetSchema),
+    response: page(offeredPresetSchema),
   }),
   createPreset: endpoint({
     summary: 'Publish a new preset',
     method: 'post',
     path: '/admin/api/presets',
     access: 'operator',
+    idempotencyKey: 'optional',
     body: presetInputSchema,
-    response: presetSchema,
+    response: offeredPresetSchema,
     status: 201,
   }),
   editPreset: endpoint({
-    summary: 'Edit a preset',
+    summary: 'Edit, retire or bring back a preset',
     method: 'put',
     path: '/admin/api/presets/:id',
     access: 'operator',
-    body: presetInputSchema,
-    response: presetSchema,
+    body: presetEditSchema,
+    response: offeredPresetSchema,
   }),
   reviewRecipes: endpoint({
     summary: 'List the recipes',
     method: 'get',
     path: '/admin/api/recipes',
     access: 'operator',
-    response: page(recipeSchema),
+    response: page(offeredRecipeSchema),
   }),
   createRecipe: endpoint({
     summary: 'Publish a new recipe',
     method: 'post',
     path: '/admin/api/recipes',
     access: 'operator',
-    body: recipeInputSchema,
-    response: recipeSchema,
+    idempotencyKey: 'optional',
+    body: newRecipeSchema,
+    response: offeredRecipeSchema,
     status: 201,
   }),
   editRecipe: endpoint({
-    summary: 'Edit a recipe',
+    summary: 'Edit, retire or bring back a recipe',
     method: 'put',
     path: '/admin/api/recipes/:id',
     access: 'operator',
-    body: recipeInputSchema,
-    response: recipeSchema,
+    body: recipeEditSchema,
+    response: offeredRecipeSchema,
   }),
 };

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
-import { endpoint } from './endpoint';
+import { userSummarySchema } from './accounts';
+import { endpoint, page, pageQuery } from './endpoint';
 import { choice, id, shown, text } from './fields';
 import { limits } from './limits';
 
@@ -30,5 +31,19 @@ export const reportCalls = {
     }),
     response: reportSchema,
     status: 201,
+  }),
+  listReported: endpoint({
+    summary: 'List the members who are hidden from you because you reported them',
+    method: 'get',
+    path: '/me/reported',
+    access: 'member',
+    query: pageQuery,
+    response: page(userSummarySchema),
+  }),
+  undoReport: endpoint({
+    summary: 'See a member whom you reported again',
+    method: 'delete',
+    path: '/users/:id/report',
+    access: 'member',
   }),
 };

@@ -6,6 +6,7 @@ import { Summary } from '../parts/Summary';
 import { call } from '../services/api';
 import { common } from '../text/common';
 import { useTranslator } from '../text/language';
+import { memberLabel } from '../text/members';
 
 const ACTIONS: Record<OperatorAction, Localized> = {
   sign_in: { en: 'Signed in', ko: '로그인' },
@@ -32,9 +33,13 @@ export function ActionLog(): ReactNode {
       load={(cursor) => call(api.listOperatorActions, { query: { cursor } })}
       empty={common.none}
     >
-      {({ action, operatorName, at, targetId, payeeHandle }) => (
+      {({ action, operatorName, at, targetName, memberHandle }) => (
         <Summary title={ACTIONS[action]} detail={`${operatorName} · ${time(at)}`}>
-          {payeeHandle ? `@${payeeHandle}` : <code className="muted">{targetId}</code>}
+          <p className="typed">
+            {[targetName, memberHandle && memberLabel({ handle: memberHandle })]
+              .filter(Boolean)
+              .join(' · ')}
+          </p>
         </Summary>
       )}
     </PagedList>

@@ -1,4 +1,4 @@
-import { api, type PreferenceItem, preferenceItemEditSchema } from '@bogosa/contract';
+import { api, type PreferenceItem, preferenceItemInputSchema } from '@bogosa/contract';
 import type { ReactNode } from 'react';
 
 import { DialogButton } from '../parts/Dialog';
@@ -14,9 +14,9 @@ import { common } from '../text/common';
 function ItemForm({ item, onClose }: { item: PreferenceItem; onClose(): void }): ReactNode {
   return (
     <Form
-      schema={preferenceItemEditSchema}
+      schema={preferenceItemInputSchema}
       initial={item}
-      submit={(body) => call(api.editPreferenceItem, { body })}
+      submit={({ id }, { changes }) => call(api.editPreferenceItem, { body: { ...changes, id } })}
       onClose={onClose}
     >
       <NameFields name="label" />

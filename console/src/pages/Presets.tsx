@@ -5,14 +5,16 @@ import {
   type Preset,
   presetInputSchema,
   type PresetParams,
+  trackChanges,
 } from '@bogosa/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { DialogButton } from '../parts/Dialog';
 import { Field, NameFields } from '../parts/Field';
 import { Form } from '../parts/Form';
 import { Intro } from '../parts/Intro';
 import { PagedList } from '../parts/PagedList';
+import { Retirement } from '../parts/Retirement';
 import { Summary } from '../parts/Summary';
 import { call } from '../services/api';
 import { common } from '../text/common';
@@ -27,14 +29,18 @@ const PARAMS: [keyof PresetParams, Localized][] = [
 ];
 
 function PresetForm({ preset, onClose }: { preset?: Preset; onClose(): void }): ReactNode {
+  const [changedParams] = useState(() => trackChanges<PresetParams>(preset?.params ?? {}));
   return (
     <Form
       schema={presetInputSchema}
       initial={preset ?? { name: '', nameKo: '', params: NEUTRAL_PRESET }}
-      submit={(body) =>
+      submit={(body, { changes, idempotencyKey }) =>
         preset
-          ? call(api.editPreset, { params: { id: preset.id }, body })
-          : call(api.createPreset, { body })
+          ? call(api.editPreset, {
+              params: { id: preset.id },
+              body: { ...changes, params: changedParams(body.params) },
+            })
+          : call(api.createPreset, { body, idempotencyKey })
       }
       onClose={onClose}
     >
@@ -70,6 +76,12 @@ export function Presets(): ReactNode {
               ' · ',
             )}
           >
+            <Retirement
+              active={preset.active}
+              setActive={(active) =>
+                call(api.editPreset, { params: { id: preset.id }, body: { active } })
+              }
+            />
             <DialogButton label={common.edit} title={{ en: preset.name, ko: preset.nameKo }}>
               {(close) => <PresetForm preset={preset} onClose={close} />}
             </DialogButton>

@@ -1,4 +1,4 @@
-import { api, limits, type Recipe, type RecipeInput, recipeInputSchema } from '@bogosa/contract';
+import { api, limits, newRecipeSchema, type Recipe, type RecipeInput } from '@bogosa/contract';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useId } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
@@ -29,11 +29,13 @@ function PresetChoice(): ReactNode {
         onChange={(event) => field.onChange(event.target.value || null)}
       >
         <option value="">{t({ en: 'None', ko: '없음' })}</option>
-        {presets.data?.items.map((preset) => (
-          <option key={preset.id} value={preset.id}>
-            {t({ en: preset.name, ko: preset.nameKo })}
-          </option>
-        ))}
+        {presets.data?.items
+          .filter((preset) => preset.active || preset.id === field.value)
+          .map((preset) => (
+            <option key={preset.id} value={preset.id}>
+              {t({ en: preset.name, ko: preset.nameKo })}
+            </option>
+          ))}
       </select>
       <Problem error={presets.error} />
     </div>
@@ -77,12 +79,12 @@ function Slots(): ReactNode {
 export function RecipeForm({ recipe, onClose }: { recipe?: Recipe; onClose(): void }): ReactNode {
   return (
     <Form
-      schema={recipeInputSchema}
+      schema={newRecipeSchema}
       initial={recipe ?? { name: '', nameKo: '', presetId: null, slots: [NEW_SLOT] }}
-      submit={(body) =>
+      submit={(body, { changes, idempotencyKey }) =>
         recipe
-          ? call(api.editRecipe, { params: { id: recipe.id }, body })
-          : call(api.createRecipe, { body })
+          ? call(api.editRecipe, { params: { id: recipe.id }, body: changes })
+          : call(api.createRecipe, { body, idempotencyKey })
       }
       onClose={onClose}
     >

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { DialogButton } from '../parts/Dialog';
 import { Intro } from '../parts/Intro';
 import { PagedList } from '../parts/PagedList';
+import { Retirement } from '../parts/Retirement';
 import { Summary } from '../parts/Summary';
 import { call } from '../services/api';
 import { common } from '../text/common';
@@ -32,6 +33,12 @@ export function Recipes(): ReactNode {
       <PagedList queryKey={['recipes']} load={() => call(api.reviewRecipes)} empty={common.none}>
         {(recipe) => (
           <Summary title={`${recipe.name} · ${recipe.nameKo}`} detail={outline(recipe)}>
+            <Retirement
+              active={recipe.active}
+              setActive={(active) =>
+                call(api.editRecipe, { params: { id: recipe.id }, body: { active } })
+              }
+            />
             <DialogButton label={common.edit} title={{ en: recipe.name, ko: recipe.nameKo }}>
               {(close) => <RecipeForm recipe={recipe} onClose={close} />}
             </DialogButton>

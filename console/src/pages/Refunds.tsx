@@ -1,4 +1,4 @@
-import { api, formatWon } from '@bogosa/contract';
+import { api, formatWon, SECOND_MS } from '@bogosa/contract';
 import type { ReactNode } from 'react';
 
 import { Action } from '../parts/Action';
@@ -22,6 +22,7 @@ export function Refunds(): ReactNode {
       <PagedList
         queryKey={['refunds']}
         load={(cursor) => call(api.listStuckRefunds, { query: { cursor } })}
+        refreshMs={2 * SECOND_MS}
         empty={{ en: 'No refund is stuck.', ko: '지연된 환불이 없어요.' }}
       >
         {({ id, amountKrw, paymentRef, failures, nextTryAt, lastError }) => (

@@ -15,6 +15,7 @@ import { Summary } from '../parts/Summary';
 import { Tag } from '../parts/Tag';
 import { call } from '../services/api';
 import { useTranslator } from '../text/language';
+import { memberLabel } from '../text/members';
 
 const STATUS = {
   open: { en: 'Open', ko: '처리 전' },
@@ -43,7 +44,7 @@ function Content({ content }: { content: ReportedContent }): ReactNode {
     <div className="inset row top">
       {video && <video src={video.url} poster={video.coverUrl} controls preload="none" />}
       <div className="stack grow">
-        <strong>{`${author.displayName} @${author.handle}`}</strong>
+        <strong>{memberLabel(author)}</strong>
         {text && <p className="typed">{text}</p>}
         {products.map((product) => (
           <ProductRow key={product.id} product={product} />

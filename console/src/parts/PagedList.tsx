@@ -11,6 +11,8 @@ interface PagedListProps<Item> {
   queryKey: QueryKey;
   load(cursor: string | undefined): Promise<Page<Item>>;
   empty: Localized;
+  /** For a list that the server works through by itself. */
+  refreshMs?: number;
   children(item: Item): ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function PagedList<Item extends { id: string | number }>({
   queryKey,
   load,
   empty,
+  refreshMs,
   children,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslator();
@@ -27,6 +30,7 @@ export function PagedList<Item extends { id: string | number }>({
     queryFn: ({ pageParam }) => load(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (last) => last.nextCursor,
+    refetchInterval: refreshMs,
   });
   const items = list.data?.pages.flatMap((page) => page.items) ?? [];
 

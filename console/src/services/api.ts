@@ -42,6 +42,7 @@ export async function call<E extends Endpoint>(
       data: input?.body,
       headers: {
         'Accept-Language': useLanguage.getState().language,
+        'Idempotency-Key': input?.idempotencyKey,
         Authorization: session && `Bearer ${session.token}`,
       },
     });

@@ -33,6 +33,8 @@ export const accountRows = {
   block: [NOT_ONESELF, (w) => at(w.owner)],
   unblock: [MEMBERS, (w) => at(w.owner)],
   listBlocked: [MEMBERS],
+  listReported: [MEMBERS],
+  undoReport: [MEMBERS, (w) => at(w.owner)],
   listPreferenceItems: [ANYONE],
   getPreferences: [MEMBERS],
   savePreferences: [MEMBERS, withBody({ itemIds: [1, 2, 3] })],

@@ -1,7 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
 
 import { channelOf, DAY_MS, HOUR_MS, limits } from '@bogosa/contract';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 
 import { takeAllowance } from '../../platform/allowance';
 import { later } from '../../platform/clock';
@@ -21,6 +21,15 @@ const NOT_SET_UP = {
   },
 };
 
+const WRONG_CODE = {
+  en: "That code isn't right. Check it and try again",
+  ko: '인증번호가 맞지 않아요. 다시 확인해 주세요',
+};
+const LAST_WRONG_CODE = {
+  en: "That code isn't right, and that was the last try. Ask for a new one",
+  ko: '인증번호가 맞지 않고, 입력 횟수를 모두 썼어요. 새 인증번호를 받아 주세요',
+};
+
 /** Keyed, since a plain hash of six digits is undone at once. */
 function digest(ctx: Context, ...parts: string[]): string {
   return createHmac('sha256', ctx.secrets.keyFor('sign-in')).update(parts.join('\n')).digest('hex');
@@ -31,6 +40,24 @@ export function channelFor(channels: Channels, contact: string): Channel {
   const channel = channels[kind];
   if (!channel) throw new Refusal(400, 'channel_not_set_up', NOT_SET_UP[kind]);
   return channel;
+}
+
+function isWorkingCodeOf(contact: string, now: Date): SQL | undefined {
+  return and(
+    eq(signInCodes.contact, contact),
+    gt(signInCodes.triesLeft, 0),
+    gt(signInCodes.expiresAt, now),
+  );
+}
+
+/** Whoever asks again too soon is told if the last code still works, and can go on to enter it. */
+async function withCodeAge(ctx: Context, contact: string, error: unknown): Promise<unknown> {
+  if (!(error instanceof Refusal)) return error;
+  const now = ctx.clock.now();
+  const [last] = await ctx.db.select().from(signInCodes).where(isWorkingCodeOf(contact, now));
+  if (!last) return error;
+  const codeAgeMs = now.getTime() - last.expiresAt.getTime() + limits.code.lifetimeMs;
+  return new Refusal(error.status, error.code, error.text, { ...error.details, codeAgeMs });
 }
 
 export async function sendCode(
@@ -48,21 +75,26 @@ export async function sendCode(
     expiresAt: later(now, lifetimeMs),
   };
 
-  await ctx.transaction(async (tx) => {
-    const take = (what: string, limit: number, windowMs: number): Promise<void> =>
-      takeAllowance(tx, now, { key: `code:${windowMs}:${digest(ctx, what)}`, limit, windowMs });
-    await take(contact, perContactPerDay, DAY_MS);
-    await take(contact, 1, resendAfterMs);
-    await take(network, perAddressPerHour, HOUR_MS);
-    await tx
-      .insert(signInCodes)
-      .values({ contact, ...fresh })
-      .onConflictDoUpdate({ target: signInCodes.contact, set: fresh });
-  });
+  await ctx
+    .transaction(async (tx) => {
+      const take = (what: string, limit: number, windowMs: number): Promise<void> =>
+        takeAllowance(tx, now, { key: `code:${windowMs}:${digest(ctx, what)}`, limit, windowMs });
+      await take(contact, perContactPerDay, DAY_MS);
+      await take(contact, 1, resendAfterMs);
+      await take(network, perAddressPerHour, HOUR_MS);
+      await tx
+        .insert(signInCodes)
+        .values({ contact, ...fresh })
+        .onConflictDoUpdate({ target: signInCodes.contact, set: fresh });
+    })
+    .catch(async (error: unknown) => {
+      throw await withCodeAge(ctx, contact, error);
+    });
 
   try {
     await sender.send(contact, code);
   } catch (error) {
+    await ctx.db.delete(signInCodes).where(eq(signInCodes.contact, contact));
     // A sender's message may quote the contact or the code, so only its kind is logged.
     const { name, code: kind } = error as NodeJS.ErrnoException;
     ctx.log.error('Code not sent', { channel: channelOf(contact), error: kind ?? name });
@@ -79,14 +111,8 @@ export async function redeemCode(ctx: Context, contact: string, code: string): P
   const [attempt] = await ctx.db
     .update(signInCodes)
     .set({ triesLeft: sql`case when ${isRight} then 0 else ${signInCodes.triesLeft} - 1 end` })
-    .where(
-      and(
-        eq(signInCodes.contact, contact),
-        gt(signInCodes.triesLeft, 0),
-        gt(signInCodes.expiresAt, ctx.clock.now()),
-      ),
-    )
-    .returning({ isRight });
+    .where(isWorkingCodeOf(contact, ctx.clock.now()))
+    .returning({ isRight, triesLeft: signInCodes.triesLeft });
 
   if (!attempt) {
     throw new Refusal(400, 'code_expired', {
@@ -95,10 +121,7 @@ export async function redeemCode(ctx: Context, contact: string, code: string): P
     });
   }
   if (!attempt.isRight) {
-    throw new Refusal(400, 'wrong_code', {
-      en: "That code isn't right. Check it and try again",
-      ko: '인증번호가 맞지 않아요. 다시 확인해 주세요',
-    });
+    throw new Refusal(400, 'wrong_code', attempt.triesLeft > 0 ? WRONG_CODE : LAST_WRONG_CODE);
   }
 }
 

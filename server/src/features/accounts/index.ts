@@ -19,10 +19,18 @@ export {
 } from './members';
 export { updatePreferenceItem } from './preference-items';
 export { learnFrom } from './preferences';
-export { hideFromMember, isFollowing, isHiddenFrom, isShownTo } from './relations';
+export {
+  hasBlocked,
+  hideFromMember,
+  isBlockedByAny,
+  isFollowing,
+  isHiddenFrom,
+  isShownTo,
+  reportedMember,
+} from './relations';
 export { issueAccessToken, startSession } from './sessions';
-export { isSuspended } from './suspensions';
-export { blocks, hiddenItems, users } from './tables';
+export { isSuspended, refuseIfSuspended } from './suspensions';
+export { hiddenItems, preferenceItems, users } from './tables';
 
 export const accounts: Feature = async (ctx) => {
   await seedPreferenceItems(ctx.db);

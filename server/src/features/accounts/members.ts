@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import type { User } from '@bogosa/contract';
+import { isRandomHandle, type User } from '@bogosa/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
@@ -35,7 +35,7 @@ export function presentUser(row: UserRow): User {
   };
 }
 
-export function randomHandle(prefix: string): string {
+export function randomHandle(prefix: 'user' | 'deleted'): string {
   return `${prefix}_${randomBytes(6).toString('hex')}`;
 }
 
@@ -72,6 +72,11 @@ async function changeMember(db: Db, id: string, changes: Partial<UserRow>): Prom
   return requireFound(row);
 }
 
+function handleTaken(): Refusal {
+  const text = { en: 'That handle is taken', ko: '이미 쓰고 있는 아이디예요' };
+  return new Refusal(409, 'handle_taken', text, { field: 'handle' });
+}
+
 export function editProfile(
   ctx: Context,
   memberId: string,
@@ -79,17 +84,18 @@ export function editProfile(
 ): Promise<User> {
   return ctx
     .transaction(async (tx) => {
-      const { handle, displayName } = { ...(await lockMember(tx, memberId)), ...edit };
+      const before = await lockMember(tx, memberId);
+      const { handle, displayName } = { ...before, ...edit };
+      const isNewHandle = handle !== before.handle;
+      if (isNewHandle && isRandomHandle(handle)) throw handleTaken();
       return changeMember(tx, memberId, {
         ...edit,
-        hasChosenHandle: edit.handle === undefined ? undefined : true,
+        hasChosenHandle: isNewHandle || undefined,
         searchText: searchKey(handle, displayName),
       });
     })
     .catch((error: unknown) => {
-      if (!violates(error, HANDLE_TAKEN)) throw error;
-      const text = { en: 'That handle is taken', ko: '이미 쓰고 있는 아이디예요' };
-      throw new Refusal(409, 'handle_taken', text, { field: 'handle' });
+      throw violates(error, HANDLE_TAKEN) ? handleTaken() : error;
     });
 }
 

@@ -1,8 +1,8 @@
-import type { PreferenceItem } from '@bogosa/contract';
+import { limits, type PreferenceItem } from '@bogosa/contract';
 import { eq } from 'drizzle-orm';
 
-import type { Db } from '../../platform/db';
-import { notFound } from '../../platform/refusal';
+import { type Db, lockByName, type Tx } from '../../platform/db';
+import { notFound, Refusal } from '../../platform/refusal';
 import { preferenceItems } from './tables';
 
 type Item = [emoji: string, label: string, labelKo: string];
@@ -99,16 +99,25 @@ export function listPreferenceItems(db: Db): Promise<PreferenceItem[]> {
   return db.select().from(preferenceItems).orderBy(preferenceItems.id);
 }
 
+/** Refuses to leave fewer active items than a newcomer has to pick. */
 export async function updatePreferenceItem(
-  db: Db,
-  id: number,
-  changes: Partial<Omit<PreferenceItem, 'id'>>,
+  tx: Tx,
+  changes: Pick<PreferenceItem, 'id'> & Partial<PreferenceItem>,
 ): Promise<PreferenceItem> {
-  const [item] = await db
+  await lockByName(tx, 'preference items');
+  const [item] = await tx
     .update(preferenceItems)
-    .set({ ...changes, id })
-    .where(eq(preferenceItems.id, id))
+    .set(changes)
+    .where(eq(preferenceItems.id, changes.id))
     .returning();
   if (!item) throw notFound();
+  const { minChosen } = limits.preferences;
+  const active = await tx.$count(preferenceItems, eq(preferenceItems.active, true));
+  if (changes.active === false && active < minChosen) {
+    throw new Refusal(409, 'too_few_items', {
+      en: `Keep at least ${minChosen} items active, since a new member must pick ${minChosen}`,
+      ko: `새 회원이 ${minChosen}개를 골라야 해서, 사용하는 항목이 ${minChosen}개는 있어야 해요`,
+    });
+  }
   return item;
 }

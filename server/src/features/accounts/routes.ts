@@ -10,7 +10,16 @@ import { channelFor, sendCode } from './codes';
 import { becomeCreator, editProfile, requireMember, setUpSeller } from './members';
 import { listPreferenceItems } from './preference-items';
 import { hasSavedPreferences, readPreferences, savePreferences } from './preferences';
-import { block, follow, listBlocked, readProfile, unblock, unfollow } from './relations';
+import {
+  block,
+  follow,
+  listBlocked,
+  listReported,
+  readProfile,
+  unblock,
+  unfollow,
+  unhideMember,
+} from './relations';
 import { endSession, refreshSession, signIn } from './sessions';
 
 export function accountRoutes(ctx: Context, channels: Channels): Route[] {
@@ -36,9 +45,13 @@ export function accountRoutes(ctx: Context, channels: Channels): Route[] {
     route(api.getProfile, ({ memberId, params }) => readProfile(db, memberId, params.id)),
     route(api.follow, ({ memberId, params }) => follow(ctx, memberId, params.id)),
     route(api.unfollow, ({ memberId, params }) => unfollow(db, memberId, params.id)),
-    route(api.block, ({ memberId, params }) => block(db, memberId, params.id)),
+    route(api.block, ({ memberId, params }) =>
+      ctx.transaction((tx) => block(tx, memberId, params.id)),
+    ),
     route(api.unblock, ({ memberId, params }) => unblock(db, memberId, params.id)),
     route(api.listBlocked, ({ memberId, query }) => listBlocked(db, memberId, query.cursor)),
+    route(api.listReported, ({ memberId, query }) => listReported(db, memberId, query.cursor)),
+    route(api.undoReport, ({ memberId, params }) => unhideMember(db, memberId, params.id)),
 
     route(api.listPreferenceItems, async () => wholeList(await listPreferenceItems(db))),
     route(api.getPreferences, async ({ memberId }) =>

@@ -6,7 +6,14 @@ import type { Context } from '../../platform/context';
 import { type Db, onlyRow, prepared, type Slots } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
-import { blocks, isHiddenFrom, requireMember, users, userSummaryColumns } from '../accounts';
+import {
+  hasBlocked,
+  isHiddenFrom,
+  isSuspended,
+  requireMember,
+  users,
+  userSummaryColumns,
+} from '../accounts';
 import { videos, visibleTo } from '../videos';
 import { conversations, dmSides } from './tables';
 
@@ -14,18 +21,20 @@ type Id = string | SQLWrapper;
 
 const viewers = alias(users, 'viewers');
 
-function hasBlocked(blockerId: Id, blockedId: Id): SQL<boolean> {
-  return sql`exists (select from ${blocks} where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`;
-}
-
 function closureFor(viewerId: Id, now: Date | SQLWrapper): SQL<Closure | null> {
   return sql`case
+    when ${isSuspended(viewerId)} then 'suspended'
     when ${conversations.kind} = 'live' then case when ${conversations.endsAt} <= ${now} then 'ended' end
     when ${hasBlocked(viewerId, users.id)} then 'blocked'
     when ${hasBlocked(users.id, viewerId)} or ${users.deletedAt} is not null then 'unreachable' end`;
 }
 
-/** The one access rule: a DM is its two members', and a live chat is whoever sees its video's. */
+/** A live chat is for whoever sees its video, and whom its host has not blocked. */
+export function isLetIntoLiveChat(viewerId: Id): SQL<boolean> {
+  return sql`(${visibleTo(viewerId)} and not ${hasBlocked(videos.creatorId, viewerId)})`;
+}
+
+/** The one access rule. A DM is its two members'. */
 export function selectConversations(
   db: Db,
   viewerId: Id,
@@ -52,7 +61,7 @@ export function selectConversations(
     .where(
       and(
         condition,
-        or(isNotNull(dmSides.memberId), visibleTo(viewerId)),
+        or(isNotNull(dmSides.memberId), isLetIntoLiveChat(viewerId)),
         not(isHiddenFrom(viewerId, users.id)),
       ),
     );

@@ -7,7 +7,8 @@ import { describeError } from '../../platform/log';
 import type { MemberSocket } from '../../platform/realtime';
 import { corkForThisTick } from '../../platform/streams';
 import { hiddenItems, users } from '../accounts';
-import { videos, visibleTo } from '../videos';
+import { videos } from '../videos';
+import { isLetIntoLiveChat } from './conversations';
 import { createRounds } from './rounds';
 import { conversations } from './tables';
 
@@ -23,17 +24,17 @@ interface Round {
   senderIds: string[];
 }
 
-/** Of these listeners, those who have lost sight of the video or have reported a sender. */
+/** Of these listeners, those who are no longer let in or have reported a sender. */
 const findExcluded = prepared((db, { memberIds, conversationId, senderIds }: Slots<Round>) => {
-  const seesVideo = sql<boolean>`(${users.deletedAt} is null and ${visibleTo(users.id)})`;
+  const isLetIn = sql<boolean>`(${users.deletedAt} is null and ${isLetIntoLiveChat(users.id)})`;
   const reports = sql`select ${hiddenItems.targetId}::text from ${hiddenItems}
     where ${hiddenItems.userId} = ${users.id} and ${hiddenItems.targetId} = any(${senderIds}::uuid[])`;
   return db
-    .select({ memberId: users.id, seesVideo, reportedIds: sql<string[]>`array(${reports})` })
+    .select({ memberId: users.id, isLetIn, reportedIds: sql<string[]>`array(${reports})` })
     .from(conversations)
     .innerJoin(videos, eq(videos.id, conversations.videoId))
     .innerJoin(users, sql`${users.id} = any(${memberIds}::uuid[])`)
-    .where(and(eq(conversations.id, conversationId), or(not(seesVideo), sql`exists (${reports})`)));
+    .where(and(eq(conversations.id, conversationId), or(not(isLetIn), sql`exists (${reports})`)));
 });
 
 function listenersOf(ctx: Context, room: string): MemberSocket[] {
@@ -54,8 +55,8 @@ async function deliver(ctx: Context, room: string, messages: Message[]): Promise
     const row = byMember.get(socket.data.memberId);
     return row ? { socket, ...row } : [];
   });
-  for (const { socket, seesVideo } of excluded) {
-    if (!seesVideo) await socket.leave(room);
+  for (const { socket, isLetIn } of excluded) {
+    if (!isLetIn) await socket.leave(room);
   }
   for (const message of messages) {
     const reporters = excluded.filter(({ reportedIds }) => reportedIds.includes(message.senderId));

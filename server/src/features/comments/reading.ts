@@ -32,15 +32,19 @@ export function commentNotFound(): Refusal {
   return notFound({ en: 'This comment is no longer here', ko: '사라진 댓글이에요' });
 }
 
-function notReportedBy(viewerId: Id, row: { id: SQLWrapper; authorId: SQLWrapper }): SQL {
-  return isShownTo(viewerId, row.id, row.authorId);
+/** Its author is not suspended, and the viewer has reported neither it nor them. */
+function shownTo(
+  viewerId: Id,
+  row: Record<'id' | 'authorId' | 'hidden', SQLWrapper>,
+): SQL<boolean> {
+  return sql`(not ${row.hidden} and ${isShownTo(viewerId, row.id, row.authorId)})`;
 }
 
 const repliesShownTo = (db: Db, viewerId: Id) =>
   db
     .select({ id: replies.id })
     .from(replies)
-    .where(and(eq(replies.parentId, comments.id), notReportedBy(viewerId, replies)));
+    .where(and(eq(replies.parentId, comments.id), shownTo(viewerId, replies)));
 
 /** The stored count, unless the viewer has reported something that it might include. */
 function replyCountFor(db: Db, viewerId: Id): SQL<number> {
@@ -74,24 +78,33 @@ function present(row: Awaited<ReturnType<typeof selectComments>>[number]): Reply
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-const findThreads = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
+const selectThreads = (db: Db, viewerId: Id) =>
   db
     .select({
       ...commentColumns,
+      isShown: shownTo(viewerId, comments),
       replyCount: replyCountFor(db, viewerId),
       replyIds: sql<string[]>`array${repliesShownTo(db, viewerId)
         .orderBy(asc(replies.id))
         .limit(fixedLimit(limits.comment.repliesShown))}::text[]`,
     })
     .from(comments)
-    .leftJoin(users, isAuthor)
+    .leftJoin(users, isAuthor);
+
+type ThreadRow = Awaited<ReturnType<typeof selectThreads>>[number];
+
+const findThreads = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
+  selectThreads(db, viewerId)
     .where(
       and(
         eq(comments.videoId, id),
         isNull(comments.parentId),
         lt(comments.id, cursor),
-        notReportedBy(viewerId, comments),
-        or(not(comments.deleted), sql`${replyCountFor(db, viewerId)} > 0`),
+        // Other people's replies outlast the comment that they answer.
+        or(
+          and(not(comments.deleted), shownTo(viewerId, comments)),
+          sql`${replyCountFor(db, viewerId)} > 0`,
+        ),
       ),
     )
     .orderBy(desc(comments.id))
@@ -104,8 +117,17 @@ const findByIds = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
     .orderBy(asc(comments.id)),
 );
 
-export async function loadComments(db: Db, ids: string[]): Promise<Reply[]> {
-  return ids.length > 0 ? (await findByIds(db, { ids })).map(present) : [];
+const WITHHELD = { author: null, authorId: null, text: '' };
+
+async function presentThreads(db: Db, threads: ThreadRow[]): Promise<Comment[]> {
+  const ids = threads.flatMap((thread) => thread.replyIds);
+  const firstReplies = ids.length > 0 ? (await findByIds(db, { ids })).map(present) : [];
+  return threads.map(({ isShown, replyIds, replyCount, ...thread }) => ({
+    ...present(thread),
+    ...(isShown ? {} : WITHHELD),
+    replyCount,
+    replies: firstReplies.filter((reply) => replyIds.includes(reply.id)),
+  }));
 }
 
 export async function listComments(
@@ -115,31 +137,33 @@ export async function listComments(
 ): Promise<Page<Comment>> {
   await requireVisibleVideo(db, viewerId, videoId);
   const { items, nextCursor } = pageOf(await findThreads(db, { viewerId, id: videoId, cursor }));
-  const firstReplies = await loadComments(
-    db,
-    items.flatMap((thread) => thread.replyIds),
-  );
-  return {
-    items: items.map(({ replyIds, replyCount, ...thread }) => ({
-      ...present(thread),
-      replyCount,
-      replies: firstReplies.filter((reply) => replyIds.includes(reply.id)),
-    })),
-    nextCursor,
-  };
+  return { items: await presentThreads(db, items), nextCursor };
 }
 
-const findVisible = prepared((db, { viewerId, id }: Slots<{ viewerId: string; id: string }>) =>
+type One = { viewerId: string; id: string };
+
+const findThread = prepared((db, { viewerId, id }: Slots<One>) =>
+  selectThreads(db, viewerId).where(and(eq(comments.id, id), not(comments.deleted))),
+);
+
+export async function readComment(db: Db, viewerId: string, id: string): Promise<Comment> {
+  const [comment] = await presentThreads(db, await findThread(db, { viewerId, id }));
+  if (!comment) throw commentNotFound();
+  return comment;
+}
+
+const findOnVisibleVideo = prepared((db, { viewerId, id }: Slots<One>) =>
   db
     .select({
       id: comments.id,
       videoId: comments.videoId,
       authorId: comments.authorId,
       parentId: comments.parentId,
+      isShown: shownTo(viewerId, comments),
     })
     .from(comments)
     .innerJoin(videos, eq(videos.id, comments.videoId))
-    .where(and(eq(comments.id, id), visibleTo(viewerId), notReportedBy(viewerId, comments))),
+    .where(and(eq(comments.id, id), visibleTo(viewerId))),
 );
 
 export async function requireVisibleComment(
@@ -147,16 +171,14 @@ export async function requireVisibleComment(
   viewerId: string,
   id: string,
 ): Promise<Pick<Reply, 'id' | 'videoId' | 'authorId' | 'parentId'>> {
-  const [comment] = await findVisible(db, { viewerId, id });
-  if (!comment) throw commentNotFound();
+  const [comment] = await findOnVisibleVideo(db, { viewerId, id });
+  if (!comment?.isShown) throw commentNotFound();
   return comment;
 }
 
 const findReplies = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
   selectComments(db)
-    .where(
-      and(eq(comments.parentId, id), gt(comments.id, cursor), notReportedBy(viewerId, comments)),
-    )
+    .where(and(eq(comments.parentId, id), gt(comments.id, cursor), shownTo(viewerId, comments)))
     .orderBy(asc(comments.id))
     .limit(fixedLimit(PAGE_LIMIT)),
 );
@@ -167,6 +189,7 @@ export async function listReplies(
   id: string,
   cursor: string = NIL,
 ): Promise<Page<Reply>> {
-  await requireVisibleComment(db, viewerId, id);
+  const [comment] = await findOnVisibleVideo(db, { viewerId, id });
+  if (!comment) throw commentNotFound();
   return pageOf((await findReplies(db, { viewerId, id, cursor })).map(present));
 }

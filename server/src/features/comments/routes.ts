@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { type Route, route } from '../../platform/http/route';
 import { postComment } from './posting';
 import { listComments, listReplies } from './reading';
-import { deleteOwnComment } from './removal';
+import { deleteComment } from './removal';
 
 export function commentRoutes(ctx: Context): Route[] {
   return [
@@ -12,9 +12,11 @@ export function commentRoutes(ctx: Context): Route[] {
     route(api.listReplies, ({ memberId, params, query }) =>
       listReplies(ctx.db, memberId, params.id, query.cursor),
     ),
-    route(api.postComment, ({ memberId, body }) => postComment(ctx, memberId, body)),
+    route(api.postComment, ({ memberId, body, idempotencyKey }) =>
+      postComment(ctx, memberId, body, idempotencyKey),
+    ),
     route(api.deleteComment, ({ memberId, params }) =>
-      ctx.transaction((tx) => deleteOwnComment(tx, memberId, params.id)),
+      ctx.transaction((tx) => deleteComment(tx, memberId, params.id)),
     ),
   ];
 }

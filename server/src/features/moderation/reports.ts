@@ -5,14 +5,14 @@ import type { Context } from '../../platform/context';
 import { olderThan, onlyRow, PAGE_LIMIT, pageOf, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
-import { hideFromMember, users } from '../accounts';
+import { hideFromMember, isHiddenFrom, users } from '../accounts';
 import { reports } from './tables';
 import { loadContents, TARGETS } from './targets';
 
 const { id, reporterId, targetType, targetId, reason, status } = reports;
 const reportColumns = { id, reporterId, targetType, targetId, reason, status };
 
-/** Safe to repeat: the target is hidden by then, so the first report is the answer. */
+/** Safe to repeat: while the target is hidden, the first report is the answer. */
 export async function fileReport(
   ctx: Context,
   memberId: string,
@@ -28,7 +28,13 @@ export async function fileReport(
     const [earlier] = await tx
       .select(reportColumns)
       .from(reports)
-      .where(and(eq(reporterId, memberId), eq(targetId, given.targetId)));
+      .where(
+        and(
+          eq(reporterId, memberId),
+          eq(targetId, given.targetId),
+          isHiddenFrom(memberId, targetId),
+        ),
+      );
     if (earlier) return earlier;
 
     const authorId = await TARGETS[given.targetType].authorSeenBy(
@@ -45,7 +51,14 @@ export async function fileReport(
     }
     await hideFromMember(tx, memberId, given);
     const row = { ...given, id: newId(), reporterId: memberId, createdAt: ctx.clock.now() };
-    return onlyRow(await tx.insert(reports).values(row).returning(reportColumns));
+    // A member who was reported, seen again and reported anew goes to the top of the queue.
+    return onlyRow(
+      await tx
+        .insert(reports)
+        .values(row)
+        .onConflictDoUpdate({ target: [reporterId, targetId], set: { ...row, status: 'open' } })
+        .returning(reportColumns),
+    );
   });
 }
 

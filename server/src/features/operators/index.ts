@@ -5,5 +5,6 @@ export { addOperator, listOperatorNames, removeOperator, resetPassword } from '.
 export { asOperator } from './action-log';
 export { randomPassword } from './passwords';
 export { createSessionCheck } from './sessions';
+export { operatorActions, operators as operatorAccounts } from './tables';
 
 export const operators: Feature = (ctx) => ({ routes: operatorRoutes(ctx) });

@@ -9,6 +9,8 @@ export interface CountChange {
   views?: number;
   likes?: number;
   comments?: number;
+  /** The change in those of their comments that the ranking counts. */
+  ranked?: number;
 }
 
 type Count = Exclude<keyof CountChange, 'videoId'>;
@@ -25,7 +27,7 @@ function addToCounts(change: Record<Count | 'memberId', SQLWrapper>): SQL {
     likes = video_stats.likes + ${change.likes},
     comments = video_stats.comments + ${change.comments},
     reactions = reactions + case when videos.creator_id = ${change.memberId} then 0
-      else ${change.likes}::int + ${change.comments}::int end,
+      else ${change.likes}::int + ${change.ranked}::int end,
     changed_in = ${THIS_TRANSACTION}`;
 }
 
@@ -35,12 +37,13 @@ const applyOne = preparedSql<Required<CountChange> & { memberId: string }>(
 );
 
 const applyMany = preparedSql<{ memberId: string; videoIds: string[] } & Record<Count, number[]>>(
-  ({ memberId, videoIds, views, likes, comments }) => sql`
-    ${addToCounts({ memberId, views: sql`sums.views`, likes: sql`sums.likes`, comments: sql`sums.comments` })}
+  ({ memberId, videoIds, views, likes, comments, ranked }) => sql`
+    ${addToCounts({ memberId, views: sql`sums.views`, likes: sql`sums.likes`, comments: sql`sums.comments`, ranked: sql`sums.ranked` })}
     from videos join (
-      select id, sum(views) as views, sum(likes) as likes, sum(comments) as comments
-      from unnest(${videoIds}::uuid[], ${views}::int[], ${likes}::int[], ${comments}::int[])
-        as given (id, views, likes, comments)
+      select id, sum(views) as views, sum(likes) as likes, sum(comments) as comments,
+        sum(ranked) as ranked
+      from unnest(${videoIds}::uuid[], ${views}::int[], ${likes}::int[], ${comments}::int[],
+        ${ranked}::int[]) as given (id, views, likes, comments, ranked)
       group by id
     ) sums using (id)
     where videos.id = video_id`,
@@ -54,7 +57,7 @@ export async function changeCounts(
   const [first, second] = changes;
   if (!first) return;
   if (!second) {
-    await applyOne(tx, { views: 0, likes: 0, comments: 0, ...first, memberId });
+    await applyOne(tx, { views: 0, likes: 0, comments: 0, ranked: 0, ...first, memberId });
     return;
   }
   const videoIds = changes.map(({ videoId }) => videoId);
@@ -67,6 +70,7 @@ export async function changeCounts(
     views: each('views'),
     likes: each('likes'),
     comments: each('comments'),
+    ranked: each('ranked'),
   });
 }
 

@@ -13,8 +13,15 @@ export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
 export { addRenderedVideo } from './publishing';
 export { encodeVideo, type Tuning } from './render/encode';
 export type { RenderPlan } from './render/plan';
-export { productTags, videos, videoStats } from './tables';
-export { listPresets, listRecipes, savePreset, saveRecipe } from './templates';
+export { presets, productTags, recipes, videos, videoStats } from './tables';
+export {
+  editPreset,
+  editRecipe,
+  listPresets,
+  listRecipes,
+  savePreset,
+  saveRecipe,
+} from './templates';
 export {
   listedFor,
   lockOwnVideo,

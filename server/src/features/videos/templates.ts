@@ -1,7 +1,17 @@
-import type { Page, Preset, PresetInput, Recipe, RecipeInput } from '@bogosa/contract';
-import { eq } from 'drizzle-orm';
+import type {
+  OfferedPreset,
+  OfferedRecipe,
+  Page,
+  Preset,
+  PresetEdit,
+  PresetInput,
+  Recipe,
+  RecipeEdit,
+  RecipeInput,
+} from '@bogosa/contract';
+import { eq, sql } from 'drizzle-orm';
 
-import { type Db, wholeList } from '../../platform/db';
+import { type Db, onlyRow, wholeList } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
 import { STARTER_PRESETS, STARTER_RECIPES } from './starter-templates';
@@ -13,12 +23,20 @@ export async function seedTemplates(db: Db): Promise<void> {
   await db.insert(recipes).values(STARTER_RECIPES).onConflictDoNothing();
 }
 
-export async function listPresets(db: Db): Promise<Page<Preset>> {
-  return wholeList(await db.select().from(presets).orderBy(presets.id));
+export async function listPresets(
+  db: Db,
+  { withRetired = false } = {},
+): Promise<Page<OfferedPreset>> {
+  const all = await db.select().from(presets).orderBy(presets.id);
+  return wholeList(all.filter(({ active }) => active || withRetired));
 }
 
-export async function listRecipes(db: Db): Promise<Page<Recipe>> {
-  return wholeList(await db.select().from(recipes).orderBy(recipes.id));
+export async function listRecipes(
+  db: Db,
+  { withRetired = false } = {},
+): Promise<Page<OfferedRecipe>> {
+  const all = await db.select().from(recipes).orderBy(recipes.id);
+  return wholeList(all.filter(({ active }) => active || withRetired));
 }
 
 export async function requirePreset(db: Db, id: string): Promise<Preset> {
@@ -39,27 +57,47 @@ export async function requireRecipe(db: Db, id: string): Promise<Recipe> {
   });
 }
 
-/** Edits the preset with that id, or without one creates it. */
-export async function savePreset(db: Db, input: PresetInput, id?: string): Promise<Preset> {
-  const [saved] = await (id
-    ? db.update(presets).set(input).where(eq(presets.id, id)).returning()
-    : db
-        .insert(presets)
-        .values({ ...input, id: newId() })
-        .returning());
+/** Creates the preset with that id, or replaces it. */
+export async function savePreset(db: Db, input: PresetInput, id = newId()): Promise<OfferedPreset> {
+  return onlyRow(
+    await db
+      .insert(presets)
+      .values({ ...input, id })
+      .onConflictDoUpdate({ target: presets.id, set: input })
+      .returning(),
+  );
+}
+
+export async function editPreset(db: Db, id: string, edit: PresetEdit): Promise<OfferedPreset> {
+  const params = sql`${presets.params} || ${JSON.stringify(edit.params ?? {})}::text::jsonb`;
+  const [saved] = await db
+    .update(presets)
+    .set({ ...edit, params })
+    .where(eq(presets.id, id))
+    .returning();
   if (!saved) throw notFound();
   return saved;
 }
 
-/** Edits the recipe with that id, or without one creates it. */
-export async function saveRecipe(db: Db, input: RecipeInput, id?: string): Promise<Recipe> {
+/** Creates the recipe with that id, or replaces it. */
+export async function saveRecipe(db: Db, input: RecipeInput, id = newId()): Promise<OfferedRecipe> {
   if (input.presetId) await requirePreset(db, input.presetId);
-  const [saved] = await (id
-    ? db.update(recipes).set(input).where(eq(recipes.id, id)).returning()
-    : db
-        .insert(recipes)
-        .values({ ...input, id: newId() })
-        .returning());
+  return onlyRow(
+    await db
+      .insert(recipes)
+      .values({ ...input, id })
+      .onConflictDoUpdate({ target: recipes.id, set: input })
+      .returning(),
+  );
+}
+
+export async function editRecipe(db: Db, id: string, edit: RecipeEdit): Promise<OfferedRecipe> {
+  if (edit.presetId) await requirePreset(db, edit.presetId);
+  const [saved] = await db
+    .update(recipes)
+    .set({ ...edit, id })
+    .where(eq(recipes.id, id))
+    .returning();
   if (!saved) throw notFound();
   return saved;
 }

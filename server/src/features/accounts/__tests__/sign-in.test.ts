@@ -86,6 +86,25 @@ describe('one-time codes', () => {
     );
   });
 
+  test('the last wrong try says to ask for a new code', async () => {
+    const contact = 'clumsy@example.test';
+    await ask(contact);
+    const wrong = otherThan(await shop.codeSentTo(contact));
+    for (let tried = 0; tried < 4; tried++) {
+      expect((await refusedCode(contact, wrong)).message).toMatch(/try again/);
+    }
+    expect((await refusedCode(contact, wrong)).message).toMatch(/Ask for a new one/);
+  });
+
+  test('asking again too soon tells whether the last code still works', async () => {
+    const contact = 'back@example.test';
+    await ask(contact);
+    shop.clock.advance(20_000);
+    expect((await refusedAsk(contact)).codeAgeMs).toBeGreaterThanOrEqual(20_000);
+    await verify(contact, await shop.codeSentTo(contact));
+    expect(await refusedAsk(contact)).not.toHaveProperty('codeAgeMs');
+  });
+
   test('a contact may ask once a minute and 10 times a day', async () => {
     const contact = 'eager@example.test';
     for (let asked = 0; asked < 10; asked++) {
@@ -199,4 +218,13 @@ describe('profiles', () => {
     const refusal = await member.refusal(api.savePreferences, { body: { itemIds: [1, 2, 2] } });
     expect(refusal).toMatchObject({ status: 400, message: 'Pick at least 3' });
   });
+});
+
+test("the random handle is not a chosen one, and nobody can take a deleted member's", async () => {
+  const member = await shop.member();
+  const { handle } = await member.call(api.getMe);
+  await member.call(api.updateMe, { body: { handle, displayName: 'Mina' } });
+  expect(await member.refusal(api.becomeCreator)).toMatchObject({ code: 'profile_incomplete' });
+  const body = { handle: 'deleted_da8a27a71421' };
+  expect(await member.refusal(api.updateMe, { body })).toMatchObject({ code: 'handle_taken' });
 });

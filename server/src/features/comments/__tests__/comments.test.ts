@@ -69,14 +69,28 @@ describe('threads', () => {
     expect(await bo.refusal(api.postComment, late)).toMatchObject({ status: 404 });
   });
 
-  test('only its author deletes a comment, and a double delete counts once', async () => {
-    const { creator, ann, post, counts } = await scene();
+  test("only its author or the video's creator deletes a comment, and a double delete counts once", async () => {
+    const { creator, ann, bo, post, counts } = await scene();
+    await remove(creator, await post(bo, 'Heckle'));
     const params = { id: (await post(ann, 'Mine')).id };
     await post(ann, 'Stays');
-    expect(await creator.refusal(api.deleteComment, { params })).toMatchObject({ status: 404 });
+    expect(await bo.refusal(api.deleteComment, { params })).toMatchObject({ status: 404 });
     const answers = await Promise.all([1, 2, 3].map(() => ann.send(api.deleteComment, { params })));
     expect(answers.map(({ status }) => status).sort()).toEqual([204, 404, 404]);
     expect(await counts()).toMatchObject({ comments: 1, reactions: 1 });
+  });
+
+  test('a comment sent again under its key is stored once, as it was last worded', async () => {
+    const { ann, list, videoId, counts } = await scene();
+    const send = (text) =>
+      ann.send(api.postComment, { body: { videoId, text }, idempotencyKey: 'k' });
+    await Promise.all([send('Helo'), send('Helo'), send('Helo')]);
+    const comment = await (await send('Hello')).json();
+    expect(await list(ann)).toEqual([{ ...comment, text: 'Hello' }]);
+    expect(await counts()).toMatchObject({ comments: 1 });
+
+    await remove(ann, comment);
+    expect([(await send('Hello')).status, await list(ann)]).toEqual([404, []]);
   });
 
   test('a reply that races the deletion of its parent is never orphaned', async () => {
@@ -147,6 +161,15 @@ describe('limits', () => {
     await post(creator, 'Thank you');
     expect(await counts()).toMatchObject({ views: 1, comments: 3, reactions: 2 });
   });
+
+  test("at most 3 of one member's comments are engagement, however they come and go", async () => {
+    const { ann, bo, post, counts } = await scene();
+    const written = await Promise.all(Array.from({ length: 10 }, () => post(ann, 'Wow')));
+    await post(bo, 'Nice');
+    expect(await counts()).toMatchObject({ comments: 11, reactions: 4 });
+    await Promise.all(written.slice(2).map((comment) => remove(ann, comment)));
+    expect(await counts()).toMatchObject({ comments: 3, reactions: 3 });
+  });
 });
 
 describe('who sees what', () => {
@@ -190,6 +213,38 @@ describe('who sees what', () => {
       'Fine',
     ]);
     expect(await list(creator)).toHaveLength(3);
+  });
+
+  test("reporting a comment leaves other people's replies, one's own included", async () => {
+    const { creator, ann, bo, post, list } = await scene();
+    const rude = await post(bo, 'Rude');
+    const own = await post(ann, 'Please stop', rude.id);
+    await ann.call(api.report, {
+      body: { targetType: 'comment', targetId: rude.id, reason: 'Rude' },
+    });
+    await post(creator, 'Sorry about that', own.id);
+
+    const [thread] = await list(ann);
+    expect(thread).toMatchObject({ text: '', author: null, deleted: false, replyCount: 2 });
+    const { items } = await ann.call(api.listReplies, { params: { id: rude.id } });
+    expect(texts(items)).toEqual(['Please stop', 'Sorry about that']);
+  });
+
+  test("a block keeps a member out of the blocker's comments and followers, until it is undone", async () => {
+    const { creator, ann, bo, post, videoId } = await scene();
+    const statusOf = async (member, parentId) =>
+      (await member.send(api.postComment, { body: { videoId, text: 'Boo', parentId } })).status;
+    const [host, heckler] = [{ params: { id: creator.id } }, { params: { id: bo.id } }];
+    await bo.call(api.follow, host);
+    await creator.call(api.block, heckler);
+    expect(await statusOf(bo)).toBe(403);
+    expect(await bo.call(api.getProfile, host)).toMatchObject({ isFollowed: false });
+    expect(await bo.refusal(api.follow, host)).toMatchObject({ status: 403 });
+
+    await creator.call(api.unblock, heckler);
+    await ann.call(api.block, heckler);
+    expect(await statusOf(bo)).toBe(201);
+    expect(await statusOf(bo, (await post(ann, 'Lovely')).id)).toBe(403);
   });
 
   test("removal by an operator and erasure keep others' replies and the counts", async () => {

@@ -1,47 +1,54 @@
-import {
-  api,
-  type Preset,
-  type PresetInput,
-  type Recipe,
-  type RecipeInput,
-} from '@bogosa/contract';
+import { api } from '@bogosa/contract';
 
 import type { Context } from '../../../platform/context';
 import { route, type Route } from '../../../platform/http/route';
+import { idForCreate } from '../../../platform/request-keys';
 import { updatePreferenceItem } from '../../accounts';
 import { asOperator } from '../../operators';
-import { listPresets, listRecipes, savePreset, saveRecipe } from '../../videos';
-
-interface Saving<Body> {
-  operatorId: string;
-  params: { id?: string };
-  body: Body;
-}
+import {
+  editPreset,
+  editRecipe,
+  listPresets,
+  listRecipes,
+  savePreset,
+  saveRecipe,
+} from '../../videos';
 
 const idOf = ({ id }: { id: string | number }): string => String(id);
 
 /** What operators publish for the app to read. */
 export function curationRoutes(ctx: Context): Route[] {
-  const putPreset = ({ operatorId, params, body }: Saving<PresetInput>): Promise<Preset> =>
-    asOperator(ctx, { operatorId, action: 'save_preset', target: idOf }, (tx) =>
-      savePreset(tx, body, params.id),
-    );
-  const putRecipe = ({ operatorId, params, body }: Saving<RecipeInput>): Promise<Recipe> =>
-    asOperator(ctx, { operatorId, action: 'save_recipe', target: idOf }, (tx) =>
-      saveRecipe(tx, body, params.id),
-    );
-
   return [
     route(api.editPreferenceItem, ({ operatorId, body }) =>
       asOperator(ctx, { operatorId, action: 'edit_preference_item', target: idOf }, (tx) =>
-        updatePreferenceItem(tx, body.id, body),
+        updatePreferenceItem(tx, body),
       ),
     ),
-    route(api.reviewPresets, () => listPresets(ctx.db)),
-    route(api.createPreset, putPreset),
-    route(api.editPreset, putPreset),
-    route(api.reviewRecipes, () => listRecipes(ctx.db)),
-    route(api.createRecipe, putRecipe),
-    route(api.editRecipe, putRecipe),
+
+    route(api.reviewPresets, () => listPresets(ctx.db, { withRetired: true })),
+    route(api.createPreset, ({ operatorId, body, idempotencyKey }) =>
+      asOperator(ctx, { operatorId, action: 'save_preset', target: idOf }, async (tx) => {
+        const request = { scope: ['preset', operatorId], idempotencyKey, now: ctx.clock.now() };
+        return savePreset(tx, body, (await idForCreate(tx, request)).id);
+      }),
+    ),
+    route(api.editPreset, ({ operatorId, params: { id }, body }) =>
+      asOperator(ctx, { operatorId, action: 'save_preset', target: id }, (tx) =>
+        editPreset(tx, id, body),
+      ),
+    ),
+
+    route(api.reviewRecipes, () => listRecipes(ctx.db, { withRetired: true })),
+    route(api.createRecipe, ({ operatorId, body, idempotencyKey }) =>
+      asOperator(ctx, { operatorId, action: 'save_recipe', target: idOf }, async (tx) => {
+        const request = { scope: ['recipe', operatorId], idempotencyKey, now: ctx.clock.now() };
+        return saveRecipe(tx, body, (await idForCreate(tx, request)).id);
+      }),
+    ),
+    route(api.editRecipe, ({ operatorId, params: { id }, body }) =>
+      asOperator(ctx, { operatorId, action: 'save_recipe', target: id }, (tx) =>
+        editRecipe(tx, id, body),
+      ),
+    ),
   ];
 }

@@ -7,11 +7,11 @@ import { removeMessage } from '../../chat';
 import { removeComment } from '../../comments';
 import { asOperator } from '../../operators';
 import { removeVideo } from '../../videos';
+import { listActions } from '../action-log';
 import { fileReport, listReports, resolveReport, resolveReportsOn } from '../reports';
 
 const TAKE_DOWNS = [
   { endpoint: api.takeDownVideo, action: 'remove_video', remove: removeVideo },
-  { endpoint: api.takeDownComment, action: 'remove_comment', remove: removeComment },
   { endpoint: api.takeDownMessage, action: 'remove_message', remove: removeMessage },
   { endpoint: api.takeDownProduct, action: 'hide_product', remove: hideProductAsOperator },
 ] as const;
@@ -26,6 +26,18 @@ export function reportRoutes(ctx: Context): Route[] {
       ),
     ),
     route(api.reviewProducts, ({ operatorId, query }) => listProducts(ctx.db, operatorId, query)),
+    route(api.takeDownComment, async ({ operatorId, params: { id } }) => {
+      const deed = { operatorId, action: 'remove_comment', target: id } as const;
+      await asOperator<string | undefined>(
+        ctx,
+        { ...deed, author: (authorId) => authorId },
+        async (tx) => {
+          await resolveReportsOn(tx, id);
+          return removeComment(tx, id);
+        },
+      );
+    }),
+    route(api.listOperatorActions, ({ query }) => listActions(ctx.db, query.cursor)),
     ...TAKE_DOWNS.map(({ endpoint, action, remove }) =>
       route(endpoint, ({ operatorId, params: { id } }) =>
         asOperator(ctx, { operatorId, action, target: id }, async (tx) => {

@@ -1,0 +1,47 @@
+import type { LoggedAction, Page } from '@bogosa/contract';
+import { desc, eq, sql } from 'drizzle-orm';
+
+import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
+import { preferenceItems, users } from '../accounts';
+import { products } from '../catalog';
+import { messages } from '../chat';
+import { operatorAccounts, operatorActions } from '../operators';
+import { presets, recipes, videos } from '../videos';
+import { reports } from './tables';
+
+const { id, action, targetId, authorId, at } = operatorActions;
+
+// Only a preference item's id is not a UUID.
+const target = sql`case when length(${targetId}) = 36 then ${targetId}::uuid end`;
+
+const targetName = sql<string | null>`coalesce(
+  ${videos.caption}, ${products.title}, ${presets.name}, ${recipes.name}, ${preferenceItems.label},
+  ${reports.reason})`;
+
+const memberId = sql`coalesce(
+  ${authorId}, ${videos.creatorId}, ${products.sellerId}, ${messages.senderId},
+  ${reports.reporterId}, ${target})`;
+
+/** Targets are named as they are now: the log keeps no copy of what a member may erase. */
+export async function listActions(db: Db, cursor?: string): Promise<Page<LoggedAction>> {
+  const rows = await db
+    .select({
+      ...{ id, action, targetId, targetName, at },
+      operatorName: operatorAccounts.name,
+      memberHandle: users.handle,
+    })
+    .from(operatorActions)
+    .innerJoin(operatorAccounts, eq(operatorAccounts.id, operatorActions.operatorId))
+    .leftJoin(videos, eq(videos.id, target))
+    .leftJoin(products, eq(products.id, target))
+    .leftJoin(messages, eq(messages.id, target))
+    .leftJoin(presets, eq(presets.id, target))
+    .leftJoin(recipes, eq(recipes.id, target))
+    .leftJoin(preferenceItems, sql`${preferenceItems.id}::text = ${targetId}`)
+    .leftJoin(reports, eq(reports.id, target))
+    .leftJoin(users, eq(users.id, memberId))
+    .where(olderThan(id, cursor))
+    .orderBy(desc(id))
+    .limit(PAGE_LIMIT);
+  return pageOf(rows.map((row) => ({ ...row, at: row.at.toISOString() })));
+}
