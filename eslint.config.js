@@ -19,6 +19,7 @@ const SERVER_FEATURES = [
   'payments',
   'claims',
   'feed',
+  'links',
   'search',
   'studio',
   'moderation',

@@ -2,7 +2,8 @@ import * as yup from 'yup';
 
 import { id, shown } from './fields';
 
-export type Access = 'public' | 'member' | 'creator' | 'seller' | 'operator';
+/** `public` ignores a token. `visitor` needs none, but checks one that is sent. */
+export type Access = 'public' | 'visitor' | 'member' | 'creator' | 'seller' | 'operator';
 
 /** One HTTP call. The server's router, the app's client and the OpenAPI document all read it. */
 export interface Endpoint {

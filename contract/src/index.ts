@@ -14,6 +14,7 @@ export * from './endpoint';
 export * from './feed';
 export * from './fields';
 export * from './limits';
+export * from './links';
 export * from './localized';
 export * from './media';
 export * from './moderation';

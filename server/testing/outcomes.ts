@@ -13,6 +13,11 @@ export function members(stranger: Outcome, party: Outcome, owner: Outcome): Outc
   return { nobody: 401, operator: 401, stranger, party, owner };
 }
 
+/** For a call that needs no token. */
+export function withVisitors(others: Outcomes, nobody: Outcome): Outcomes {
+  return { ...others, nobody };
+}
+
 export function everyone(outcome: Outcome): Outcomes {
   return { ...members(outcome, outcome, outcome), nobody: outcome, operator: outcome };
 }

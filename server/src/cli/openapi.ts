@@ -12,6 +12,10 @@ const FILE_FORM = {
 
 const WHO_MAY_CALL: Record<Access, { description: string; security: object[] }> = {
   public: { description: 'Needs no token.', security: [] },
+  visitor: {
+    description: 'For members, and without a token for visitors.',
+    security: [{ member: [] }, {}],
+  },
   member: { description: 'For members.', security: [{ member: [] }] },
   creator: { description: 'For creators.', security: [{ member: [] }] },
   seller: { description: 'For sellers.', security: [{ member: [] }] },

@@ -1,9 +1,13 @@
 import type { Access } from '@bogosa/contract';
+import { NIL } from 'uuid';
 
 import { notSignedIn, Refusal } from './refusal';
 import type { Claims, Tokens } from './tokens';
 
-export type MemberAccess = Exclude<Access, 'public' | 'operator'>;
+export type MemberAccess = Exclude<Access, 'public' | 'visitor' | 'operator'>;
+
+/** The `memberId` of someone who is not signed in. No row has it, so every rule about a viewer holds. */
+export const VISITOR = NIL;
 
 /** Whether a member may act at that level; null once their account is gone. */
 export type AccessCheck = (memberId: string, access: MemberAccess) => Promise<boolean | null>;
@@ -12,7 +16,7 @@ export type AccessCheck = (memberId: string, access: MemberAccess) => Promise<bo
 export type SessionCheck = (sessionId: string) => Promise<string | undefined>;
 
 /** Lets a token in at a level of access, for requests and sockets alike, or refuses it. */
-export type Gate = (token: unknown, access: Exclude<Access, 'public'>) => Promise<Claims>;
+export type Gate = (token: unknown, access: MemberAccess | 'operator') => Promise<Claims>;
 
 const ROLE_NEEDED = {
   creator: { en: 'Turn on creator mode first', ko: '먼저 크리에이터 모드를 켜 주세요' },

@@ -1,9 +1,9 @@
 import { type Endpoint, isId, limits, SECOND_MS } from '@bogosa/contract';
-import express, { type Express, type Request, type RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
-import type { Gate } from '../gate';
-import { notFound, Refusal, tooFast } from '../refusal';
+import { type Gate, VISITOR } from '../gate';
+import { Refusal, tooFast } from '../refusal';
 import { validated } from '../validate';
 import type { Route } from './route';
 
@@ -22,10 +22,7 @@ function readIdempotencyKey(endpoint: Endpoint, request: Request): string | unde
 
 function readParams(request: Request): Record<string, string> {
   return Object.fromEntries(
-    Object.entries(request.params).map(([name, value]) => {
-      if (!isId(value)) throw notFound();
-      return [name, value.toLowerCase()];
-    }),
+    Object.entries(request.params).map(([name, id]) => [name, String(id).toLowerCase()]),
   );
 }
 
@@ -35,7 +32,8 @@ function readQuery(request: Request): Record<string, unknown> {
 }
 
 function answer({ endpoint, handle }: Route): RequestHandler {
-  return async (request, response) => {
+  return async (request, response, next) => {
+    if (!Object.values(request.params).every(isId)) return next();
     const call = {
       [endpoint.access === 'operator' ? 'operatorId' : 'memberId']: response.locals.callerId,
       params: readParams(request),
@@ -55,14 +53,20 @@ function answer({ endpoint, handle }: Route): RequestHandler {
   };
 }
 
+const isVisitor = (response: Response): boolean => response.locals.callerId === VISITOR;
+
 /** Serves each route behind its endpoint's access rule, then the rate limit, then its schemas. */
 export function mountRoutes(app: Express, routes: Route[], gate: Gate): void {
   const readJson = express.json({ limit: limits.request.bodyBytes });
   // This guards one process against a flood, so each process counts for itself.
   const limitRate = rateLimit({
     windowMs: SECOND_MS,
-    limit: limits.request.perMemberPerSecond,
-    keyGenerator: (_request, response) => response.locals.callerId as string,
+    limit: (_request, response) =>
+      isVisitor(response)
+        ? 2 * limits.request.perMemberPerSecond
+        : limits.request.perMemberPerSecond,
+    keyGenerator: (request, response) =>
+      isVisitor(response) ? ipKeyGenerator(request.ip ?? '') : (response.locals.callerId as string),
     handler: (_request, _response, next) => next(tooFast(SECOND_MS)),
     legacyHeaders: false,
     validate: false,
@@ -74,7 +78,10 @@ export function mountRoutes(app: Express, routes: Route[], gate: Gate): void {
     if (access !== 'public') {
       steps.push(async (request, response, next) => {
         const token = request.headers.authorization?.replace(/^Bearer +/i, '');
-        response.locals.callerId = (await gate(token, access)).subject;
+        response.locals.callerId =
+          access === 'visitor' && token === undefined
+            ? VISITOR
+            : (await gate(token, access === 'visitor' ? 'member' : access)).subject;
         next();
       }, limitRate);
     }
