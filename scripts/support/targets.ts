@@ -3,6 +3,7 @@ import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../../package.json';
 import { bundleServer } from '../../server/bundle';
+import { compressFiles } from './compress';
 import { EXPO_ENV } from './expo';
 
 export interface Target {
@@ -37,6 +38,7 @@ const operatorConsole: Target = {
       loader: { '.html': 'copy' },
       logLevel: 'warning',
     });
+    await compressFiles(outdir);
   },
 };
 
@@ -54,6 +56,7 @@ const web: Target = {
       env: { ...process.env, ...EXPO_ENV },
     });
     if (status !== 0) throw new Error('Expo says why above.');
+    await compressFiles(`app/${staged}`);
     await rm(outdir, { recursive: true, force: true });
     await cp(`app/${staged}`, outdir, { recursive: true });
   },

@@ -44,6 +44,7 @@ export async function startServer(
     const drain = prepareDrain(http);
     acceptSockets(ctx, gate, running);
     ctx.realtime.io.attach(http);
+    ctx.database.startServing();
     const url = await listen(http, settings);
     const sweeps = [...running.flatMap((feature) => feature.sweeps ?? []), ...housekeeping(ctx)];
     const sweeper = startSweeps(sweeps, ctx);

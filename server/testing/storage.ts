@@ -7,7 +7,6 @@ import path from 'node:path';
 import pg from 'pg';
 
 import { openContext } from '../src/platform/context';
-import { EMBEDDED_FOLDER } from '../src/platform/db/embedded';
 import { paths } from '../src/platform/paths';
 import { readSettings } from '../src/platform/settings';
 
@@ -35,7 +34,7 @@ async function embeddedTemplate(): Promise<string> {
     // Another test file may have got there first, with the same result.
     await rename(draft, template).catch(() => removeFolder(draft));
   }
-  return path.join(template, EMBEDDED_FOLDER);
+  return template;
 }
 
 async function runOnCluster(clusterUrl: string, statement: string): Promise<void> {
@@ -65,9 +64,6 @@ export async function createBareStorage(clusterUrl?: string, original?: Storage)
 /** A new database in the PostgreSQL cluster at that address, or with none, an embedded one. */
 export async function createStorage(clusterUrl?: string): Promise<Storage> {
   const storage = await createBareStorage(clusterUrl);
-  if (!clusterUrl) {
-    const folder = path.join(storage.env.DATA_DIR, EMBEDDED_FOLDER);
-    await cp(await embeddedTemplate(), folder, { recursive: true });
-  }
+  if (!clusterUrl) await cp(await embeddedTemplate(), storage.env.DATA_DIR, { recursive: true });
   return storage;
 }

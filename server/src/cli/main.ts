@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 
 import manifest from '../../../package.json';
+import { isDiskFull } from '../platform/db/errors';
 import { StartupError } from '../platform/startup-error';
 import { addDataCommands } from './data';
 import { openApiDocument } from './openapi';
@@ -37,7 +38,8 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof StartupError)) throw error;
-  console.error(error.message);
+  if (isDiskFull(error)) console.error('The disk is full. Free 100 MB or more, and try again.');
+  else if (error instanceof StartupError) console.error(error.message);
+  else throw error;
   process.exit(1);
 }

@@ -8,7 +8,13 @@ import { type Jobs, startJobs } from './jobs';
 import { createLog, type Log } from './log';
 import { paths } from './paths';
 import { createRealtime, type Realtime } from './realtime';
-import { loadSecrets, type Secrets } from './secrets';
+import {
+  createSecretOnce,
+  deriveSecrets,
+  readSecret,
+  requireSameSecret,
+  type Secrets,
+} from './secrets';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
 import { createTokens, type Tokens } from './tokens';
@@ -30,6 +36,15 @@ export interface Context {
   close(): Promise<void>;
 }
 
+/** The secret is made before the tables, so tables with no secret mean that it has been lost. */
+async function unlockAndMigrate(database: Database, settings: Settings): Promise<Secrets> {
+  if (await database.isNew()) await createSecretOnce(settings);
+  const secrets = deriveSecrets(await readSecret(settings));
+  await database.migrate(paths.migrations);
+  await requireSameSecret(database.db, secrets, settings);
+  return secrets;
+}
+
 /** Opens the data without serving it, which is all that a command needs. */
 export async function openContext(
   settings: Settings,
@@ -39,11 +54,13 @@ export async function openContext(
     throw new StartupError(`DATA_DIR cannot be used: ${error.message}.`);
   });
   const log = createLog(settings);
-  const secrets = await loadSecrets(settings.dataDir);
   const database = await openDatabase(settings, log);
-  await database.migrate(paths.migrations);
+  const secrets = await unlockAndMigrate(database, settings).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
   const jobs = await startJobs(database, log);
-  const realtime = createRealtime(database.pool, settings.corsOrigins, log);
+  const realtime = createRealtime(database.pool, settings, log);
   return {
     settings,
     clock,

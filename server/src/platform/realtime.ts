@@ -4,6 +4,7 @@ import { Server, type Socket } from 'socket.io';
 
 import type { Log } from './log';
 import { linkProcesses } from './process-link';
+import type { Settings } from './settings';
 
 type Delivery = [room: string, event: keyof ServerEvents, ...payload: unknown[]];
 
@@ -71,11 +72,11 @@ function createRelay(io: SocketServer): { add(delivery: Delivery): void; flush()
   };
 }
 
-export function createRealtime(pool: Pool | undefined, corsOrigins: string[], log: Log): Realtime {
+export function createRealtime(pool: Pool | undefined, settings: Settings, log: Log): Realtime {
   const io: SocketServer = new Server({
     serveClient: false,
     maxHttpBufferSize: limits.request.packetBytes,
-    cors: { origin: corsOrigins },
+    cors: { origin: settings.corsOrigins },
   });
   const diversions: Diversion[] = [];
   const deliver = ([room, event, ...payload]: Delivery): void => {
@@ -86,7 +87,7 @@ export function createRealtime(pool: Pool | undefined, corsOrigins: string[], lo
     else io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
   };
 
-  const unlink = pool && linkProcesses(io, pool, log);
+  const unlink = pool && linkProcesses(io, { pool, timeoutMs: settings.databaseTimeoutMs, log });
   io.on('relay', (deliveries) => deliveries.forEach(deliver));
   const relay = pool && createRelay(io);
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { limits, MEGABYTE } from '@bogosa/contract';
+import { limits, MEGABYTE, SECOND_MS } from '@bogosa/contract';
 import * as yup from 'yup';
 
 import { paths } from './paths';
@@ -19,6 +19,10 @@ export interface Settings {
   dataDir: string;
   databaseUrl: string | undefined;
   databasePoolSize: number;
+  /** How long a server waits for PostgreSQL to answer a statement. */
+  databaseTimeoutMs: number;
+  /** In place of the key file in `dataDir`. */
+  secretKey: Buffer | undefined;
   /** How many proxies stand in front of the server. */
   trustedProxies: number;
   corsOrigins: string[];
@@ -67,13 +71,22 @@ const environment = yup.object({
   DATA_DIR: yup.string().default('data'),
   DATABASE_URL: yup.string().matches(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: wholeNumber(4, 500, 20),
+  DATABASE_TIMEOUT_S: wholeNumber(1, 3600, 15),
+  SECRET_KEY: yup.string().matches(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits'),
   TRUST_PROXY: wholeNumber(0, 10, 0),
   CORS_ORIGINS: yup.string(),
   NODE_ENV: yup.string(),
   LOG_LEVEL: yup.string().oneOf(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
   WEB_DIR: yup.string().default(paths.web),
   CODE_SENDER: yup.string(),
-  SMTP_URL: yup.string().matches(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+  SMTP_URL: yup
+    .string()
+    .matches(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .test(
+      'url',
+      'must be an address, with its password percent-encoded',
+      (url) => !url || URL.canParse(url),
+    ),
   MAIL_FROM: yup
     .string()
     .when('SMTP_URL', ([url], from) => (url ? from.required('is needed with SMTP_URL') : from)),
@@ -101,7 +114,7 @@ function readEnvironment(env: NodeJS.ProcessEnv): yup.InferType<typeof environme
 }
 
 export function isLoopback(host: string): boolean {
-  return host === 'localhost' || host === '::1' || /^127(\.\d+){3}$/.test(host);
+  return /^(localhost|::1|\[::1\]|127(\.\d+){3})$/i.test(host);
 }
 
 /** A bare name is looked up on PATH. A path must hold from a render's scratch folder too. */
@@ -119,6 +132,8 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     dataDir: path.resolve(given.DATA_DIR),
     databaseUrl: given.DATABASE_URL,
     databasePoolSize: given.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: given.DATABASE_TIMEOUT_S * SECOND_MS,
+    secretKey: given.SECRET_KEY ? Buffer.from(given.SECRET_KEY, 'hex') : undefined,
     trustedProxies: given.TRUST_PROXY,
     corsOrigins: given.CORS_ORIGINS?.split(',').map((origin) => origin.trim()) ?? [],
     isProduction,

@@ -28,14 +28,19 @@ function repeat(
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;
   let isQueued = false;
+  let lastCause: string | undefined;
 
   const runOnce = async (): Promise<void> => {
     isQueued = false;
     if (isStopped) return;
     try {
       await sweep.run();
+      lastCause = undefined;
     } catch (error) {
-      log.error('Sweep failed', { sweep: sweep.name, error: describeError(error) });
+      // While the same cause lasts, every run would say the same.
+      const cause = describeError(error);
+      if (cause !== lastCause) log.error('Sweep failed', { sweep: sweep.name, error: cause });
+      lastCause = cause;
     }
     clearTimeout(timer);
     if (!isStopped) timer = setTimeout(runNow, sweep.everyMs ?? DEFAULT_EVERY_MS);

@@ -5,7 +5,7 @@ import { openShop } from '../../../testing';
 import { openFixtures } from '../../../testing/clips';
 import { createStorage } from '../../../testing/storage';
 import { newId } from '../../platform/ids';
-import { loadSecrets } from '../../platform/secrets';
+import { createSecretOnce } from '../../platform/secrets';
 import { readSettings } from '../../platform/settings';
 import { withDatabase } from '../archive';
 import { backUp } from '../back-up';
@@ -68,7 +68,7 @@ async function expectUpgraded(env) {
 
 test("the first release's data, and a backup of it, keep every photo that is shown", async () => {
   const settings = readSettings(old.env);
-  await loadSecrets(settings.dataDir);
+  await createSecretOnce(settings);
   await withDatabase(settings, async (database) => {
     await migrateUpTo(database, FIRST_RELEASE);
     await database.db.executeSql(ROWS);

@@ -61,14 +61,18 @@ describe('the command', () => {
 });
 
 describe('sign-in codes', () => {
-  it("go by e-mail through the owner's SMTP server, and a missing channel says so", async () => {
+  /** A mail server that offers no STARTTLS, and a shop that reaches it by that name. */
+  async function shopWithMail(host: string) {
+    const passwords: unknown[] = [];
     const letters: { to: string[]; body: string }[] = [];
     const smtp = new SMTPServer({
       disabledCommands: ['STARTTLS'],
       allowInsecureAuth: true,
       disableReverseLookup: true,
-      onAuth: ({ username, password }, _session, done) =>
-        password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
+      onAuth({ username, password }, _session, done) {
+        passwords.push(password);
+        done(null, { user: username });
+      },
       async onData(stream, { envelope }, done) {
         const [head = '', body = ''] = (await text(stream)).split('\r\n\r\n');
         const isEncoded = head.includes('Content-Transfer-Encoding: base64');
@@ -82,11 +86,24 @@ describe('sign-in codes', () => {
     const nobody = await serverWith({
       NODE_ENV: 'production',
       PAYMENT_PROVIDER: 'local',
-      SMTP_URL: `smtp://shop:p%40ss@127.0.0.1:${port}`,
+      SMTP_URL: `smtp://shop:p%40ss@${host}:${port}`,
       MAIL_FROM: 'Bogosa <codes@example.test>',
     });
+    return { smtp, nobody, letters, passwords };
+  }
 
+  it('are never sent in the clear to a mail server that is not named as loopback', async () => {
+    const { smtp, nobody, letters, passwords } = await shopWithMail('0.0.0.0');
+    onTestFinished(() => smtp.close());
+    const unsent = await nobody.refusal(api.requestCode, { body: { contact: 'a@example.test' } });
+    expect(unsent.status).toBe(503);
+    expect([...letters, ...passwords]).toEqual([]);
+  });
+
+  it("go by e-mail through the owner's SMTP server, and a missing channel says so", async () => {
+    const { smtp, nobody, letters, passwords } = await shopWithMail('127.0.0.1');
     await nobody.call(api.requestCode, { body: { contact: ' Mina@Example.test ' } });
+    expect(passwords).toEqual(['p@ss']);
     expect(letters).toMatchObject([{ to: ['mina@example.test'] }]);
     const body = { contact: 'mina@example.test', code: letters[0]?.body.slice(0, 6) ?? '' };
     expect(await nobody.call(api.verifyCode, { body })).toMatchObject({ isNew: true });

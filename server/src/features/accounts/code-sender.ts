@@ -5,7 +5,7 @@ import { limits, MINUTE_MS, SECOND_MS } from '@bogosa/contract';
 import nodemailer from 'nodemailer';
 
 import { loadPlugin } from '../../platform/plugins';
-import { LOCAL, type Settings } from '../../platform/settings';
+import { isLoopback, LOCAL, type Settings } from '../../platform/settings';
 
 /** Delivers a one-time code. `to` is a phone number in E.164, or a lower-case e-mail address. */
 export interface CodeSender {
@@ -34,6 +34,8 @@ function localSender(dataDir: string): CodeSender {
 function mailSender({ url, from }: { url: string; from: string }): CodeSender {
   const transport = nodemailer.createTransport({
     url,
+    // Otherwise smtp:// goes on in the clear when STARTTLS is not offered, or is stripped on the way.
+    requireTLS: !isLoopback(new URL(url).hostname),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -4,7 +4,9 @@ import { isDeadlock } from './errors';
 import { openPostgres } from './postgres';
 import type { Driver, Tx } from './types';
 
-export interface Database extends Pick<Driver, 'db' | 'pool' | 'exclusively' | 'close'> {
+export interface Database extends Omit<Driver, 'transact'> {
+  /** It has no tables yet. */
+  isNew(): Promise<boolean>;
   /** Applies those of a folder's migrations that are new, one process at a time. */
   migrate: Driver['migrate'];
   /** The work may run again after a deadlock, so whatever else it does belongs in `afterCommit`. */
@@ -15,11 +17,11 @@ const DEADLOCK_RETRIES = 2;
 
 async function openDriver(settings: Settings, log: Log): Promise<Driver> {
   if (settings.databaseUrl) {
-    return openPostgres(settings.databaseUrl, settings.databasePoolSize, log);
+    return openPostgres(settings.databaseUrl, settings, log);
   }
   // Loaded on demand: a server on PostgreSQL needs neither its WebAssembly nor its lock.
   const { openEmbedded } = await import('./embedded');
-  return openEmbedded(settings.dataDir);
+  return openEmbedded(settings.dataDir, log);
 }
 
 /** Opens the database that the settings name, with its tables as they are. */
@@ -46,5 +48,12 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
     return result;
   }
 
-  return { ...driver, migrate, transaction };
+  async function isNew(): Promise<boolean> {
+    const tables = await driver.db.executeSql(
+      "select from pg_tables where schemaname = 'public' and tablename = 'installation'",
+    );
+    return tables.rows.length === 0;
+  }
+
+  return { ...driver, isNew, migrate, transaction };
 }

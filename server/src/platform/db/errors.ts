@@ -18,11 +18,20 @@ export function violates(error: unknown, constraint: string): boolean {
 export function isDatabaseAway(error: unknown): boolean {
   const { code = '', message = '' } = unwrap(error);
   return (
-    /^(08|57P0|53300|ECONNRE)/.test(code) ||
+    /^(08|57P0|53300|25P03|ECONNRE)/.test(code) ||
     /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(
       message,
     )
   );
+}
+
+/** A file, or a table, could not grow. */
+export function isDiskFull(error: unknown): boolean {
+  return ['ENOSPC', 'EDQUOT', '53100', 'disk_full'].includes(unwrap(error).code ?? '');
+}
+
+export function isReadOnly(error: unknown): boolean {
+  return unwrap(error).code === '25006';
 }
 
 /** The database undid this transaction so that another could go on. */

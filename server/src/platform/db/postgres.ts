@@ -3,8 +3,9 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import type { Log } from '../log';
+import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
-import { corkForThisTick } from '../streams';
+import { dropSilentClients, PooledClient } from './connections';
 import { together } from './together';
 import { type Driver, DRIZZLE_OPTIONS, type Session } from './types';
 
@@ -13,14 +14,6 @@ const CONNECT_TIMEOUT_MS = 10_000;
 
 // Counts and sums of won stay far below 2^53, and the embedded database gives numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-
-/** Sends the statements of one tick in one write. A write costs more than a small statement does. */
-class BatchingClient extends pg.Client {
-  override query(...given: unknown[]): never {
-    corkForThisTick(this.connection.stream);
-    return Reflect.apply(pg.Client.prototype.query, this, given) as never;
-  }
-}
 
 function sessionOver(client: pg.Pool | pg.PoolClient): Session {
   return Object.assign(drizzle(client, DRIZZLE_OPTIONS), {
@@ -39,20 +32,28 @@ async function requireUsable(pool: pg.Pool): Promise<void> {
   }
 }
 
-export async function openPostgres(url: string, poolSize: number, log: Log): Promise<Driver> {
+export async function openPostgres(url: string, settings: Settings, log: Log): Promise<Driver> {
+  const { databasePoolSize, databaseTimeoutMs } = settings;
   const pool = new pg.Pool({
     connectionString: url,
-    max: poolSize,
+    max: databasePoolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 0,
     pipeline: true,
-    Client: BatchingClient,
+    Client: PooledClient,
   });
   // Without a listener on each client, a dropped connection would end the process.
   const warn = (error: Error): unknown =>
     log.warn('Database connection lost', { error: error.message });
-  pool.on('connect', (client) => client.on('error', warn));
+  const clients = new Set<PooledClient>();
+  let stopWatching: (() => void) | undefined;
+  pool.on('connect', (client) => {
+    clients.add(client.on('error', warn) as unknown as PooledClient);
+    // The other side of a lost connection must give up too, or it would keep its row locks.
+    client.query(`set idle_in_transaction_session_timeout = ${2 * databaseTimeoutMs}`).catch(warn);
+  });
+  pool.on('remove', (client) => clients.delete(client as unknown as PooledClient));
   pool.on('error', () => {});
   await requireUsable(pool);
 
@@ -89,6 +90,8 @@ export async function openPostgres(url: string, poolSize: number, log: Log): Pro
       }
     },
     migrate: (migrationsFolder) => migrate(drizzle(pool), { migrationsFolder }),
-    close: () => pool.end(),
+    startServing: () => void (stopWatching = dropSilentClients(clients, databaseTimeoutMs)),
+    checkHealth: async () => void (await pool.query('select 1')),
+    close: () => pool.end().finally(() => stopWatching?.()),
   };
 }

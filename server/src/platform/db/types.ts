@@ -34,6 +34,10 @@ export interface Driver {
   /** Runs start-up work while no other process does. */
   exclusively<T>(work: () => Promise<T>): Promise<T>;
   migrate(migrationsFolder: string): Promise<void>;
+  /** Turns on the guards that would get in the way of start-up or of a long command. */
+  startServing(): void;
+  /** Rejects unless it answers and takes writes. */
+  checkHealth(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { api } from '@bogosa/contract';
+import { api, SECOND_MS } from '@bogosa/contract';
 import cors from 'cors';
-import { sql } from 'drizzle-orm';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
@@ -10,11 +9,14 @@ import type { Context } from '../context';
 import type { Gate } from '../gate';
 import type { Log } from '../log';
 import { paths } from '../paths';
-import { notFound } from '../refusal';
+import { busy, notFound } from '../refusal';
+import { inTime } from '../time-limit';
 import { answerFailures } from './failures';
 import { mountRoutes } from './mount';
 import { singlePageApp } from './pages';
 import { route, type Route } from './route';
+
+const HEALTH_MS = 3 * SECOND_MS;
 
 /** Logs the route's pattern, not the address, which may hold a signature or a search. */
 function traceRequests(log: Log): RequestHandler {
@@ -53,7 +55,7 @@ const securityHeaders = helmet({
 
 function healthRoute(ctx: Context): Route {
   return route(api.getHealth, async () => {
-    await ctx.db.execute(sql`select 1`);
+    await inTime(ctx.database.checkHealth(), HEALTH_MS, busy);
     return { status: 'ok' };
   });
 }

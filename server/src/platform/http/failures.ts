@@ -1,9 +1,9 @@
 import { type Language, LANGUAGES } from '@bogosa/contract';
 import type { ErrorRequestHandler, Request } from 'express';
 
-import { isDatabaseAway } from '../db/errors';
+import { isDatabaseAway, isDiskFull } from '../db/errors';
 import { describeError, type Log } from '../log';
-import { notFound, Refusal, refusalOf } from '../refusal';
+import { busy, notFound, Refusal, refusalOf } from '../refusal';
 import { UNREADABLE } from '../validate';
 
 export function languageOf(request: Request): Language {
@@ -20,31 +20,25 @@ function clientMistake(error: unknown): Refusal | undefined {
   return status < 500 ? new Refusal(400, 'unreadable', UNREADABLE) : undefined;
 }
 
-const AWAY = {
-  status: 503,
-  code: 'unavailable',
-  text: { en: 'The shop is busy. Try again in a moment', ko: '잠시 후 다시 시도해 주세요' },
-  details: {},
-};
 const BROKEN = {
   status: 500,
   code: 'server_error',
   text: { en: 'Something went wrong on our side', ko: '서버에 문제가 생겼어요' },
-  details: {},
+  details: {} as Refusal['details'],
 };
 
 export function answerFailures(log: Log): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const refusal = refusalOf(error) ?? clientMistake(error);
-    if (!refusal) {
+    if (!refusal || isDiskFull(error)) {
       const requestId = response.get('X-Request-Id');
       log.error('Request failed', { requestId, error: describeError(error) });
     }
     if (response.headersSent) return void response.destroy();
 
-    const { status, code, text, details } = refusal ?? (isDatabaseAway(error) ? AWAY : BROKEN);
-    if (typeof refusal?.details.retryAfterMs === 'number') {
-      response.set('Retry-After', String(Math.ceil(refusal.details.retryAfterMs / 1000)));
+    const { status, code, text, details } = refusal ?? (isDatabaseAway(error) ? busy() : BROKEN);
+    if (typeof details.retryAfterMs === 'number') {
+      response.set('Retry-After', String(Math.ceil(details.retryAfterMs / 1000)));
     }
     response
       .status(status)

@@ -1,21 +1,27 @@
 import path from 'node:path';
 
-import compression from 'compression';
 import express, { type Router } from 'express';
+import serveCompressed from 'express-static-gzip';
 
 // Expo puts a hash of the content in the names of these files.
-const HASHED_NAME = /[.-][0-9a-f]{32}\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}\.[\w.]+$/;
 
-/** Serves a single-page app: its files, and its page for every screen's address. */
+/** Serves a single-page app: its files, as the build compressed them, and its page for every screen's address. */
 export function singlePageApp(folder: string): Router {
   return express
     .Router()
-    .use(compression())
     .use(
-      express.static(folder, {
-        setHeaders(response, file) {
-          const isHashed = HASHED_NAME.test(file);
-          response.set('Cache-Control', isHashed ? 'max-age=31536000, immutable' : 'no-cache');
+      serveCompressed(folder, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        serveStatic: {
+          setHeaders(response, file) {
+            const isHashed = HASHED_NAME.test(file);
+            response.setHeader(
+              'Cache-Control',
+              isHashed ? 'max-age=31536000, immutable' : 'no-cache',
+            );
+          },
         },
       }),
     )
