@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rename, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -23,6 +23,8 @@ async function checkOut(commit: string, folder: string): Promise<void> {
   });
   await tar.extract({ file, cwd: folder });
   await rm(file);
+  await mkdir(path.join(folder, 'node_modules/@bogosa'), { recursive: true });
+  await symlink('../../contract', path.join(folder, 'node_modules/@bogosa/contract'));
 }
 
 /** Its packages are today's, so one that only a release still uses stays as a devDependency. */
@@ -35,7 +37,6 @@ async function bundle(folder: string): Promise<void> {
     bundle: true,
     platform: 'node',
     format: 'esm',
-    alias: { '@bogosa/contract': './contract/src/index.ts' },
     external: Object.keys(manifest.dependencies),
     logLevel: 'error',
   });
