@@ -171,7 +171,7 @@ export const accountCalls = {
     summary: "Read a member's profile",
     method: 'get',
     path: '/users/:id',
-    access: 'member',
+    access: 'visitor',
     response: profileSchema,
   }),
   follow: endpoint({

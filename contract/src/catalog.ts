@@ -136,7 +136,7 @@ export const catalogCalls = {
     summary: 'List products, newest first, by words in the title or by seller',
     method: 'get',
     path: '/products',
-    access: 'member',
+    access: 'visitor',
     query: pageQuery.shape({ q: text(limits.search.query), sellerId: id() }),
     response: page(productSchema),
   }),
@@ -154,7 +154,7 @@ export const catalogCalls = {
     summary: 'Read a product',
     method: 'get',
     path: '/products/:id',
-    access: 'member',
+    access: 'visitor',
     response: productSchema,
   }),
   updateProduct: endpoint({

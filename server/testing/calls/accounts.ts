@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { startSession } from '../../src/features/accounts';
-import { ANYONE, members, MEMBERS, NOT_ONESELF, OK } from '../outcomes';
+import { ANYONE, members, MEMBERS, NOT_ONESELF, OK, withVisitors } from '../outcomes';
 import { PHOTO } from '../world';
 import { at, type Prepare, type Rows, withBody } from './rows';
 
@@ -27,7 +27,7 @@ export const accountRows = {
   becomeCreator: [MEMBERS],
   setUpSeller: [MEMBERS, withBody({ shopName: '상점' })],
   deleteAccount: [MEMBERS],
-  getProfile: [MEMBERS, (w) => at(w.owner)],
+  getProfile: [withVisitors(MEMBERS, OK), (w) => at(w.owner)],
   follow: [NOT_ONESELF, (w) => at(w.owner)],
   unfollow: [MEMBERS, (w) => at(w.owner)],
   block: [NOT_ONESELF, (w) => at(w.owner)],

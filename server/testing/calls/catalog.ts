@@ -1,7 +1,7 @@
 import { api } from '@bogosa/contract';
 
 import { lineOf } from '../orders';
-import { MEMBERS, OWNER } from '../outcomes';
+import { MEMBERS, OK, OWNER, withVisitors } from '../outcomes';
 import { at, type Rows, withBody, withQuery } from './rows';
 
 const PRODUCT = {
@@ -17,7 +17,7 @@ const PRODUCT = {
 export const catalogRows = {
   listProducts: [MEMBERS, withQuery({ q: '크림' })],
   createProduct: [MEMBERS, withBody(PRODUCT)],
-  getProduct: [MEMBERS, (w) => at(w.product())],
+  getProduct: [withVisitors(MEMBERS, OK), (w) => at(w.product())],
   updateProduct: [OWNER, (w) => at(w.product(), { body: { ...PRODUCT, stockSeen: 100 } })],
   deleteProduct: [OWNER, (w) => at(w.product())],
   getCart: [MEMBERS],

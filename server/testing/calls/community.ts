@@ -1,9 +1,12 @@
-import { BOTH, MEMBERS, NOT_ONESELF, OWNER } from '../outcomes';
+import { BOTH, MEMBERS, NOT_ONESELF, OWNER, withVisitors } from '../outcomes';
 import { at, type Rows } from './rows';
 
 export const communityRows = {
-  listComments: [BOTH, async (w) => ({ query: { videoId: (await w.video()).id } })],
-  listReplies: [BOTH, (w) => at(w.comment())],
+  listComments: [
+    withVisitors(BOTH, 404),
+    async (w) => ({ query: { videoId: (await w.video()).id } }),
+  ],
+  listReplies: [withVisitors(BOTH, 404), (w) => at(w.comment())],
   postComment: [
     BOTH,
     async (w) => {

@@ -27,6 +27,7 @@ export {
   isHiddenFrom,
   isShownTo,
   reportedMember,
+  readProfile,
 } from './relations';
 export { issueAccessToken, startSession } from './sessions';
 export { isSuspended, refuseIfSuspended } from './suspensions';

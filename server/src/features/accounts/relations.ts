@@ -3,7 +3,8 @@ import { and, desc, eq, inArray, isNull, type SQL, sql, type SQLWrapper } from '
 
 import type { Context } from '../../platform/context';
 import { type Db, lockByName, olderThan, PAGE_LIMIT, pageOf, type Tx } from '../../platform/db';
-import { notFound, Refusal } from '../../platform/refusal';
+import { VISITOR } from '../../platform/gate';
+import { memberNotFound, notFound, Refusal } from '../../platform/refusal';
 import { requireMember, userSummaryColumns } from './members';
 import { blocks, follows, hiddenItems, users } from './tables';
 
@@ -51,6 +52,7 @@ export function reportedMember(): Refusal {
 
 export async function readProfile(db: Db, viewerId: string, id: string): Promise<Profile> {
   const user = await requireMember(db, id);
+  if (viewerId === VISITOR && !user.isCreator && !user.isSeller) throw memberNotFound();
   const [relation] = await db
     .select({
       followerCount: db.$count(follows, eq(follows.followeeId, id)),

@@ -1,7 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { catalogRoutes } from './routes';
 
-export { listProducts, productNotFound } from './reading';
+export { listProducts, productNotFound, readProduct } from './reading';
 export { eraseProductsOf, hideProductAsOperator, isProductPhoto } from './selling';
 export {
   ProductChanged,

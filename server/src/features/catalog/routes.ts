@@ -1,14 +1,20 @@
 import { api } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
+import { VISITOR } from '../../platform/gate';
 import { route, type Route } from '../../platform/http/route';
+import { notSignedIn } from '../../platform/refusal';
 import { listProducts, readProduct } from './reading';
 import { createProduct, editProduct, withdrawProduct } from './selling';
 
 export function catalogRoutes(ctx: Context): Route[] {
   return [
     route(api.getProduct, ({ memberId, params }) => readProduct(ctx.db, memberId, params.id)),
-    route(api.listProducts, ({ memberId, query }) => listProducts(ctx.db, memberId, query)),
+    route(api.listProducts, async ({ memberId, query }) => {
+      // A visitor may look through one shop, but not search.
+      if (memberId === VISITOR && (!query.sellerId || query.q)) throw notSignedIn();
+      return listProducts(ctx.db, memberId, query);
+    }),
     route(api.createProduct, ({ memberId, body, idempotencyKey }) =>
       createProduct(ctx, memberId, body, idempotencyKey),
     ),
