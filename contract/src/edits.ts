@@ -65,6 +65,43 @@ export const subtitleSchema = yup.object({
 });
 export type Subtitle = yup.InferType<typeof subtitleSchema>;
 
+/** The finished picture, and how a subtitle is set on it. The margin clears the feed's controls. */
+export const FRAME = { width: 720, height: 1280, subtitleSize: 44, subtitleBottom: 520 } as const;
+
+/** What fits in a row, in narrow letters. Hangul, capitals and emoji count as two. */
+const ROW_WIDTH = 24;
+// Phones have no `Intl.Segmenter`.
+const LETTER =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*/gu;
+
+/** Letters as a reader counts them: an emoji with its skin tone is one. */
+export function lettersOf(typed: string): string[] {
+  return typed.match(LETTER) ?? [];
+}
+
+function fitsInRow(row: string): boolean {
+  const letters = lettersOf(row);
+  const wide = letters.filter((letter) => /[^ -~]|[A-Z@%mw]/.test(letter));
+  return letters.length + wide.length <= ROW_WIDTH;
+}
+
+/** A subtitle's rows, in the preview and the render alike. Korean is often typed with no spaces. */
+export function subtitleRows(typed: string): string[] {
+  return typed.split(/\r\n|[\r\n]/).flatMap((line) => {
+    const rows: string[] = [];
+    const append = (piece: string, gap: string): void => {
+      const joined = rows.at(-1) + gap + piece;
+      if (rows.length > 0 && fitsInRow(joined)) rows[rows.length - 1] = joined;
+      else rows.push(piece);
+    };
+    for (const word of line.split(/\s+/)) {
+      const pieces = fitsInRow(word) ? [word] : lettersOf(word);
+      pieces.forEach((piece, index) => append(piece, index === 0 ? ' ' : ''));
+    }
+    return rows;
+  });
+}
+
 export const editSchema = yup.object({
   clips: list(
     yup.object({ mediaId: id().required(), startMs: timeField, endMs: timeField }),

@@ -84,6 +84,13 @@ export const videoDetailsSchema = yup.object({
 });
 export type VideoDetails = yup.InferType<typeof videoDetailsSchema>;
 
+const sentVideoSchema = yup.object({
+  video: videoSchema,
+  edit: editSchema.required(),
+  coverMs: shown.integer,
+});
+export type SentVideo = yup.InferType<typeof sentVideoSchema>;
+
 export const videoCalls = {
   createVideo: endpoint({
     summary: 'Publish a video from an edit list',
@@ -101,6 +108,14 @@ export const videoCalls = {
     }),
     response: videoSchema,
     status: 202,
+  }),
+  getSentVideo: endpoint({
+    summary: 'Read what has become of the video that you sent with an idempotency key',
+    method: 'get',
+    path: '/me/sent-video',
+    access: 'creator',
+    query: yup.object({ key: text(200).required() }),
+    response: sentVideoSchema,
   }),
   getVideo: endpoint({
     summary: 'Read a video',
@@ -148,6 +163,14 @@ export const videoCalls = {
     summary: "Load a video's bytes",
     method: 'get',
     path: '/videos/:id/video.mp4',
+    access: 'public',
+    query: signedQuery,
+    produces: 'video/mp4',
+  }),
+  getSmallVideoFile: endpoint({
+    summary: "Load a video's small rendition",
+    method: 'get',
+    path: '/videos/:id/small.mp4',
     access: 'public',
     query: signedQuery,
     produces: 'video/mp4',

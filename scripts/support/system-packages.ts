@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline/promises';
+import { defaultProgram, ffmpegProblem } from '../../server/src/platform/ffmpeg';
 import { findChromium, findProgram } from '../../server/testing/programs';
 
 export interface SystemPackage {
@@ -11,10 +12,10 @@ export interface SystemPackage {
 }
 
 export const FFMPEG: SystemPackage = {
-  name: 'ffmpeg',
-  isInstalled: () => Boolean(process.env.FFMPEG_PATH ?? findProgram('ffmpeg')),
+  name: 'ffmpeg with libx264, libass and zscale',
+  isInstalled: () => !ffmpegProblem(process.env.FFMPEG_PATH ?? defaultProgram('ffmpeg')),
   apt: ['ffmpeg'],
-  brew: ['ffmpeg'],
+  brew: ['ffmpeg-full'],
 };
 
 /** Only Debian and its kin package these; elsewhere the subtitle tests go without. */

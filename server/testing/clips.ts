@@ -4,6 +4,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { defaultProgram } from '../src/platform/ffmpeg';
+
+export const programs = {
+  ffmpegPath: defaultProgram('ffmpeg'),
+  ffprobePath: defaultProgram('ffprobe'),
+};
+
 export const RED = [0xd0, 0x30, 0x30];
 export const BLUE = [0x30, 0x30, 0xd0];
 export const BLACK = [0, 0, 0];
@@ -28,7 +35,8 @@ export interface Fixtures {
 
 export async function ffmpeg(...args: string[]): Promise<Buffer> {
   const options = { encoding: 'buffer', maxBuffer: 256 * 1024 * 1024 } as const;
-  return (await promisify(execFile)('ffmpeg', ['-v', 'error', '-y', ...args], options)).stdout;
+  return (await promisify(execFile)(programs.ffmpegPath, ['-v', 'error', '-y', ...args], options))
+    .stdout;
 }
 
 export async function openFixtures(): Promise<Fixtures> {

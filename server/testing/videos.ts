@@ -41,6 +41,7 @@ export async function publishVideo(
       productIds,
       moments,
       videoFile: file('.mp4'),
+      smallFile: file('.mp4'),
       coverFile: file('.jpg'),
       durationMs: DEMO_CLIP_MS,
     });

@@ -4,7 +4,6 @@ import { mkdir } from 'node:fs/promises';
 import { type Clock, systemClock } from './clock';
 import type { Db } from './db';
 import { type Database, openDatabase } from './db/database';
-import { type Jobs, startJobs } from './jobs';
 import { createLog, type Log } from './log';
 import { paths } from './paths';
 import { createRealtime, type Realtime } from './realtime';
@@ -30,7 +29,6 @@ export interface Context {
   secrets: Secrets;
   tokens: Tokens;
   realtime: Realtime;
-  jobs: Jobs;
   /** Emitting a sweep's name runs it now, for work that should not wait for its timer. */
   sweepCalls: EventEmitter;
   close(): Promise<void>;
@@ -59,7 +57,6 @@ export async function openContext(
     await database.close();
     throw error;
   });
-  const jobs = await startJobs(database, log);
   const realtime = createRealtime(database.pool, settings, log);
   return {
     settings,
@@ -71,10 +68,8 @@ export async function openContext(
     secrets,
     tokens: createTokens(secrets, clock),
     realtime,
-    jobs,
     sweepCalls: new EventEmitter(),
     async close() {
-      await jobs.stop({ graceful: false });
       await realtime.close();
       await database.close();
     },

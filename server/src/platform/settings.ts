@@ -5,6 +5,7 @@ import path from 'node:path';
 import { limits, MEGABYTE, SECOND_MS } from '@bogosa/contract';
 import * as yup from 'yup';
 
+import { defaultProgram } from './ffmpeg';
 import { paths } from './paths';
 import { StartupError } from './startup-error';
 
@@ -91,8 +92,8 @@ const environment = yup.object({
     .string()
     .when('SMTP_URL', ([url], from) => (url ? from.required('is needed with SMTP_URL') : from)),
   PAYMENT_PROVIDER: yup.string(),
-  FFMPEG_PATH: yup.string().default('ffmpeg'),
-  FFPROBE_PATH: yup.string().default('ffprobe'),
+  FFMPEG_PATH: yup.string().default(defaultProgram('ffmpeg')),
+  FFPROBE_PATH: yup.string().default(defaultProgram('ffprobe')),
   RENDER_WORKERS: wholeNumber(0, 256, Math.ceil(availableParallelism() / 4)),
   MAX_UPLOAD_MB: wholeNumber(1, 1_000_000, limits.upload.clipBytes / MEGABYTE),
   MEMBER_QUOTA_MB: wholeNumber(1, 100_000_000, limits.upload.memberBytes / MEGABYTE),

@@ -16,5 +16,6 @@ export const mediaRows = {
   // With no signature, a raw clip and a followers-only video are there for nobody.
   getMedia: [everyone(404), (w) => at(w.clip())],
   getVideoFile: [everyone(404), (w) => at(w.video())],
+  getSmallVideoFile: [everyone(404), (w) => at(w.video())],
   getVideoCover: [everyone(404), (w) => at(w.video())],
 } satisfies Rows;

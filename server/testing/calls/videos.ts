@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { api } from '@bogosa/contract';
+
 import { BOTH, members, MEMBERS, OK, OPERATORS, OWNER } from '../outcomes';
 import { at, type Rows } from './rows';
 
@@ -13,6 +17,15 @@ export const videoRows = {
         edit: await w.edit(),
       },
     }),
+  ],
+  getSentVideo: [
+    OWNER,
+    async (w) => {
+      const [key, edit] = [randomUUID(), await w.edit()];
+      const body = { caption: '', visibility: 'draft' as const, productIds: [], edit };
+      await w.owner.call(api.createVideo, { body, idempotencyKey: key });
+      return { query: { key } };
+    },
   ],
   getVideo: [BOTH, (w) => at(w.video())],
   updateVideo: [

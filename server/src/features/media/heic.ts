@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
+
+import type { PictureSize } from '@bogosa/contract';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
@@ -18,11 +20,14 @@ const DECODE_IN_WORKER = `
     .then((pixels) => parentPort.postMessage(pixels, [pixels.data.buffer]));
 `;
 
+/** What one JPEG segment holds. A phone's profile takes under 1 kB. */
+const MAX_PROFILE_BYTES = 65_519;
+
 const decoder = createRequire(import.meta.url).resolve('heic-decode');
 const oneAtATime = pLimit(1);
 
 /** sharp cannot decode an iPhone's HEIC, and the decoder that can would block for seconds. */
-export function decodeHeic(file: string): Promise<Sharp> {
+function decodePixels(file: string): Promise<Pixels> {
   return oneAtATime(async () => {
     const worker = new Worker(DECODE_IN_WORKER, {
       eval: true,
@@ -30,10 +35,31 @@ export function decodeHeic(file: string): Promise<Sharp> {
       workerData: { decoder, file },
     });
     try {
-      const [{ width, height, data }] = (await once(worker, 'message')) as [Pixels];
-      return sharp(data, { raw: { width, height, channels: 4 } });
+      return ((await once(worker, 'message')) as [Pixels])[0];
     } finally {
       await worker.terminate();
     }
   });
+}
+
+/** Puts an ICC profile in the segment that a JPEG has for it, straight after the file's marker. */
+function withProfile(jpeg: Buffer, profile: Buffer): Buffer {
+  const header = Buffer.from('\xFF\xE2..ICC_PROFILE\0\x01\x01', 'latin1');
+  header.writeUInt16BE(header.length - 2 + profile.length, 2);
+  return Buffer.concat([jpeg.subarray(0, 2), header, profile, jpeg.subarray(2)]);
+}
+
+/** The picture at that size. sharp converts colours only by a profile that it finds in a file. */
+export async function decodeHeic(
+  file: string,
+  size: PictureSize,
+  profile?: Buffer,
+): Promise<Sharp> {
+  const { width, height, data } = await decodePixels(file);
+  const picture = sharp(data, { raw: { width, height, channels: 4 } }).resize(size);
+  if (!profile || profile.length > MAX_PROFILE_BYTES) return picture;
+  const unconverted = picture
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 100, chromaSubsampling: '4:4:4' });
+  return sharp(withProfile(await unconverted.toBuffer(), profile));
 }

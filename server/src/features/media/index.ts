@@ -10,7 +10,13 @@ export { isAvatar } from './avatars';
 export { claimMedia, findClips, imageUrl, releaseClips } from './claim';
 export { adoptFiles, placeFiles } from './loose';
 export { type ClipFacts, probeClip } from './probe';
-export { type MediaPrograms, plainInput, type RunOptions, runProgram } from './programs';
+export {
+  isProgramFailure,
+  type MediaPrograms,
+  plainInput,
+  type RunOptions,
+  runProgram,
+} from './programs';
 export { eraseMediaOf, letGoOfPhotos, type Photo, releaseUnusedPhotos } from './release';
 export { signedQueryFor, signedViewer } from './signatures';
 export { removeStored, storedPath, withScratchFolder } from './store';

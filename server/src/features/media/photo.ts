@@ -1,4 +1,4 @@
-import { limits } from '@bogosa/contract';
+import { limits, storedSizeOf } from '@bogosa/contract';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
@@ -9,7 +9,6 @@ import { unusable } from './problems';
 export const PHOTO_TYPES = ['jpeg', 'png', 'webp', 'gif', 'avif', 'heic', 'heif'].map(
   (format) => `image/${format}`,
 );
-const MAX_SIDE = 1440;
 /** Some formats can only be decoded whole, so photos larger than this take turns. */
 const LARGE_PIXELS = 16_000_000;
 const oneAtATime = pLimit(1);
@@ -20,15 +19,16 @@ sharp.cache(false);
 /** An upright sRGB JPEG of screen size. sharp writes no metadata, so the location is gone. */
 export async function convertPhoto(file: string): Promise<Buffer> {
   const source = sharp(file, { limitInputPixels: false, failOn: 'error' });
-  const { width, height, compression } = await source.metadata().catch(refuseAsDamaged);
-  if (width * height > limits.upload.photoPixels) throw unusable('too_many_pixels');
+  const { autoOrient: upright, compression, icc } = await source.metadata().catch(refuseAsDamaged);
+  const pixels = upright.width * upright.height;
+  if (pixels > limits.upload.photoPixels) throw unusable('too_many_pixels');
+  const size = storedSizeOf(upright);
   const convert = async (): Promise<Buffer> =>
-    (compression === 'hevc' ? await decodeHeic(file) : source.autoOrient())
-      .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
+    (compression === 'hevc' ? await decodeHeic(file, size, icc) : source.autoOrient().resize(size))
       .flatten({ background: 'white' })
       .jpeg({ quality: 84 })
       .toBuffer();
-  return (width * height > LARGE_PIXELS ? oneAtATime(convert) : convert()).catch(refuseAsDamaged);
+  return (pixels > LARGE_PIXELS ? oneAtATime(convert) : convert()).catch(refuseAsDamaged);
 }
 
 function refuseAsDamaged(): never {

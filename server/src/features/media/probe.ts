@@ -8,9 +8,10 @@ import { isProgramFailure, plainInput, runProgram, type MediaPrograms } from './
 export interface ClipFacts {
   durationMs: number;
   pictureStream: number;
-  /** In one frame. Clips that an earlier release stored lack it. */
-  pixels?: number;
-  soundStream: number | null;
+  /** In one frame. */
+  pixels: number;
+  /** A screen recording keeps the app's sound and the microphone apart. */
+  soundStreams: number[];
   /** The transfer curve of an HDR clip, by the name that both ffprobe and zscale use. */
   hdrTransfer: string | null;
 }
@@ -28,11 +29,13 @@ interface ProbedStream {
 
 interface ProbeReport {
   streams: ProbedStream[];
-  format: { duration?: string };
+  format: { start_time?: string; duration?: string };
 }
 
 const PICTURE_CODECS = ['h264', 'hevc', 'vp8', 'vp9', 'av1', 'mpeg4', 'h263', 'prores', 'mjpeg'];
 const SOUND_CODECS = /^(aac|opus|vorbis|mp3|alac|flac|e?ac3|amr_[nw]b|pcm_.+)$/;
+/** As many as a desktop recorder writes. */
+const MAX_SOUND_STREAMS = 6;
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 const CUT_SHORT = /moov atom not found|partial file|File ended prematurely|error reading header/;
 const TOO_LARGE_TO_DECODE = /exceeds specified max pixel count/;
@@ -46,13 +49,17 @@ export async function probeClip(programs: MediaPrograms, file: string): Promise<
     await ffprobe(programs, file, '-count_packets -show_streams -show_format -of json'),
   );
   const picture = findPicture(report.streams);
-  const sound = report.streams.find((stream) => SOUND_CODECS.test(stream.codec_name ?? ''));
-  const seconds = Number(report.format.duration) || (await measureSeconds(programs, file));
+  const sounds = report.streams.filter(
+    (stream) => SOUND_CODECS.test(stream.codec_name ?? '') && stream.nb_read_packets,
+  );
+  // A browser's recording states no duration. One that starts late may state its end instead.
+  const [start, stated] = [Number(report.format.start_time) || 0, Number(report.format.duration)];
+  const seconds = stated && start <= 0 ? stated : (await findEnd(programs, file)) - start;
   return {
     durationMs: Math.round(seconds * 1000),
     pictureStream: picture.index,
     pixels: pixelsOf(picture),
-    soundStream: sound?.nb_read_packets ? sound.index : null,
+    soundStreams: sounds.slice(0, MAX_SOUND_STREAMS).map((stream) => stream.index),
     hdrTransfer: HDR_TRANSFERS.find((name) => name === picture.color_transfer) ?? null,
   };
 }
@@ -72,8 +79,8 @@ function findPicture(streams: ProbedStream[]): ProbedStream {
   return picture;
 }
 
-/** A browser's recording states no duration, so find where its last packet ends. */
-async function measureSeconds(programs: MediaPrograms, file: string): Promise<number> {
+/** Where the last packet ends, in seconds. */
+async function findEnd(programs: MediaPrograms, file: string): Promise<number> {
   const rows = await ffprobe(
     programs,
     file,

@@ -39,10 +39,17 @@ export function unusable(problem: keyof typeof PROBLEMS): Refusal {
   return new Refusal(400, problem, PROBLEMS[problem]);
 }
 
-export function programMissing(command: string): Refusal {
-  const name = path.basename(command);
+export function programMissing(program: string): Refusal {
+  const name = path.basename(program);
   return new Refusal(503, 'program_missing', {
-    en: `This server can't process videos until ${name} is installed on it`,
+    en: `This server can't process the video until ${name} is installed on it`,
     ko: `서버에 ${name} 프로그램이 설치되지 않아 영상을 처리할 수 없어요`,
+  });
+}
+
+export function diskFull(): Refusal {
+  return new Refusal(503, 'disk_full', {
+    en: "The server's disk is full. Nothing is wrong with your file; try again later",
+    ko: '서버의 저장 공간이 가득 찼어요. 파일에는 문제가 없으니 나중에 다시 시도해 주세요',
   });
 }

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 import { limits } from '@bogosa/contract';
 
-import { programMissing } from './problems';
+import { diskFull, programMissing } from './problems';
 
 export interface MediaPrograms {
   ffmpegPath: string;
@@ -24,8 +24,18 @@ const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 /** Decoders count a frame with its padding. */
 const MAX_DECODED_PIXELS = Math.round(limits.upload.clipPixels * 1.05);
 
+const NO_SPACE = /: (No space left on device|Dis[ck] quota exceeded)$/m;
+const NOT_BUILT_IN = /(?:No such filter:|Unknown encoder) '(\w+)'/;
+
+/** What a program says that is the server's fault, and never the file's. */
+function refuseIfServerFault(stderr = ''): void {
+  if (NO_SPACE.test(stderr)) throw diskFull();
+  const [, lacking] = NOT_BUILT_IN.exec(stderr) ?? [];
+  if (lacking) throw programMissing(`ffmpeg with ${lacking}`);
+}
+
 /** Runs a program with no shell, at low priority so that it never starves the feed or checkout. */
-export function runProgram(
+export async function runProgram(
   command: string,
   args: string[],
   options: RunOptions,
@@ -35,11 +45,15 @@ export function runProgram(
     maxBuffer: MAX_OUTPUT_BYTES,
   });
   if (running.child.pid) setPriority(running.child.pid, LOW_PRIORITY);
-  return running.catch((error: NodeJS.ErrnoException) => {
+  const output = await running.catch((error: NodeJS.ErrnoException & { stderr?: string }) => {
     // An abort only asks the program to stop, and one that is stuck does not listen.
     running.child.kill('SIGKILL');
+    refuseIfServerFault(error.stderr);
     throw error.code === 'ENOENT' ? programMissing(command) : error;
   });
+  // ffmpeg 5 ends with status 0 even if it could not write the file's index.
+  refuseIfServerFault(output.stderr);
+  return output;
 }
 
 /** True when the program ran and gave up, as opposed to being absent or stopped by us. */

@@ -11,12 +11,13 @@ import {
   type StoredFile,
   storedPath,
 } from '../media';
-import { OUTPUT } from './render/plan';
+import { OUTPUT, SMALL } from './render/plan';
 import { videos } from './tables';
 import { isPublic, requireVisibleVideo, videoNotFound, type VideoRow } from './visibility';
 
 const PARTS = {
   video: { extension: '.mp4', contentType: 'video/mp4' },
+  small: { extension: '.small.mp4', contentType: 'video/mp4' },
   cover: { extension: '.jpg', contentType: 'image/jpeg' },
 };
 type Part = keyof typeof PARTS;
@@ -47,8 +48,11 @@ export function videoUrls(
   return urlsOf(video.id, isPublic(video) ? '' : signedQueryFor(ctx, video.id, viewerId));
 }
 
-export function renditionsOf({ url }: Pick<Video, 'url'>, _hasSmall: boolean): Video['renditions'] {
-  return url ? [{ height: OUTPUT.height, url }] : [];
+/** The small one's address carries the same signature as the video's own. */
+export function renditionsOf({ url }: Pick<Video, 'url'>, hasSmall: boolean): Video['renditions'] {
+  if (!url) return [];
+  const small = { height: SMALL.height, url: url.replace('/video.mp4', '/small.mp4') };
+  return [{ height: OUTPUT.height, url }, ...(hasSmall ? [small] : [])];
 }
 
 /** Lets an operator watch a published video, whatever its visibility. */
@@ -85,16 +89,22 @@ export async function findVideoPart(
 export async function keepVideoFiles(
   ctx: Context,
   mediaId: string,
-  scratchFiles: Record<Part, string>,
+  scratchFiles: Partial<Record<Part, string>>,
 ): Promise<void> {
-  await placeFiles(ctx, mediaId, {
-    [PARTS.video.extension]: scratchFiles.video,
-    [PARTS.cover.extension]: scratchFiles.cover,
-  });
+  const byExtension = Object.entries(scratchFiles).map(([part, file]) => [
+    PARTS[part as Part].extension,
+    file,
+  ]);
+  await placeFiles(ctx, mediaId, Object.fromEntries(byExtension));
+}
+
+export function videoFileOf(ctx: Context, mediaId: string): string {
+  return storedPath(ctx.settings, mediaId, PARTS.video.extension);
 }
 
 export async function deleteVideoFiles(ctx: Context, mediaId: string): Promise<void> {
-  await removeStored(ctx.settings, mediaId, [PARTS.video.extension, PARTS.cover.extension]);
+  const extensions = Object.values(PARTS).map((part) => part.extension);
+  await removeStored(ctx.settings, mediaId, extensions);
 }
 
 export async function deleteRemovedVideoFiles(ctx: Context): Promise<void> {

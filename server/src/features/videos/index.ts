@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { deleteRemovedVideoFiles } from './files';
-import { openRenderQueue, watchForStalledRenders } from './render/queue';
+import { watchForStalledRenders } from './render/queue';
 import { startRenderWorkers } from './render/worker';
 import { videoRoutes } from './routes';
 import { seedTemplates } from './templates';
@@ -11,7 +11,7 @@ export { addLikes, changeCounts, removeLikes } from './counts';
 export { operatorVideoUrls, videoUrls } from './files';
 export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
 export { addRenderedVideo } from './publishing';
-export { encodeVideo, type Tuning } from './render/encode';
+export { encodeSmall, encodeVideo, THRIFTY, type Tuning } from './render/encode';
 export type { RenderPlan } from './render/plan';
 export { presets, productTags, recipes, videos, videoStats } from './tables';
 export {
@@ -33,13 +33,12 @@ export {
 
 export const publishing: Feature = async (ctx) => {
   await seedTemplates(ctx.db);
-  await openRenderQueue(ctx);
   return {
     routes: videoRoutes(ctx, await openTranscriber(ctx.settings)),
     sweeps: [
       { name: 'stalled renders', run: watchForStalledRenders(ctx) },
       { name: 'removed videos', run: () => deleteRemovedVideoFiles(ctx) },
     ],
-    stop: await startRenderWorkers(ctx),
+    stop: startRenderWorkers(ctx),
   };
 };

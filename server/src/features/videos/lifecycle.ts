@@ -6,7 +6,7 @@ import {
   type VideoDetails,
   type VideoStatus,
 } from '@bogosa/contract';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { type Db, searchKey, type Tx } from '../../platform/db';
@@ -49,24 +49,25 @@ function firstPublication(video: VideoRow, now: Date): Date | null {
   return video.publishedAt ?? (isShown ? now : null);
 }
 
+function untaggable(title?: string): Refusal {
+  return new Refusal(400, 'product_unavailable', {
+    en: `${title ? `“${title}”` : 'A tagged product'} is no longer on sale. Remove its tag`,
+    ko: `${title ? `‘${title}’ 상품은` : '태그한 상품 중 하나는'} 이제 판매하지 않아요. 태그를 지워 주세요`,
+  });
+}
+
 /** A tag that a video already has may stay, even if its product has since been withdrawn. */
 async function setTags(tx: Tx, videoId: string, productIds: string[]): Promise<void> {
   const before = await tx.delete(productTags).where(eq(productTags.videoId, videoId)).returning();
   if (productIds.length === 0) return;
-  const wasTagged = inArray(
-    products.id,
-    before.map((tag) => tag.productId),
+  const found = await tx
+    .select({ id: products.id, title: products.title, hiddenBy: products.hiddenBy })
+    .from(products)
+    .where(inArray(products.id, productIds));
+  const withdrawn = found.find(
+    ({ id, hiddenBy }) => hiddenBy && !before.some((tag) => tag.productId === id),
   );
-  const isTaggable = and(
-    inArray(products.id, productIds),
-    or(isNull(products.hiddenBy), wasTagged),
-  );
-  if ((await tx.$count(products, isTaggable)) !== productIds.length) {
-    throw new Refusal(400, 'product_unavailable', {
-      en: 'A tagged product is no longer on sale. Remove its tag',
-      ko: '태그한 상품 중에 판매하지 않는 상품이 있어요. 태그를 지워 주세요',
-    });
-  }
+  if (withdrawn || found.length !== productIds.length) throw untaggable(withdrawn?.title);
   await tx
     .insert(productTags)
     .values(productIds.map((productId, index) => ({ videoId, productId, position: index + 1 })));
@@ -102,12 +103,12 @@ export async function insertVideo(tx: Tx, given: NewVideo, now: Date): Promise<V
 export async function publishVideo(
   tx: Tx,
   video: VideoRow,
-  mediaId: string,
+  files: { mediaId: string; hasSmallRendition: boolean },
   now: Date,
 ): Promise<void> {
   const publishedAt = firstPublication({ ...video, status: 'published' }, now);
-  await adoptFiles(tx, mediaId);
-  await moveVideo(tx, video, 'published', { mediaId, publishedAt });
+  await adoptFiles(tx, files.mediaId);
+  await moveVideo(tx, video, 'published', { ...files, publishedAt });
 }
 
 export async function changeDetails(

@@ -32,12 +32,18 @@ interface Amendment {
 export interface RenderedVideo extends VideoDetails {
   creatorId: string;
   videoFile: string;
+  /** Left out, a worker makes it later. */
+  smallFile?: string;
   coverFile: string;
   durationMs: number;
 }
 
-/** The render that an earlier request with this key began. A simultaneous repeat waits here. */
-async function findEarlierTry(tx: Tx, creatorId: string, key: string): Promise<Render | undefined> {
+/** The render that an earlier request with this key began. Waits for one that is being saved. */
+export async function findEarlierTry(
+  tx: Tx,
+  creatorId: string,
+  key: string,
+): Promise<Render | undefined> {
   await lockByName(tx, `publish ${creatorId}`);
   const [earlier] = await tx
     .select()
@@ -90,7 +96,7 @@ async function startRender(
       recipeId: edit.recipeId ?? null,
     })
     .where(eq(videos.id, video.id));
-  await queueRender(ctx, tx, video.id);
+  await queueRender(tx, video.id, ctx.clock.now());
 }
 
 /**
@@ -185,15 +191,21 @@ export function retryOwnRender(
 export async function addRenderedVideo(ctx: Context, given: RenderedVideo): Promise<string> {
   const mediaId = newId();
   await withScratchFolder(ctx.settings, async (folder) => {
-    const copies = { video: path.join(folder, 'video'), cover: path.join(folder, 'cover') };
-    await copyFile(given.videoFile, copies.video);
-    await copyFile(given.coverFile, copies.cover);
-    await keepVideoFiles(ctx, mediaId, copies);
+    const copy = async (file: string): Promise<string> => {
+      const copied = path.join(folder, newId());
+      await copyFile(file, copied);
+      return copied;
+    };
+    await keepVideoFiles(ctx, mediaId, {
+      video: await copy(given.videoFile),
+      cover: await copy(given.coverFile),
+      ...(given.smallFile && { small: await copy(given.smallFile) }),
+    });
   });
   return ctx.transaction(async (tx) => {
     const now = ctx.clock.now();
     const video = await insertVideo(tx, given, now);
-    await publishVideo(tx, video, mediaId, now);
+    await publishVideo(tx, video, { mediaId, hasSmallRendition: Boolean(given.smallFile) }, now);
     return video.id;
   });
 }

@@ -8,18 +8,25 @@ import { asOperator } from '../operators';
 import { listMemberVideos, listProductVideos, readVideo } from './cards';
 import { findVideoPart } from './files';
 import { removeOwnVideo, updateVideo } from './lifecycle';
-import { createVideo, retryOwnRender, retryRender } from './publishing';
+import { createVideo, findEarlierTry, retryOwnRender, retryRender } from './publishing';
 import { listFailedRenders } from './render/failed';
 import { recordShare } from './sharing';
 import { listPresets, listRecipes } from './templates';
 import { draftSubtitles } from './transcribers/drafting';
 import type { Transcriber } from './transcribers/transcriber';
+import { videoNotFound } from './visibility';
 
 export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
   return [
     route(api.createVideo, async ({ memberId, body, idempotencyKey }) =>
       readVideo(ctx, memberId, await createVideo(ctx, memberId, body, idempotencyKey)),
     ),
+    route(api.getSentVideo, async ({ memberId, query }) => {
+      const render = await ctx.transaction((tx) => findEarlierTry(tx, memberId, query.key));
+      if (!render) throw videoNotFound();
+      const { videoId, edit, coverMs } = render;
+      return { video: await readVideo(ctx, memberId, videoId), edit, coverMs };
+    }),
     route(api.getVideo, ({ memberId, params }) => readVideo(ctx, memberId, params.id)),
     route(api.updateVideo, async ({ memberId, params, body }) => {
       await updateVideo(ctx, memberId, params.id, body);
@@ -33,6 +40,9 @@ export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
     route(api.shareVideo, ({ memberId, params }) => recordShare(ctx, memberId, params.id)),
     route(api.getVideoFile, async ({ params, query, response }) =>
       sendStored(response, await findVideoPart(ctx, params.id, 'video', query.signature)),
+    ),
+    route(api.getSmallVideoFile, async ({ params, query, response }) =>
+      sendStored(response, await findVideoPart(ctx, params.id, 'small', query.signature)),
     ),
     route(api.getVideoCover, async ({ params, query, response }) =>
       sendStored(response, await findVideoPart(ctx, params.id, 'cover', query.signature)),

@@ -57,6 +57,8 @@ export const videos = pgTable(
     mediaId: uuid(),
     /** False until a video that an earlier release rendered has been given one. */
     hasSmallRendition: boolean().notNull().default(false),
+    /** When a worker last set out to give it one. */
+    smallRenditionTriedAt: moment(),
     moments: jsonb().$type<Moment[]>().notNull().default([]),
     presetId: uuid(),
     recipeId: uuid(),
@@ -102,7 +104,7 @@ export const renders = pgTable(
     /** The attempt under way. Null while the render waits for a worker. */
     attemptId: uuid(),
     attempts: smallint().notNull().default(0),
-    /** Past this, the sweep queues the render again. Null once it has ended. */
+    /** Past this, an attempt counts as stalled. With none, when the wait began. Null once it has ended. */
     leaseEndsAt: moment(),
   },
   (table) => [unique().on(table.creatorId, table.requestKey), index().on(table.leaseEndsAt)],

@@ -52,6 +52,15 @@ test('a withdrawn product takes its moments along, except for the creator', asyn
   expect((await creator.call(api.getVideo, on(video))).moments).toEqual(moments);
 });
 
+test('a product that was withdrawn before it could be tagged is named', async () => {
+  const gone = await listProduct(seller, { title: 'Fig candle' });
+  await seller.call(api.deleteProduct, { params: gone });
+  const video = await publishVideo(shop, creator);
+  expect(
+    await creator.refusal(api.updateVideo, on(video, { productIds: [cream.id, gone.id] })),
+  ).toMatchObject({ status: 400, message: '“Fig candle” is no longer on sale. Remove its tag' });
+});
+
 test('a moment that could never show is refused with its cause, and changes nothing', async () => {
   const video = await publishVideo(shop, creator, { productIds: [cream.id] });
   for (const [moments, cause] of [

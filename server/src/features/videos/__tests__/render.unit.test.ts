@@ -15,6 +15,7 @@ import {
   frameOf,
   inkOf,
   openFixtures,
+  programs,
   RED,
 } from '../../../../testing/clips';
 import { probeClip } from '../../media';
@@ -23,7 +24,6 @@ import { encodeVideo } from '../render/encode';
 const fixtures = await openFixtures();
 afterAll(() => fixtures.remove());
 
-const programs = { ffmpegPath: 'ffmpeg', ffprobePath: 'ffprobe' };
 const { signal } = new AbortController();
 
 async function render(cuts, { look = {}, subtitles = [], facts = {} } = {}) {
@@ -36,16 +36,17 @@ async function render(cuts, { look = {}, subtitles = [], facts = {} } = {}) {
     })),
   );
   const cwd = await mkdtemp(fixtures.path("it's: a, [folder]-"));
-  return encodeVideo(
+  const { video } = await encodeVideo(
     programs,
     { clips, look: { ...NEUTRAL_PRESET, ...look }, subtitles },
     { cwd, signal },
   );
+  return video;
 }
 
 const describeFile = (file) =>
   JSON.parse(
-    execFileSync('ffprobe', [
+    execFileSync(programs.ffprobePath, [
       '-v',
       'error',
       '-show_streams',
@@ -195,7 +196,7 @@ describe('sound', () => {
       [loud, 0, 800],
     ]);
     const [first, second] = [0.1, 0.9].map((start) => {
-      const { stderr } = spawnSync('ffmpeg', [
+      const { stderr } = spawnSync(programs.ffmpegPath, [
         '-ss',
         `${start}`,
         '-t',

@@ -48,6 +48,23 @@ test('a repeated request, even a simultaneous one, makes one video', async () =>
   expect((await author.call(api.listMemberVideos, on(author))).items).toHaveLength(1);
 });
 
+test('after a lost reply, the key finds the video as it now is, for its creator alone', async () => {
+  const { author, send } = await amending();
+  const byKey = { query: { key: 'draft-1' } };
+  expect(await author.refusal(api.getSentVideo, byKey)).toMatchObject({ status: 404 });
+  const video = await send(3000);
+  await author.call(api.updateVideo, on(video, { visibility: 'draft' }));
+  expect(await author.call(api.getSentVideo, byKey)).toMatchObject({
+    video: { id: video.id, visibility: 'draft' },
+    edit: { clips: [{ endMs: 3000 }] },
+  });
+  expect(await (await shop.creator()).refusal(api.getSentVideo, byKey)).toMatchObject({
+    status: 404,
+  });
+  await author.call(api.removeVideo, on(video));
+  expect(await author.refusal(api.getSentVideo, byKey)).toMatchObject({ status: 404 });
+});
+
 test('a repeat that amends gives one video, cut and described as last sent', async () => {
   const { send } = await amending();
   const { id } = await send(3000);

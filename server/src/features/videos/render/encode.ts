@@ -3,7 +3,15 @@ import type { PresetParams } from '@bogosa/contract';
 import { plainInput, runProgram, type MediaPrograms } from '../../media';
 import { pictureChain, segmentInput, soundChain } from './graph';
 import { measureGainDb } from './loudness';
-import { OUTPUT, toSegments, tooLargeToJoin, type RenderPlan, type Segment } from './plan';
+import {
+  OUTPUT,
+  SMALL,
+  stillAt,
+  toSegments,
+  tooLargeToJoin,
+  type RenderPlan,
+  type Segment,
+} from './plan';
 import { prepareSubtitles } from './subtitles';
 
 /** A scratch folder that the caller made and will remove. */
@@ -17,18 +25,27 @@ const QUIETLY = ['-nostdin', '-v', 'error', '-y'];
 export interface Tuning {
   decoder: string[];
   encoder: string[];
+  /** The small rendition's. Without them, none is made. */
+  smallEncoder?: string[];
 }
 
+const X264_SHORTCUTS = 'subme=1:me=dia:partitions=i8x8,i4x4:weightp=0:keyint=120';
+/** The small buffer bounds the first frame too, which is what a swipe waits for. */
+const SMALL_ENCODER = [
+  ...'-threads 1 -preset veryfast -crf 26 -maxrate 400k -bufsize 400k -b:a 48k'.split(' '),
+  ...['-x264-params', X264_SHORTCUTS],
+];
+const TO_SMALL = `scale=${SMALL.width}:${SMALL.height}:flags=area`;
+
 /** Under half the CPU time of x264's defaults at much the same size and quality: see bench/. */
-const THRIFTY: Tuning = {
+export const THRIFTY: Tuning = {
   // No later frame builds on those left unfiltered, and scaling down hides their block edges.
   decoder: '-threads 2 -skip_loop_filter noref'.split(' '),
   encoder: [
     ...'-threads 2 -filter_complex_threads 1 -preset veryfast -crf 22.6'.split(' '),
-    ...'-maxrate 4M -bufsize 8M -x264-params subme=1:me=dia:partitions=i8x8,i4x4:weightp=0:keyint=120'.split(
-      ' ',
-    ),
+    ...['-maxrate', '4M', '-bufsize', '8M', '-x264-params', X264_SHORTCUTS],
   ],
+  smallEncoder: SMALL_ENCODER,
 };
 
 /** ffmpeg 7 labels the file after its first frame, which may still carry its clip's rotation. */
@@ -60,13 +77,13 @@ async function scaleDown(
   );
 }
 
-/** One filter graph and one encode. Gives the path of the finished MP4, inside the workspace. */
+/** Both renditions come from one decode and one filter graph. Gives their paths in the workspace. */
 export async function encodeVideo(
   programs: MediaPrograms,
   { clips, look, subtitles }: RenderPlan,
   workspace: Workspace,
   tuning: Tuning = THRIFTY,
-): Promise<string> {
+): Promise<{ video: string; small: string }> {
   const segments = toSegments(clips, look.speed);
   const inputs = segments.map((segment) => [...tuning.decoder, ...segmentInput(segment)]);
   const oversized = tooLargeToJoin(segments);
@@ -92,33 +109,64 @@ export async function encodeVideo(
     `[joined]${AS_DELIVERED},${burnIn?.filter ?? 'null'}[picture]`,
     '[mixed]alimiter=limit=0.89:level=0:latency=1[sound]',
   );
-  const videoFile = join(workspace.cwd, 'video.mp4');
+  const [video, small] = [join(workspace.cwd, 'video.mp4'), join(workspace.cwd, 'small.mp4')];
+  const output = (name: string, encoder: string[], file: string): string[] => [
+    ...['-map', `[${name}picture]`, '-map', `[${name}sound]`],
+    ...[...DELIVERY_FORMAT, ...encoder, file],
+  ];
+  let outputs = output('', tuning.encoder, video);
+  if (tuning.smallEncoder) {
+    graph.push(
+      `[picture]split[large_picture][copy];[copy]${TO_SMALL}[small_picture]`,
+      '[sound]asplit[large_sound][small_sound]',
+    );
+    outputs = [
+      ...output('large_', tuning.encoder, video),
+      ...output('small_', tuning.smallEncoder, small),
+    ];
+  }
+  await runProgram(
+    programs.ffmpegPath,
+    [...QUIETLY, ...inputs.flat(), '-filter_complex', graph.join(';'), ...outputs],
+    { ...workspace, env: burnIn?.env },
+  );
+  return { video, small };
+}
+
+/** Gives the path of a small rendition of a finished video, inside the workspace. */
+export async function encodeSmall(
+  programs: MediaPrograms,
+  videoFile: string,
+  workspace: Workspace,
+): Promise<string> {
+  const small = join(workspace.cwd, 'small.mp4');
   await runProgram(
     programs.ffmpegPath,
     [
-      ...[...QUIETLY, ...inputs.flat()],
-      ...['-filter_complex', graph.join(';'), '-map', '[picture]', '-map', '[sound]'],
-      ...[...DELIVERY_FORMAT, ...tuning.encoder, videoFile],
+      ...[...QUIETLY, ...THRIFTY.decoder, ...plainInput(videoFile), '-vf', TO_SMALL],
+      ...[...DELIVERY_FORMAT, ...SMALL_ENCODER, small],
     ],
-    { ...workspace, env: burnIn?.env },
+    workspace,
   );
-  return videoFile;
+  return small;
 }
 
-/** Gives the path of a JPEG of the finished video's frame at `atMs`, inside the workspace. */
+/** Gives the path of a JPEG of the frame at `atMs`, with no subtitle, as the cover picker shows it. */
 export async function extractCover(
   programs: MediaPrograms,
-  videoFile: string,
+  plan: RenderPlan,
   atMs: number,
   workspace: Workspace,
 ): Promise<string> {
+  const still = stillAt(plan, atMs);
   // JPEG viewers assume BT.601 at full range, whatever the video was.
   const toJpegColours = 'scale=out_color_matrix=bt601:out_range=pc,format=yuvj420p';
+  const graph = [pictureChain(still, 0, plan.look), AS_DELIVERED, toJpegColours].join(',');
   await runProgram(
     programs.ffmpegPath,
     [
-      ...[...QUIETLY, '-ss', `${atMs}ms`, ...plainInput(videoFile)],
-      ...['-frames:v', '1', '-vf', toJpegColours, '-q:v', '4', '-update', '1', 'cover.jpg'],
+      ...[...QUIETLY, ...segmentInput(still), '-filter_complex', graph],
+      ...['-frames:v', '1', '-q:v', '4', '-update', '1', 'cover.jpg'],
     ],
     workspace,
   );

@@ -38,20 +38,25 @@ export function pictureChain(segment: Segment, input: number, look: PresetParams
 
 /** A mute clip gets silence, so that the clips after it keep their sound in step. */
 export function soundChain(segment: Segment, input: number, speed: number, gainDb = 0): string {
-  const { soundStream } = segment.facts;
+  const { soundStreams } = segment.facts;
   const cut = `atrim=end_sample=${(segment.frames * sampleRate) / frameRate},asetpts=N/SR/TB`;
-  if (soundStream === null) return `anullsrc=r=${sampleRate}:cl=stereo,${cut}`;
-  const filters = [
+  if (soundStreams.length === 0) return `anullsrc=r=${sampleRate}:cl=stereo,${cut}`;
+  const aligned = [
     // ffmpeg 7 can hang if it is left to `aresample` to drop what precedes the trim.
     'atrim=start=0',
     `aresample=${sampleRate}:async=1:min_hard_comp=0.02:first_pts=0`,
     'aformat=sample_fmts=fltp:channel_layouts=stereo',
+  ].join(',');
+  const track = (stream: number): string => `[track${input}_${stream}]`;
+  const tracks = soundStreams.map((stream) => `[${input}:${stream}]${aligned}${track(stream)};`);
+  const filters = [
+    soundStreams.length > 1 ? `amix=inputs=${soundStreams.length}:normalize=0` : 'anull',
     'apad',
     ...(speed === 1 ? [] : [`atempo=${speed}`]),
     `volume=${gainDb}dB`,
     cut,
   ];
-  return `[${input}:${soundStream}]${filters.join(',')}`;
+  return [...tracks, ...soundStreams.map(track), filters.join(',')].join('');
 }
 
 /** Puts HDR's reference white (203 nits) at full white and rolls the highlights off above it. */

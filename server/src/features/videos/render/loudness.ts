@@ -16,7 +16,7 @@ export async function measureGainDb(
   speed: number,
   options: RunOptions,
 ): Promise<number> {
-  if (segment.facts.soundStream === null) return 0;
+  if (segment.facts.soundStreams.length === 0) return 0;
   const graph = `${soundChain(segment, 0, speed)},ebur128=framelog=verbose[sound]`;
   const { stderr } = await runProgram(
     programs.ffmpegPath,

@@ -1,8 +1,10 @@
-import { limits, type PresetParams, type Subtitle, type Trim } from '@bogosa/contract';
+import { FRAME, limits, type PresetParams, type Subtitle, type Trim } from '@bogosa/contract';
 
 import type { ClipFacts } from '../../media';
 
-export const OUTPUT = { width: 720, height: 1280, frameRate: 30, sampleRate: 48_000 } as const;
+export const OUTPUT = { ...FRAME, frameRate: 30, sampleRate: 48_000 } as const;
+/** For slow links and Data saver. */
+export const SMALL = { width: 360, height: 640 } as const;
 
 export interface PlannedClip extends Trim {
   file: string;
@@ -33,14 +35,25 @@ export function toSegments(clips: PlannedClip[], speed: number): Segment[] {
   return segments.filter((segment) => segment.frames > 0);
 }
 
+/** The one frame that the finished video shows at a time, or its last. */
+export function stillAt({ clips, look: { speed } }: RenderPlan, atMs: number): Segment {
+  let frames = Math.floor((atMs / 1000) * OUTPUT.frameRate);
+  const segment = toSegments(clips, speed).reduce((reached, next) => {
+    if (frames < reached.frames) return reached;
+    frames -= reached.frames;
+    return next;
+  });
+  const intoMs = (Math.min(frames, segment.frames - 1) / OUTPUT.frameRate) * 1000 * speed;
+  return { ...segment, startMs: segment.startMs + Math.round(intoMs), frames: 1 };
+}
+
 /**
  * ffmpeg keeps a decoder open for every input. Gives the segments to scale down beforehand, one at
  * a time, so that all the decoders together need no more memory than one of the largest clip.
  */
 export function tooLargeToJoin(segments: Segment[]): Segment[] {
   const { clipPixels } = limits.upload;
-  const pixelsOf = ({ facts }: Segment): number => facts.pixels ?? 0;
-  const total = segments.reduce((sum, segment) => sum + pixelsOf(segment), 0);
+  const total = segments.reduce((sum, segment) => sum + segment.facts.pixels, 0);
   if (total <= clipPixels) return [];
-  return segments.filter((segment) => pixelsOf(segment) > clipPixels / segments.length);
+  return segments.filter((segment) => segment.facts.pixels > clipPixels / segments.length);
 }

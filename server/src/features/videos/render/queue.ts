@@ -1,9 +1,10 @@
-import { limits, type Localized, MINUTE_MS, SECOND_MS } from '@bogosa/contract';
+// The `renders` table is the queue. A row with a lease and no attempt waits for a worker.
+import { type Localized, SECOND_MS } from '@bogosa/contract';
 import { and, eq, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 
 import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
-import type { Tx } from '../../../platform/db';
+import type { Db } from '../../../platform/db';
 import { newId } from '../../../platform/ids';
 import { memberRoom } from '../../../platform/realtime';
 import { letGoOfClips } from '../clips';
@@ -11,41 +12,32 @@ import { moveVideo, publishVideo } from '../lifecycle';
 import { renders } from '../tables';
 import { lockVideo } from '../visibility';
 
-/** A job only wakes a worker. The render's row says whether there is work, and whose it is. */
-export const RENDER_QUEUE = 'render';
-export interface RenderJob {
-  videoId: string;
-}
-
 export type Attempt = typeof renders.$inferSelect & { attemptId: string };
 export type Outcome = { mediaId: string } | { failure: Localized };
 
 const LEASE_MS = 10 * SECOND_MS;
 /** How long a lapsed lease is watched for a heartbeat before its worker counts as dead. */
 export const SILENCE_MS = 10 * SECOND_MS;
-/** A waiting render is offered again this often, in case a dying process took its job along. */
-const OFFER_AGAIN_MS = MINUTE_MS;
 const SWEEP_BATCH = 100;
 
-export function openRenderQueue(ctx: Context): Promise<void> {
-  return ctx.database.exclusively(() =>
-    ctx.jobs.createQueue(RENDER_QUEUE, {
-      name: RENDER_QUEUE,
-      // At most one waiting job for each `singletonKey`.
-      policy: 'short',
-      retryLimit: 0,
-      expireInSeconds: (limits.video.renderMs + MINUTE_MS) / SECOND_MS,
-    }),
-  );
+const isWaiting = and(isNull(renders.attemptId), isNotNull(renders.leaseEndsAt));
+
+export async function queueRender(db: Db, videoId: string, since: Date): Promise<void> {
+  await db
+    .update(renders)
+    .set({ attemptId: null, leaseEndsAt: since })
+    .where(eq(renders.videoId, videoId));
 }
 
-export async function queueRender(ctx: Context, tx: Tx, videoId: string): Promise<void> {
-  await tx
-    .update(renders)
-    .set({ attemptId: null, leaseEndsAt: later(ctx.clock.now(), OFFER_AGAIN_MS) })
-    .where(eq(renders.videoId, videoId));
-  const job: RenderJob = { videoId };
-  await ctx.jobs.send(RENDER_QUEUE, job, { singletonKey: videoId, db: tx });
+/** The video whose render has waited longest. */
+export async function findWaitingRender(db: Db): Promise<string | undefined> {
+  const [render] = await db
+    .select({ videoId: renders.videoId })
+    .from(renders)
+    .where(isWaiting)
+    .orderBy(renders.leaseEndsAt)
+    .limit(1);
+  return render?.videoId;
 }
 
 /**
@@ -63,7 +55,7 @@ export function watchForStalledRenders(ctx: Context): () => Promise<void> {
           leaseEndsAt: renders.leaseEndsAt,
         })
         .from(renders)
-        .where(lte(renders.leaseEndsAt, ctx.clock.now()))
+        .where(and(isNotNull(renders.attemptId), lte(renders.leaseEndsAt, ctx.clock.now())))
         .orderBy(renders.videoId)
         .limit(SWEEP_BATCH)
         .for('update', { skipLocked: true });
@@ -71,8 +63,8 @@ export function watchForStalledRenders(ctx: Context): () => Promise<void> {
       for (const { videoId, attemptId, leaseEndsAt } of lapsed) {
         const lease = `${attemptId} ${leaseEndsAt?.getTime()}`;
         const since = lapsedSince.get(lease) ?? performance.now();
-        if (attemptId && performance.now() - since < SILENCE_MS) watched.set(lease, since);
-        else await queueRender(ctx, tx, videoId);
+        if (performance.now() - since < SILENCE_MS) watched.set(lease, since);
+        else await queueRender(tx, videoId, ctx.clock.now());
       }
       lapsedSince = watched;
     });
@@ -88,9 +80,7 @@ export async function beginAttempt(ctx: Context, videoId: string): Promise<Attem
       attempts: sql`${renders.attempts} + 1`,
       leaseEndsAt: later(ctx.clock.now(), LEASE_MS),
     })
-    .where(
-      and(eq(renders.videoId, videoId), isNull(renders.attemptId), isNotNull(renders.leaseEndsAt)),
-    )
+    .where(and(eq(renders.videoId, videoId), isWaiting))
     .returning();
   return render && { ...render, attemptId };
 }
@@ -109,7 +99,7 @@ export async function renewLease(ctx: Context, attempt: Attempt): Promise<boolea
   return renewed.length > 0;
 }
 
-/** For a server that is stopping: the next sweep queues the render again, and this try is not counted. */
+/** For a server that is stopping: the render waits again, and this try is not counted. */
 export async function giveBack(ctx: Context, attempt: Attempt): Promise<void> {
   await ctx.db
     .update(renders)
@@ -129,7 +119,7 @@ export function endAttempt(ctx: Context, attempt: Attempt, outcome: Outcome): Pr
     if (ended.length === 0) return false;
 
     if ('failure' in outcome) await moveVideo(tx, video, 'failed', outcome);
-    else await publishVideo(tx, video, outcome.mediaId, ctx.clock.now());
+    else await publishVideo(tx, video, { ...outcome, hasSmallRendition: true }, ctx.clock.now());
     await letGoOfClips(tx, attempt, ctx.clock.now());
     const status = 'failure' in outcome ? 'failed' : 'published';
     tx.afterCommit(() =>

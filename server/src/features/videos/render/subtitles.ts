@@ -2,7 +2,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 
-import type { Subtitle } from '@bogosa/contract';
+import { lettersOf, type Subtitle, subtitleRows } from '@bogosa/contract';
 
 import { OUTPUT } from './plan';
 
@@ -11,17 +11,18 @@ const FONT_FILES = [
   '@expo-google-fonts/noto-emoji/700Bold/NotoEmoji_700Bold.ttf',
 ].map((font) => createRequire(import.meta.url).resolve(font));
 
-// The margins keep a line clear of the feed's buttons, caption and product chips.
+// WrapStyle 2 leaves the rows as they are given.
 const SCRIPT_HEADER = `[Script Info]
 ScriptType: v4.00+
 PlayResX: ${OUTPUT.width}
 PlayResY: ${OUTPUT.height}
+WrapStyle: 2
 ScaledBorderAndShadow: yes
 YCbCr Matrix: TV.709
 
 [V4+ Styles]
 Format: Name, Fontname, Fontsize, PrimaryColour, OutlineColour, Bold, BorderStyle, Outline, Shadow, Alignment, MarginL, MarginR, MarginV
-Style: Default,NanumGothic,44,&H00FFFFFF,&H00000000,-1,1,4,0,2,120,120,520
+Style: Default,NanumGothic,${OUTPUT.subtitleSize},&H00FFFFFF,&H00000000,-1,1,4,0,2,120,120,${OUTPUT.subtitleBottom}
 
 [Events]
 Format: Start, End, Style, Text
@@ -34,11 +35,8 @@ const FONT_CONFIG = `<fontconfig>
   <include ignore_missing="yes">/etc/fonts/fonts.conf</include>
 </fontconfig>`;
 
-/** What fits between the margins, in narrow letters. Hangul and emoji count as two. */
-const LINE_WIDTH = 24;
 const WORD_JOINER = '\u2060';
 const EMOJI = /\p{Emoji_Presentation}|\uFE0F/u;
-const graphemes = new Intl.Segmenter();
 
 /**
  * Writes the script and its fonts into ffmpeg's working folder and gives the filter that burns
@@ -71,26 +69,9 @@ function clock(ms: number): string {
 }
 
 function asText(text: string): string {
-  return text
-    .split(/\r\n|[\r\n]/)
-    .map((row) => row.split(/\s/).map(asWord).join(' '))
+  return subtitleRows(text)
+    .map((row) => lettersOf(row).map(asLetter).join(''))
     .join('\\N');
-}
-
-/** libass wraps at spaces only, and Korean is often typed without any. */
-function asWord(word: string): string {
-  let width = 0;
-  let written = '';
-  for (const { segment } of graphemes.segment(word)) {
-    const letterWidth = /[ -~]/.test(segment) && !/[A-Z@%mw]/.test(segment) ? 1 : 2;
-    if (width + letterWidth > LINE_WIDTH) {
-      written += '\\N';
-      width = 0;
-    }
-    written += asLetter(segment);
-    width += letterWidth;
-  }
-  return written;
 }
 
 function asLetter(letter: string): string {

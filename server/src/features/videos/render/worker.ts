@@ -1,56 +1,41 @@
-import { finishedMs, limits, type Localized, MINUTE_MS, SECOND_MS } from '@bogosa/contract';
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { limits, MINUTE_MS, SECOND_MS } from '@bogosa/contract';
 
 import type { Context } from '../../../platform/context';
 import { describeError } from '../../../platform/log';
-import { Refusal } from '../../../platform/refusal';
 import { withScratchFolder } from '../../media';
 import { planClips } from '../edits';
 import { deleteVideoFiles, keepVideoFiles } from '../files';
+import { addSmallRendition } from './backfill';
 import { encodeVideo, extractCover } from './encode';
+import { failureOf, INTERRUPTED, TOO_SLOW } from './failures';
 import {
   type Attempt,
   beginAttempt,
   endAttempt,
+  findWaitingRender,
   giveBack,
   type Outcome,
-  RENDER_QUEUE,
-  type RenderJob,
   renewLease,
 } from './queue';
 
 const HEARTBEAT_MS = 3 * SECOND_MS;
+const POLL_MS = 500;
 /** An edit that takes the server down with it must not do so for ever. */
 const MAX_ATTEMPTS = 5;
-/** A cover asked for at the very end would find no frame. */
-const LAST_FRAME_MS = 100;
-const LIMIT_MINUTES = limits.video.renderMs / MINUTE_MS;
 
-const FAILURES = {
-  tooSlow: {
-    en: `Processing took more than ${LIMIT_MINUTES} minutes. Try shorter or smaller clips`,
-    ko: `처리하는 데 ${LIMIT_MINUTES}분이 넘게 걸렸어요. 더 짧거나 작은 클립으로 시도해 주세요`,
-  },
-  interrupted: {
-    en: 'Processing was interrupted several times. Try again',
-    ko: '처리가 여러 번 중단됐어요. 다시 시도해 주세요',
-  },
-  unreadable: {
-    en: "A clip couldn't be converted; it may be damaged. Try again, or replace the clip",
-    ko: '클립을 변환하지 못했어요. 손상된 파일일 수 있으니 다시 시도하거나 클립을 바꿔 주세요',
-  },
-} satisfies Record<string, Localized>;
-
-/** Leaves the video and its cover in the store, under the attempt's id. */
+/** Leaves both renditions and the cover in the store, under the attempt's id. */
 async function renderFiles(ctx: Context, attempt: Attempt, signal: AbortSignal): Promise<void> {
   const { settings } = ctx;
-  const { edit, look } = attempt;
+  const { edit, look, coverMs } = attempt;
   const clips = await planClips(ctx, ctx.db, attempt.creatorId, edit);
-  const coverMs = Math.min(attempt.coverMs, finishedMs(clips, look.speed) - LAST_FRAME_MS);
   await withScratchFolder(settings, async (cwd) => {
     const plan = { clips, look, subtitles: edit.subtitles ?? [] };
-    const video = await encodeVideo(settings, plan, { cwd, signal });
-    const cover = await extractCover(settings, video, coverMs, { cwd, signal });
-    await keepVideoFiles(ctx, attempt.attemptId, { video, cover });
+    const renditions = await encodeVideo(settings, plan, { cwd, signal });
+    const cover = await extractCover(settings, plan, coverMs, { cwd, signal });
+    await keepVideoFiles(ctx, attempt.attemptId, { ...renditions, cover });
   });
 }
 
@@ -60,7 +45,7 @@ async function tryRender(
   attempt: Attempt,
   stopping: AbortSignal,
 ): Promise<Outcome | undefined> {
-  if (attempt.attempts > MAX_ATTEMPTS) return { failure: FAILURES.interrupted };
+  if (attempt.attempts > MAX_ATTEMPTS) return { failure: INTERRUPTED };
   const leaseLost = new AbortController();
   // Counted in heartbeats, which leave out the time that the machine was asleep.
   const timeLimit = new AbortController();
@@ -81,41 +66,46 @@ async function tryRender(
   } catch (error) {
     if (stopping.aborted || leaseLost.signal.aborted) return undefined;
     ctx.log.warn('Render failed', { videoId: attempt.videoId, error: describeError(error) });
-    if (error instanceof Refusal) return { failure: error.text };
-    return { failure: timeLimit.signal.aborted ? FAILURES.tooSlow : FAILURES.unreadable };
+    return { failure: timeLimit.signal.aborted ? TOO_SLOW : failureOf(error, attempt.edit) };
   } finally {
     clearInterval(heartbeat);
   }
 }
 
-async function work(ctx: Context, videoId: string, stopping: AbortSignal): Promise<void> {
+/** False if no render was waiting. */
+async function renderNext(ctx: Context, stopping: AbortSignal): Promise<boolean> {
+  const videoId = await findWaitingRender(ctx.db);
+  if (!videoId) return false;
   const attempt = await beginAttempt(ctx, videoId);
-  if (!attempt) return;
+  if (!attempt) return true;
   const outcome = await tryRender(ctx, attempt, stopping);
-  if (!outcome) return giveBack(ctx, attempt);
-  if (!(await endAttempt(ctx, attempt, outcome))) await deleteVideoFiles(ctx, attempt.attemptId);
+  if (!outcome) await giveBack(ctx, attempt);
+  else if (!(await endAttempt(ctx, attempt, outcome))) {
+    await deleteVideoFiles(ctx, attempt.attemptId);
+  }
+  return true;
 }
 
 /** Gives a function that stops the workers, and hands their renders back to the queue. */
-export async function startRenderWorkers(ctx: Context): Promise<() => Promise<void>> {
+export function startRenderWorkers(ctx: Context): () => Promise<void> {
   const stopping = new AbortController();
-  const underway = new Set<Promise<void>>();
-  const takeJobs = async (jobs: { data: RenderJob }[]): Promise<void> => {
-    for (const { data } of jobs) {
-      const working = work(ctx, data.videoId, stopping.signal).catch((error: unknown) => {
-        ctx.log.error('Render worker failed', { ...data, error: describeError(error) });
+  const { signal } = stopping;
+  /** Rests when the job finds no work, or fails. */
+  const repeat = async (job: typeof renderNext, restMs: number): Promise<void> => {
+    while (!signal.aborted) {
+      const hasWorked = await job(ctx, signal).catch((error: unknown) => {
+        if (!signal.aborted) ctx.log.warn('Render worker failed', { error: describeError(error) });
       });
-      underway.add(working);
-      await working;
-      underway.delete(working);
+      if (!hasWorked) await sleep(restMs, undefined, { signal }).catch(() => undefined);
     }
   };
-  for (let started = 0; started < ctx.settings.renderWorkers; started++) {
-    await ctx.jobs.work(RENDER_QUEUE, { pollingIntervalSeconds: 0.5 }, takeJobs);
-  }
+  const { renderWorkers } = ctx.settings;
+  // Each worker listens to the signal while it rests.
+  setMaxListeners(0, signal);
+  const workers = Array.from({ length: renderWorkers }, () => repeat(renderNext, POLL_MS));
+  if (renderWorkers > 0) workers.push(repeat(addSmallRendition, MINUTE_MS));
   return async () => {
-    await ctx.jobs.offWork(RENDER_QUEUE);
     stopping.abort();
-    await Promise.all(underway);
+    await Promise.all(workers);
   };
 }

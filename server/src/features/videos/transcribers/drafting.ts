@@ -48,7 +48,7 @@ export async function draftSubtitles(
 ): Promise<Subtitle[]> {
   const { clips, look } = await checkEdit(ctx, ctx.db, creatorId, { ...edit, subtitles: [] });
   // Given silence, some engines invent speech.
-  if (clips.every((clip) => clip.facts.soundStream === null)) throw cannotDraft();
+  if (clips.every((clip) => clip.facts.soundStreams.length === 0)) throw cannotDraft();
 
   const timeLimit = AbortSignal.timeout(limits.video.subtitleDraftMs);
   const signal = AbortSignal.any([abandoned, timeLimit]);
