@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palettes, radius } from '@/constants';
+import { nameOf } from '@/context';
 import { Picture } from './Picture';
 import { Text } from './Text';
 
@@ -16,7 +17,7 @@ const MONOGRAM_FILLS = [primary, info, price, warning, danger];
 export function Avatar({ user, size = 40 }: AvatarProps): ReactElement {
   if (user.avatarUrl) return <Picture uri={user.avatarUrl} size={size} style={styles.round} />;
 
-  const [initial = ''] = user.displayName || user.handle;
+  const [initial = ''] = nameOf(user);
   const seed = [...user.handle].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const backgroundColor = MONOGRAM_FILLS[seed % MONOGRAM_FILLS.length];
   return (

@@ -12,6 +12,7 @@ export * from './Icon';
 export * from './IconButton';
 export { Layer } from './Layer';
 export * from './ListRow';
+export * from './MemberName';
 export * from './Notice';
 export * from './OfflineBanner';
 export * from './PagedList';

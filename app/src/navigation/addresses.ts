@@ -45,6 +45,7 @@ export const addresses = {
       EditProfile: 'profile/edit',
       Settings: 'settings',
       BlockedMembers: 'settings/blocked',
+      ReportedMembers: 'settings/reported',
       Inbox: 'inbox',
       Conversation: 'conversations/:id',
       LiveChat: 'live/:id',

@@ -43,6 +43,7 @@ export type StackRoutes = {
   EditProfile: { next?: 'Editor' | 'Studio' } | undefined;
   Settings: undefined;
   BlockedMembers: undefined;
+  ReportedMembers: undefined;
 
   Inbox: undefined;
   Conversation: { id: string; productId?: string };

@@ -1,4 +1,4 @@
-import { api, type Comment, type Reply, type Video } from '@bogosa/contract';
+import { api, type Reply, type Video } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
 import { PagedList, Sheet } from '@/components';
 import { space } from '@/constants';
@@ -6,6 +6,7 @@ import { useMessages } from '@/context';
 import { ReportSheet } from '@/features/reports';
 import { useAppNavigation } from '@/navigation';
 import { useApiList } from '@/services/api';
+import { useCommentDraft } from './hooks/useCommentDraft';
 import { messages } from './messages';
 import { CommentComposer } from './parts/CommentComposer';
 import type { CommentActions } from './parts/CommentRow';
@@ -23,23 +24,21 @@ export function CommentsSheet({
   const text = useMessages(messages);
   const navigation = useAppNavigation();
   const comments = useApiList(api.listComments, { query: { videoId } });
-  const [replyingTo, setReplyingTo] = useState<Reply>();
   const [reporting, setReporting] = useState<Reply>();
   // The list starts anew under this key, so a new comment is in view however far one had scrolled.
   const [latestOwnId, setLatestOwnId] = useState<string>();
+  const draft = useCommentDraft(videoId, ({ id, parentId }) => {
+    if (!parentId) setLatestOwnId(id);
+    if (!comments.data || comments.isFetching) void comments.refetch();
+  });
 
   const actions: CommentActions = {
-    onReply: setReplyingTo,
+    onReply: draft.replyTo,
     onReport: setReporting,
     onOpenAuthor: ({ id }) => {
       onClose();
       navigation.push('Member', { id });
     },
-  };
-  const showPosted = ({ id, parentId }: Comment): void => {
-    setReplyingTo(undefined);
-    if (!parentId) setLatestOwnId(id);
-    if (!comments.data || comments.isFetching) void comments.refetch();
   };
 
   return (
@@ -48,14 +47,7 @@ export function CommentsSheet({
       scroll={false}
       title={text.title}
       onClose={onClose}
-      footer={
-        <CommentComposer
-          videoId={videoId}
-          replyingTo={replyingTo}
-          onCancelReply={() => setReplyingTo(undefined)}
-          onPosted={showPosted}
-        />
-      }
+      footer={<CommentComposer videoId={videoId} draft={draft} />}
     >
       <PagedList
         key={latestOwnId}

@@ -11,22 +11,27 @@ function changeCommentCount(videoId: string, by: number): void {
   }));
 }
 
-function withReply(thread: Comment, reply: Reply): Comment {
-  return { ...thread, replies: [...thread.replies, reply], replyCount: thread.replyCount + 1 };
-}
-
+/** A comment that was sent again may be on the list already. */
 export function addToCache(added: Comment): void {
   const { id, videoId, parentId } = added;
+  let isKnown = false;
+  const others = <Item extends Reply>(items: Item[]): Item[] => {
+    isKnown ||= items.some((each) => each.id === id);
+    return items.filter((each) => each.id !== id);
+  };
+  const withReply = (thread: Comment): Comment => {
+    const replies = [...others(thread.replies), added];
+    return { ...thread, replies, replyCount: thread.replyCount + (isKnown ? 0 : 1) };
+  };
   updateCachedLists(
     api.listComments,
     (threads, pageIndex) => {
-      if (parentId)
-        return threads.map((each) => (each.id === parentId ? withReply(each, added) : each));
-      return pageIndex === 0 ? [added, ...threads.filter((each) => each.id !== id)] : threads;
+      if (parentId) return threads.map((each) => (each.id === parentId ? withReply(each) : each));
+      return pageIndex === 0 ? [added, ...others(threads)] : others(threads);
     },
     { query: { videoId } },
   );
-  changeCommentCount(videoId, 1);
+  if (!isKnown) changeCommentCount(videoId, 1);
 }
 
 function without(thread: Comment, { id, parentId }: Reply): Comment {
@@ -41,7 +46,7 @@ export function removeFromCache(removed: Reply): void {
   updateCachedLists(api.listComments, (threads) =>
     threads
       .map((thread) => without(thread, removed))
-      .filter((thread) => !thread.deleted || thread.replyCount > 0),
+      .filter((thread) => thread.author || thread.replyCount > 0),
   );
   changeCommentCount(removed.videoId, -1);
 }

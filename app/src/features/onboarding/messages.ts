@@ -14,6 +14,7 @@ export const messages = defineMessages({
     earn: { title: 'Earn', detail: `${COMMISSION_PERCENT}% of what your videos sell` },
     getStarted: 'Get started',
     otherLanguage: '한국어',
+    sessionEnded: 'Your session has ended. Sign in again to carry on.',
 
     signInTitle: 'Sign in or join',
     signInHint: "We'll send you a one-time code. There's no password to remember.",
@@ -44,6 +45,7 @@ export const messages = defineMessages({
     earn: { title: '벌고', detail: `내 영상으로 팔린 금액의 ${COMMISSION_PERCENT}%` },
     getStarted: '시작하기',
     otherLanguage: 'English',
+    sessionEnded: '로그인이 만료됐어요. 다시 로그인해 주세요.',
 
     signInTitle: '로그인 또는 가입',
     signInHint: '비밀번호 없이 인증번호만으로 시작해요.',

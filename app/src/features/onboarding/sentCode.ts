@@ -20,8 +20,8 @@ export const useSentCode = create<SentCodeState>()(
   }),
 );
 
-export function rememberSentCode(contact: string): void {
-  useSentCode.setState({ sent: { contact, sentAt: Date.now() } });
+export function rememberSentCode(contact: string, ageMs = 0): void {
+  useSentCode.setState({ sent: { contact, sentAt: Date.now() - ageMs } });
 }
 
 export function forgetSentCode(): void {
@@ -30,9 +30,4 @@ export function forgetSentCode(): void {
 
 export function resendWaitMs({ sentAt }: SentCode, now: number): number {
   return Math.max(0, Math.min(limits.code.resendAfterMs, sentAt + limits.code.resendAfterMs - now));
-}
-
-export function hasFreshCode(contact: string): boolean {
-  const { sent } = useSentCode.getState();
-  return sent?.contact === contact && resendWaitMs(sent, Date.now()) > 0;
 }

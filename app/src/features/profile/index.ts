@@ -3,6 +3,7 @@ import { BlockedMembersScreen } from './screens/BlockedMembersScreen';
 import { EditProfileScreen } from './screens/EditProfileScreen';
 import { MemberScreen } from './screens/MemberScreen';
 import { ProfileScreen } from './screens/ProfileScreen';
+import { ReportedMembersScreen } from './screens/ReportedMembersScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 export { useOpenAsCreator } from './hooks/useCreatorMode';
@@ -15,5 +16,6 @@ export const profileFeature: Feature = {
     EditProfile: EditProfileScreen,
     Settings: SettingsScreen,
     BlockedMembers: BlockedMembersScreen,
+    ReportedMembers: ReportedMembersScreen,
   },
 };

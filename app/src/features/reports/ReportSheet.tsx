@@ -89,7 +89,7 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'visible'>): Rea
         name="details"
         label={text.details}
         limit={DETAILS_LIMIT}
-        hint={text.promise}
+        hint={target.type === 'user' ? text.memberPromise : text.promise}
       />
     </Sheet>
   );

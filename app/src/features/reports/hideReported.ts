@@ -11,29 +11,40 @@ function hideFromComments(id: string): void {
   const isShown = (comment: Reply): boolean => comment.id !== id && comment.authorId !== id;
   updateCachedLists(api.listReplies, (replies) => replies.filter(isShown));
   updateCachedLists(api.listComments, (threads) =>
-    threads.filter(isShown).map((each) => ({ ...each, replies: each.replies.filter(isShown) })),
+    threads
+      .map((thread) => ({
+        ...thread,
+        ...(!isShown(thread) && { author: null, authorId: null, text: '' }),
+        replies: thread.replies.filter(isShown),
+      }))
+      .filter((thread) => thread.author || thread.replyCount > 0),
   );
   // Only the server can redo the counts.
   void invalidate(api.listComments);
 }
 
-function hideFromChats(id: string): void {
-  const isShown = (message: Message): boolean => message.id !== id && message.senderId !== id;
+function hideMessage(id: string): void {
   queryClient.setQueriesData<{ messages: Message[] }>(
     { queryKey: [api.listMessages.path] },
-    (thread) => thread && { ...thread, messages: thread.messages.filter(isShown) },
+    (thread) => thread && { ...thread, messages: thread.messages.filter((each) => each.id !== id) },
   );
   void invalidate(api.listConversations, api.countUnread);
+}
+
+/** Only the server knows which of a reported member's messages stay: those about an open order do. */
+export function rereadChats(): void {
+  void queryClient.resetQueries({ queryKey: [api.listMessages.path] });
+  void invalidate(api.getConversation, api.listConversations, api.countUnread);
 }
 
 /** Takes the target off every screen now, without waiting for each to ask the server again. */
 export function hideReported({ type, id }: Reported): void {
   if (type === 'video') return dropVideo(id);
-  if (type === 'user') {
-    latest.members.drop(id);
-    void queryClient.resetQueries({ queryKey: keyOf(api.getProfile, 'one', { params: { id } }) });
-    void invalidate(api.search);
-  }
+  if (type === 'message') return hideMessage(id);
   hideFromComments(id);
-  hideFromChats(id);
+  if (type === 'comment') return;
+  latest.members.drop(id);
+  void queryClient.resetQueries({ queryKey: keyOf(api.getProfile, 'one', { params: { id } }) });
+  void invalidate(api.search, api.listReported);
+  rereadChats();
 }

@@ -1,1 +1,2 @@
 export { ReportSheet } from './ReportSheet';
+export { rereadChats } from './hideReported';

@@ -11,6 +11,8 @@ export interface Me extends User {
 interface Session {
   member: Me | null;
   accessToken: { value: string; renewAt: number } | null;
+  /** The server ended the last session, so the member is owed a word. */
+  wasRefused?: boolean;
 }
 
 /** Only the member is saved here, so that the app opens signed in without a connection. */

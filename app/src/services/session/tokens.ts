@@ -32,7 +32,7 @@ export async function keepTokens({ accessToken, refreshToken }: Tokens): Promise
   const { iat, exp } = jwtDecode<Claims>(accessToken);
   // Counted from now rather than read off `exp`, since the device's clock may be wrong.
   const renewAt = Date.now() + (exp - iat) * SECOND_MS - RENEW_EARLY_MS;
-  useSession.setState({ accessToken: { value: accessToken, renewAt } });
+  useSession.setState({ accessToken: { value: accessToken, renewAt }, wasRefused: false });
   await secrets.write(REFRESH_TOKEN, refreshToken);
 }
 
@@ -59,7 +59,10 @@ async function renew(): Promise<string> {
   const tokens = await exchangeRefreshToken();
   if (startedIn !== generation) throw signedOut();
   if (!tokens) {
-    if (useSession.getState().member) await forgetSession();
+    if (useSession.getState().member) {
+      useSession.setState({ wasRefused: true });
+      await forgetSession();
+    }
     throw signedOut();
   }
 

@@ -2,8 +2,9 @@ import { api, SECOND_MS } from '@bogosa/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call, queryClient, useApiMutation } from '@/services/api';
-import { socket, useSocketEvent, useSocketStatus } from '@/services/socket';
+import { useSocketEvent, useSocketStatus } from '@/services/socket';
 import { addToThread, threadKey, updateThread } from '../chatCache';
+import { enterRoom } from '../rooms';
 import { caughtUp, EMPTY_THREAD, hasGap, withMessages, type Thread } from '../thread';
 
 /** Messages from two server processes can swap places, so a gap gets a moment to close by itself. */
@@ -53,14 +54,10 @@ export function useThread(id: string): LiveThread {
   const isConnected = useSocketStatus() === 'connected';
   useEffect(() => {
     if (!isConnected) return;
-    const room = { conversationId: id };
-    socket.emit('join', room, () => {
+    return enterRoom(id, () => {
       updateThread(id, (held) => ({ ...held, mayHoldRemoved: true }));
       void refetch();
     });
-    return () => {
-      if (socket.connected) socket.emit('leave', room);
-    };
   }, [id, isConnected, refetch]);
 
   const needsFilling = hasGap(thread) && !isFetching && !isError;

@@ -1,8 +1,9 @@
+import { limits, tidyText } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Column, Row, Tag, Text, Touchable } from '@/components';
+import { Avatar, Button, Column, MemberName, Row, Tag, Text, Touchable } from '@/components';
 import { radius, space, TOUCH_TARGET } from '@/constants';
-import { makeStyles, nameOf, useFormats, useMessages } from '@/context';
+import { makeStyles, useFormats, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import type { ChatLine } from '../hooks/useChatLines';
 import { messages } from '../messages';
@@ -45,7 +46,7 @@ export function MessageRow({
         startsRun && (isOwn ? styles.ownTail : styles.tail),
       ]}
     >
-      <Text tone={isOwn ? 'onAccent' : 'text'}>{line.text}</Text>
+      <Text tone={isOwn ? 'onAccent' : 'text'}>{tidyText(line.text, limits.chat.text)}</Text>
     </View>
   );
   const time = (endsRun || !stored) && (
@@ -77,15 +78,7 @@ export function MessageRow({
       <Column grow gap="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
         {hostId && startsRun && !isOwn ? (
           <Row gap="xs" style={styles.bounded}>
-            <Text
-              variant="caption"
-              tone="muted"
-              weight="600"
-              numberOfLines={1}
-              style={styles.shrink}
-            >
-              {nameOf(sender)}
-            </Text>
+            <MemberName member={sender} variant="caption" />
             {sender.id === hostId && (
               <Tag label={text.host} tone="primary" style={styles.hostTag} />
             )}

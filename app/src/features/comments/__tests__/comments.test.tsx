@@ -6,6 +6,7 @@ import {
   aUser,
   aVideo,
   fakeServer,
+  loseReply,
   press,
   refuse,
   renderScreen,
@@ -13,7 +14,8 @@ import {
   typeInto,
 } from '@testing';
 import { randomUUID } from 'expo-crypto';
-import { Text } from '@/components';
+import { useState } from 'react';
+import { Button, Text } from '@/components';
 import { ReportSheet } from '@/features/reports';
 import { useApiList } from '@/services/api';
 import { useLatestVideos } from '@/services/latest';
@@ -53,6 +55,12 @@ function Cards() {
   ));
 }
 
+function Reopenable() {
+  const [isOpen, setOpen] = useState(true);
+  if (isOpen) return <CommentsSheet video={video} onClose={() => setOpen(false)} />;
+  return <Button label="Reopen" onPress={() => setOpen(true)} />;
+}
+
 async function openComments(...threads: Comment[]) {
   fakeServer.on(api.getFeed, aPage([video]));
   fakeServer.on(api.listComments, aPage(threads));
@@ -61,7 +69,7 @@ async function openComments(...threads: Comment[]) {
     () => (
       <>
         <Cards />
-        <CommentsSheet video={video} onClose={() => {}} />
+        <Reopenable />
       </>
     ),
     { me },
@@ -92,6 +100,55 @@ it('keeps a refused comment in the box with the reason, and cannot send offline'
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+it('sends a comment whose reply was lost under the same key, and the next under another', async () => {
+  fakeServer.on(api.postComment, loseReply);
+  await openComments();
+  await typeInto('Add a comment', 'Helo');
+  await press('Send');
+  await screen.findByRole('alert');
+  fakeServer.on(api.postComment, ({ body }) => aComment(body.text, { author: me }));
+  for (const text of ['Hello', 'Hello']) {
+    await typeInto('Add a comment', text);
+    await press('Send');
+  }
+  await waitFor(() => expect(screen.getAllByText('Hello')).toHaveLength(2));
+  const keys = fakeServer.calls(api.postComment).map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys.map((key) => key === keys[0])).toEqual([true, true, false]);
+});
+
+it('keeps a half-typed reply a reply, and says so if it fails after the sheet has closed', async () => {
+  const top = aComment('Is it sticky?');
+  let answer = () => {};
+  fakeServer.on(api.postComment, async () => {
+    await new Promise<void>((resolve) => (answer = resolve));
+    return refuse(429, 'too_fast', 'Try again in 30 s');
+  });
+  await openComments(top);
+  await press('Reply');
+  await typeInto('Add a reply', 'Not at');
+  await press('Close');
+  await press('Reopen');
+  expect(await screen.findByText('Replying to Bo')).toBeTruthy();
+  await press('Send');
+  await press('Close');
+  await screen.findByText('Reopen');
+  answer();
+  expect(await screen.findByText("Your comment wasn't posted")).toBeTruthy();
+  expect(fakeServer.calls(api.postComment)[0]?.body).toMatchObject({ parentId: top.id });
+});
+
+it("keeps others' replies on screen when their comment is reported", async () => {
+  await openComments(aComment('Rude', { replies: [aComment('Please stop', { author: me })] }));
+  await press('Report');
+  fakeServer.on(api.listComments, () => new Promise(() => {}));
+  fakeServer.on(api.report);
+  await press('Spam', 'radio');
+  await press('Send report');
+  expect(await screen.findByText('hidden')).toBeTruthy();
+  expect(screen.queryByText('Rude')).toBeNull();
+  expect(screen.getByText('Please stop')).toBeTruthy();
+});
+
 it('shows a deleted comment as deleted while it has a reply', async () => {
   await openComments(aComment('Regrettable', { author: me, replies: [aComment('Indeed')] }));
   await press('Delete');
@@ -104,13 +161,14 @@ it('shows a deleted comment as deleted while it has a reply', async () => {
 });
 
 it("marks the video's creator, and not a member who took their name", async () => {
-  const namesake = aUser({ displayName: video.creator.displayName });
+  const namesake = aUser({ handle: 'copycat', displayName: video.creator.displayName });
   await openComments(
     aComment('Fake', { author: namesake }),
     aComment('Real', { author: video.creator }),
   );
   const rows = await screen.findAllByTestId('comment');
   expect(rows.map((row) => within(row).queryAllByText('Creator').length)).toEqual([0, 1]);
+  expect(screen.getByText(`@${namesake.handle}`)).toBeTruthy();
 });
 
 it('loads the rest of the replies when asked', async () => {

@@ -1,55 +1,39 @@
-import { api, limits, type Comment, type Reply } from '@bogosa/contract';
+import { limits } from '@bogosa/contract';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Composer, Icon, IconButton, Notice, Row, Text, type ComposerHandle } from '@/components';
 import { space } from '@/constants';
-import { makeStyles, nameOf, useMessages } from '@/context';
-import { errorMessage, useApiMutation } from '@/services/api';
-import { restoreUnsentText } from '@/services/unsentText';
-import { addToCache } from '../commentCache';
+import { makeStyles, useMessages } from '@/context';
+import { errorMessage } from '@/services/api';
+import type { CommentDraft } from '../hooks/useCommentDraft';
 import { messages } from '../messages';
 
 interface CommentComposerProps {
   videoId: string;
-  replyingTo: Reply | undefined;
-  onCancelReply: () => void;
-  onPosted: (comment: Comment) => void;
+  draft: CommentDraft;
 }
 
-export function CommentComposer({
-  videoId,
-  replyingTo,
-  onCancelReply,
-  onPosted,
-}: CommentComposerProps): ReactElement {
+export function CommentComposer({ videoId, draft }: CommentComposerProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
   const composer = useRef<ComposerHandle>(null);
-  const post = useApiMutation(api.postComment, {
-    inlineError: true,
-    onError: (_error, { body }) => restoreUnsentText(videoId, body.text),
-    onSuccess: (comment) => {
-      addToCache(comment);
-      onPosted(comment);
-    },
-  });
+  const { replyingTo, error } = draft;
   useEffect(() => replyingTo && composer.current?.focus(), [replyingTo]);
-  const addressee = replyingTo?.author;
 
   return (
     <>
-      <Notice tone="danger" message={post.error && errorMessage(post.error)} />
-      {addressee && (
+      <Notice tone="danger" message={error && errorMessage(error)} />
+      {replyingTo && (
         <Row style={styles.strip}>
           <Icon name="return-down-forward" size={16} tone="primary" />
           <Text variant="secondary" tone="muted" numberOfLines={1} style={styles.addressee}>
-            {text.replyingTo(nameOf(addressee))}
+            {text.replyingTo(replyingTo.name)}
           </Text>
           <IconButton
             icon="close"
             size={18}
             tone="muted"
             label={text.cancelReply}
-            onPress={onCancelReply}
+            onPress={() => draft.replyTo(undefined)}
           />
         </Row>
       )}
@@ -58,10 +42,8 @@ export function CommentComposer({
         textKey={videoId}
         label={replyingTo ? text.addReply : text.add}
         limit={limits.comment.text}
-        waiting={post.isPending}
-        onSend={(typed) =>
-          post.mutate({ body: { videoId, text: typed, parentId: replyingTo?.id } })
-        }
+        waiting={draft.isSending}
+        onSend={draft.send}
       />
     </>
   );

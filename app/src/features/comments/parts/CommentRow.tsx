@@ -1,9 +1,9 @@
-import type { Reply, UserSummary } from '@bogosa/contract';
+import { limits, tidyText, type Reply, type UserSummary } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar, Column, IconDisc, Row, Tag, Text, Touchable } from '@/components';
+import { Avatar, Column, IconDisc, MemberName, Row, Tag, Text, Touchable } from '@/components';
 import { space, TOUCH_TARGET } from '@/constants';
-import { commonMessages, makeStyles, nameOf, useFormats, useMessages } from '@/context';
+import { commonMessages, makeStyles, useFormats, useMessages } from '@/context';
 import { useMe } from '@/services/session';
 import { useDeleteComment } from '../hooks/useDeleteComment';
 import { messages } from '../messages';
@@ -34,10 +34,14 @@ export function CommentRow({ comment, creatorId, actions }: CommentRowProps): Re
     return (
       <Row style={styles.deleted}>
         <View style={styles.avatar}>
-          <IconDisc name="trash-outline" tone="muted" size={36} />
+          <IconDisc
+            name={comment.deleted ? 'trash-outline' : 'eye-off-outline'}
+            tone="muted"
+            size={36}
+          />
         </View>
         <Text variant="secondary" tone="muted">
-          {text.deleted}
+          {comment.deleted ? text.deleted : text.hidden}
         </Text>
       </Row>
     );
@@ -55,21 +59,20 @@ export function CommentRow({ comment, creatorId, actions }: CommentRowProps): Re
       <Column grow gap="none" align="flex-start">
         <View style={styles.bubble}>
           <Row>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
-              {nameOf(author)}
-            </Text>
+            <MemberName member={author} variant="label" />
             {author.id === creatorId && <Tag label={text.creator} tone="primary" />}
           </Row>
-          <Text>{comment.text}</Text>
+          <Text>{tidyText(comment.text, limits.comment.text)}</Text>
         </View>
         <Row wrap gap="none" style={styles.actions}>
           <Text variant="caption" tone="muted">
             {formats.ago(comment.createdAt)}
           </Text>
           <Action label={text.reply} onPress={() => actions.onReply(comment)} />
-          {author.id === me.id ? (
+          {[author.id, creatorId].includes(me.id) && (
             <Action label={common.delete} onPress={remove} />
-          ) : (
+          )}
+          {author.id !== me.id && (
             <Action label={text.report} onPress={() => actions.onReport(comment)} />
           )}
         </Row>
@@ -97,7 +100,6 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
   },
   deleted: { paddingBottom: space.sm },
-  name: { flexShrink: 1 },
   bubble: {
     maxWidth: '100%',
     gap: 2,

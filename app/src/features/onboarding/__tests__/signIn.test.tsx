@@ -93,6 +93,20 @@ it("shows the server's words for a wrong code, and stays signed out", async () =
   expect(keychain.size).toBe(0);
 });
 
+it('goes on to a code that still works when another is refused', async () => {
+  fakeServer.on(api.requestCode, () => refuse(429, 'too_fast', 'Wait', { codeAgeMs: 20_000 }));
+  await askForCode('010-1234-5678');
+  expect(await screen.findByText(/Resend code in 0:[34]/)).toBeVisible();
+});
+
+it('says why when the server has ended the session', async () => {
+  await signIn(user);
+  fakeServer.on(api.getFeed, () => refuse(401, 'not_signed_in', 'Please sign in'));
+  fakeServer.on(api.refreshTokens, () => refuse(401, 'not_signed_in', 'Please sign in'));
+  await renderApp();
+  expect(await screen.findByText(/Your session has ended/)).toBeVisible();
+});
+
 it('opens signed in when started offline', async () => {
   await signIn(user);
   await setOnline(false);

@@ -2,9 +2,9 @@ import { api, type BodyOf } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type Control } from 'react-hook-form';
 import { useAppNavigation } from '@/navigation';
-import { useApiMutation } from '@/services/api';
+import { isRefusal, useApiMutation } from '@/services/api';
 import { haptics } from '@/services/haptics';
-import { hasFreshCode, rememberSentCode } from '../sentCode';
+import { rememberSentCode } from '../sentCode';
 
 type Values = BodyOf<typeof api.requestCode>;
 
@@ -20,22 +20,24 @@ export function useSignInForm(): SignInForm {
     resolver: yupResolver(api.requestCode.body),
     defaultValues: { contact: '' },
   });
+  const askForCode = (contact: string, ageMs?: number): void => {
+    rememberSentCode(contact, ageMs);
+    navigation.navigate('Code');
+  };
   const requestCode = useApiMutation(api.requestCode, {
     inlineError: true,
-    onSuccess: (_answer, { body }) => {
-      rememberSentCode(body.contact);
-      navigation.navigate('Code');
-    },
-    onError: ({ message }) => {
+    onSuccess: (_answer, { body }) => askForCode(body.contact),
+    onError: (error, { body }) => {
+      // Someone who stepped back is refused another code so soon, but still has a good one.
+      const codeAgeMs = isRefusal(error) && error.body.codeAgeMs;
+      if (typeof codeAgeMs === 'number') return askForCode(body.contact, codeAgeMs);
       haptics.error();
-      setError('contact', { message });
+      setError('contact', { message: error.message });
     },
   });
 
   const submit = handleSubmit((body) => {
-    // Someone who stepped back still has a good code, and would be refused another so soon.
-    if (hasFreshCode(body.contact)) navigation.navigate('Code');
-    else if (!requestCode.isPending) requestCode.mutate({ body });
+    if (!requestCode.isPending) requestCode.mutate({ body });
   }, haptics.error);
 
   return { control, submit, isSending: requestCode.isPending };

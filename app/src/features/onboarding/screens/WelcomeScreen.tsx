@@ -2,10 +2,11 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Button, Column, IconDisc, Row, Screen, Text } from '@/components';
+import { Button, Column, IconDisc, Notice, Row, Screen, Text } from '@/components';
 import { MOTION_MS, palettes, radius, space } from '@/constants';
 import { useDeviceSettings, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
+import { useSession } from '@/services/session';
 import { messages } from '../messages';
 
 const PROMISES = [
@@ -20,6 +21,7 @@ function switchLanguage(): void {
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const text = useMessages(messages);
+  const wasRefused = useSession((session) => session.wasRefused);
   return (
     <Screen
       back={false}
@@ -35,6 +37,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       }
       contentStyle={styles.page}
     >
+      {wasRefused && <Notice tone="warning" message={text.sessionEnded} />}
       <Animated.View entering={FadeIn.duration(MOTION_MS)} style={styles.pitch}>
         <Image
           source={require('../../../../assets/adaptive-icon.png')}

@@ -7,7 +7,7 @@ import { call } from '@/services/api';
 import { updateMe, useMe } from '@/services/session';
 import { messages } from '../messages';
 
-export function useBecomeCreator(): UseMutationResult<unknown, Error, void> {
+function useBecomeCreator(): UseMutationResult<unknown, Error, void> {
   const text = useMessages(messages);
   return useMutation({
     mutationFn: () => call(api.becomeCreator),

@@ -1,21 +1,34 @@
-import { api, type BodyOf } from '@bogosa/contract';
+import { api, isRandomHandle, type BodyOf, type Submission } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { toast, useDiscardGuard } from '@/components';
+import { toast, useDiscardGuard, useFormSave } from '@/components';
 import { useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
-import { isRefusal, useApiMutation } from '@/services/api';
+import { call, errorMessage, invalidate, isRefusal } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { updateMe, useMe } from '@/services/session';
+import { uploadMedia, type LocalFile } from '@/services/upload';
 import { messages } from '../messages';
-import { useBecomeCreator } from './useCreatorMode';
 
-type Values = BodyOf<typeof api.updateMe>;
+type Fields = BodyOf<typeof api.updateMe>;
+/** A photo that was picked, null for none, or undefined to keep the present one. */
+export type NewPhoto = LocalFile | null | undefined;
+type Values = Fields & { photo: NewPhoto };
 
 interface ProfileForm {
-  control: Control<Values>;
+  control: Control<Fields>;
+  photo: NewPhoto;
+  setPhoto: (photo: NewPhoto) => void;
   submit: () => void;
   isSaving: boolean;
+}
+
+async function saveProfile({ changes: { photo, ...body } }: Submission<Values>): Promise<void> {
+  const imageId = photo && (await uploadMedia(photo)).id;
+  updateMe(await call(api.updateMe, { body }));
+  if (imageId !== undefined) updateMe(await call(api.setAvatar, { body: { imageId } }));
+  void invalidate(api.getProfile);
 }
 
 /** With `next`, saving also turns on creator mode and goes on to that screen. */
@@ -23,34 +36,43 @@ export function useProfileForm(next?: 'Editor' | 'Studio'): ProfileForm {
   const text = useMessages(messages);
   const navigation = useAppNavigation();
   const { handle, displayName, bio } = useMe();
+  const mustChooseHandle = next && isRandomHandle(handle);
+  const opened = { handle: mustChooseHandle ? '' : handle, displayName, bio };
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(api.updateMe.body),
-    defaultValues: { handle, displayName, bio },
+    defaultValues: opened,
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const becomeCreator = useBecomeCreator();
+  const [photo, setPhoto] = useState<NewPhoto>();
+  const allowLeaving = useDiscardGuard(formState.isDirty || photo !== undefined);
 
-  const saving = useApiMutation(api.updateMe, {
-    inlineError: true,
-    invalidates: [api.getProfile],
-    onSuccess: (user) => {
-      updateMe(user);
+  const { save, isSaving } = useFormSave<Values, void>({
+    opened,
+    send: async (submission) => {
+      await saveProfile(submission);
+      if (next) updateMe(await call(api.becomeCreator));
+    },
+    onSaved: () => {
+      toast.success(next ? text.nowCreator : text.profileSaved);
       allowLeaving();
-      if (next)
-        return becomeCreator.mutate(undefined, { onSuccess: () => navigation.replace(next) });
-      toast.success(text.profileSaved);
-      navigation.goBack();
+      if (next) navigation.replace(next);
+      else navigation.goBack();
     },
     onError: (error) => {
-      if (isRefusal(error) && error.code === 'handle_taken')
-        setError('handle', { message: error.message }, { shouldFocus: true });
-      else toast.error(error.message);
+      if (isRefusal(error) && typeof error.body.field === 'string')
+        setError(
+          error.body.field as keyof Fields,
+          { message: error.message },
+          { shouldFocus: true },
+        );
+      else toast.error(errorMessage(error));
     },
   });
 
   return {
     control,
-    submit: handleSubmit((body) => saving.mutate({ body }), haptics.error),
-    isSaving: saving.isPending || becomeCreator.isPending,
+    photo,
+    setPhoto,
+    submit: handleSubmit((fields) => save({ ...fields, photo }), haptics.error),
+    isSaving,
   };
 }

@@ -1,50 +1,46 @@
-import { api } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Avatar, Button, Column, Row } from '@/components';
 import { useMessages } from '@/context';
-import { call } from '@/services/api';
 import { pickPhotos } from '@/services/picker';
-import { updateMe, useMe } from '@/services/session';
-import { uploadMedia } from '@/services/upload';
+import { useMe } from '@/services/session';
+import type { NewPhoto } from '../hooks/useProfileForm';
 import { messages } from '../messages';
 
-async function setAvatar(imageId: string | null): Promise<void> {
-  updateMe(await call(api.setAvatar, { body: { imageId } }));
+interface AvatarEditorProps {
+  photo: NewPhoto;
+  onChange: (photo: NewPhoto) => void;
 }
 
-async function pickAvatar(): Promise<void> {
-  const [photo] = await pickPhotos(1);
-  if (photo) await setAvatar((await uploadMedia(photo)).id);
-}
-
-export function AvatarEditor(): ReactElement {
+export function AvatarEditor({ photo, onChange }: AvatarEditorProps): ReactElement {
   const text = useMessages(messages);
   const me = useMe();
-  const change = useMutation({ mutationFn: pickAvatar });
-  const remove = useMutation({ mutationFn: () => setAvatar(null) });
+  const avatarUrl = photo === undefined ? me.avatarUrl : photo?.uri;
+  const picking = useMutation({
+    mutationFn: () => pickPhotos(1),
+    onSuccess: ([picked]) => picked && onChange(picked),
+  });
   return (
     <Column align="center" gap="xs">
-      <Avatar user={me} size={96} />
+      <Avatar user={{ ...me, avatarUrl }} size={96} />
       <Row>
         <Button
           compact
           variant="plain"
           icon="camera-outline"
           label={text.changePhoto}
-          loading={change.isPending}
-          onPress={change.mutate}
+          loading={picking.isPending}
+          onPress={() => picking.mutate()}
         />
-        {me.avatarUrl !== null && (
+        {avatarUrl ? (
           <Button
             compact
             variant="plain"
             tone="danger"
             label={text.removePhoto}
-            loading={remove.isPending}
-            onPress={remove.mutate}
+            onPress={() => onChange(null)}
           />
-        )}
+        ) : null}
       </Row>
     </Column>
   );

@@ -1,9 +1,9 @@
-import type { Profile, User } from '@bogosa/contract';
+import { limits, tidyText, type Profile, type User } from '@bogosa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Column, Row, Tag, Text } from '@/components';
 import { radius, space } from '@/constants';
-import { makeStyles, useFormats, useMessages } from '@/context';
+import { makeStyles, nameOf, useFormats, useMessages } from '@/context';
 import { messages } from '../messages';
 
 interface ProfileCardProps {
@@ -31,7 +31,7 @@ export function ProfileCard({ profile, children }: ProfileCardProps): ReactEleme
           <Count label={text.following} value={profile.followingCount} />
         </Row>
         <Column gap="xs">
-          {profile.displayName !== '' && <Text variant="title">{profile.displayName}</Text>}
+          {profile.displayName !== '' && <Text variant="title">{nameOf(profile)}</Text>}
           <Row wrap>
             <Text variant="secondary" tone="muted">
               @{profile.handle}
@@ -41,7 +41,9 @@ export function ProfileCard({ profile, children }: ProfileCardProps): ReactEleme
               <Tag icon="storefront" tone="info" label={profile.shopName} />
             )}
           </Row>
-          {profile.bio !== '' && <Text variant="secondary">{profile.bio}</Text>}
+          {profile.bio !== '' && (
+            <Text variant="secondary">{tidyText(profile.bio, limits.profile.bio)}</Text>
+          )}
         </Column>
         {children}
       </Column>

@@ -1,10 +1,11 @@
 import { api, type UserSummary } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Avatar, Button, ListRow, PagedList, RowGroup, Screen } from '@/components';
-import { nameOf, useMessages } from '@/context';
+import { PagedList, Screen } from '@/components';
+import { useMessages } from '@/context';
 import { useApiList } from '@/services/api';
 import { useBlocking } from '../hooks/useBlocking';
 import { messages } from '../messages';
+import { UndoRow } from '../parts/UndoRow';
 
 export function BlockedMembersScreen(): ReactElement {
   const text = useMessages(messages);
@@ -28,22 +29,12 @@ function BlockedMember({ member }: { member: UserSummary }): ReactElement {
   const text = useMessages(messages);
   const { unblock, isPending } = useBlocking(member);
   return (
-    <RowGroup>
-      <ListRow
-        leading={<Avatar user={member} />}
-        title={nameOf(member)}
-        subtitle={`@${member.handle}`}
-        trailing={
-          <Button
-            compact
-            variant="outlined"
-            label={text.unblock}
-            aria-label={text.unblockMember(member.handle)}
-            loading={isPending}
-            onPress={unblock}
-          />
-        }
-      />
-    </RowGroup>
+    <UndoRow
+      member={member}
+      label={text.unblock}
+      aria-label={text.unblockMember(member.handle)}
+      loading={isPending}
+      onPress={unblock}
+    />
   );
 }

@@ -11,14 +11,14 @@ export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>): ReactE
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const next = route.params?.next;
-  const { control, submit, isSaving } = useProfileForm(next);
+  const { control, photo, setPhoto, submit, isSaving } = useProfileForm(next);
   return (
     <Screen
       title={text.editProfile}
       footer={<Button label={common.save} loading={isSaving} onPress={submit} />}
     >
       {next && <Notice message={text.completeFirst} />}
-      <AvatarEditor />
+      <AvatarEditor photo={photo} onChange={setPhoto} />
       <Card>
         <FormField
           control={control}

@@ -65,6 +65,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => navigation.navigate('BlockedMembers')}
         />
         <ListRow
+          icon="flag"
+          tone="warning"
+          title={text.reportedMembers}
+          onPress={() => navigation.navigate('ReportedMembers')}
+        />
+        <ListRow
           icon="trash"
           tone="danger"
           title={text.deleteAccount}
