@@ -15,6 +15,7 @@ const SERVER_FEATURES = [
   'chat',
   'earnings',
   'carts',
+  'addresses',
   'orders',
   'payments',
   'claims',

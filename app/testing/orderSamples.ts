@@ -56,7 +56,7 @@ export function aCheckout(product: Product, overrides: Partial<Order> = {}): Che
     createdAt: product.createdAt,
     ...overrides,
   };
-  return { checkoutId, totalKrw: priceKrw, expiresAt, orders: [order] };
+  return { checkoutId, fromCart: false, totalKrw: priceKrw, expiresAt, orders: [order] };
 }
 
 export const aCartItem = (product: Product, overrides: Partial<CartItem> = {}): CartItem => ({

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
 import { accountCalls } from './accounts';
+import { addressCalls } from './addresses';
 import { cartCalls } from './cart';
 import { catalogCalls } from './catalog';
 import { chatCalls } from './chat';
@@ -40,6 +41,7 @@ export const api = {
   ...videoCalls,
   ...feedCalls,
   ...cartCalls,
+  ...addressCalls,
   ...checkoutCalls,
   ...paymentCalls,
   ...orderCalls,

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { addressSchema } from './addresses';
+import { addressSchema, shownAddressSchema } from './addresses';
 import { wantedLineSchema } from './cart';
 import { endpoint } from './endpoint';
 import { flag, list, shown } from './fields';
@@ -11,9 +11,28 @@ export const checkoutSchema = yup.object({
   checkoutId: shown.id,
   totalKrw: shown.integer,
   expiresAt: shown.time,
+  fromCart: shown.flag,
   orders: shown.list(orderSchema),
 });
 export type Checkout = yup.InferType<typeof checkoutSchema>;
+
+/**
+ * Which of a buyer's unpaid checkouts, listed newest first, make way for a new one: those that
+ * hold any of its products, and the oldest if there would still be too many.
+ */
+export function checkoutsReplacedBy(
+  lines: readonly { productId: string }[],
+  pending: readonly Checkout[],
+): Checkout[] {
+  const wanted = new Set(lines.map(({ productId }) => productId));
+  const kept = pending
+    .filter(
+      ({ orders }) =>
+        !orders.some(({ items }) => items.some(({ productId }) => wanted.has(productId))),
+    )
+    .slice(0, limits.checkout.pending - 1);
+  return pending.filter((checkout) => !kept.includes(checkout));
+}
 
 export const checkoutCalls = {
   placeOrder: endpoint({
@@ -27,6 +46,8 @@ export const checkoutCalls = {
       items: list(wantedLineSchema, limits.checkout.lines).required().min(1),
       address: addressSchema.required(),
       fromCart: flag(),
+      /** Gives up the checkouts that `checkoutsReplacedBy` names, as the app always asks. */
+      replacesPending: flag(),
     }),
     response: checkoutSchema,
     status: 201,
@@ -37,9 +58,17 @@ export const checkoutCalls = {
     path: '/me/checkout',
     access: 'member',
     response: yup.object({
-      address: addressSchema.nullable(),
+      address: shownAddressSchema.nullable(),
       pending: shown.list(checkoutSchema),
     }),
+  }),
+  changeOrderAddress: endpoint({
+    summary: 'Send your order elsewhere, until it ships. Its seller is told',
+    method: 'put',
+    path: '/orders/:id/address',
+    access: 'member',
+    body: addressSchema,
+    response: orderSchema,
   }),
   getCheckout: endpoint({
     summary: 'Read your checkout',

@@ -16,7 +16,7 @@ export interface Endpoint {
   body?: yup.AnyObjectSchema;
   /** Without one the answer is 204, unless the call `produces` a file. */
   response?: yup.Schema;
-  status?: 201 | 202;
+  status?: 201 | 202 | 303;
   idempotencyKey?: 'required' | 'optional';
   /** The media type of a body that is not JSON. */
   consumes?: string;

@@ -71,6 +71,14 @@ export const limits = {
   claim: { windowMs: 7 * DAY_MS, answerMs: 7 * DAY_MS, note: 500, photos: 5, perOrder: 50 },
   /** A spreadsheet of tracking numbers, which ships a `batch` of rows at a time. */
   shippingSheet: { rows: 5000, fileBytes: 5 * MEGABYTE, unpackedBytes: 20 * MEGABYTE, batch: 100 },
+  payment: {
+    attempts: 20,
+    /** Look-ups that callbacks may cause for one checkout, and returns for one attempt. */
+    lookUps: 10,
+    lookUpWindowMs: 10 * SECOND_MS,
+    refusedCallbacksPerMinute: 300,
+  },
+  address: { saved: 20, note: 50 },
   refund: { firstRetryMs: 2 * SECOND_MS, longestRetryMs: 5 * MINUTE_MS },
   payout: { name: 40, minAccountDigits: 8, maxAccountDigits: 16 },
   comment: { text: 500, perMinute: 10, repliesShown: 3 },

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { addressSchema } from './addresses';
+import { shownAddressSchema } from './addresses';
 import { cancellationSchema, claimSchema, orderRefundSchema } from './claims';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown, text } from './fields';
@@ -77,7 +77,7 @@ export const orderSchema = yup.object({
   items: shown.list(orderLineSchema),
   totalKrw: shown.integer,
   /** Null once the buyer has deleted their account. */
-  address: addressSchema.nullable(),
+  address: shownAddressSchema.nullable(),
   addressChangedAt: shown.time.nullable(),
   attributedVideoId: shown.id.nullable(),
   status: choice(ORDER_STATUSES).required(),

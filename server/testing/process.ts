@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 
 import { bundleServer } from '../bundle';
 import { paths } from '../src/platform/paths';
-import { superviseChild } from './children';
+import { type RunningChild, superviseChild } from './children';
 
 /** Settings as the server reads them. Of this process's own, only PATH is passed on. */
 export type Environment = Record<string, string | undefined>;
@@ -37,6 +37,8 @@ export const SERVING = /running at (http:\S+:(\d+))\s/;
 export interface Command {
   /** Runs `bogosa serve`, on a free port unless `env` names one. */
   serve(env: ServerEnvironment, args?: string[]): Promise<ServerProcess>;
+  /** Starts a command, and resolves once it has printed `ready`. */
+  start(args: string[], env: Environment, ready: RegExp): Promise<RunningChild>;
   /** Runs one command to its end. */
   run(args: string[], env: Environment, input?: string): Promise<CommandResult>;
 }
@@ -63,6 +65,8 @@ export function commandFrom(bundle: () => Promise<string>): Command {
         stop: () => running.end('SIGTERM'),
       };
     },
+    start: async (args, env, ready) =>
+      superviseChild(await spawnCommand(args, env), ready, 'SIGKILL'),
     async run(args, env, input = '') {
       const child = await spawnCommand(args, env);
       child.stdin.end(input);
@@ -77,7 +81,11 @@ export function commandFrom(bundle: () => Promise<string>): Command {
 }
 
 /** Today's command, from a fresh bundle. */
-export const { serve: startServerProcess, run: runCommand } = commandFrom(async () => {
+export const {
+  serve: startServerProcess,
+  start: startCommand,
+  run: runCommand,
+} = commandFrom(async () => {
   const file = path.join(paths.root, '.cache', 'bogosa.js');
   await bundleServer(file);
   return file;

@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import manifest from '../../../package.json';
 import { isDiskFull } from '../platform/db/errors';
 import { StartupError } from '../platform/startup-error';
+import { runProviderCheck } from './check-provider';
 import { addDataCommands } from './data';
 import { openApiDocument } from './openapi';
 import { addOperatorCommands } from './operator';
@@ -30,6 +31,11 @@ program
   .action(serve);
 addOperatorCommands(program);
 addDataCommands(program);
+program
+  .command('check-provider')
+  .description('take ₩1,000 through a payment module and give it back, checking each step')
+  .argument('[module]', 'by default, PAYMENT_PROVIDER')
+  .action(runProviderCheck);
 program
   .command('openapi')
   .description("print the API's OpenAPI document")

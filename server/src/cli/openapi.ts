@@ -66,6 +66,7 @@ function requestBodyOf({ body, consumes }: Endpoint): object | undefined {
 function successOf(endpoint: Endpoint): object {
   const { response, produces } = endpoint;
   const status = endpoint.status ?? 200;
+  if (status === 303) return { 303: { description: 'Go on to the Location' } };
   if (produces) return { [status]: { description: 'The file', content: { [produces]: {} } } };
   if (response) return { [status]: { description: 'Success', content: json(response) } };
   return { 204: { description: 'Done' } };

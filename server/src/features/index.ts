@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { activity } from './activity';
+import { addresses } from './addresses';
 import { carts } from './carts';
 import { catalog } from './catalog';
 import { chat } from './chat';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   chat,
   creatorEarnings,
   carts,
+  addresses,
   ordering,
   payments,
   claims,

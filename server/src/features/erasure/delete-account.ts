@@ -7,6 +7,7 @@ import { memberRoom } from '../../platform/realtime';
 import { Refusal } from '../../platform/refusal';
 import { eraseAccountOf, users } from '../accounts';
 import { eraseActivityOf } from '../activity';
+import { eraseAddressesOf } from '../addresses';
 import { eraseCartOf } from '../carts';
 import { eraseProductsOf } from '../catalog';
 import { eraseMessagesOf } from '../chat';
@@ -16,6 +17,7 @@ import { eraseFeedOf } from '../feed';
 import { eraseMediaOf } from '../media';
 import { eraseReportsOf } from '../moderation';
 import { eraseOrdersOf, hasOpenOrders, isOrderPicture } from '../orders';
+import { eraseAttemptsOf } from '../payments';
 import { eraseSearchesOf } from '../search';
 import { eraseVideosOf } from '../videos';
 
@@ -29,7 +31,9 @@ const ERASERS: ((tx: Tx, memberId: string) => Promise<void>)[] = [
   eraseMessagesOf,
   eraseEarningsOf,
   eraseCartOf,
+  eraseAddressesOf,
   eraseOrdersOf,
+  eraseAttemptsOf,
   eraseFeedOf,
   eraseSearchesOf,
   eraseReportsOf,

@@ -24,6 +24,16 @@ export async function requireCheckout(db: Db, id: string): Promise<CheckoutState
   return checkout;
 }
 
+/** Keeps the checkout from ending until the transaction does. */
+export async function lockCheckout(tx: Tx, id: string): Promise<CheckoutState> {
+  await tx
+    .select({ id: checkouts.id })
+    .from(checkouts)
+    .where(eq(checkouts.id, id))
+    .for('no key update');
+  return requireCheckout(tx, id);
+}
+
 type Status = CheckoutState['status'];
 
 const updateIfUnchanged = preparedSql<

@@ -115,15 +115,15 @@ const insertCheckout = preparedSql<
   (draft) => sql`
     with checkout as (
       insert into checkouts (id, buyer_id, idempotency_key, request_hash, from_cart, total_krw,
-        address, status, expires_at, due_at, created_at)
+        status, expires_at, due_at, created_at)
       values (${draft.id}, ${draft.buyerId}, ${draft.idempotencyKey}, ${draft.requestHash},
-        ${draft.fromCart}, ${draft.totalKrw}, ${draft.address}, 'pending',
+        ${draft.fromCart}, ${draft.totalKrw}, 'pending',
         ${draft.expiresAt}, ${draft.expiresAt}, ${draft.createdAt})
       returning id, buyer_id, created_at
     ), placed as (
       insert into orders (id, seller_id, shop_name, total_krw, status, checkout_id, buyer_id,
-        created_at)
-      select draft.*, 'pending_payment', checkout.*
+        created_at, address)
+      select draft.*, 'pending_payment', checkout.*, ${draft.address}::jsonb
       from checkout, json_to_recordset(${draft.orders})
         as draft(id uuid, "sellerId" uuid, "shopName" text, "totalKrw" bigint)
       returning id, number, status, created_at

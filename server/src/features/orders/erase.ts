@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Tx } from '../../platform/db';
 import type { Photo } from '../media';
@@ -30,14 +30,11 @@ export function isOrderPicture({ id }: Photo): SQL {
 
 /** Keeps the orders and their amounts, without what would tell who the member was. */
 export async function eraseOrdersOf(tx: Tx, memberId: string): Promise<void> {
-  await tx
-    .update(checkouts)
-    .set({ address: null, requestHash: '' })
-    .where(eq(checkouts.buyerId, memberId));
+  await tx.update(checkouts).set({ requestHash: '' }).where(eq(checkouts.buyerId, memberId));
   await tx
     .update(orders)
-    .set({ trackingNo: null })
-    .where(and(eq(orders.buyerId, memberId), isNotNull(orders.trackingNo)));
+    .set({ address: null, trackingNo: null })
+    .where(eq(orders.buyerId, memberId));
   await tx.update(orders).set({ shopName: '' }).where(eq(orders.sellerId, memberId));
 
   // Whoever wrote a note, it may speak of either party.

@@ -7,6 +7,7 @@ export {
   type CheckoutState,
   claimOverdueCheckouts,
   endCheckout,
+  lockCheckout,
   requireCheckout,
 } from './checkout-state';
 export {
@@ -23,6 +24,7 @@ export {
   type OrderRecord,
   selectOrders,
 } from './order-records';
+export { type OrderRequest, PendingInTheWay, placeOrder } from './placing';
 export { presentClaim, presentOrder } from './presenting';
 export { isVisibleTo, requireFound } from './reading';
 export { addRefund, finishRefund, type NewRefund } from './refund-records';

@@ -64,7 +64,7 @@ export const selectOrders = (db: Db, which: SQL | undefined) =>
       shipmentCorrectedAt: orders.shipmentCorrectedAt,
       deliversAt: orders.deliversAt,
       createdAt: orders.createdAt,
-      address: checkouts.address,
+      address: orders.address,
       paymentRef: checkouts.paymentRef,
       expiresAt: checkouts.expiresAt,
       fromCart: checkouts.fromCart,

@@ -1,21 +1,39 @@
-import { type api, type BodyOf, type Checkout, limits } from '@bogosa/contract';
+import {
+  type api,
+  type BodyOf,
+  type Checkout,
+  checkoutsReplacedBy,
+  limits,
+} from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
+import { storeAddress } from '../addresses';
 import { findOffers, lockBuyer, requireLines } from '../carts';
 import { ProductChanged, reserveStock } from '../catalog';
 import { draftCheckout, saveCheckout } from './drafting';
 import { presentCheckout } from './presenting';
-import { readCheckout } from './reading';
+import { readCheckout, readPendingCheckouts } from './reading';
 import { keyReused, tooManyPending } from './refusals';
 import { announceOrders } from './transitions';
 
-type OrderRequest = BodyOf<typeof api.placeOrder> & { buyerId: string; idempotencyKey: string };
+export type OrderRequest = BodyOf<typeof api.placeOrder> & {
+  buyerId: string;
+  idempotencyKey: string;
+};
+
+/** The request replaces these unpaid checkouts, which only the provider's word can end. */
+export class PendingInTheWay extends Error {
+  constructor(readonly checkoutIds: string[]) {
+    super();
+  }
+}
 
 interface Standing {
   pending: number;
+  hasSavedAddress: boolean;
   /** The checkout that the key has already made. */
   earlier: { id: string; requestHash: string } | null;
 }
@@ -24,13 +42,14 @@ const findStanding = preparedSql<{ buyerId: string; idempotencyKey: string }, St
   ({ buyerId, idempotencyKey }) => sql`
     select
       (select count(*) from checkouts where buyer_id = ${buyerId} and status = 'pending') as pending,
+      exists (select from saved_addresses where member_id = ${buyerId}) as "hasSavedAddress",
       (select json_build_object('id', id, 'requestHash', request_hash) from checkouts
         where buyer_id = ${buyerId} and idempotency_key = ${idempotencyKey}) as earlier`,
 );
 
 /** The same for requests that mean the same, however their keys are ordered or left out. */
 function hashOf({ items, address, fromCart = false }: OrderRequest): string {
-  const { recipient, phone, postcode, line1, line2 = '' } = address;
+  const { recipient, phone, postcode, line1, line2 = '', note } = address;
   const lines = items.map((line) => [
     line.productId,
     line.option ?? '',
@@ -38,7 +57,7 @@ function hashOf({ items, address, fromCart = false }: OrderRequest): string {
     line.unitPriceKrw,
   ]);
   const meaning = [lines, recipient, phone, postcode, line1, line2, fromCart];
-  return digestOf(meaning);
+  return digestOf(note ? [...meaning, note] : meaning);
 }
 
 async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promise<Checkout> {
@@ -51,10 +70,15 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
     findStanding(tx, { buyerId, idempotencyKey }),
     findOffers(tx, buyerId, items, now),
   );
-  const { earlier, pending } = onlyRow(standing);
+  const { earlier, pending, hasSavedAddress } = onlyRow(standing);
   if (earlier) {
     if (earlier.requestHash !== requestHash) throw keyReused();
     return readCheckout(tx, buyerId, earlier.id);
+  }
+  if (request.replacesPending && pending > 0) {
+    const replaced = checkoutsReplacedBy(items, await readPendingCheckouts(tx, buyerId));
+    if (replaced.length > 0)
+      throw new PendingInTheWay(replaced.map(({ checkoutId }) => checkoutId));
   }
   if (pending >= limits.checkout.pending) throw tooManyPending();
 
@@ -62,6 +86,7 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
   const draft = draftCheckout({ buyerId, address, lines, now });
   const [orders] = await together(
     saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart }),
+    hasSavedAddress || storeAddress(tx, buyerId, address),
     // Last, because other buyers of these products wait from here until the commit.
     reserveStock(tx, draft.reservations, now),
   );

@@ -135,6 +135,7 @@ export function presentCheckout(orders: OrderRecord[], viewerId: string): Checko
     checkoutId: first.checkoutId,
     totalKrw: orders.reduce((sum, order) => sum + order.totalKrw, 0),
     expiresAt: first.expiresAt.toISOString(),
+    fromCart: first.fromCart,
     orders: orders.map((order) => presentOrder(order, viewerId)),
   };
 }

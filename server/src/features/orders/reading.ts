@@ -11,7 +11,7 @@ import {
 } from './order-records';
 import { presentCheckout, presentOrder } from './presenting';
 import { orderNotFound } from './refusals';
-import { checkouts } from './tables';
+import { checkouts, orders } from './tables';
 
 export function requireFound(order: OrderRecord | undefined): OrderRecord {
   if (!order) throw orderNotFound();
@@ -54,19 +54,28 @@ export async function listSales(
   return pageOf(orders.map((order) => presentOrder(order, sellerId)));
 }
 
+/** Newest first. */
+export async function readPendingCheckouts(db: Db, buyerId: string): Promise<Checkout[]> {
+  const pending = await db
+    .select({ id: checkouts.id })
+    .from(checkouts)
+    .where(and(eq(checkouts.buyerId, buyerId), eq(checkouts.status, 'pending')))
+    .orderBy(desc(checkouts.id));
+  return Promise.all(pending.map(({ id }) => readCheckout(db, buyerId, id)));
+}
+
 export async function readCheckoutDetails(
   db: Db,
   buyerId: string,
 ): Promise<ResponseOf<typeof api.getCheckoutDetails>> {
-  const newestFirst = (status?: 'pending') =>
+  const [[last], pending] = await Promise.all([
     db
-      .select({ id: checkouts.id, address: checkouts.address })
-      .from(checkouts)
-      .where(and(eq(checkouts.buyerId, buyerId), status && eq(checkouts.status, status)))
-      .orderBy(desc(checkouts.id));
-  const [[last], pending] = await Promise.all([newestFirst().limit(1), newestFirst('pending')]);
-  return {
-    address: last?.address ?? null,
-    pending: await Promise.all(pending.map(({ id }) => readCheckout(db, buyerId, id))),
-  };
+      .select({ address: orders.address })
+      .from(orders)
+      .where(eq(orders.buyerId, buyerId))
+      .orderBy(desc(orders.id))
+      .limit(1),
+    readPendingCheckouts(db, buyerId),
+  ]);
+  return { address: last?.address ?? null, pending };
 }

@@ -3,21 +3,21 @@ import { api } from '@bogosa/contract';
 import type { Context } from '../../platform/context';
 import { route, type Route } from '../../platform/http/route';
 import { correctShipment, receiveOrder, shipOrder } from './fulfilment';
-import { placeOrder } from './placing';
+import { changeAddress } from './readdressing';
 import { listPurchases, listSales, readCheckout, readCheckoutDetails, readOrder } from './reading';
 
 export function orderRoutes(ctx: Context): Route[] {
   const { db } = ctx;
   return [
-    route(api.placeOrder, ({ memberId, idempotencyKey, body }) =>
-      placeOrder(ctx, { ...body, buyerId: memberId, idempotencyKey }),
-    ),
     route(api.getCheckoutDetails, ({ memberId }) => readCheckoutDetails(db, memberId)),
     route(api.getCheckout, ({ memberId, params }) => readCheckout(db, memberId, params.id)),
     route(api.listOrders, ({ memberId, query }) => listPurchases(db, memberId, query.cursor)),
     route(api.listSales, ({ memberId, query }) => listSales(db, memberId, query)),
     route(api.getOrder, ({ memberId, params }) => readOrder(db, memberId, params.id)),
 
+    route(api.changeOrderAddress, ({ memberId, params, body }) =>
+      changeAddress(ctx, memberId, params.id, body),
+    ),
     route(api.receiveOrder, ({ memberId, params }) => receiveOrder(ctx, memberId, params.id)),
     route(api.shipOrder, ({ memberId, params, body }) => shipOrder(ctx, memberId, params.id, body)),
     route(api.correctShipment, ({ memberId, params, body }) =>

@@ -37,8 +37,6 @@ export const checkouts = pgTable(
     requestHash: text().notNull(),
     fromCart: boolean().notNull(),
     totalKrw: won().notNull(),
-    /** Null once the buyer has deleted their account. */
-    address: jsonb().$type<Address>(),
     status: text().$type<'pending' | 'paid' | 'cancelled'>().notNull(),
     /** Set once its total has been taken. On a cancelled checkout, the money came too late. */
     paymentRef: text(),
@@ -78,6 +76,8 @@ export const orders = pgTable(
     shopName: text().notNull(),
     status: text().$type<OrderStatus>().notNull(),
     totalKrw: won().notNull(),
+    /** Null once the buyer has deleted their account. */
+    address: jsonb().$type<Address>(),
     carrier: text(),
     trackingNo: text(),
     /** From then on its seller sees it, whatever becomes of it. */

@@ -11,29 +11,44 @@ import {
   presentOrder,
   requireCheckout,
 } from '../orders';
+import { asOpened, findAttempts } from './attempts';
 import type { PaymentContext } from './context';
-import type { Callback, PaymentNotice } from './provider';
+import type { PaymentNotice } from './provider';
 import { reconcile } from './reconciling';
-import { badSignature, providerUnavailable, unknownPayment } from './refusals';
+import { providerUnavailable, unknownPayment } from './refusals';
+import type { Occasion, ProviderAnswer } from './verdict';
+
+export async function requireOwnCheckout(
+  ctx: PaymentContext,
+  buyerId: string,
+  checkoutId: string,
+): Promise<CheckoutState> {
+  const checkout = await requireCheckout(ctx.db, checkoutId);
+  if (checkout.buyerId !== buyerId) throw checkoutNotFound();
+  return checkout;
+}
 
 /** Asks the provider, with no row locked meanwhile, and acts on the answer. */
-async function checkPayment(
+export async function checkPayment(
   ctx: PaymentContext,
   checkout: CheckoutState,
-  paymentRef?: string,
-): Promise<OrderRecord[]> {
+  occasion: Occasion = {},
+): Promise<{ answer: ProviderAnswer; orders: OrderRecord[] }> {
+  const { id: checkoutId } = checkout;
+  const { paymentRef } = occasion;
   const askedAt = ctx.clock.now();
-  const payments = await ctx.provider.lookUp(checkout.id).catch((error: unknown) => {
-    ctx.log.warn('Payment look-up failed', {
-      checkoutId: checkout.id,
-      error: describeError(error),
+  const attempts = await findAttempts(ctx, ctx.db, checkoutId);
+  const payments = await ctx.provider
+    .lookUp(checkoutId, attempts.map(asOpened))
+    .catch((error: unknown) => {
+      ctx.log.warn('Payment look-up failed', { checkoutId, error: describeError(error) });
+      throw providerUnavailable();
     });
-    throw providerUnavailable();
-  });
   if (paymentRef && !payments.some((payment) => payment.paymentRef === paymentRef)) {
     throw unknownPayment();
   }
-  return reconcile(ctx, checkout, { payments, askedAt, paymentRef });
+  const answer = { ...occasion, payments, askedAt, attempts };
+  return { answer, orders: await reconcile(ctx, checkout, answer) };
 }
 
 export async function confirmPayment(
@@ -41,21 +56,12 @@ export async function confirmPayment(
   buyerId: string,
   { checkoutId, paymentRef }: PaymentNotice,
 ): Promise<Order[]> {
-  const checkout = await requireCheckout(ctx.db, checkoutId);
-  if (checkout.buyerId !== buyerId) throw checkoutNotFound();
-  const orders = await (checkout.paymentRef === paymentRef
-    ? findOrdersOf(ctx.db, checkoutId)
-    : checkPayment(ctx, checkout, paymentRef));
+  const checkout = await requireOwnCheckout(ctx, buyerId, checkoutId);
+  const orders =
+    checkout.paymentRef === paymentRef
+      ? await findOrdersOf(ctx.db, checkoutId)
+      : (await checkPayment(ctx, checkout, { paymentRef })).orders;
   return orders.map((order) => presentOrder(order, buyerId));
-}
-
-/** Resolves only once the payment is on our books, so that the provider may stop sending. */
-export async function receiveCallback(ctx: PaymentContext, callback: Callback): Promise<void> {
-  const notice = await ctx.provider.readCallback(callback);
-  if (!notice) throw badSignature();
-  const checkout = await requireCheckout(ctx.db, notice.checkoutId);
-  if (checkout.paymentRef !== notice.paymentRef)
-    await checkPayment(ctx, checkout, notice.paymentRef);
 }
 
 /** Asks first, since the money may have been taken in time. With no answer, the hold goes on. */

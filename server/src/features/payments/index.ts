@@ -2,24 +2,40 @@ import { SECOND_MS } from '@bogosa/contract';
 
 import type { Feature } from '../../platform/feature';
 import { LOCAL } from '../../platform/settings';
+import { StartupError } from '../../platform/startup-error';
 import type { Sweep } from '../../platform/sweeps';
-import { expireCheckouts, receiveCallback } from './confirming';
+import { followUpApprovals } from './approving';
+import { buyingRoutes } from './buying-routes';
+import { receiveCallback } from './callbacks';
+import { expireCheckouts } from './confirming';
 import type { PaymentContext } from './context';
 import { createLocalProvider, sendCallbacks } from './local-provider';
 import { loadOwnersProvider } from './owners-provider';
 import { makeDueRefunds, REFUND_SWEEP } from './refunds';
 import { paymentRoutes } from './routes';
 
+export { eraseAttemptsOf } from './attempts';
+export { readAsSent, readReturn } from './buying-routes';
+export { loadOwnersProvider } from './owners-provider';
+export { BrokenContract, checkProvider } from './provider-check';
 export type { Payment, PaymentNotice, PaymentProvider, RefundRequest } from './provider';
 export { oweRefund } from './refunds';
 export { localPayments, localRefunds } from './tables';
 
 export const payments: Feature = async (platform) => {
-  const { paymentProvider = LOCAL } = platform.settings;
+  const { paymentProvider = LOCAL, publicUrl, isPrivate } = platform.settings;
   const isLocal = paymentProvider === LOCAL;
   const ctx: PaymentContext = {
     ...platform,
     provider: isLocal ? createLocalProvider(platform) : await loadOwnersProvider(paymentProvider),
+  };
+  if (ctx.provider.begin && !publicUrl && !isPrivate) {
+    throw new StartupError('Set PUBLIC_URL: the payment provider sends buyers back to it.');
+  }
+  const approvals: Sweep = {
+    name: 'approvals',
+    everyMs: SECOND_MS,
+    run: () => followUpApprovals(ctx),
   };
   const localCallbacks: Sweep = {
     name: 'local payment callbacks',
@@ -28,9 +44,10 @@ export const payments: Feature = async (platform) => {
   };
 
   return {
-    routes: paymentRoutes(ctx),
+    routes: [...buyingRoutes(ctx), ...paymentRoutes(ctx)],
     sweeps: [
       ...(isLocal ? [localCallbacks] : []),
+      ...(ctx.provider.approve ? [approvals] : []),
       { name: 'checkout expiry', run: () => expireCheckouts(ctx) },
       { name: REFUND_SWEEP, run: () => makeDueRefunds(ctx) },
     ],

@@ -2,6 +2,8 @@ import { choice, id, limits, PAYMENT_OUTCOMES } from '@bogosa/contract';
 import * as yup from 'yup';
 
 import { loadPlugin } from '../../platform/plugins';
+import { StartupError } from '../../platform/startup-error';
+import { inTime } from '../../platform/time-limit';
 import type { PaymentProvider } from './provider';
 
 const paymentRef = yup.string().required();
@@ -15,15 +17,34 @@ const paymentsSchema = yup
     }),
   )
   .required();
-const noticeSchema = yup.object({ checkoutId: id().required(), paymentRef }).nullable().defined();
+const subjectSchema = yup
+  .object({
+    attemptId: id(),
+    checkoutId: id().when('attemptId', ([attemptId], field) =>
+      attemptId ? field : field.required(),
+    ),
+    paymentRef: yup.string(),
+  })
+  .nullable()
+  .defined();
+const pageSchema = yup
+  .object({
+    url: yup
+      .string()
+      .required()
+      .matches(/^https?:\/\//i),
+    memo: yup.mixed().nullable(),
+  })
+  .required();
 
-function inTime<T>(call: Promise<T>): Promise<T> {
+/** Fails as a `fetch` does whose own time is up. */
+function timely<T>(call: Promise<T>): Promise<T> {
   const { providerMs } = limits.checkout;
-  let timer: NodeJS.Timeout;
-  const timeUp = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error(`No answer within ${providerMs} ms`)), providerMs);
-  });
-  return Promise.race([call, timeUp]).finally(() => clearTimeout(timer));
+  return inTime(
+    call,
+    providerMs,
+    () => new DOMException(`No answer within ${providerMs} ms`, 'TimeoutError'),
+  );
 }
 
 /** An answer of the wrong shape counts as no answer, so that it can never move money. */
@@ -40,11 +61,18 @@ function checked<T>(method: string, schema: yup.Schema<T>, answer: unknown): T {
 export async function loadOwnersProvider(file: string): Promise<PaymentProvider> {
   const methods = ['lookUp', 'refund', 'readCallback'] as const;
   const plugin = await loadPlugin<PaymentProvider>('PAYMENT_PROVIDER', file, methods);
+  const begin = plugin.begin?.bind(plugin);
+  const approve = plugin.approve?.bind(plugin);
+  if (approve && !begin) {
+    throw new StartupError(`PAYMENT_PROVIDER: ${file} has approve, so it needs begin too.`);
+  }
   return {
-    lookUp: async (checkoutId) =>
-      checked('lookUp', paymentsSchema, await inTime(plugin.lookUp(checkoutId))),
-    refund: async (request) => inTime(plugin.refund(request)),
+    begin: begin && (async (request) => checked('begin', pageSchema, await timely(begin(request)))),
+    approve: approve && (async (request) => timely(approve(request))),
+    lookUp: async (checkoutId, attempts) =>
+      checked('lookUp', paymentsSchema, await timely(plugin.lookUp(checkoutId, attempts))),
+    refund: async (request) => timely(plugin.refund(request)),
     readCallback: async (callback) =>
-      checked('readCallback', noticeSchema, await inTime(plugin.readCallback(callback))),
+      checked('readCallback', subjectSchema, await timely(plugin.readCallback(callback))),
   };
 }

@@ -12,14 +12,13 @@ export interface Payment {
   at: Date;
 }
 
-/** Word that a payment has changed. It is only ever a reason to ask the provider. */
 export interface PaymentNotice {
   checkoutId: string;
   paymentRef: string;
 }
 
 export interface RefundRequest extends PaymentNotice {
-  /** One order's total, which may be only part of the payment. */
+  /** It may be only part of the payment. */
   amountKrw: number;
   /** The same on every try of one refund. */
   idempotencyKey: string;
@@ -31,11 +30,46 @@ export interface Callback {
   headers: IncomingHttpHeaders;
 }
 
+/** A payment that `begin` opened. */
+export interface OpenedAttempt {
+  attemptId: string;
+  memo?: unknown;
+}
+
+export interface BeginRequest {
+  checkoutId: string;
+  attemptId: string;
+  buyerId: string;
+  amountKrw: number;
+  /** What is being bought, in at most 100 characters. */
+  title: string;
+  /** Where the provider sends the buyer's browser, however the payment ends. */
+  returnUrl: string;
+  /** Some providers have a page for each. */
+  device: 'app' | 'mobile' | 'desktop';
+}
+
+export interface ApprovalRequest extends OpenedAttempt {
+  checkoutId: string;
+  amountKrw: number;
+  /** The query and the form that the browser brought back. Anyone may have written them. */
+  params: Record<string, string>;
+}
+
+/** What a callback is about: a checkout, or one of its attempts. */
+export interface CallbackSubject extends Partial<PaymentNotice> {
+  attemptId?: string;
+}
+
 export interface PaymentProvider {
+  /** Opens a payment, and gives the page to send the buyer to. */
+  begin?(request: BeginRequest): Promise<{ url: string; memo?: unknown }>;
+  /** Takes the money, or does not. Only `lookUp` says which. */
+  approve?(request: ApprovalRequest): Promise<void>;
   /** Every attempt to pay for the checkout. */
-  lookUp(checkoutId: string): Promise<Payment[]>;
+  lookUp(checkoutId: string, attempts: OpenedAttempt[]): Promise<Payment[]>;
   /** Resolves once the money is given back, and rejects otherwise. */
   refund(request: RefundRequest): Promise<void>;
-  /** What a callback is about, or null if its signature is not the provider's. */
-  readCallback(callback: Callback): Promise<PaymentNotice | null>;
+  /** Null for a callback that is not the provider's. */
+  readCallback(callback: Callback): Promise<CallbackSubject | null>;
 }

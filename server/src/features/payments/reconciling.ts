@@ -11,6 +11,7 @@ import {
   type OrderRecord,
   requireCheckout,
 } from '../orders';
+import { approvalsAmong, lockUnlessApproved } from './attempts';
 import type { PaymentContext } from './context';
 import { oweRefundsFor, oweStrayPayments } from './refunds';
 import { unwind } from './unwinding';
@@ -63,8 +64,8 @@ async function carryOut(
 }
 
 /**
- * Brings a checkout into line with the provider's answer, and gives its orders. The app's
- * confirm, the provider's callback and the expiry all end here, in any order and any number.
+ * Brings a checkout into line with the provider's answer, and gives its orders. A confirm, a
+ * return, a callback, Give up and the expiry all end here, in any order and any number.
  */
 export async function reconcile(
   ctx: PaymentContext,
@@ -73,7 +74,14 @@ export async function reconcile(
 ): Promise<OrderRecord[]> {
   const verdict = judge(checkout, answer);
   if (verdict.move || verdict.payment) {
-    const orders = await ctx.transaction((tx) => carryOut(ctx, tx, checkout, verdict));
+    const orders = await ctx.transaction(async (tx) => {
+      // "Nothing was taken" no longer holds if an approval has been given since the question.
+      const isStale =
+        ctx.provider.approve &&
+        !verdict.payment &&
+        !(await lockUnlessApproved(ctx, tx, checkout.id, approvalsAmong(answer.attempts)));
+      return isStale ? findOrdersOf(tx, checkout.id) : carryOut(ctx, tx, checkout, verdict);
+    });
     return orders ?? reconcile(ctx, await requireCheckout(ctx.db, checkout.id), answer);
   }
   if (verdict.strays.length > 0) {

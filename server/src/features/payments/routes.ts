@@ -1,19 +1,14 @@
-import { promisify } from 'node:util';
-
-import { api, limits } from '@bogosa/contract';
-import express from 'express';
+import { api } from '@bogosa/contract';
 
 import { route, type Route } from '../../platform/http/route';
 import { refuseIfForwarded } from '../../platform/plugins';
 import { LOCAL } from '../../platform/settings';
 import { asOperator } from '../operators';
-import { confirmPayment, receiveCallback } from './confirming';
+import { confirmPayment } from './confirming';
 import type { PaymentContext } from './context';
 import { payLocally } from './local-provider';
 import { listStuckRefunds, retryRefund } from './refunds';
 import { testPaymentsOff } from './refusals';
-
-const readRawBody = promisify(express.raw({ type: () => true, limit: limits.request.bodyBytes }));
 
 export function paymentRoutes(ctx: PaymentContext): Route[] {
   const { settings } = ctx;
@@ -26,11 +21,6 @@ export function paymentRoutes(ctx: PaymentContext): Route[] {
     route(api.confirmPayment, async ({ memberId, params, body }) => ({
       orders: await confirmPayment(ctx, memberId, { ...body, checkoutId: params.id }),
     })),
-    route(api.receivePaymentCallback, async ({ request, response }) => {
-      await readRawBody(request, response);
-      const body = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
-      await receiveCallback(ctx, { body, headers: request.headers });
-    }),
 
     route(api.listStuckRefunds, async ({ query }) => {
       const page = await listStuckRefunds(ctx.db, query.cursor);

@@ -43,6 +43,35 @@ export const refunds = pgTable(
   ],
 );
 
+/** A payment that was opened at the provider. A checkout gets one each time that its page is opened. */
+export const paymentAttempts = pgTable(
+  'payment_attempts',
+  {
+    id: uuid().primaryKey(),
+    checkoutId: checkout(),
+    /** Random, and in the return address alone. */
+    returnKey: uuid().notNull().unique(),
+    /** Where the browser goes on to from there. */
+    resultUrl: text().notNull(),
+    /** The module's own JSON. As text, so that it gets back exactly what it gave. */
+    memo: text(),
+    /** How many times the provider has been asked to take the money. */
+    approvals: integer().notNull().default(0),
+    /** Set while it is being asked. */
+    approvingSince: moment(),
+    /** Until then the last approval may still take the money. */
+    inDoubtUntil: moment(),
+    /** While an approval has no outcome: when to look it up. */
+    dueAt: moment(),
+  },
+  (table) => [
+    index().on(table.checkoutId),
+    index()
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
+  ],
+);
+
 /** The local provider's own books. Its key lets it take money once for a checkout. */
 export const localPayments = pgTable(
   'local_payments',
