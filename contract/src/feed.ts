@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 
+import { userSummarySchema } from './accounts';
 import { endpoint, page } from './endpoint';
 import { choice, decimal, flag, id, list, shown, text } from './fields';
 import { limits } from './limits';
@@ -61,7 +62,7 @@ export const feedCalls = {
     summary: 'Read a page of your feed. 409 `cursor_expired` after an hour',
     method: 'get',
     path: '/feed',
-    access: 'member',
+    access: 'visitor',
     query: yup.object({ tab: choice(FEED_TABS), cursor: text(100) }),
     response: page(videoSchema),
   }),
@@ -82,6 +83,20 @@ export const feedCalls = {
     body: yup.object({
       events: list(yup.mixed<VideoEvent>().defined().nullable(), limits.events.batch).required(),
     }),
+  }),
+  sendVisitorViews: endpoint({
+    summary: "Count a visitor's views, which the studio shows apart and the ranking ignores",
+    method: 'post',
+    path: '/visitor-views',
+    access: 'visitor',
+    body: yup.object({ videoIds: list(id().required(), limits.request.pageSize).required() }),
+  }),
+  getVideoCreator: endpoint({
+    summary: 'Read who made a public or followers-only video',
+    method: 'get',
+    path: '/videos/:id/creator',
+    access: 'visitor',
+    response: userSummarySchema,
   }),
   unlikeVideo: endpoint({
     summary: 'Take back your like',

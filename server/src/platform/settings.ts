@@ -37,6 +37,9 @@ export interface Settings {
   smtp: { url: string; from: string } | undefined;
   /** `local`, or the path of a module. */
   paymentProvider: string | undefined;
+  /** The owner's own builds of the app, which may open this server's links. */
+  iosAppId: string | undefined;
+  androidApp: { packageName: string; fingerprints: string[] } | undefined;
   ffmpegPath: string;
   ffprobePath: string;
   /** How many videos this process renders at once. */
@@ -92,6 +95,16 @@ const environment = yup.object({
     .string()
     .when('SMTP_URL', ([url], from) => (url ? from.required('is needed with SMTP_URL') : from)),
   PAYMENT_PROVIDER: yup.string(),
+  IOS_APP_ID: yup
+    .string()
+    .matches(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle id'),
+  ANDROID_PACKAGE: yup.string().matches(/^\w+(\.\w+)+$/, 'must be a package name'),
+  ANDROID_CERT_SHA256: yup
+    .string()
+    .matches(/^(\w\w(:\w\w){31}(, *|$))+$/, 'must be SHA-256 fingerprints, with commas between')
+    .when('ANDROID_PACKAGE', ([name], field) =>
+      name ? field.required('is needed with ANDROID_PACKAGE') : field,
+    ),
   FFMPEG_PATH: yup.string().default(defaultProgram('ffmpeg')),
   FFPROBE_PATH: yup.string().default(defaultProgram('ffprobe')),
   RENDER_WORKERS: wholeNumber(0, 256, Math.ceil(availableParallelism() / 4)),
@@ -147,6 +160,14 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
         ? { url: given.SMTP_URL, from: given.MAIL_FROM }
         : undefined,
     paymentProvider: given.PAYMENT_PROVIDER,
+    iosAppId: given.IOS_APP_ID,
+    androidApp:
+      given.ANDROID_PACKAGE && given.ANDROID_CERT_SHA256
+        ? {
+            packageName: given.ANDROID_PACKAGE,
+            fingerprints: given.ANDROID_CERT_SHA256.toUpperCase().split(/, */),
+          }
+        : undefined,
     ffmpegPath: programPath(given.FFMPEG_PATH),
     ffprobePath: programPath(given.FFPROBE_PATH),
     renderWorkers: given.RENDER_WORKERS,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { BOTH, MEMBERS } from '../outcomes';
+import { BOTH, MEMBERS, OK, withVisitors } from '../outcomes';
 import { at, type Rows, withQuery } from './rows';
 
 export const feedRows = {
-  getFeed: [MEMBERS, withQuery({ tab: 'for_you' })],
+  getFeed: [withVisitors(MEMBERS, OK), withQuery({ tab: 'for_you' })],
   explainVideo: [BOTH, (w) => at(w.video())],
   sendEvents: [
     MEMBERS,
@@ -16,6 +16,11 @@ export const feedRows = {
       },
     }),
   ],
+  sendVisitorViews: [
+    withVisitors(MEMBERS, OK),
+    async (w) => ({ body: { videoIds: [(await w.video('public')).id] } }),
+  ],
+  getVideoCreator: [withVisitors(MEMBERS, OK), (w) => at(w.video())],
   shareVideo: [BOTH, (w) => at(w.video())],
   unlikeVideo: [MEMBERS, (w) => at(w.video())],
 } satisfies Rows;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { api } from '@bogosa/contract';
 
-import { BOTH, members, MEMBERS, OK, OPERATORS, OWNER } from '../outcomes';
+import { BOTH, members, MEMBERS, OK, OPERATORS, OWNER, withVisitors } from '../outcomes';
 import { at, type Rows } from './rows';
 
 export const videoRows = {
@@ -27,15 +27,15 @@ export const videoRows = {
       return { query: { key } };
     },
   ],
-  getVideo: [BOTH, (w) => at(w.video())],
+  getVideo: [withVisitors(BOTH, 404), (w) => at(w.video())],
   updateVideo: [
     OWNER,
     async (w) => at(w.video(), { body: { caption: 'New', productIds: [(await w.wares()).id] } }),
   ],
   removeVideo: [OWNER, (w) => at(w.video())],
   retryVideo: [OWNER, (w) => at(w.failedVideo(), { body: {} })],
-  listMemberVideos: [MEMBERS, (w) => at(w.owner)],
-  listProductVideos: [MEMBERS, (w) => at(w.product())],
+  listMemberVideos: [withVisitors(MEMBERS, OK), (w) => at(w.owner)],
+  listProductVideos: [withVisitors(MEMBERS, OK), (w) => at(w.product())],
   listPresets: [MEMBERS],
   listRecipes: [MEMBERS],
   // The owner gets as far as the transcriber, which has no Korean model.

@@ -31,6 +31,14 @@ export async function tryRate({ limit, windowMs, status }, send) {
   expect(await tally(1, send)).toEqual({ [status]: 1 });
 }
 
+/** Pipelined, and to a path that needs no database, so that a slow machine too gets past the limit. */
+async function firstRefused(perSecond, headers = '') {
+  const request = `GET /products/1 HTTP/1.1\r\nHost: shop\r\n${headers}`;
+  const connection = connect(Number(new URL(server.url).port), '127.0.0.1');
+  connection.write(`${request}\r\n`.repeat(2 * perSecond) + `${request}Connection: close\r\n\r\n`);
+  return (await readText(connection)).match(/(?<=HTTP\/1\.1 )\d+/g).indexOf('429');
+}
+
 export const RATE_TRIALS = {
   async 'JSON body'(kib) {
     const member = await newMember();
@@ -46,14 +54,9 @@ export const RATE_TRIALS = {
 
   async "A member's requests, and their socket events"(perSecond) {
     const [flooder, other] = [await newMember(), await newMember()];
-    // Pipelined, and to a path that needs no database, so that a slow machine too gets past the limit.
-    const request = `GET /products/1 HTTP/1.1\r\nHost: shop\r\nAuthorization: Bearer ${flooder.token()}\r\n`;
-    const connection = connect(Number(new URL(server.url).port), '127.0.0.1');
-    connection.write(
-      `${request}\r\n`.repeat(2 * perSecond) + `${request}Connection: close\r\n\r\n`,
+    expect(await firstRefused(perSecond, `Authorization: Bearer ${flooder.token()}\r\n`)).toBe(
+      perSecond,
     );
-    const statuses = (await readText(connection)).match(/(?<=HTTP\/1\.1 )\d+/g);
-    expect(statuses.indexOf('429')).toBe(perSecond);
     expect((await other.call(api.getMe)).id).toBe(other.id);
 
     const socket = await flooder.connect();
@@ -61,6 +64,12 @@ export const RATE_TRIALS = {
     const receipts = await Promise.all(times(3 * perSecond, leave));
     expect(receipts.findIndex(({ ok }) => !ok)).toBeGreaterThanOrEqual(perSecond);
     expect(socket.received('error:rate')).not.toEqual([]);
+  },
+
+  async "Visitors' requests from one network address"(perSecond) {
+    const member = await newMember();
+    expect(await firstRefused(perSecond)).toBe(perSecond);
+    expect((await member.send(api.getFeed)).status).toBe(200);
   },
 
   async 'A socket packet'(kib) {

@@ -1,7 +1,8 @@
 import { type SQL, sql } from 'drizzle-orm';
 
 import { type Db, onlyRow, preparedSql } from '../../platform/db';
-import { EVERYONE, FOLLOWERS, type IndexRow, NOBODY } from './video-index';
+import { audience } from '../videos';
+import type { IndexRow } from './video-index';
 
 /** What the database looked like at one moment. */
 export interface Bookmark {
@@ -43,11 +44,7 @@ export async function readChanges(db: Db, since: Bookmark | undefined): Promise<
 export const readIndexRows = preparedSql<{ slots: number[] }, IndexRow>(
   ({ slots }) => sql`
     select slot, videos.id, creator_id as "creatorId", views, reactions,
-      case
-        when status <> 'published' or visibility = 'draft' then ${NOBODY}::int
-        when visibility = 'followers' then ${FOLLOWERS}::int
-        else ${EVERYONE}::int
-      end as audience,
+      ${audience} as audience,
       (extract(epoch from coalesce(published_at, videos.created_at)) * 1000)::bigint as "publishedAtMs",
       (
         select coalesce(bit_or(1::bigint << (item_id - 1)), 0)

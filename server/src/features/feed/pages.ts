@@ -1,7 +1,18 @@
-import { type FeedTab, limits, type Page, type Video } from '@bogosa/contract';
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  type FeedTab,
+  limits,
+  MINUTE_MS,
+  type Page,
+  SECOND_MS,
+  type Video,
+} from '@bogosa/contract';
+import { LRUCache } from 'lru-cache';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { VISITOR } from '../../platform/gate';
 import { newId } from '../../platform/ids';
 import { loadVideos } from '../videos';
 import { readSlots } from './index-rows';
@@ -22,6 +33,19 @@ const { frozenIds, cursorMs } = limits.feed;
 const { pageSize } = limits.request;
 
 export class FeedPages {
+  /** Visitors all rank alike, so they share a walk, which is stored again only when it changes. */
+  private readonly visitorsWalk = new LRUCache<FeedTab, Walk>({
+    max: 1,
+    ttl: SECOND_MS,
+    fetchMethod: async (tab, last) => {
+      const walk = await this.startWalk(VISITOR, tab);
+      const isRecent = last && later(last.expiresAt, MINUTE_MS) > walk.expiresAt;
+      if (isRecent && isDeepStrictEqual(last.videoIds, walk.videoIds)) return last;
+      await this.keep(walk);
+      return walk;
+    },
+  });
+
   constructor(
     private readonly ctx: Context,
     private readonly liveIndex: LiveIndex,
@@ -29,12 +53,12 @@ export class FeedPages {
 
   /** Ranks anew. */
   async first(userId: string, tab: FeedTab): Promise<Page<Video>> {
-    const expiresAt = later(this.ctx.clock.now(), cursorMs);
-    const walk = { id: newId(), userId, tab, expiresAt, ...(await this.rankNext(userId, tab, [])) };
-    const [page] = await Promise.all([
-      this.pageAt(walk, 0),
-      walk.videoIds.length > pageSize && saveWalk(this.ctx.db, walk),
-    ]);
+    if (userId === VISITOR) {
+      const shared = await this.visitorsWalk.forceFetch(tab);
+      return this.skipIfEmpty(userId, await this.pageAt(shared, 0));
+    }
+    const walk = await this.startWalk(userId, tab);
+    const [page] = await Promise.all([this.pageAt(walk, 0), this.keep(walk)]);
     return this.skipIfEmpty(userId, page);
   }
 
@@ -46,6 +70,16 @@ export class FeedPages {
       walk = await requireWalk(this.ctx, userId, walkId);
     }
     return this.skipIfEmpty(userId, await this.pageAt(walk, position));
+  }
+
+  private async startWalk(userId: string, tab: FeedTab): Promise<Walk> {
+    const expiresAt = later(this.ctx.clock.now(), cursorMs);
+    return { id: newId(), userId, tab, expiresAt, ...(await this.rankNext(userId, tab, [])) };
+  }
+
+  /** A walk of one page gives no cursor. */
+  private async keep(walk: Walk): Promise<void> {
+    if (walk.videoIds.length > pageSize) await saveWalk(this.ctx.db, walk);
   }
 
   private async rankNext(userId: string, tab: FeedTab, servedIds: string[]): Promise<Ranked> {

@@ -1,9 +1,10 @@
 import type { FeedTab } from '@bogosa/contract';
 
+import { EVERYONE, FOLLOWERS } from '../videos';
 import { recencyOf, scoreOf } from './score';
 import { Shortlist } from './shortlist';
 import { MASK_PARTS } from './taste';
-import { EVERYONE, FOLLOWERS, type VideoIndex } from './video-index';
+import type { VideoIndex } from './video-index';
 import type { Viewer } from './viewer';
 
 export interface RankRequest {

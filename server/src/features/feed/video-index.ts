@@ -1,17 +1,13 @@
+import type { Audience } from '../videos';
 import { engagementOf } from './score';
 import { MASK_PARTS, splitMask } from './taste';
-
-/** Who may find a video in a feed. */
-export const NOBODY = 0;
-export const FOLLOWERS = 1;
-export const EVERYONE = 2;
 
 /** All that the ranking needs to know of one video. */
 export interface IndexRow {
   slot: number;
   id: string;
   creatorId: string;
-  audience: typeof NOBODY | typeof FOLLOWERS | typeof EVERYONE;
+  audience: Audience;
   itemMask: number;
   publishedAtMs: number;
   views: number;

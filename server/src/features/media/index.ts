@@ -21,7 +21,7 @@ export { eraseMediaOf, letGoOfPhotos, type Photo, releaseUnusedPhotos } from './
 export { signedQueryFor, signedViewer } from './signatures';
 export { removeStored, storedPath, withScratchFolder } from './store';
 export { sendStored } from './transfer';
-export { addPhoto, type StoredFile } from './uploads';
+export { addPhoto, findUpload, type StoredFile } from './uploads';
 
 export const media: Feature = (ctx) => ({
   routes: mediaRoutes(ctx),

@@ -7,7 +7,7 @@ import { isFollowing, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { renditionsOf, videoUrls } from './files';
 import { likes, productTags, videos, videoStats } from './tables';
-import { listedFor, videoNotFound, visibleTo } from './visibility';
+import { audience, listedFor, videoNotFound, visibleTo } from './visibility';
 
 const taggedProducts = sql<ProductSummaryRow[] | null>`(
   select json_agg(${productSummaryJson} order by ${productTags.position})
@@ -22,6 +22,7 @@ const findCards = prepared((db, { ids, viewerId }: Slots<{ ids: string[]; viewer
       caption: videos.caption,
       visibility: videos.visibility,
       status: videos.status,
+      audience,
       failure: videos.failure,
       presetId: videos.presetId,
       recipeId: videos.recipeId,
@@ -49,7 +50,15 @@ const findCards = prepared((db, { ids, viewerId }: Slots<{ ids: string[]; viewer
 type CardRow = Awaited<ReturnType<typeof findCards>>[number];
 
 function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
-  const { hasSmallRendition, premiereId, premiereEndsAt, createdAt, tagged, ...asStored } = row;
+  const {
+    audience: _audience,
+    hasSmallRendition,
+    premiereId,
+    premiereEndsAt,
+    createdAt,
+    tagged,
+    ...asStored
+  } = row;
   // A withdrawn product has no chip, except for the creator, who may want to replace it.
   const shown = tagged?.filter((product) => product.isOnSale || row.creator.id === viewerId);
   const urls = videoUrls(ctx, viewerId, row);

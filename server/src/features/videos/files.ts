@@ -13,7 +13,15 @@ import {
 } from '../media';
 import { OUTPUT, SMALL } from './render/plan';
 import { videos } from './tables';
-import { isPublic, requireVisibleVideo, videoNotFound, type VideoRow } from './visibility';
+import {
+  type Audience,
+  audience,
+  EVERYONE,
+  NOBODY,
+  requireVisibleVideo,
+  videoNotFound,
+  type VideoRow,
+} from './visibility';
 
 const PARTS = {
   video: { extension: '.mp4', contentType: 'video/mp4' },
@@ -42,10 +50,15 @@ function urlsOf(id: string, query: string): VideoUrls {
 export function videoUrls(
   ctx: Context,
   viewerId: string,
-  video: Pick<VideoRow, 'id' | 'status' | 'visibility'>,
+  video: Pick<VideoRow, 'id' | 'status' | 'visibility'> & { audience?: Audience },
 ): VideoUrls | { url: null; coverUrl: null } {
   if (video.status !== 'published') return { url: null, coverUrl: null };
-  return urlsOf(video.id, isPublic(video) ? '' : signedQueryFor(ctx, video.id, viewerId));
+  return urlsOf(
+    video.id,
+    video.visibility === 'public' && video.audience !== NOBODY
+      ? ''
+      : signedQueryFor(ctx, video.id, viewerId),
+  );
 }
 
 /** The small one's address carries the same signature as the video's own. */
@@ -62,7 +75,7 @@ export function operatorVideoUrls(ctx: Context, videoId: string): VideoUrls {
 
 const findState = prepared((db, { id }: Slots<{ id: string }>) =>
   db
-    .select({ status: videos.status, visibility: videos.visibility, mediaId: videos.mediaId })
+    .select({ status: videos.status, audience, mediaId: videos.mediaId })
     .from(videos)
     .where(eq(videos.id, id)),
 );
@@ -76,7 +89,7 @@ export async function findVideoPart(
 ): Promise<StoredFile> {
   const [video] = await findState(ctx.db, { id });
   if (video?.status !== 'published' || !video.mediaId) throw videoNotFound();
-  if (!isPublic(video)) {
+  if (video.audience !== EVERYONE) {
     const viewerId = signedViewer(ctx, id, signature);
     if (!viewerId) throw videoNotFound();
     if (viewerId !== OPERATOR) await requireVisibleVideo(ctx.db, viewerId, id);

@@ -8,7 +8,7 @@ import { openTranscriber } from './transcribers/drafting';
 
 export { listVideos, loadVideos } from './cards';
 export { addLikes, changeCounts, removeLikes } from './counts';
-export { operatorVideoUrls, videoUrls } from './files';
+export { findVideoPart, operatorVideoUrls, videoUrls } from './files';
 export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
 export { addRenderedVideo } from './publishing';
 export { encodeSmall, encodeVideo, THRIFTY, type Tuning } from './render/encode';
@@ -23,8 +23,14 @@ export {
   saveRecipe,
 } from './templates';
 export {
+  type Audience,
+  audience,
+  EVERYONE,
+  FOLLOWERS,
   listedFor,
   lockOwnVideo,
+  NOBODY,
+  readCreatorOf,
   requireVisibleVideo,
   videoNotFound,
   type VideoRow,

@@ -1,29 +1,56 @@
-import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { UserSummary } from '@bogosa/contract';
+import { and, eq, gt, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { type Db, prepared, type Slots, type Tx } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
-import { isFollowing, isHiddenFrom } from '../accounts';
+import { isFollowing, isHiddenFrom, isSuspended, users, userSummaryColumns } from '../accounts';
 import { videos } from './tables';
 
 export type VideoRow = typeof videos.$inferSelect;
 
-/** The one visibility rule, as a condition on `videos`. */
+/** How far a video reaches, besides its creator. */
+export const NOBODY = 0;
+export const FOLLOWERS = 1;
+export const EVERYONE = 2;
+export type Audience = typeof NOBODY | typeof FOLLOWERS | typeof EVERYONE;
+
+const level = (audience: Audience): SQL => sql.raw(String(audience));
+
+/** The half of the visibility rule that is the same for all viewers. The feed's index holds it. */
+export const audience: SQL<Audience> = sql`(case
+  when ${videos.status} <> 'published' or ${videos.visibility} = 'draft'
+    or ${isSuspended(videos.creatorId)} then ${level(NOBODY)}
+  when ${videos.visibility} = 'followers' then ${level(FOLLOWERS)}
+  else ${level(EVERYONE)} end)`;
+
+function isReportedBy(viewerId: string | SQLWrapper): SQL {
+  return sql`(${isHiddenFrom(viewerId, videos.id)} or ${isHiddenFrom(viewerId, videos.creatorId)})`;
+}
+
+/** The one visibility rule, as a condition on `videos`. A visitor has made and follows nothing. */
 export function visibleTo(viewerId: string | SQLWrapper): SQL {
   return sql`(case when ${videos.creatorId} = ${viewerId} then ${videos.status} <> 'removed' else
-    ${videos.status} = 'published'
-    and (${videos.visibility} = 'public'
-      or (${videos.visibility} = 'followers' and ${isFollowing(viewerId, videos.creatorId)}))
-    and not ${isHiddenFrom(viewerId, videos.id)}
-    and not ${isHiddenFrom(viewerId, videos.creatorId)} end)`;
+    case ${audience}
+      when ${level(EVERYONE)} then true
+      when ${level(FOLLOWERS)} then ${isFollowing(viewerId, videos.creatorId)}
+      else false end
+    and not ${isReportedBy(viewerId)} end)`;
 }
 
 /** For lists of everyone's videos, where the viewer's own drafts and renders have no place. */
 export function listedFor(viewerId: string | SQLWrapper): SQL {
-  return sql`(${videos.status} = 'published' and ${videos.visibility} <> 'draft' and ${visibleTo(viewerId)})`;
+  return sql`(${audience} > ${level(NOBODY)} and ${visibleTo(viewerId)})`;
 }
 
-export function isPublic({ status, visibility }: Pick<VideoRow, 'status' | 'visibility'>): boolean {
-  return status === 'published' && visibility === 'public';
+/** Whom to follow in order to see a video, which is all that its link tells anyone else. */
+export async function readCreatorOf(db: Db, viewerId: string, id: string): Promise<UserSummary> {
+  const [creator] = await db
+    .select(userSummaryColumns)
+    .from(videos)
+    .innerJoin(users, eq(users.id, videos.creatorId))
+    .where(and(eq(videos.id, id), gt(audience, NOBODY), not(isReportedBy(viewerId))));
+  if (!creator) throw videoNotFound();
+  return creator;
 }
 
 export function videoNotFound(): Refusal {

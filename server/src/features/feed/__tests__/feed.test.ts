@@ -86,9 +86,9 @@ describe('ranking', () => {
       body: { preferenceItemIds: [2] },
     });
     expect(await feed()).toEqual([tagged, plain]);
-    await updatePreferenceItem(shop.context.db, 2, { active: false });
+    await shop.context.transaction((tx) => updatePreferenceItem(tx, { id: 2, active: false }));
     expect(await feed()).toEqual([plain, tagged]);
-    await updatePreferenceItem(shop.context.db, 2, { active: true });
+    await shop.context.transaction((tx) => updatePreferenceItem(tx, { id: 2, active: true }));
     await creator.call(api.updateVideo, { params: { id: tagged }, body: { productIds: [] } });
     expect(await feed()).toEqual([plain, tagged]);
   });

@@ -2,9 +2,10 @@ import { HOUR_MS } from '@bogosa/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { EVERYONE, FOLLOWERS, NOBODY } from '../../videos';
 import { rank } from '../rank';
 import { Taste } from '../taste';
-import { EVERYONE, FOLLOWERS, NOBODY, VideoIndex } from '../video-index';
+import { VideoIndex } from '../video-index';
 
 const NOW_MS = Date.UTC(2027, 0, 1);
 const CREATORS = ['me', 'a', 'b', 'c', 'd'];
