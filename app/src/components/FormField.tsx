@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { useLocalize } from '@/context';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -15,13 +21,18 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
+  defaultValue,
   ...rest
 }: FormFieldProps<Values, Output>): ReactElement {
   const localize = useLocalize();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({
+    control,
+    name,
+    defaultValue: defaultValue as FieldPathValue<Values, typeof name>,
+  });
   return (
     <TextField
       ref={ref}

@@ -1,14 +1,15 @@
 import {
+  limits,
   newProductSchema,
   optionField,
   parseWon,
+  plainText,
   priceField,
   stockField,
-  type NewProduct,
   type Product,
-  type ProductEdit,
 } from '@bogosa/contract';
 import * as yup from 'yup';
+import { gridOf, listsOf, type OptionLists } from './optionGrid';
 
 const UNREADABLE_PRICE = {
   en: 'Enter whole won, such as 12,900',
@@ -22,7 +23,7 @@ const UNREADABLE_STOCK = {
 const TYPED_UNITS = /^(\d+|\d{1,3}(?:,\d{3})+)\s*개?$/;
 
 function parseUnits(typed: string): number | null {
-  const digits = TYPED_UNITS.exec(typed.normalize('NFKC').trim())?.[1];
+  const digits = TYPED_UNITS.exec(plainText(typed).trim())?.[1];
   return digits === undefined ? null : Number(digits.replaceAll(',', ''));
 }
 
@@ -34,33 +35,91 @@ const readWith =
     return typed.trim() === '' ? undefined : (parse(typed) ?? NaN);
   };
 
-/** The contract's rules, over figures as they are typed. Photos are kept beside the form. */
-export const productFormSchema = newProductSchema.omit(['imageIds', 'variants']).shape({
+const figuresSchema = yup.object({
   priceKrw: priceField.transform(readWith(parseWon)).typeError(UNREADABLE_PRICE).required(),
   stock: stockField.transform(readWith(parseUnits)).typeError(UNREADABLE_STOCK).required(),
-  options: yup.array(yup.object({ name: optionField.defined() })).required(),
+  /** Sends a stock of 0 even if it was 0 already, which keeps held units off sale. */
+  isMarkedSoldOut: yup.boolean(),
 });
+export type Figures = yup.InferType<typeof figuresSchema>;
+export type Figure = 'priceKrw' | 'stock';
 
-export type CheckedProduct = yup.InferType<typeof productFormSchema>;
-export type TypedProduct = Omit<CheckedProduct, 'priceKrw' | 'stock'> &
-  Record<'priceKrw' | 'stock', string | number>;
+const detailsSchema = newProductSchema.pick(['title', 'description', 'preferenceItemIds']);
+
+/** The key of the figures of a product whose options share them, or that has no options. */
+export const SHARED = 'shared';
+
+interface ProductValues<Row> extends yup.InferType<typeof detailsSchema> {
+  lists: OptionLists;
+  isShared: boolean;
+  /** By the key of a grid row. */
+  figures: Record<string, Row>;
+}
+export type CheckedProduct = ProductValues<Figures>;
+export type TypedProduct = ProductValues<Record<Figure, string> & { isMarkedSoldOut?: boolean }>;
+
+/** A row of price and stock. Its option is null where there is only the one. */
+export interface FiguresRow {
+  key: string;
+  option: string | null;
+}
+
+export function rowsOf({
+  lists,
+  isShared,
+}: Pick<TypedProduct, 'lists' | 'isShared'>): FiguresRow[] {
+  const grid = isShared ? [] : gridOf(lists);
+  return grid.length > 0 ? grid : [{ key: SHARED, option: null }];
+}
+
+function checkGrid(
+  lists: OptionLists,
+  { createError }: yup.TestContext,
+): true | yup.ValidationError {
+  const options = gridOf(lists).map(({ option }) => option);
+  const { options: most, option: longest } = limits.product;
+  const refuse = (en: string, ko: string): yup.ValidationError =>
+    createError({ message: { en, ko } });
+  const repeated = options.find((option, place) => options.indexOf(option) < place);
+  const unfit = options.find((option) => !optionField.isValidSync(option));
+  if (options.length > most) {
+    return refuse(
+      `That makes ${options.length} options. A product can have ${most}`,
+      `옵션이 ${options.length}개가 돼요. ${most}개까지 만들 수 있어요`,
+    );
+  }
+  if (repeated) return refuse(`"${repeated}" is there twice`, `"${repeated}" 옵션이 두 번 있어요`);
+  if (!unfit) return true;
+  return refuse(
+    `Shorten "${unfit}" to ${longest} characters`,
+    `"${unfit}" 옵션을 ${longest}자 이내로 줄여 주세요`,
+  );
+}
+
+/** The contract's rules, over the rows that the form shows. Photos are kept beside the form. */
+export function productFormSchema(typed: TypedProduct): yup.ObjectSchema<CheckedProduct> {
+  return detailsSchema.shape({
+    lists: yup.mixed<OptionLists>().required().test(checkGrid),
+    isShared: yup.boolean().required(),
+    figures: yup.object(Object.fromEntries(rowsOf(typed).map(({ key }) => [key, figuresSchema]))),
+  });
+}
+
+/** A product's own figures for `null`, and a variant's for its option. */
+export function figuresOf(product: Product, option: string | null): Figures | undefined {
+  if (option === null) return product;
+  return product.variants.find((variant) => variant.option === option);
+}
 
 export function toTyped(product?: Product): TypedProduct {
-  return {
-    title: product?.title ?? '',
-    description: product?.description ?? '',
-    priceKrw: product?.priceKrw.toLocaleString('en-US') ?? '',
-    stock: String(product?.stock ?? ''),
-    options: product?.options.map((name) => ({ name })) ?? [],
-    preferenceItemIds: product?.preferenceItemIds ?? [],
+  const { title = '', description = '', preferenceItemIds = [], options = [] } = product ?? {};
+  const layout = {
+    lists: listsOf(options),
+    isShared: options.length > 0 && product?.variants.length === 0,
   };
-}
-
-export function toNewProduct(checked: CheckedProduct, imageIds: string[]): NewProduct {
-  return { ...checked, imageIds, options: checked.options.map(({ name }) => name).filter(Boolean) };
-}
-
-/** Untouched stock is left out, so that a sale made meanwhile neither fails the edit nor is undone. */
-export function toEdit({ stock, ...rest }: NewProduct, stockSeen: number): ProductEdit {
-  return stock === stockSeen ? rest : { ...rest, stock, stockSeen };
+  const figures = rowsOf(layout).map(({ key, option }) => {
+    const { priceKrw, stock } = (product && figuresOf(product, option)) ?? {};
+    return [key, { priceKrw: priceKrw?.toLocaleString('en-US') ?? '', stock: String(stock ?? '') }];
+  });
+  return { title, description, preferenceItemIds, ...layout, figures: Object.fromEntries(figures) };
 }

@@ -44,6 +44,25 @@ test('an option is asked for, and adding counts what the cart already has', asyn
   expect(fakeServer.calls(api.putCartItem)).toMatchObject([{ body: { option: '100ml', qty: 3 } }]);
 });
 
+test.each([
+  [1, 'Added 2 of 3, the most you can buy', [{ option: 'M', qty: 2 }]],
+  [3, 'Your cart already has the most you can buy', []],
+])(
+  'with %i of a shared stock of 3 in the cart, adding 3 more says "%s"',
+  async (qty, said, sent) => {
+    product = { ...product, options: ['S', 'M'] };
+    cart = [aCartItem(product, { option: 'S', qty })];
+    fakeServer.on(api.putCartItem, ({ body }) => ({ items: [...cart, aCartItem(product, body)] }));
+    await act(async () => navigationRef.navigate('Product', { id: product.id }));
+    await press('M', 'radio');
+    await press('Increase quantity');
+    await press('Increase quantity');
+    await press('Add to cart');
+    await screen.findByText(said);
+    expect(fakeServer.calls(api.putCartItem).map(({ body }) => body)).toMatchObject(sent);
+  },
+);
+
 test("options share their product's stock, and a line that is gone blocks checkout until removed", async () => {
   product = { ...product, options: ['S', 'M'] };
   cart = ['S', 'M', 'XL'].map((option) => aCartItem(product, { option, qty: 2 }));

@@ -1,5 +1,5 @@
 import { api, type Product } from '@bogosa/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, QueryPlaceholder, Screen } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
@@ -8,8 +8,10 @@ import { useOnline } from '@/services/online';
 import { useMe } from '@/services/session';
 import { useProductForm } from '../hooks/useProductForm';
 import { messages } from '../messages';
+import { FigureFields } from '../parts/FigureFields';
+import { OptionFields } from '../parts/OptionFields';
 import { PhotoRail } from '../parts/PhotoRail';
-import { AudienceFields, DetailFields, OptionFields } from '../parts/ProductFields';
+import { AudienceFields, DetailFields } from '../parts/ProductFields';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactElement {
   const id = route.params?.id;
@@ -38,7 +40,8 @@ function ProductEditor({ product }: { product?: Product }): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const isOnline = useOnline();
-  const { control, photos, submit, isSaving } = useProductForm(product);
+  const [opened] = useState(product);
+  const { form, photos, submit, isSaving } = useProductForm(opened);
   return (
     <Screen
       title={product ? text.editProduct : text.addProduct}
@@ -52,9 +55,10 @@ function ProductEditor({ product }: { product?: Product }): ReactElement {
       }
     >
       <PhotoRail photos={photos} />
-      <DetailFields control={control} />
-      <OptionFields control={control} />
-      <AudienceFields control={control} />
+      <DetailFields form={form} />
+      <OptionFields form={form} />
+      <FigureFields form={form} held={product?.held} />
+      <AudienceFields form={form} />
     </Screen>
   );
 }
