@@ -1,13 +1,9 @@
-export interface DemoProduct {
+import type { NewProduct } from '@bogosa/contract';
+
+export interface DemoProduct extends Omit<NewProduct, 'imageIds'> {
   slug: string;
   /** A seller's handle. */
   seller: string;
-  title: string;
-  description: string;
-  priceKrw: number;
-  stock: number;
-  options: string[];
-  preferenceItemIds: number[];
 }
 
 export const products: DemoProduct[] = [
@@ -192,9 +188,16 @@ export const products: DemoProduct[] = [
     title: '오버핏 후드티 Oversized Hoodie',
     description:
       '도톰한 면 100% 원단의 남녀 공용 후드티예요.\nA relaxed unisex fit in heavy pure cotton.',
-    priceKrw: 45000,
-    stock: 160,
-    options: ['S', 'M', 'L', 'XL'],
+    variants: [
+      { option: '레귤러 / S', priceKrw: 45000, stock: 30 },
+      { option: '레귤러 / M', priceKrw: 45000, stock: 0 },
+      { option: '레귤러 / L', priceKrw: 45000, stock: 4 },
+      { option: '레귤러 / XL', priceKrw: 47000, stock: 25 },
+      { option: '기모 / S', priceKrw: 49000, stock: 20 },
+      { option: '기모 / M', priceKrw: 49000, stock: 30 },
+      { option: '기모 / L', priceKrw: 49000, stock: 30 },
+      { option: '기모 / XL', priceKrw: 51000, stock: 15 },
+    ],
     preferenceItemIds: [6, 7],
   },
   {

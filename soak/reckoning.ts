@@ -88,11 +88,22 @@ export async function findProblems(world: World, { orders }: Ending): Promise<st
       .flatMap(({ items }) => items.filter((line) => line.productId === productId));
 
   for (const { product } of town.stalls) {
-    const { stock } = await world.as(product.sellerId)(api.getProduct, {
-      params: { id: product.id },
-    });
-    const sold = sum(linesOf(product.id, LIVE).map((line) => line.qty));
-    problems.push(...differences(`Stock of ${product.id}`, stock, product.stock - sold));
+    const now = await world.as(product.sellerId)(api.getProduct, { params: { id: product.id } });
+    const sold = (option?: string): number =>
+      sum(
+        linesOf(product.id, LIVE).map((line) => (!option || line.option === option ? line.qty : 0)),
+      );
+    problems.push(
+      ...differences(`Stock of ${product.id}`, now.stock, product.stock - sold()),
+      ...differences(`Units sold of ${product.id}`, now.soldCount, sold()),
+      ...product.variants.flatMap(({ option, stock }, place) => [
+        ...differences(
+          `Stock of ${product.id} ${option}`,
+          now.variants[place]?.stock,
+          stock - sold(option),
+        ),
+      ]),
+    );
   }
 
   let taps = 0;

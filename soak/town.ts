@@ -2,7 +2,7 @@ import { api, DAY_MS, type Product } from '@bogosa/contract';
 
 import { readSettings } from '../server/src/platform/settings';
 import { startServer } from '../server/src/server';
-import { listProduct, publishVideo, type TestMember } from '../server/testing';
+import { listProduct, listSizes, publishVideo, type TestMember } from '../server/testing';
 import { createMember } from '../server/testing/members';
 import type { Storage } from '../server/testing/storage';
 
@@ -51,7 +51,10 @@ export async function foundTown(storage: Storage, buyerCount: number): Promise<T
   for (const [place, stock] of STOCKS.entries()) {
     const [seller, creator] = [0, 1].map((shift) => traders[(place + shift) % traders.length]);
     if (!seller || !creator) throw new Error('The town has no traders.');
-    const product = await listProduct(seller, { stock, priceKrw: 9_990 + 1_013 * place });
+    const priceKrw = 9_990 + 1_013 * place;
+    const product = await (place % 3 === 1
+      ? listSizes(seller, { S: [priceKrw, 5], L: [priceKrw + 500, stock] })
+      : listProduct(seller, { stock, priceKrw, options: place % 3 ? ['Whole', 'Ground'] : [] }));
     const video = await publishVideo(server, creator, { productIds: [product.id] });
     stalls.push({ product, videoId: video.id, creatorId: creator.id });
   }

@@ -33,7 +33,9 @@ async function tapAndOrder(
   await call(api.sendEvents, { body: { events } });
   world.acknowledged.taps += events.length;
 
-  const lines = stalls.map(({ product }) => lineOf(product, { qty: 1 + dice.below(3) }));
+  const lines = stalls.map(({ product }) =>
+    lineOf(product, { qty: 1 + dice.below(3), option: product.options[dice.below(2)] }),
+  );
   try {
     const checkout = await call(api.placeOrder, orderInput(lines));
     world.acknowledged.checkouts.push(checkout);

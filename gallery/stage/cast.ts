@@ -22,6 +22,7 @@ export async function meetCast(shop: Shop) {
     shopper,
     creator,
     seller: await shop.member(contactOf('dewy_lab')),
+    outfitter: await shop.member(contactOf('daily_gear')),
     newcomer: await shop.member(),
     newShopper: await shop.shopper(),
     newCreator: await shop.creator('first_day'),
@@ -33,6 +34,7 @@ export async function meetCast(shop: Shop) {
       lipstick: await find('Lipstick'),
       perfume: await find('향수'),
       shampoo: await find('Shampoo'),
+      hoodie: await find('후드티'),
       mug: await find('Mug'),
     },
   };

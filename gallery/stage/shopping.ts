@@ -41,6 +41,8 @@ export async function stageShopping(shop: Shop, { shopper, seller, video, produc
   await change(shampoo, { stock: 0, stockSeen: shampoo.stock });
   const unpaid = await placeOrder(dawdler, [lineOf(cream), lineOf(mug)]);
 
+  await placeOrder(await shop.shopper(), products.hoodie, { option: products.hoodie.options[0] });
+
   for (const text of ['크림', 'camping lantern'])
     await shopper.call(api.saveSearch, { body: { text } });
   return { orders, fromClosedShop, dawdler, unpaid };

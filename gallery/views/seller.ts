@@ -14,6 +14,15 @@ export function sellerViews(stage: Stage): View[] {
     view('seller-products-longest', extremes.member, 'seller', toProducts),
     ...bothEnds(view('seller-order', seller, `orders/${orders.paid.id}`)),
     ...bothEnds(view('seller-form', seller, `seller/product/${products.lipstick.id}`)),
+    ...[/^(Options \(|옵션 \()/, /^(Price and stock|가격과 재고)$/].map((name, place): View => ({
+      ...view(
+        `seller-form-sizes-${place + 1}`,
+        stage.outfitter,
+        `seller/product/${products.hoodie.id}`,
+      ),
+      scroll: (page) =>
+        page.getByRole('heading', { name }).evaluate((title) => title.scrollIntoView()),
+    })),
     view('seller-form-refused', newSeller, 'seller/product', press(/^(Save|저장)$/)),
   ];
 }

@@ -10,6 +10,7 @@ export function shopperViews(stage: Stage): View[] {
   const video = `videos/${stage.video.id}`;
   const longVideo = `videos/${extremes.video.id}`;
   const lipstick = `products/${products.lipstick.id}`;
+  const hoodie = `products/${products.hoodie.id}`;
   const buyCream = `checkout?productId=${products.cream.id}`;
 
   return [
@@ -34,6 +35,14 @@ export function shopperViews(stage: Stage): View[] {
 
     ...bothEnds(view('product', shopper, lipstick)),
     view('product-choice', shopper, lipstick, press(/^(Buy now|바로 구매)/)),
+    view('product-sizes', shopper, hoodie),
+    view(
+      'product-sizes-chosen',
+      shopper,
+      hoodie,
+      press(/^레귤러/, 'radio'),
+      press(/^(Buy now|바로 구매)/),
+    ),
     view('product-photo', shopper, lipstick, press(/^(Enlarge photo 1|1번째 사진 크게)/)),
     view('product-sold-out', shopper, `products/${products.shampoo.id}`),
     ...bothEnds(view('product-longest', shopper, `products/${extremes.product.id}`)),

@@ -17,6 +17,19 @@ export function listProduct(seller: Client, details: Partial<NewProduct> = {}): 
   });
 }
 
+/** A product whose options each have their own price and stock. */
+export function listSizes(
+  seller: Client,
+  sizes: Record<string, [priceKrw: number, stock: number]>,
+): Promise<Product> {
+  const variants = Object.entries(sizes).map(([option, [priceKrw, stock]]) => ({
+    option,
+    priceKrw,
+    stock,
+  }));
+  return listProduct(seller, { title: '라운드 니트', variants });
+}
+
 export async function stockOf(member: Client, { id }: { id: string }): Promise<number> {
   return (await member.call(api.getProduct, { params: { id } })).stock;
 }

@@ -6,6 +6,7 @@ import {
   type Checkout,
   type Order,
   type PaymentOutcome,
+  type Variant,
   type WantedLine,
 } from '@bogosa/contract';
 
@@ -22,6 +23,7 @@ export const SHIPMENT = { carrier: 'CJ대한통운', trackingNo: '6541-2345-6789
 interface Priced {
   id: string;
   priceKrw: number;
+  variants?: Variant[];
 }
 
 interface Choices {
@@ -30,7 +32,8 @@ interface Choices {
 }
 
 export function lineOf(product: Priced, { qty = 1, option }: Choices = {}): WantedLine {
-  return { productId: product.id, unitPriceKrw: product.priceKrw, qty, option };
+  const { priceKrw } = product.variants?.find((variant) => variant.option === option) ?? product;
+  return { productId: product.id, unitPriceKrw: priceKrw, qty, option };
 }
 
 /** The input of `api.placeOrder`, with a fresh idempotency key. */

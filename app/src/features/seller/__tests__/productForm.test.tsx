@@ -147,7 +147,7 @@ test('colours and sizes make a grid, which is sent under one key, and once for a
   await arriveAt('Tabs');
   const [first, second, ...others] = fakeServer.calls(api.createProduct);
   expect(others).toEqual([]);
-  expect(second?.idempotencyKey).toBe(first?.idempotencyKey ?? 'a key');
+  expect(second?.headers['Idempotency-Key']).toBe(first?.headers['Idempotency-Key'] ?? 'a key');
   expect(second?.body.variants).toEqual([
     { option: '블랙 / M', priceKrw: 39_000, stock: 5 },
     { option: '블랙 / L', priceKrw: 39_000, stock: 5 },

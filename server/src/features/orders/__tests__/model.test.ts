@@ -1,15 +1,23 @@
-import { api, type Checkout, DAY_MS, limits, MINUTE_MS, PAYMENT_OUTCOMES } from '@bogosa/contract';
+import {
+  api,
+  type Checkout,
+  DAY_MS,
+  limits,
+  MINUTE_MS,
+  offerFor,
+  PAYMENT_OUTCOMES,
+} from '@bogosa/contract';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 
 import {
   lineOf,
   listProduct,
+  listSizes,
   openShop,
   orderInput,
   publishVideo,
   SHIPMENT,
-  stockOf,
   tap,
 } from '../../../../testing';
 import { runAudit } from '../../audit';
@@ -35,14 +43,22 @@ const pick = <T>(items: T[], place: number) => items[place % items.length] as T;
 async function openWorld() {
   const members = await Promise.all([shop.creator(), shop.creator(), shop.shopper()]);
   const [creators, sellers] = [members.slice(0, 2), members.slice(1)];
-  for (const seller of sellers) await seller.call(api.setUpSeller, { body: { shopName: 'Shop' } });
-  const products = await Promise.all(
-    [19_990, 7, 100_000_000].map(async (priceKrw, place) => {
-      const product = await listProduct(pick(sellers, place), { priceKrw, stock: 4 + 4 * place });
-      return { ...product, listed: product.stock };
-    }),
-  );
-  const productIds = products.map(({ id }) => id);
+  for (const seller of sellers)
+    await seller.call(api.setUpSeller, { body: { shopName: seller.id } });
+  const listed = await Promise.all([
+    listProduct(pick(sellers, 0), { priceKrw: 100_000_000, stock: 8 }),
+    listProduct(pick(sellers, 1), { priceKrw: 7, stock: 8, options: ['Ground'] }),
+    listSizes(pick(sellers, 0), { M: [19_990, 4], L: [21_990, 6] }),
+  ]);
+  // To the model, each option is a product of its own.
+  const products = listed
+    .flatMap((product) =>
+      product.variants.length > 0
+        ? product.variants.map((variant) => ({ ...product, ...variant }))
+        : { ...product, option: product.options[0] },
+    )
+    .map((product) => ({ ...product, listed: product.stock }));
+  const productIds = listed.map(({ id }) => id);
   const videos = await Promise.all(
     creators.map((creator) => publishVideo(shop, creator, { productIds })),
   );
@@ -84,7 +100,7 @@ const taps = steps(
   },
 );
 
-const carts = fc.uniqueArray(fc.tuple(fc.nat(2), fc.integer({ min: 1, max: 3 })), {
+const carts = fc.uniqueArray(fc.tuple(fc.nat(3), fc.integer({ min: 1, max: 3 })), {
   minLength: 1,
   selector: ([product]) => product,
 });
@@ -100,7 +116,7 @@ const orders = steps(
     });
     const reply = await buyer.send(
       api.placeOrder,
-      orderInput(lines.map((line) => lineOf(line.product, line))),
+      orderInput(lines.map((line) => lineOf(line.product, { ...line.product, ...line }))),
     );
     expect(reply.status).toBe(model.mayPlace(buyer.id, lines) ? 201 : 409);
     if (!reply.ok) return;
@@ -223,8 +239,10 @@ async function expectAgreement({ model, member, members, creators, products }: W
     new Map(all.map(({ id, status }) => [id, status]));
   expect(statuses(stored)).toEqual(statuses(model.orders));
 
-  for (const product of products)
-    expect(await stockOf(member(product.sellerId), product)).toBe(model.stockOf(product));
+  for (const product of products) {
+    const now = await member(product.sellerId).call(api.getProduct, { params: product });
+    expect(offerFor(now, product.option ?? null)?.stock).toBe(model.stockOf(product));
+  }
   for (const creator of creators)
     expect(await earningsOf(creator)).toEqual(model.earningsOf(creator.id));
 
