@@ -18,9 +18,10 @@ export type StackRoutes = {
 
   Video: { id: string };
   Product: { id: string };
-  /** Without a product it checks out the cart. */
-  Checkout: { productId?: string; option?: string; qty?: number } | undefined;
-  OrderResult: { checkoutId: string };
+  /** Without a product it checks out the cart. `again` names a failed checkout, for its address and price. */
+  Checkout: { productId?: string; option?: string; qty?: number; again?: string } | undefined;
+  /** The server sets `confirming` when it sends a buyer back before it knows how their payment ended. */
+  OrderResult: { checkoutId: string; confirming?: string };
   Orders: undefined;
   Order: { id: string };
 
