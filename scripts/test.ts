@@ -22,6 +22,7 @@ const STEPS: Step[] = [
     cwd: 'app',
     env: EXPO_ENV,
   },
+  { name: 'manifests', command: 'tsx scripts/check-manifests.ts' },
   { name: 'soak', command: 'tsx soak/run.ts --quick' },
   { name: 'lint', command: 'npm run --silent lint' },
   { name: 'types', command: 'npm run --silent typecheck' },

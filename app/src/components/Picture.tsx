@@ -1,3 +1,4 @@
+import type { PictureSize } from '@bogosa/contract';
 import { Image, type ImageContentFit } from 'expo-image';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -15,6 +16,9 @@ interface PictureProps {
   /** Makes it a rounded square thumbnail. Otherwise `style` sets the size. */
   size?: number;
   fit?: ImageContentFit;
+  /** The part that stays when it is cropped. */
+  keeps?: 'center' | 'top';
+  onLoad?: (size: PictureSize) => void;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the picture. */
   children?: ReactNode;
@@ -25,6 +29,8 @@ export function Picture({
   label = '',
   size,
   fit = 'cover',
+  keeps,
+  onLoad,
   style,
   children,
 }: PictureProps): ReactElement {
@@ -42,6 +48,8 @@ export function Picture({
           accessible={label !== ''}
           accessibilityLabel={label}
           contentFit={fit}
+          contentPosition={keeps}
+          onLoad={({ source }) => onLoad?.(source)}
           cachePolicy="memory-disk"
           style={StyleSheet.absoluteFill}
         />

@@ -6,6 +6,7 @@ export * from './Chip';
 export * from './Choices';
 export * from './Composer';
 export * from './confirm';
+export * from './CuedVideo';
 export * from './FormField';
 export * from './Header';
 export * from './Icon';

@@ -1,4 +1,5 @@
 import { defineMessages } from '@/context';
+import { publishingMessages } from './publishingMessages';
 
 export const messages = defineMessages({
   en: {
@@ -48,7 +49,7 @@ export const messages = defineMessages({
       photos: {
         title: 'Photo access is off',
         reason:
-          'Allow photos in settings to add clips that you already have. You can still use the camera.',
+          'This phone needs storage access to save a recording. Allow it in settings, or add clips from your library.',
       },
     },
     openSettings: 'Open settings',
@@ -78,6 +79,8 @@ export const messages = defineMessages({
     noRecipe: 'Freestyle',
     slotFill: (filled: string, target: number) => `${filled} of ${target} s`,
     noPreset: 'Original',
+    presetApplied: (name: string) =>
+      `The recipe set the ${name} preset. You can change it in Style`,
 
     subtitle: 'Subtitle',
     subtitleText: 'Text',
@@ -89,67 +92,12 @@ export const messages = defineMessages({
     replaceLines: 'Replace your subtitles?',
     replaceLinesHint: 'The drafted lines take the place of those you have now.',
     replace: 'Replace',
+    stillDrafting: 'Subtitles are being drafted. Wait for them, or cancel that',
+    shownFrom: 'From',
+    shownUntil: 'Until',
+    trimmedOut: "Trimmed out, so it won't show",
 
-    publish: 'Publish',
-    saveAsDraft: 'Upload as a draft',
-    savedOnDevice: 'Draft saved on this device',
-    publishWhenOnline: "Your draft is safe. Publish it once you're back online.",
-    cover: 'Cover',
-    coverHint: (seconds: string) => `The frame at ${seconds} s`,
-    caption: 'Caption',
-    captionExample: 'What did you find, and why do you like it?',
-    audience: 'Who can watch',
-    visibility: {
-      public: {
-        name: 'Public',
-        hint: 'Anyone can watch it and shop from it.',
-        done: 'Your video is published',
-      },
-      followers: {
-        name: 'Followers only',
-        hint: 'Only your followers can watch it.',
-        done: 'Your video is published',
-      },
-      draft: {
-        name: 'Draft',
-        hint: 'Only you can watch it. Publish it later from Drafts.',
-        done: 'Your draft is uploaded',
-      },
-    },
-    stages: {
-      editing: 'Editing',
-      uploading: 'Uploading',
-      processing: 'Processing',
-      failed: 'Failed',
-    },
-    interrupted: 'The upload was interrupted. Retry picks up where it stopped',
-    replaceCut: 'Replace the published video?',
-    replaceCutHint: 'An earlier try did go through. Its likes and comments would be lost.',
-    keepAppOpen: 'Keep the app open until the upload ends.',
-    freeToLeave: "You can leave this screen. We'll tell you when it's ready.",
-    onItsWay: 'This video is being published',
-    showProgress: 'Show progress',
-    watch: 'Watch it',
-    toProfile: 'Go to profile',
-    draftGone: "This draft isn't on this device",
-    draftGoneHint: 'If you published it, it is among your videos.',
-
-    drafts: 'Drafts',
-    draftsAndVideos: 'Drafts and videos',
-    onThisDevice: 'On this device',
-    uploaded: 'Uploaded',
-    nothingUploaded: 'Nothing uploaded yet',
-    untitled: 'No caption',
-    deleteDraft: 'Delete draft',
-    deleteDraftTitle: 'Delete this draft?',
-    deleteDraftHint: 'Clips that you recorded for it go too.',
-    editVideo: 'Edit video',
-    saved: 'Video saved',
-    removeVideo: 'Remove video',
-    removeVideoTitle: 'Remove this video?',
-    removeVideoHint:
-      "Nobody will be able to watch it, and this can't be undone. What it earned stays yours.",
-    removed: 'Video removed',
+    ...publishingMessages.en,
   },
   ko: {
     newVideo: '새 영상',
@@ -197,7 +145,7 @@ export const messages = defineMessages({
       photos: {
         title: '사진 접근이 꺼져 있어요',
         reason:
-          '찍어 둔 영상을 쓰려면 설정에서 사진 접근을 허용해 주세요. 카메라는 지금도 쓸 수 있어요.',
+          '이 기기에서 촬영하려면 설정에서 저장공간 접근을 허용해 주세요. 앨범의 영상은 지금도 추가할 수 있어요.',
       },
     },
     openSettings: '설정 열기',
@@ -225,6 +173,8 @@ export const messages = defineMessages({
     noRecipe: '자유롭게',
     slotFill: (filled, target) => `${target}초 중 ${filled}초`,
     noPreset: '원본',
+    presetApplied: (name) =>
+      `레시피에 맞춰 ‘${name}’ 프리셋을 적용했어요. 스타일에서 바꿀 수 있어요`,
 
     subtitle: '자막',
     subtitleText: '내용',
@@ -236,60 +186,11 @@ export const messages = defineMessages({
     replaceLines: '자막을 바꿀까요?',
     replaceLinesHint: '지금 있는 자막이 새 초안으로 바뀌어요.',
     replace: '바꾸기',
+    stillDrafting: '자막 초안을 만들고 있어요. 기다리거나 취소해 주세요',
+    shownFrom: '나오는 때',
+    shownUntil: '사라지는 때',
+    trimmedOut: '잘라 낸 구간이라 나오지 않아요',
 
-    publish: '게시',
-    saveAsDraft: '임시저장으로 올리기',
-    savedOnDevice: '이 기기에 임시저장했어요',
-    publishWhenOnline: '작업은 저장해 뒀어요. 인터넷에 연결되면 게시해 주세요.',
-    cover: '커버',
-    coverHint: (seconds) => `${seconds}초 장면`,
-    caption: '설명',
-    captionExample: '어떤 상품인지, 어디가 좋았는지 알려 주세요',
-    audience: '공개 범위',
-    visibility: {
-      public: {
-        name: '전체 공개',
-        hint: '누구나 보고 바로 살 수 있어요.',
-        done: '영상을 게시했어요',
-      },
-      followers: {
-        name: '팔로워만',
-        hint: '나를 팔로우하는 사람만 볼 수 있어요.',
-        done: '영상을 게시했어요',
-      },
-      draft: {
-        name: '임시저장',
-        hint: '나만 볼 수 있어요. 나중에 임시저장함에서 게시할 수 있어요.',
-        done: '임시저장으로 올렸어요',
-      },
-    },
-    stages: { editing: '편집 중', uploading: '올리는 중', processing: '처리 중', failed: '실패' },
-    interrupted: '업로드가 중단됐어요. 다시 시도하면 남은 클립부터 올려요',
-    replaceCut: '게시된 영상을 바꿀까요?',
-    replaceCutHint: '앞서 보낸 영상이 이미 게시됐어요. 바꾸면 좋아요와 댓글이 사라져요.',
-    keepAppOpen: '업로드가 끝날 때까지 앱을 켜 두세요.',
-    freeToLeave: '다른 화면으로 가도 돼요. 준비되면 알려 드릴게요.',
-    onItsWay: '게시하고 있는 영상이에요',
-    showProgress: '진행 상황 보기',
-    watch: '영상 보기',
-    toProfile: '프로필로 가기',
-    draftGone: '이 기기에 없는 임시저장 영상이에요',
-    draftGoneHint: '이미 게시했다면 내 영상에서 볼 수 있어요.',
-
-    drafts: '임시저장함',
-    draftsAndVideos: '임시저장함과 내 영상',
-    onThisDevice: '이 기기',
-    uploaded: '올린 영상',
-    nothingUploaded: '아직 올린 영상이 없어요',
-    untitled: '설명 없음',
-    deleteDraft: '임시저장 삭제',
-    deleteDraftTitle: '임시저장한 영상을 삭제할까요?',
-    deleteDraftHint: '여기서 촬영한 클립도 함께 사라져요.',
-    editVideo: '영상 수정',
-    saved: '영상을 수정했어요',
-    removeVideo: '영상 삭제',
-    removeVideoTitle: '영상을 삭제할까요?',
-    removeVideoHint: '아무도 볼 수 없게 되고 되돌릴 수 없어요. 이미 번 수익은 그대로예요.',
-    removed: '영상을 삭제했어요',
+    ...publishingMessages.ko,
   },
 });

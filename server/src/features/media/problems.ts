@@ -46,10 +46,3 @@ export function programMissing(program: string): Refusal {
     ko: `서버에 ${name} 프로그램이 설치되지 않아 영상을 처리할 수 없어요`,
   });
 }
-
-export function diskFull(): Refusal {
-  return new Refusal(503, 'disk_full', {
-    en: "The server's disk is full. Nothing is wrong with your file; try again later",
-    ko: '서버의 저장 공간이 가득 찼어요. 파일에는 문제가 없으니 나중에 다시 시도해 주세요',
-  });
-}

@@ -4,7 +4,8 @@ import { promisify } from 'node:util';
 
 import { limits } from '@bogosa/contract';
 
-import { diskFull, programMissing } from './problems';
+import { diskFull } from '../../platform/refusal';
+import { programMissing } from './problems';
 
 export interface MediaPrograms {
   ffmpegPath: string;

@@ -4,7 +4,6 @@ import path from 'node:path';
 import { DAY_MS } from '@bogosa/contract';
 
 import type { Settings } from '../../platform/settings';
-import { diskFull } from './problems';
 
 /** The expiry that a row is given before its files are deleted, so that no late claim can win. */
 export const GIVEN_UP = new Date(0);
@@ -46,15 +45,11 @@ export async function withScratchFolder<Result>(
   settings: Settings,
   work: (folder: string) => Promise<Result>,
 ): Promise<Result> {
-  let folder: string | undefined;
+  const folder = await mkdtemp(path.join(await openScratchRoot(settings), 'work-'));
   try {
-    folder = await mkdtemp(path.join(await openScratchRoot(settings), 'work-'));
     return await work(folder);
-  } catch (error) {
-    const { code = '' } = error as NodeJS.ErrnoException;
-    throw ['ENOSPC', 'EDQUOT'].includes(code) ? diskFull() : error;
   } finally {
-    if (folder) await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
   }
 }
 

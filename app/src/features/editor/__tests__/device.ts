@@ -28,7 +28,6 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('@/services/upload', () => ({ uploadMedia: jest.fn() }));
@@ -45,7 +44,6 @@ const unboxing = { id: 'unboxing', name: 'Unboxing', nameKo: '언박싱', slots,
 export const permissions = {
   Camera: picker.requestCameraPermissionsAsync,
   Microphone: requestRecordingPermissionsAsync,
-  Photo: picker.requestMediaLibraryPermissionsAsync,
 };
 export const upload = jest.mocked(uploadMedia);
 export const answer = (mock: unknown, value: unknown) =>

@@ -12,16 +12,21 @@ import { isAllowed, type Permission } from './permissions';
 
 export type ClipSource = 'library' | 'camera';
 
-const NEEDS: Record<ClipSource, Permission[]> = {
-  library: ['photos'],
-  camera: ['camera', 'microphone'],
-};
+/** Android 9 and older also ask for photo storage, from inside the camera call. */
+export type Denial = Permission | 'photos';
+
+/** The library needs none: the system's picker hands over only what the member chose. */
+const NEEDS: Record<ClipSource, Permission[]> = { library: [], camera: ['camera', 'microphone'] };
 
 export async function findDenied(source: ClipSource): Promise<Permission | undefined> {
   for (const permission of NEEDS[source]) {
     if (!(await isAllowed(permission))) return permission;
   }
   return undefined;
+}
+
+export function isStorageDenied(error: unknown): boolean {
+  return (error as { code?: string } | null)?.code === 'ERR_USER_REJECTED_PERMISSIONS';
 }
 
 /** May give more than `room`: browsers and older Android pickers ignore the limit. */

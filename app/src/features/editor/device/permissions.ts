@@ -1,17 +1,13 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
-import {
-  requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
-export type Permission = 'camera' | 'microphone' | 'photos';
+export type Permission = 'camera' | 'microphone';
 
 const requests: Record<Permission, () => Promise<{ granted: boolean }>> = {
   camera: () => requestCameraPermissionsAsync(),
   // The picker never reports this one: without it, iOS records in silence.
   microphone: () => requestRecordingPermissionsAsync(),
-  photos: () => requestMediaLibraryPermissionsAsync(),
 };
 
 export async function isAllowed(permission: Permission): Promise<boolean> {

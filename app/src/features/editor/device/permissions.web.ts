@@ -2,11 +2,10 @@ import { confirm } from '@/components';
 import { commonMessages, currentLanguage } from '@/context';
 import { messages } from '../messages';
 
-export type Permission = 'camera' | 'microphone' | 'photos';
+export type Permission = 'camera' | 'microphone';
 
 /** A file chooser needs no permission, so only a refusal that the browser has on record counts. */
 export async function isAllowed(permission: Permission): Promise<boolean> {
-  if (permission === 'photos') return true;
   const status = await navigator.permissions.query({ name: permission }).catch(() => undefined);
   return status?.state !== 'denied';
 }

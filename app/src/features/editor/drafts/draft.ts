@@ -1,10 +1,12 @@
 import {
   finishedMs,
+  fitMoments,
   lengthProblem,
   NEUTRAL_PRESET,
   subtitleProblem,
   type Edit,
   type Localized,
+  type Moment,
   type Preset,
   type PresetParams,
   type ProductSummary,
@@ -16,9 +18,16 @@ import {
 } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
 
-export interface DraftClip extends Trim {
+/** A stretch of a clip's own file. */
+export interface Piece extends Trim {
   /** Its name in the device's clip store. */
   fileName: string;
+}
+
+/** Once the cut has changed under a subtitle or a moment, it notes the footage that it was set on. */
+export type Timed<Span extends Trim> = Span & { footage?: Piece[] };
+
+export interface DraftClip extends Piece {
   mimeType: string;
   sizeBytes: number;
   durationMs: number;
@@ -30,6 +39,7 @@ export interface DraftDetails {
   caption: string;
   visibility: Visibility;
   products: ProductSummary[];
+  moments: Timed<Moment>[];
 }
 
 /** A video in the making. It lives on the device until the server has published it. */
@@ -42,13 +52,17 @@ export interface Draft extends DraftDetails {
   clips: DraftClip[];
   preset: Preset | null;
   recipe: Recipe | null;
-  subtitles: Subtitle[];
+  subtitles: Timed<Subtitle>[];
   coverMs: number;
   /** How far the last try at publishing got. */
   stage: 'editing' | 'uploading' | 'processing' | 'failed';
   failure?: Localized | string;
   videoId?: string;
+  /** The details that the server was last known to have. Where the draft's differ, it was edited. */
+  synced?: VideoDetails;
 }
+
+export type Cut = Pick<Draft, 'clips' | 'preset'>;
 
 export function blankDraft(id: string, ownerId: string): Draft {
   return {
@@ -64,6 +78,7 @@ export function blankDraft(id: string, ownerId: string): Draft {
     caption: '',
     visibility: 'public',
     products: [],
+    moments: [],
     stage: 'editing',
   };
 }
@@ -72,7 +87,7 @@ export function lookOf(draft: Pick<Draft, 'preset'>): PresetParams {
   return draft.preset?.params ?? NEUTRAL_PRESET;
 }
 
-export function lengthOf(draft: Draft): number {
+export function lengthOf(draft: Cut): number {
   return finishedMs(draft.clips, lookOf(draft).speed);
 }
 
@@ -85,8 +100,19 @@ export function editProblem(draft: Draft): Localized | null {
   return lengthProblem(lengthOf(draft)) ?? subtitleProblem(draft.subtitles, lengthOf(draft));
 }
 
-export function toVideoDetails({ caption, visibility, products }: DraftDetails): VideoDetails {
-  return { caption, visibility, productIds: products.map((product) => product.id) };
+export function isTrimmedOut({ startMs, endMs }: Trim): boolean {
+  return endMs <= startMs;
+}
+
+function toSend<Span extends Trim>(spans: Timed<Span>[]): Omit<Timed<Span>, 'footage'>[] {
+  return spans.filter((span) => !isTrimmedOut(span)).map(({ footage: _, ...span }) => span);
+}
+
+export function toVideoDetails(details: DraftDetails, durationMs: number): VideoDetails {
+  const { caption, visibility, products } = details;
+  const productIds = products.map((product) => product.id);
+  const moments = fitMoments(toSend(details.moments), { productIds, durationMs });
+  return { caption, visibility, productIds, moments };
 }
 
 /** The edit list of a draft whose clips have all been uploaded. */
@@ -97,7 +123,7 @@ export function toEdit({ clips, preset, recipe, subtitles }: Draft): Edit {
     ),
     presetId: preset?.id,
     recipeId: recipe?.id,
-    subtitles,
+    subtitles: toSend(subtitles),
   };
 }
 

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { onAccountDeleted, useMe } from '@/services/session';
 import { forgetClip } from '../device/clipStore';
 import { blankDraft, type Draft } from './draft';
+import { followFootage } from './following';
 
 interface DraftStore {
   /** Every member's who used this device: signing out must not cost anyone their work. */
@@ -24,6 +25,11 @@ export const useDraftStore = create<DraftStore>()(
     name: 'video-drafts',
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ drafts }) => ({ drafts: drafts.filter(hasClips).map(asSaved) }),
+    version: 1,
+    // The first release's drafts have no moments.
+    migrate: (saved) => ({
+      drafts: (saved as DraftStore).drafts.map((draft) => ({ ...draft, moments: [] })),
+    }),
     onRehydrateStorage: () => (): void => void useDraftStore.setState({ isLoaded: true }),
   }),
 );
@@ -42,11 +48,17 @@ export function startDraft(id: string, ownerId: string): void {
 }
 
 export function changeDraft(id: string, change: DraftChange): void {
-  const changed = (draft: Draft): Draft => ({
-    ...draft,
-    ...(typeof change === 'function' ? change(draft) : change),
-    updatedAt: Date.now(),
-  });
+  const changed = (draft: Draft): Draft => {
+    const changes = typeof change === 'function' ? change(draft) : change;
+    const cut = { ...draft, ...changes };
+    return {
+      ...draft,
+      subtitles: followFootage(draft.subtitles, draft, cut),
+      moments: followFootage(draft.moments, draft, cut),
+      ...changes,
+      updatedAt: Date.now(),
+    };
+  };
   useDraftStore.setState(({ drafts }) => ({
     drafts: drafts.map((draft) => (draft.id === id ? changed(draft) : draft)),
   }));
@@ -57,10 +69,11 @@ export async function deleteDraft({ id, clips }: Draft): Promise<void> {
   await Promise.all(clips.map((clip) => forgetClip(clip.fileName)));
 }
 
-onAccountDeleted((memberId) => {
-  const theirs = useDraftStore.getState().drafts.filter((draft) => draft.ownerId === memberId);
-  return Promise.all(theirs.map(deleteDraft));
-});
+export function deleteDrafts(which: (draft: Draft) => boolean): Promise<unknown> {
+  return Promise.all(useDraftStore.getState().drafts.filter(which).map(deleteDraft));
+}
+
+onAccountDeleted((memberId) => deleteDrafts((draft) => draft.ownerId === memberId));
 
 export function useDraft(id: string): Draft | undefined {
   const me = useMe();

@@ -1,6 +1,6 @@
-import { finishedMs, type Subtitle } from '@bogosa/contract';
+import { finishedMs, type Trim } from '@bogosa/contract';
 
-import { lengthOf, lookOf, type Draft, type DraftClip } from './draft';
+import { lookOf, type Cut, type DraftClip } from './draft';
 
 export interface Spot {
   index: number;
@@ -8,8 +8,6 @@ export interface Spot {
   /** The time within the clip's own file. */
   sourceMs: number;
 }
-
-type Cut = Pick<Draft, 'clips' | 'preset'>;
 
 /** When the clip at `index` begins on the finished video. */
 export function offsetOf(cut: Cut, index: number): number {
@@ -25,17 +23,20 @@ export function spotAt(cut: Cut, ms: number): Spot | undefined {
   return { index, clip, sourceMs: Math.round(Math.min(sourceMs, clip.endMs)) };
 }
 
-const NEW_LINE_MS = 3000;
+const NEW_SPAN_MS = 3000;
 
-/** An empty subtitle at the playhead, or after the lines that are already there. */
-export function newLineAt(draft: Draft, playheadMs: number): Subtitle {
-  const lengthMs = lengthOf(draft);
-  const freeMs = draft.subtitles.reduce(
-    (ms, line) => (line.startMs <= ms && ms < line.endMs ? line.endMs : ms),
+/** Times for a new subtitle or moment: at the playhead, or after those that are already there. */
+export function newSpanAt(playheadMs: number, taken: Trim[], lengthMs: number): Trim {
+  const freeMs = taken.reduce(
+    (ms, span) => (isOnAt(span, ms) ? span.endMs : ms),
     Math.floor(playheadMs / 100) * 100,
   );
-  const startMs = freeMs < lengthMs ? freeMs : Math.max(0, lengthMs - NEW_LINE_MS);
-  return { startMs, endMs: Math.min(startMs + NEW_LINE_MS, lengthMs), text: '' };
+  const startMs = freeMs < lengthMs ? freeMs : Math.max(0, lengthMs - NEW_SPAN_MS);
+  return { startMs, endMs: Math.min(startMs + NEW_SPAN_MS, lengthMs) };
+}
+
+export function isOnAt({ startMs, endMs }: Trim, ms: number): boolean {
+  return startMs <= ms && ms < endMs;
 }
 
 /** Seconds to a tenth, as the editor shows every time. */

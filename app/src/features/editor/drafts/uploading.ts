@@ -1,13 +1,19 @@
 import { create } from 'zustand';
-import { isRefusal } from '@/services/api';
+import { currentLanguage } from '@/context';
+import { ApiError, isRefusal } from '@/services/api';
 import { onSignOut } from '@/services/session';
 import { uploadMedia } from '@/services/upload';
 import { clipUri } from '../device/clipStore';
+import { messages } from '../messages';
 import { withClip, type Draft, type DraftClip } from './draft';
 import { changeDraft, findDraft } from './store';
 
 /** The share of each draft's bytes that the server has, while its clips go up. */
-export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
+const useProgress = create<Record<string, number | undefined>>(() => ({}));
+
+export function useUploadProgress(draftId: string): number {
+  return useProgress((all) => all[draftId] ?? 0);
+}
 
 const underway = new Map<string, AbortController>();
 
@@ -23,10 +29,17 @@ function bytesOf(clips: DraftClip[]): number {
   return clips.reduce((sum, clip) => sum + clip.sizeBytes, 0);
 }
 
-function latest(draftId: string): Draft {
+export function latest(draftId: string): Draft {
   const draft = findDraft(draftId);
   if (!draft) throw new Cancelled();
   return draft;
+}
+
+/** The server speaks of "this file", which says little among ten. */
+function naming(clipIndex: number, error: unknown): unknown {
+  if (!(error instanceof ApiError) || ![400, 413].includes(error.status)) return error;
+  const clip = messages[currentLanguage()].clip(clipIndex + 1);
+  return new ApiError(error.status, error.code, `${clip}: ${error.message}`);
 }
 
 /** Each clip's id is saved as soon as it is known, so nothing is sent twice, even after a restart. */
@@ -37,13 +50,18 @@ async function uploadClips(draftId: string, signal: AbortSignal): Promise<Draft>
     const sentBytes = bytesOf(draft.clips.filter((clip) => clip.mediaId));
     const onProgress = (fraction: number): void => {
       const bytes = sentBytes + fraction * (next?.sizeBytes ?? 0);
-      useUploadProgress.setState({ [draftId]: bytes / bytesOf(draft.clips) });
+      useProgress.setState({ [draftId]: bytes / bytesOf(draft.clips) });
     };
     onProgress(0);
+    if (signal.aborted) throw new Cancelled();
     if (!next) return draft;
 
     const file = { uri: await clipUri(next.fileName), mimeType: next.mimeType };
-    const { id: mediaId } = await uploadMedia(file, { onProgress, signal });
+    const { id: mediaId } = await uploadMedia(file, { onProgress, signal }).catch(
+      (error: unknown) => {
+        throw naming(draft.clips.indexOf(next), error);
+      },
+    );
     changeDraft(draftId, ({ clips }) => ({ clips: withClip(clips, next.fileName, { mediaId }) }));
   }
 }

@@ -1,14 +1,20 @@
 import { limits } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useMessages } from '@/context';
-import { findDenied, pickVideos, toDraftClip, type ClipSource } from '../device/importing';
-import type { Permission } from '../device/permissions';
+import {
+  findDenied,
+  isStorageDenied,
+  pickVideos,
+  toDraftClip,
+  type ClipSource,
+  type Denial,
+} from '../device/importing';
 import type { Draft } from '../drafts/draft';
 import { changeDraft } from '../drafts/store';
 import { messages } from '../messages';
 
 interface Outcome {
-  denied?: Permission;
+  denied?: Denial;
   problem?: string;
 }
 
@@ -37,10 +43,13 @@ export function useClipImport(draft: Draft): ClipImport {
     return outcome;
   };
 
-  const { mutate, data, isError, isPending } = useMutation({
+  const { mutate, data, error, isPending } = useMutation({
     mutationFn: importFrom,
     networkMode: 'always',
     meta: { inlineError: true },
   });
-  return { ...(isError ? { problem: text.importFailed } : data), start: mutate, isBusy: isPending };
+  const failure: Outcome = isStorageDenied(error)
+    ? { denied: 'photos' }
+    : { problem: text.importFailed };
+  return { ...(error ? failure : data), start: mutate, isBusy: isPending };
 }

@@ -1,22 +1,24 @@
-import { videoDetailsSchema, type ProductSummary } from '@bogosa/contract';
+import { videoDetailsSchema } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
 import type { DraftDetails } from '../drafts/draft';
 
-// The tag picker holds whole products, and keeps to the limit by itself.
-const schema = videoDetailsSchema
-  .omit(['productIds'])
-  .shape({ products: yup.mixed<ProductSummary[]>().defined() });
+// Tags and moments keep to their rules by themselves.
+const schema = videoDetailsSchema.omit(['productIds', 'moments']).shape({
+  products: yup.mixed<DraftDetails['products']>().defined(),
+  moments: yup.mixed<DraftDetails['moments']>().defined(),
+});
 
 export function useDetailsForm({
   caption,
   visibility,
   products,
+  moments,
 }: DraftDetails): UseFormReturn<DraftDetails> {
   return useForm<DraftDetails>({
     resolver: yupResolver(schema),
-    defaultValues: { caption, visibility, products },
+    defaultValues: { caption, visibility, products, moments },
     mode: 'onChange',
   });
 }

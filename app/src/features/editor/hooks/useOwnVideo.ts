@@ -1,18 +1,28 @@
-import { api, type Video } from '@bogosa/contract';
+import { api, type Video, type VideoDetails } from '@bogosa/contract';
 import { confirm, toast } from '@/components';
-import { useMessages } from '@/context';
-import { useApiMutation } from '@/services/api';
-import { toVideoDetails, type DraftDetails } from '../drafts/draft';
+import { currentLanguage, useMessages } from '@/context';
+import { call, invalidate, useApiMutation } from '@/services/api';
+import { useMutation } from '@tanstack/react-query';
+import { deleteDrafts } from '../drafts/store';
 import { messages } from '../messages';
 
 export interface OwnVideoActions {
-  save: (details: DraftDetails) => void;
+  /** Shows a server draft to everyone. */
+  publish: () => void;
   retry: () => void;
   remove: () => void;
   isBusy: boolean;
 }
 
-const invalidates = [api.listMemberVideos, api.listProductVideos, api.getVideo];
+const invalidates = [api.listMemberVideos, api.listProductVideos, api.getVideo, api.getSentVideo];
+
+export async function saveDetails(video: Video, body: Partial<VideoDetails>): Promise<void> {
+  const { status, visibility } = await call(api.updateVideo, { params: { id: video.id }, body });
+  void invalidate(...invalidates);
+  const text = messages[currentLanguage()];
+  const wentOut = status === 'published' && video.visibility === 'draft' && visibility !== 'draft';
+  toast.success(wentOut ? text.visibility[visibility].done : text.saved);
+}
 
 export function useOwnVideo(
   video: Video,
@@ -21,26 +31,21 @@ export function useOwnVideo(
 ): OwnVideoActions {
   const text = useMessages(messages);
   const params = { id: video.id };
-  const finishWith = (message: string): void => {
-    toast.success(message);
-    onDone?.();
-  };
-  const update = useApiMutation(api.updateVideo, {
-    invalidates,
-    onSuccess: ({ status, visibility }) => {
-      const wentOut =
-        status === 'published' && video.visibility === 'draft' && visibility !== 'draft';
-      finishWith(wentOut ? text.visibility[visibility].done : text.saved);
-    },
+  const publishing = useMutation({
+    mutationFn: () => saveDetails(video, { visibility: 'public' }),
   });
   const retry = useApiMutation(api.retryVideo, { invalidates, onSuccess: onDone });
   const removal = useApiMutation(api.removeVideo, {
     invalidates,
-    onSuccess: () => finishWith(text.removed),
+    onSuccess: () => {
+      void deleteDrafts(({ videoId, stage }) => videoId === video.id && stage === 'processing');
+      toast.success(text.removed);
+      onDone?.();
+    },
   });
 
   return {
-    save: (details) => update.mutate({ params, body: toVideoDetails(details) }),
+    publish: () => publishing.mutate(),
     retry: () => retry.mutate({ params, body: {} }),
     async remove() {
       const question = {
@@ -51,6 +56,6 @@ export function useOwnVideo(
       if (!(await confirm({ ...question, destructive: true }))) return;
       await removal.mutateAsync({ params }).then(onRemoved, () => undefined);
     },
-    isBusy: update.isPending || retry.isPending || removal.isPending,
+    isBusy: publishing.isPending || retry.isPending || removal.isPending,
   };
 }

@@ -1,10 +1,8 @@
-import { VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components';
+import { CuedVideo, Text, type Playback } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
-import { useClipPlayback, type Playback } from '../hooks/useClipPlayback';
 import { useClipUri } from '../hooks/useFootage';
 import { messages } from '../messages';
 
@@ -22,7 +20,7 @@ export function ClipPlayer({ fileName, isShown, ...playback }: ClipPlayerProps):
       aria-hidden={!isShown}
       style={[StyleSheet.absoluteFill, styles.centred, !isShown && styles.unseen]}
     >
-      {uri ? <Footage uri={uri} {...playback} /> : null}
+      {uri ? <CuedVideo uri={uri} {...playback} /> : null}
       {uri === null && (
         <Text variant="caption" tone="onMedia" align="center" style={styles.lost}>
           {text.clipLost}
@@ -32,23 +30,8 @@ export function ClipPlayer({ fileName, isShown, ...playback }: ClipPlayerProps):
   );
 }
 
-function Footage(playback: Playback): ReactElement {
-  return (
-    <VideoView
-      player={useClipPlayback(playback)}
-      contentFit="contain"
-      nativeControls={false}
-      playsInline
-      // Android's default surface can be neither stacked nor filtered.
-      surfaceType="textureView"
-      style={styles.video}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
   unseen: { opacity: 0 },
-  video: { width: '100%', height: '100%' },
   lost: { padding: space.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
-import { Icon, MediaTag, Picture, Text, Touchable, type IconName } from '@/components';
+import { Icon, MediaTag, Picture, Row, Text, Touchable, type IconName } from '@/components';
 import { radius, space } from '@/constants';
 import { makeStyles, useMessages, useTheme } from '@/context';
 import type { DraftClip } from '../drafts/draft';
@@ -17,27 +17,32 @@ interface ClipRailProps {
 }
 
 const TILE = 80;
+const ADD_TILE = 60;
 
 export function ClipRail({ clips, chosen, onChoose, importing }: ClipRailProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
   const adding = { isBusy: importing.isBusy, isLarge: clips.length === 0 };
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.rail}
-      contentContainerStyle={styles.tiles}
-    >
-      {clips.map((clip, index) => (
-        <ClipTile
-          key={clip.fileName}
-          clip={clip}
-          number={index + 1}
-          isChosen={clip === chosen}
-          onPress={() => onChoose(index)}
-        />
-      ))}
+    <Row>
+      {clips.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.rail}
+          contentContainerStyle={styles.tiles}
+        >
+          {clips.map((clip, index) => (
+            <ClipTile
+              key={clip.fileName}
+              clip={clip}
+              number={index + 1}
+              isChosen={clip === chosen}
+              onPress={() => onChoose(index)}
+            />
+          ))}
+        </ScrollView>
+      )}
       <AddTile
         icon="images"
         label={text.library}
@@ -50,7 +55,7 @@ export function ClipRail({ clips, chosen, onChoose, importing }: ClipRailProps):
         onPress={() => importing.start('camera')}
         {...adding}
       />
-    </ScrollView>
+    </Row>
   );
 }
 
@@ -112,8 +117,8 @@ function AddTile({ icon, label, isBusy, isLarge, onPress }: AddTileProps): React
 }
 
 const useStyles = makeStyles((colors) => ({
-  rail: { flexGrow: 0, marginHorizontal: -space.lg },
-  tiles: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  rail: { flex: 1, marginLeft: -space.lg },
+  tiles: { gap: space.sm, paddingLeft: space.lg },
   tile: {
     width: TILE,
     height: TILE,
@@ -126,6 +131,7 @@ const useStyles = makeStyles((colors) => ({
   number: { position: 'absolute', top: space.xs, left: space.xs },
   length: { position: 'absolute', right: space.xs, bottom: space.xs },
   add: {
+    width: ADD_TILE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

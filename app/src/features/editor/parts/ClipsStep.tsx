@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button, Card, Notice, SectionTitle, Text } from '@/components';
 import { useMessages } from '@/context';
-import { showPermissionSettings, type Permission } from '../device/permissions';
+import type { Denial } from '../device/importing';
+import { showPermissionSettings } from '../device/permissions';
 import type { Draft } from '../drafts/draft';
 import { playhead, usePlayhead } from '../drafts/playhead';
 import { offsetOf, spotAt } from '../drafts/timeline';
@@ -31,7 +32,7 @@ export function ClipsStep({ draft }: { draft: Draft }): ReactElement {
   );
 }
 
-function PermissionHelp({ permission }: { permission: Permission }): ReactElement {
+function PermissionHelp({ permission }: { permission: Denial }): ReactElement {
   const text = useMessages(messages);
   const { title, reason } = text.denied[permission];
   return (

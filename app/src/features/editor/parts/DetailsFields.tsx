@@ -6,10 +6,17 @@ import { useMessages } from '@/context';
 import { TagPicker } from '@/features/tagging';
 import type { DraftDetails } from '../drafts/draft';
 import { messages } from '../messages';
+import { Moments } from './Moments';
+import type { Footage } from './MomentSheet';
 
-export function DetailsFields({ control }: { control: Control<DraftDetails> }): ReactElement {
+interface DetailsFieldsProps extends Footage {
+  control: Control<DraftDetails>;
+}
+
+export function DetailsFields({ control, ...footage }: DetailsFieldsProps): ReactElement {
   const text = useMessages(messages);
   const { field: products } = useController({ control, name: 'products' });
+  const { field: moments } = useController({ control, name: 'moments' });
   const { field: visibility } = useController({ control, name: 'visibility' });
   return (
     <>
@@ -24,6 +31,14 @@ export function DetailsFields({ control }: { control: Control<DraftDetails> }): 
       <Card>
         <TagPicker value={products.value} onChange={products.onChange} />
       </Card>
+      {products.value.length > 0 && (
+        <Moments
+          products={products.value}
+          value={moments.value}
+          onChange={moments.onChange}
+          {...footage}
+        />
+      )}
       <Column gap="xs">
         <Text variant="label">{text.audience}</Text>
         <Segmented

@@ -5,6 +5,7 @@ import { radius } from '@/constants';
 import { lengthOf, lookOf, type Draft } from '../drafts/draft';
 import { spotAt } from '../drafts/timeline';
 import { useFrame } from '../hooks/useFootage';
+import { ClipPlayer } from './ClipPlayer';
 import { Graded } from './Graded';
 
 /** Phones find no frame at a clip's very end. */
@@ -17,6 +18,31 @@ export function DraftCover({ draft, height }: { draft: Draft; height: number }):
   return (
     <Graded look={lookOf(draft)} style={[styles.cover, { height }]}>
       <Picture uri={frame} fit="contain" style={styles.picture} />
+    </Graded>
+  );
+}
+
+/** The exact frame at a time. A phone's still pictures are only of the nearest key frame. */
+export function DraftFrame({
+  draft,
+  ms,
+  height,
+}: {
+  draft: Draft;
+  ms: number;
+  height: number;
+}): ReactElement {
+  const spot = spotAt(draft, ms);
+  return (
+    <Graded look={lookOf(draft)} style={[styles.cover, { height }]}>
+      {spot && (
+        <ClipPlayer
+          key={spot.clip.fileName}
+          isShown
+          fileName={spot.clip.fileName}
+          sourceMs={spot.sourceMs}
+        />
+      )}
     </Graded>
   );
 }

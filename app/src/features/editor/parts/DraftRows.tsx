@@ -85,7 +85,7 @@ export function LocalDraftRow({ draft }: { draft: Draft }): ReactElement {
   const localize = useLocalize();
   const navigation = useAppNavigation();
   const isOnline = useOnline();
-  const progress = useUploadProgress((all) => all[draft.id] ?? 0);
+  const progress = useUploadProgress(draft.id);
   const { id: draftId, stage } = draft;
   const percent = stage === 'uploading' ? ` ${Math.floor(progress * 100)}%` : '';
 

@@ -1,10 +1,19 @@
-import type { Video } from '@bogosa/contract';
+import type { Video, VideoDetails } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Button, closeUnlessUnsaved, Notice, Row, Sheet } from '@/components';
+import {
+  Button,
+  closeUnlessUnsaved,
+  Notice,
+  Row,
+  Sheet,
+  useFormSave,
+  VideoFrame,
+} from '@/components';
 import { commonMessages, useLocalize, useMessages } from '@/context';
 import { useOnline } from '@/services/online';
+import { toVideoDetails } from '../drafts/draft';
 import { useDetailsForm } from '../hooks/useDetailsForm';
-import { useOwnVideo } from '../hooks/useOwnVideo';
+import { saveDetails, useOwnVideo } from '../hooks/useOwnVideo';
 import { messages } from '../messages';
 import { DetailsFields } from './DetailsFields';
 
@@ -25,8 +34,14 @@ export function OwnVideoSheet({ video, onClose, onRemoved }: OwnVideoSheetProps)
     handleSubmit,
     formState: { isDirty },
   } = useDetailsForm(video);
-  const { save, retry, remove, isBusy } = useOwnVideo(video, onClose, onRemoved);
-  const disabled = !isOnline || isBusy;
+  const { retry, remove, isBusy } = useOwnVideo(video, onClose, onRemoved);
+  const { save, isSaving } = useFormSave<VideoDetails, void>({
+    opened: toVideoDetails(video, video.durationMs),
+    send: ({ changes }) => saveDetails(video, changes),
+    onSaved: onClose,
+  });
+  const submit = handleSubmit((details) => save(toVideoDetails(details, video.durationMs)));
+  const disabled = !isOnline || isBusy || isSaving;
 
   return (
     <Sheet
@@ -43,7 +58,7 @@ export function OwnVideoSheet({ video, onClose, onRemoved }: OwnVideoSheetProps)
             disabled={disabled}
             onPress={remove}
           />
-          <Button grow label={common.save} disabled={disabled} onPress={handleSubmit(save)} />
+          <Button grow label={common.save} disabled={disabled} onPress={submit} />
         </Row>
       }
     >
@@ -63,7 +78,11 @@ export function OwnVideoSheet({ video, onClose, onRemoved }: OwnVideoSheetProps)
           }
         />
       )}
-      <DetailsFields control={control} />
+      <DetailsFields
+        control={control}
+        lengthMs={video.durationMs}
+        renderFrame={(ms, height) => <VideoFrame video={video} ms={ms} height={height} />}
+      />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { FRAME, subtitleRows } from '@bogosa/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,13 +8,15 @@ import { makeStyles, useLocalize, useMessages } from '@/context';
 import { useForeground } from '@/services/foreground';
 import { lengthOf, lookOf, type Draft } from '../drafts/draft';
 import { playhead, usePlayhead } from '../drafts/playhead';
-import { formatSeconds, offsetOf, spotAt } from '../drafts/timeline';
+import { formatSeconds, isOnAt, offsetOf, spotAt } from '../drafts/timeline';
 import { messages } from '../messages';
 import { ClipPlayer } from './ClipPlayer';
 import { Graded } from './Graded';
 import { TimeSlider } from './TimeSlider';
 
 const SHARE_OF_SCREEN = 0.3;
+/** A subtitle's size is the height of its row, of which the letters take this much. */
+const LETTER_SHARE = 0.87;
 
 /** Plays the whole edit: each clip's trim in turn, at the preset's speed, under its subtitles. */
 export function Preview({ draft }: { draft: Draft }): ReactElement {
@@ -31,7 +34,9 @@ export function Preview({ draft }: { draft: Draft }): ReactElement {
   const shownMs = Math.min(positionMs, lengthMs);
   const { index = 0, clip, sourceMs = 0 } = spotAt(draft, cue.ms) ?? {};
   const slot = draft.recipe?.slots[index];
-  const lines = draft.subtitles.filter((line) => line.startMs <= shownMs && shownMs < line.endMs);
+  const lines = draft.subtitles.filter((line) => isOnAt(line, shownMs));
+  const frameHeight = height * SHARE_OF_SCREEN;
+  const lineHeight = (frameHeight * FRAME.subtitleSize) / FRAME.height;
 
   const follow = (clipMs: number): void => {
     if (clip && clipMs < clip.endMs) {
@@ -47,7 +52,7 @@ export function Preview({ draft }: { draft: Draft }): ReactElement {
   return (
     <Column gap="none" role="group" aria-label={text.preview}>
       <View style={styles.stage}>
-        <Graded look={look} style={[styles.screen, { height: height * SHARE_OF_SCREEN }]}>
+        <Graded look={look} style={[styles.screen, { height: frameHeight }]}>
           {draft.clips.slice(index, index + 2).map((each) => (
             <ClipPlayer
               key={each.fileName}
@@ -72,9 +77,10 @@ export function Preview({ draft }: { draft: Draft }): ReactElement {
             weight="700"
             tone="onMedia"
             align="center"
-            style={styles.subtitle}
+            allowFontScaling={false}
+            style={[styles.subtitle, { lineHeight, fontSize: lineHeight * LETTER_SHARE }]}
           >
-            {lines.map((line) => line.text).join('\n')}
+            {lines.flatMap((line) => subtitleRows(line.text)).join('\n')}
           </Text>
         )}
       </View>
@@ -102,8 +108,7 @@ const useStyles = makeStyles((colors) => ({
   slot: { position: 'absolute', top: space.sm, left: space.sm },
   subtitle: {
     position: 'absolute',
-    bottom: '40.6%',
-    maxWidth: '50%',
+    bottom: `${(100 * FRAME.subtitleBottom) / FRAME.height}%`,
     paddingHorizontal: space.xs,
     borderRadius: radius.tag,
     backgroundColor: colors.mediaLabel,

@@ -3,14 +3,15 @@ import { Button, Card, Column, Notice, Row, Screen, Text, useIsArmed } from '@/c
 import { commonMessages, useLocalize, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { useOnline } from '@/services/online';
-import { editProblem, lengthOf, type Draft } from '../drafts/draft';
+import { lengthOf, type Draft } from '../drafts/draft';
 import { publishDraft } from '../drafts/publishing';
 import { changeDraft } from '../drafts/store';
 import { formatSeconds } from '../drafts/timeline';
 import { useDetailsForm } from '../hooks/useDetailsForm';
+import { useEditProblem } from '../hooks/useEditProblem';
 import { messages } from '../messages';
 import { DetailsFields } from './DetailsFields';
-import { DraftCover } from './DraftCover';
+import { DraftCover, DraftFrame } from './DraftCover';
 import { TimeSlider } from './TimeSlider';
 
 export function PublishForm({ draft }: { draft: Draft }): ReactElement {
@@ -31,7 +32,8 @@ export function PublishForm({ draft }: { draft: Draft }): ReactElement {
   );
 
   const hasFailed = draft.stage === 'failed';
-  const problem = editProblem(draft) ?? (hasFailed ? (draft.failure ?? text.interrupted) : null);
+  const blocker = useEditProblem(draft);
+  const problem = blocker ?? (hasFailed ? (draft.failure ?? text.interrupted) : null);
   const action = draft.visibility === 'draft' ? text.saveAsDraft : text.publish;
 
   return (
@@ -56,7 +58,7 @@ export function PublishForm({ draft }: { draft: Draft }): ReactElement {
           <Button
             label={hasFailed ? common.retry : action}
             icon={hasFailed ? 'refresh' : 'cloud-upload-outline'}
-            disabled={!isArmed || !isOnline || editProblem(draft) !== null}
+            disabled={!isArmed || !isOnline || blocker !== null}
             onPress={handleSubmit(() => publishDraft(draft.id))}
           />
         </>
@@ -83,7 +85,11 @@ export function PublishForm({ draft }: { draft: Draft }): ReactElement {
           </Column>
         </Row>
       </Card>
-      <DetailsFields control={control} />
+      <DetailsFields
+        control={control}
+        lengthMs={lengthOf(draft)}
+        renderFrame={(ms, height) => <DraftFrame draft={draft} ms={ms} height={height} />}
+      />
     </Screen>
   );
 }

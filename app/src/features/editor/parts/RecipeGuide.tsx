@@ -1,6 +1,16 @@
 import { SECOND_MS, type Recipe, type RecipeSlot } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Card, Chip, Column, ProgressBar, QueryView, Row, SectionTitle, Text } from '@/components';
+import {
+  Card,
+  Chip,
+  Column,
+  ProgressBar,
+  QueryView,
+  Row,
+  SectionTitle,
+  Text,
+  toast,
+} from '@/components';
 import { useLocalize, useMessages } from '@/context';
 import type { Draft } from '../drafts/draft';
 import { changeDraft } from '../drafts/store';
@@ -15,8 +25,12 @@ export function RecipeGuide({ draft }: { draft: Draft }): ReactElement {
   const [recipes, presets] = [useRecipes(), usePresets()];
 
   const choose = (recipe: Recipe | null): void => {
-    const preset = presets.data?.items.find(({ id }) => id === recipe?.presetId) ?? draft.preset;
-    changeDraft(draft.id, { recipe, preset });
+    changeDraft(draft.id, { recipe });
+    const preset = presets.data?.items.find(({ id }) => id === recipe?.presetId);
+    const isCreatorsOwn = draft.preset && draft.preset.id !== draft.recipe?.presetId;
+    if (!preset || isCreatorsOwn || preset.id === draft.preset?.id) return;
+    changeDraft(draft.id, { preset });
+    toast.info(text.presetApplied(localize({ en: preset.name, ko: preset.nameKo })));
   };
 
   return (

@@ -3,48 +3,61 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { toast } from '@/components';
 import { useLocalize, useMessages } from '@/context';
 import { navigationRef } from '@/navigation';
-import { invalidate, isRefusal, useApiQuery } from '@/services/api';
+import { invalidate, isNotFound, useApiQuery } from '@/services/api';
 import { useSocketEvent } from '@/services/socket';
 import type { Draft } from '../drafts/draft';
-import { failDraft, settleDraft } from '../drafts/publishing';
-import { useDrafts } from '../drafts/store';
+import { detachDraft, settleDraft } from '../drafts/publishing';
+import { changeDraft, useDrafts } from '../drafts/store';
+import { hasArrived, withEditsOf } from '../drafts/syncing';
 import { messages } from '../messages';
 
 /** The socket brings the news at once; this is for when it is down. */
 const POLL_MS = 3000;
 
-/** Sees each processing draft through to its end, whatever screen the member is on. */
+/** Keeps each draft that was sent in step with its video, whatever screen the member is on. */
 export function RenderWatcher(): ReactElement {
-  useSocketEvent('video:update', () => void invalidate(api.getVideo, api.listMemberVideos));
+  useSocketEvent(
+    'video:update',
+    () => void invalidate(api.getSentVideo, api.getVideo, api.listMemberVideos),
+  );
   return (
     <>
-      {useDrafts().map(
-        (draft) =>
-          draft.stage === 'processing' &&
-          draft.videoId && <Watch key={draft.id} draft={draft} videoId={draft.videoId} />,
-      )}
+      {useDrafts()
+        .filter(({ stage }) => stage === 'processing' || stage === 'failed')
+        .map((draft) => (
+          <Watch key={draft.id} draft={draft} />
+        ))}
     </>
   );
 }
 
-function Watch({ draft, videoId }: { draft: Draft; videoId: string }): null {
+function Watch({ draft }: { draft: Draft }): null {
   const text = useMessages(messages);
   const localize = useLocalize();
-  const { data: video, error } = useApiQuery(
-    api.getVideo,
-    { params: { id: videoId } },
-    { refetchInterval: POLL_MS },
+  const isProcessing = draft.stage === 'processing';
+  const { data, error, isFetchedAfterMount } = useApiQuery(
+    api.getSentVideo,
+    { query: { key: draft.requestKey } },
+    { refetchInterval: isProcessing && POLL_MS, refetchOnMount: 'always' },
   );
 
   const react = useEffectEvent(() => {
-    if (isRefusal(error) && error.status === 404) return failDraft(draft.id, error);
-    if (!video || video.status === 'processing') return;
+    if (isNotFound(error) && draft.videoId) return detachDraft(draft.id);
+    if (!data || error) return;
+    const { video } = data;
+    const edits = withEditsOf(draft, video);
+    if (!isProcessing && !hasArrived({ ...draft, ...edits }, data)) {
+      return changeDraft(draft.id, edits);
+    }
+    changeDraft(draft.id, { ...edits, stage: 'processing' });
+    if (video.status === 'processing') return;
     void settleDraft(draft, video);
     if (navigationRef.getCurrentRoute()?.name === 'Publish') return;
     if (video.failure)
       toast.error(localize(video.failure), { onPress: () => navigationRef.navigate('Drafts') });
     else toast.success(text.visibility[video.visibility].done);
   });
-  useEffect(() => react(), [video?.status, error]);
+  // An answer from before this try would say how the last one ended.
+  useEffect(() => void (isFetchedAfterMount && react()), [isFetchedAfterMount, data, error]);
   return null;
 }

@@ -1,46 +1,34 @@
 import { limits, subtitleSchema, type Subtitle } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { Button, closeUnlessUnsaved, FormField, Row, Sheet } from '@/components';
-import { commonMessages, useLocalize, useMessages } from '@/context';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Button, closeUnlessUnsaved, FormField, Sheet } from '@/components';
+import { commonMessages, useMessages } from '@/context';
+import { playhead } from '../drafts/playhead';
 import { messages } from '../messages';
-import { SecondsField } from './SecondsField';
+import { SpanFields } from './SpanFields';
 
 interface SubtitleSheetProps {
   line: Subtitle;
+  lengthMs: number;
   onSave: (line: Subtitle) => void;
   onClose: () => void;
 }
 
-export function SubtitleSheet({ line, onSave, onClose }: SubtitleSheetProps): ReactElement {
+export function SubtitleSheet({
+  line,
+  lengthMs,
+  onSave,
+  onClose,
+}: SubtitleSheetProps): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
-  const localize = useLocalize();
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm<Subtitle>({
+  const form = useForm<Subtitle>({
     resolver: yupResolver(subtitleSchema),
-    defaultValues: line,
+    defaultValues: { startMs: line.startMs, endMs: line.endMs, text: line.text },
   });
-  const save = handleSubmit(onSave);
-
-  const timeField = (name: 'startMs' | 'endMs', label: string): ReactElement => (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState: { error } }) => (
-        <SecondsField
-          label={label}
-          ms={field.value}
-          onChange={field.onChange}
-          error={error?.message && localize(error.message)}
-        />
-      )}
-    />
-  );
+  const { isDirty } = form.formState;
+  const save = form.handleSubmit(onSave);
 
   return (
     <Sheet
@@ -50,7 +38,7 @@ export function SubtitleSheet({ line, onSave, onClose }: SubtitleSheetProps): Re
       footer={<Button label={common.save} onPress={save} />}
     >
       <FormField
-        control={control}
+        control={form.control}
         name="text"
         label={text.subtitleText}
         limit={limits.video.subtitleText}
@@ -58,10 +46,9 @@ export function SubtitleSheet({ line, onSave, onClose }: SubtitleSheetProps): Re
         returnKeyType="done"
         onSubmitEditing={() => save()}
       />
-      <Row gap="md" align="flex-start">
-        {timeField('startMs', text.start)}
-        {timeField('endMs', text.end)}
-      </Row>
+      <FormProvider {...form}>
+        <SpanFields lengthMs={lengthMs} onCue={playhead.show} />
+      </FormProvider>
     </Sheet>
   );
 }

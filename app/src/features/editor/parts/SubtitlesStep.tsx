@@ -1,23 +1,28 @@
-import { lengthProblem, limits, type Subtitle } from '@bogosa/contract';
+import { CANNOT_DRAFT_SUBTITLES, lengthProblem, limits, type Subtitle } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, Column, IconButton, ListRow, Notice, Row, RowGroup } from '@/components';
-import { commonMessages, useMessages } from '@/context';
+import { Button, Card, confirm, Notice, Row, RowGroup } from '@/components';
+import { commonMessages, useLocalize, useMessages } from '@/context';
 import { useOnline } from '@/services/online';
 import { lengthOf, type Draft } from '../drafts/draft';
+import { inOrder } from '../drafts/following';
 import { playhead, usePlayhead } from '../drafts/playhead';
 import { changeDraft } from '../drafts/store';
-import { formatSeconds, newLineAt } from '../drafts/timeline';
-import { useSubtitleDrafting } from '../hooks/useSubtitleDrafting';
+import { draftSubtitles, useDraftingState } from '../drafts/subtitleDrafting';
+import { newSpanAt } from '../drafts/timeline';
+import { cancelUpload } from '../drafts/uploading';
 import { messages } from '../messages';
+import { SpanRow } from './SpanRow';
 import { SubtitleSheet } from './SubtitleSheet';
 import { UploadProgress } from './UploadProgress';
 
 export function SubtitlesStep({ draft }: { draft: Draft }): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
+  const localize = useLocalize();
   const isOnline = useOnline();
-  const drafting = useSubtitleDrafting(draft);
+  const drafting = useDraftingState(draft.id);
   const [editing, setEditing] = useState<Subtitle>();
+  const lengthMs = lengthOf(draft);
 
   const without = (line?: Subtitle): Subtitle[] =>
     draft.subtitles.filter((other) => other !== line);
@@ -25,21 +30,22 @@ export function SubtitlesStep({ draft }: { draft: Draft }): ReactElement {
     playhead.show(line.startMs);
     setEditing(line);
   };
+  const add = (): void =>
+    edit({ ...newSpanAt(usePlayhead.getState().positionMs, draft.subtitles, lengthMs), text: '' });
   const save = (line: Subtitle): void => {
-    const subtitles = [...without(editing), line].sort((one, other) => one.startMs - other.startMs);
-    changeDraft(draft.id, { subtitles });
+    changeDraft(draft.id, { subtitles: inOrder([...without(editing), line]) });
     playhead.show(line.startMs);
     setEditing(undefined);
   };
+  const autoDraft = async (): Promise<void> => {
+    const question = {
+      title: text.replaceLines,
+      message: text.replaceLinesHint,
+      confirmLabel: text.replace,
+    };
+    if (draft.subtitles.length === 0 || (await confirm(question))) await draftSubtitles(draft.id);
+  };
 
-  if (drafting.isBusy) {
-    return (
-      <Card>
-        <UploadProgress draftId={draft.id} afterwards={text.listening} />
-        <Button compact variant="plain" label={common.cancel} onPress={drafting.cancel} />
-      </Card>
-    );
-  }
   return (
     <>
       <Row align="stretch">
@@ -50,7 +56,7 @@ export function SubtitlesStep({ draft }: { draft: Draft }): ReactElement {
           icon="add"
           label={text.addSubtitle}
           disabled={draft.subtitles.length >= limits.video.subtitles}
-          onPress={() => edit(newLineAt(draft, usePlayhead.getState().positionMs))}
+          onPress={add}
         />
         <Button
           grow
@@ -58,38 +64,45 @@ export function SubtitlesStep({ draft }: { draft: Draft }): ReactElement {
           variant="outlined"
           icon="mic-outline"
           label={text.draftSubtitles}
-          disabled={!isOnline || lengthProblem(lengthOf(draft)) !== null}
-          onPress={drafting.start}
+          disabled={!isOnline || drafting === 'drafting' || lengthProblem(lengthMs) !== null}
+          onPress={autoDraft}
         />
       </Row>
-      {drafting.notice && <Notice {...drafting.notice} />}
+      {drafting === 'drafting' && (
+        <Card>
+          <UploadProgress draftId={draft.id} afterwards={text.listening} />
+          <Button
+            compact
+            variant="plain"
+            label={common.cancel}
+            onPress={() => cancelUpload(draft.id)}
+          />
+        </Card>
+      )}
+      {drafting === 'drafted' && <Notice tone="info" message={text.checkDraftedLines} />}
+      {drafting === 'failed' && <Notice tone="danger" message={localize(CANNOT_DRAFT_SUBTITLES)} />}
       {draft.subtitles.length > 0 && (
         <RowGroup>
           {draft.subtitles.map((line, index) => (
-            <Row key={index} gap="none">
-              <Column grow>
-                <ListRow
-                  title={line.text}
-                  subtitle={text.seconds(
-                    `${formatSeconds(line.startMs)} – ${formatSeconds(line.endMs)}`,
-                  )}
-                  tone={line.startMs < lengthOf(draft) ? undefined : 'danger'}
-                  onPress={() => edit(line)}
-                />
-              </Column>
-              <IconButton
-                icon="trash-outline"
-                size={20}
-                tone="muted"
-                label={text.removeSubtitle(index + 1)}
-                onPress={() => changeDraft(draft.id, { subtitles: without(line) })}
-              />
-            </Row>
+            <SpanRow
+              key={index}
+              title={line.text}
+              span={line}
+              lengthMs={lengthMs}
+              removeLabel={text.removeSubtitle(index + 1)}
+              onEdit={() => edit(line)}
+              onRemove={() => changeDraft(draft.id, { subtitles: without(line) })}
+            />
           ))}
         </RowGroup>
       )}
       {editing && (
-        <SubtitleSheet line={editing} onSave={save} onClose={() => setEditing(undefined)} />
+        <SubtitleSheet
+          line={editing}
+          lengthMs={lengthMs}
+          onSave={save}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </>
   );

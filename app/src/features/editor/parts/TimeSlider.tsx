@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useWidth } from '@/components';
 import { radius, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
@@ -30,16 +31,30 @@ export function TimeSlider({ maxMs, thumbs }: TimeSliderProps): ReactElement {
   const [width, onLayout] = useWidth();
   const travel = Math.max(1, width - THUMB);
   const offsetOf = (ms: number): number => Math.min(1, ms / Math.max(1, maxMs)) * travel;
-  const move = (thumb: Thumb, ms: number): void => thumb.onChange(Math.max(0, Math.min(maxMs, ms)));
   const [first, second] = thumbs;
-
-  const moveNearest = ({ x }: { x: number }): void => {
-    const ms = Math.round((((x - THUMB / 2) / travel) * maxMs) / STEP_MS) * STEP_MS;
-    move(second && ms > (first.ms + second.ms) / 2 ? second : first, ms);
+  const move = (thumb: Thumb, ms: number): void => {
+    const earliest = thumb === second ? first.ms + STEP_MS : 0;
+    const latest = thumb === first && second ? second.ms - STEP_MS : maxMs;
+    thumb.onChange(Math.max(0, Math.min(latest, Math.max(earliest, ms))));
   };
+
+  const msAt = (x: number): number =>
+    Math.round((((x - THUMB / 2) / travel) * maxMs) / STEP_MS) * STEP_MS;
+  // A drag keeps the thumb that it began on.
+  const holdsSecond = useSharedValue(false);
+  const grab = ({ x }: { x: number }): void =>
+    holdsSecond.set(second !== undefined && msAt(x) > (first.ms + second.ms) / 2);
+  const drag = ({ x }: { x: number }): void =>
+    move(second && holdsSecond.get() ? second : first, msAt(x));
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-3, 3]).failOffsetY([-12, 12]).onUpdate(moveNearest),
-    Gesture.Tap().runOnJS(true).onStart(moveNearest),
+    Gesture.Pan()
+      .withTestId(first.label)
+      .runOnJS(true)
+      .activeOffsetX([-3, 3])
+      .failOffsetY([-12, 12])
+      .onBegin(grab)
+      .onUpdate(drag),
+    Gesture.Tap().runOnJS(true).onBegin(grab).onStart(drag),
   );
   const adjust =
     (thumb: Thumb) =>

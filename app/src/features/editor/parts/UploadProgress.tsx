@@ -13,7 +13,7 @@ export function UploadProgress({
   afterwards: string;
 }): ReactElement {
   const text = useMessages(messages);
-  const progress = useUploadProgress((all) => all[draftId] ?? 1);
+  const progress = useUploadProgress(draftId);
   if (progress >= 1) return <LoadingState caption={afterwards} />;
   return (
     <Column gap="sm">

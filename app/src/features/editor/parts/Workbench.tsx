@@ -5,9 +5,10 @@ import { Button, Notice, Row, Screen } from '@/components';
 import { space } from '@/constants';
 import { commonMessages, useLocalize, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
-import { editProblem, lengthOf, type Draft } from '../drafts/draft';
+import { lengthOf, type Draft } from '../drafts/draft';
 import { playhead } from '../drafts/playhead';
 import { formatSeconds } from '../drafts/timeline';
+import { useEditProblem } from '../hooks/useEditProblem';
 import { messages } from '../messages';
 import { ClipsStep } from './ClipsStep';
 import { Preview } from './Preview';
@@ -30,7 +31,7 @@ export function Workbench({ draft }: { draft: Draft }): ReactElement {
   };
 
   const isEmpty = draft.clips.length === 0;
-  const problem = editProblem(draft);
+  const problem = useEditProblem(draft);
   const [previous, next] = [STEPS[STEPS.indexOf(step) - 1], STEPS[STEPS.indexOf(step) + 1]];
   const Body = BODIES[step];
   const { minMs, maxMs } = limits.video;

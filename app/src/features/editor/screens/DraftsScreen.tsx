@@ -22,14 +22,14 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
     ({ stage, videoId }) =>
       stage !== 'processing' || !videos.data?.some(({ id }) => id === videoId),
   );
-  const isFailedDraft = ({ id, status }: Video): boolean =>
-    status === 'failed' && drafts.some(({ videoId }) => videoId === id);
+  const isListedAsDraft = ({ id, status }: Video): boolean =>
+    status !== 'published' && drafts.some(({ videoId }) => videoId === id);
 
   return (
     <Screen title={text.draftsAndVideos} scroll={false}>
       <PagedList
         query={videos}
-        omit={isFailedDraft}
+        omit={isListedAsDraft}
         header={
           <Column style={styles.header}>
             {drafts.length > 0 && (

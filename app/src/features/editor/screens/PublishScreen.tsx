@@ -17,7 +17,7 @@ import { openTab, useAppNavigation, type ScreenProps } from '@/navigation';
 import { isUnderway, type Draft } from '../drafts/draft';
 import { usePublished } from '../drafts/publishing';
 import { useDraft, useDraftStore } from '../drafts/store';
-import { cancelUpload } from '../drafts/uploading';
+import { cancelUpload, useUploadProgress } from '../drafts/uploading';
 import { messages } from '../messages';
 import { DraftCover } from '../parts/DraftCover';
 import { PublishForm } from '../parts/PublishForm';
@@ -34,7 +34,9 @@ export function PublishScreen({ route, navigation }: ScreenProps<'Publish'>): Re
   const video = usePublished((published) => published[draftId]);
 
   if (video) return <Published video={video} />;
-  if (draft) return isUnderway(draft) ? <Underway draft={draft} /> : <PublishForm draft={draft} />;
+  if (draft && isUnderway(draft)) return <Underway draft={draft} />;
+  // The form starts anew when details that were edited on the server reach the draft.
+  if (draft) return <PublishForm key={JSON.stringify(draft.synced)} draft={draft} />;
   const action = { label: text.draftsAndVideos, onPress: () => navigation.replace('Drafts') };
   return (
     <Screen title={text.publish}>
@@ -57,13 +59,15 @@ function Underway({ draft }: { draft: Draft }): ReactElement {
   const common = useMessages(commonMessages);
   const isArmed = useIsArmed();
   const isUploading = draft.stage === 'uploading';
+  // With the clips up, the request that publishes is on its way, and nothing can call that back.
+  const canCancel = useUploadProgress(draft.id) < 1 && isUploading;
   return (
     <Screen
       title={text.publish}
       back={toProfile}
       contentStyle={styles.centred}
       footer={
-        isUploading && (
+        canCancel && (
           <Button
             variant="outlined"
             tone="muted"
@@ -78,7 +82,11 @@ function Underway({ draft }: { draft: Draft }): ReactElement {
         <DraftCover draft={draft} height={COVER_HEIGHT} />
       </Column>
       <Column>
-        <UploadProgress draftId={draft.id} afterwards={text.stages.processing} />
+        {isUploading ? (
+          <UploadProgress draftId={draft.id} afterwards={text.stages.processing} />
+        ) : (
+          <LoadingState caption={text.stages.processing} />
+        )}
       </Column>
       <Text variant="secondary" tone="muted" align="center">
         {isUploading ? text.keepAppOpen : text.freeToLeave}

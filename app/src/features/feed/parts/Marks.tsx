@@ -48,16 +48,10 @@ function PremiereBadge({
 
 function DraftMark({ video }: { video: Video }): ReactElement {
   const text = useMessages(messages);
-  const { save, isBusy } = useOwnVideo(video);
+  const { publish, isBusy } = useOwnVideo(video);
   return (
     <Row wrap>
-      <Button
-        compact
-        icon="earth"
-        label={text.publish}
-        loading={isBusy}
-        onPress={() => save({ ...video, visibility: 'public' })}
-      />
+      <Button compact icon="earth" label={text.publish} loading={isBusy} onPress={publish} />
       <View>
         <MediaTag icon="lock-closed" label={text.marks.draft} />
       </View>

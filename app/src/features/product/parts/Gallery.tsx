@@ -4,10 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Layer, Picture } from '@/components';
 import { space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
+import type { Photo } from '../hooks/usePhotos';
 import { messages } from '../messages';
 import { PhotoPager } from './PhotoPager';
 
-export function Gallery({ photos }: { photos: string[] }): ReactElement {
+export function Gallery({ photos }: { photos: Photo[] }): ReactElement {
   const styles = useStyles();
   const text = useMessages(commonMessages);
   const { photos: photosTitle } = useMessages(messages);

@@ -11,10 +11,12 @@ import {
 import { MediaTag, Picture, Row, Touchable } from '@/components';
 import { radius, space, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
+import type { Photo } from '../hooks/usePhotos';
 import { messages } from '../messages';
+import { LongPicture } from './LongPicture';
 
 interface PhotoPagerProps {
-  photos: string[];
+  photos: Photo[];
   firstIndex?: number;
   fit: 'cover' | 'contain';
   onEnlarge?: (index: number) => void;
@@ -30,7 +32,7 @@ export function PhotoPager({
 }: PhotoPagerProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
-  const pager = useRef<FlatList<string>>(null);
+  const pager = useRef<FlatList<Photo>>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [shown, setShown] = useState(firstIndex);
 
@@ -47,27 +49,35 @@ export function PhotoPager({
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           data={photos}
-          keyExtractor={(uri) => uri}
+          keyExtractor={({ uri }) => uri}
           initialScrollIndex={firstIndex}
           getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
           onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
           scrollEventThrottle={50}
           style={StyleSheet.absoluteFill}
-          renderItem={({ item, index }) => (
-            <Pressable
-              role={onEnlarge ? 'button' : 'img'}
-              aria-label={
-                onEnlarge ? text.enlarge(index + 1) : text.photo(index + 1, photos.length)
-              }
-              onPress={() => onEnlarge?.(index)}
-            >
-              <Picture
-                uri={item}
-                fit={fit}
-                style={[{ width, height }, fit === 'contain' && styles.clear]}
-              />
-            </Pressable>
-          )}
+          renderItem={({ item, index }) =>
+            item.longRatio && fit === 'contain' ? (
+              <ScrollView tabIndex={0} style={{ width, height }}>
+                <LongPicture photo={item} label={text.photo(index + 1, photos.length)} />
+              </ScrollView>
+            ) : (
+              <Pressable
+                role={onEnlarge ? 'button' : 'img'}
+                aria-label={
+                  onEnlarge ? text.enlarge(index + 1) : text.photo(index + 1, photos.length)
+                }
+                onPress={() => onEnlarge?.(index)}
+              >
+                <Picture
+                  uri={item.uri}
+                  keeps={item.longRatio ? 'top' : 'center'}
+                  onLoad={item.onLoad}
+                  fit={fit}
+                  style={[{ width, height }, fit === 'contain' && styles.clear]}
+                />
+              </Pressable>
+            )
+          }
         />
       )}
       {photos.length > 1 && (
@@ -77,7 +87,7 @@ export function PhotoPager({
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.thumbnails}
           >
-            {photos.map((uri, index) => (
+            {photos.map(({ uri }, index) => (
               <Touchable
                 key={uri}
                 aria-label={text.photo(index + 1, photos.length)}

@@ -7,12 +7,14 @@ import { useMessages } from '@/context';
 import { useCartCount } from '@/features/cart';
 import { openTab, useAppNavigation } from '@/navigation';
 import { useMe } from '@/services/session';
+import { usePhotos } from '../hooks/usePhotos';
 import { usePurchase } from '../hooks/usePurchase';
 import { messages } from '../messages';
 import { BuyBar } from './BuyBar';
 import { Choice, ChoiceSheet } from './Choice';
 import { Description } from './Description';
 import { Gallery } from './Gallery';
+import { LongPicture } from './LongPicture';
 import { Offer } from './Offer';
 import { VideoRail } from './VideoRail';
 
@@ -26,6 +28,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
   const navigation = useAppNavigation();
   const cartCount = useCartCount();
   const purchase = usePurchase(product);
+  const photos = usePhotos(product.images);
   const { id, seller } = product;
   const isEditable = useMe().id === seller.id && product.status !== 'hidden';
 
@@ -53,7 +56,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
       }
       footer={<BuyBar product={product} purchase={purchase} />}
     >
-      <Gallery photos={product.images} />
+      <Gallery photos={photos} />
       <Column gap="lg" style={styles.details}>
         <Offer product={product} purchase={purchase} />
         {purchase.isAvailable && (
@@ -72,6 +75,9 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
         <Description description={product.description} />
         <VideoRail productId={id} />
       </Column>
+      {photos.map((photo, index) => (
+        <LongPicture key={photo.uri} photo={photo} label={text.photo(index + 1, photos.length)} />
+      ))}
       <ChoiceSheet product={product} purchase={purchase} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type Edit, limits, type Localized, MINUTE_MS } from '@bogosa/contract';
 
-import { Refusal } from '../../../platform/refusal';
+import { refusalOf } from '../../../platform/refusal';
 import { isProgramFailure } from '../../media';
 import { clipIdsOf } from '../edits';
 
@@ -24,7 +24,8 @@ const SERVER_FAULT: Localized = {
 
 /** What the creator is told. A clip is blamed only when ffmpeg says that it cannot be read. */
 export function failureOf(error: unknown, edit: Edit): Localized {
-  if (error instanceof Refusal) return error.text;
+  const refusal = refusalOf(error);
+  if (refusal) return refusal.text;
   if (!isProgramFailure(error) || !CANNOT_DECODE.test(error.stderr)) return SERVER_FAULT;
   const number = clipIdsOf(edit).findIndex((id) => error.stderr.includes(id)) + 1;
   return {
