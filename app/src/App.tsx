@@ -5,7 +5,7 @@ import { useMouseScrolling } from '@/components/useMouseScrolling';
 import { useDeviceSettings } from '@/context';
 import { useDeclaredLanguage } from '@/context/useDeclaredLanguage';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import { awaitedLink } from '@/navigation/linking';
+import { awaited } from '@/navigation/signIn';
 import { onOnlineChange } from '@/services/online';
 import { restoreSession, revokeLeftoverToken } from '@/services/session';
 import { AppProviders } from './AppProviders';
@@ -21,7 +21,7 @@ export function App(): ReactElement | null {
     void Promise.allSettled([
       Ionicons.loadFont(),
       useDeviceSettings.persist.rehydrate(),
-      awaitedLink.persist.rehydrate(),
+      awaited.persist.rehydrate(),
       restoreSession(),
     ]).then(() => {
       setReady(true);

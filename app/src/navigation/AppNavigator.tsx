@@ -1,17 +1,19 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { dismissDialog } from '@/components';
 import { useTheme } from '@/context';
+import { openingVideo } from '@/services/openingVideo';
 import { useSession } from '@/services/session';
 import { addresses, type Stage } from './addresses';
 import { screens } from './features';
-import { awaitedLink, entryState, linkingFor } from './linking';
+import { entryState, linkingFor } from './linking';
 import { navigationRef } from './navigationRef';
 import { frameRoute } from './RouteFrame';
 import type { StackRoutes } from './routes';
 import { SignedInServices } from './SignedInServices';
 import { Stack, stackOptions } from './Stack';
 import { Tabs } from './Tabs';
+import { askToSignInFor, useSignInDetour } from './useSignInDetour';
 
 const DOCUMENT_TITLE = { formatter: () => 'Bogosa' };
 
@@ -39,16 +41,13 @@ function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }
   const [linking] = useState(() => linkingFor(stage, isLaunch));
   // At launch the address decides.
   const [initialState] = useState(() => (isLaunch ? undefined : entryState(stage)));
-  useEffect(() => {
-    // The screen that someone signed out from is not where the next member should land.
-    const hasSignedOut = stage === 'visitor' && !isLaunch;
-    if (stage === 'member' || hasSignedOut) awaitedLink.setState({ path: null });
-  }, [stage, isLaunch]);
+  useSignInDetour(stage, isLaunch);
 
   // A browser's Back can take the screen from under the question that it asked.
   const screenInFront = useRef<string>(undefined);
   const noteScreen = (): void => {
-    const key = navigationRef.getCurrentRoute()?.key;
+    const { key, name } = navigationRef.getCurrentRoute() ?? {};
+    if (name !== 'Video') openingVideo.dismiss();
     if (key !== screenInFront.current) dismissDialog();
     screenInFront.current = key;
   };
@@ -63,6 +62,7 @@ function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }
       documentTitle={DOCUMENT_TITLE}
       onReady={noteScreen}
       onStateChange={noteScreen}
+      onUnhandledAction={stage === 'visitor' ? askToSignInFor : undefined}
     >
       <Stack.Navigator screenLayout={frameRoute} screenOptions={stackOptions}>
         {names.map((name) => (

@@ -6,7 +6,10 @@ import { space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
 import { useCartCount } from '@/features/cart';
 import { useOpenAsCreator } from '@/features/profile';
+import { useMyId } from '@/services/session';
+import { openTab } from './openTab';
 import type { TabRoutes } from './routes';
+import { useMembersOnly } from './signIn';
 
 type ItemName = keyof TabRoutes | 'Create';
 
@@ -22,10 +25,12 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
   const styles = useStyles();
   const { tabs: labels } = useMessages(commonMessages);
   const cartCount = useCartCount();
-  const openAsCreator = useOpenAsCreator();
+  const isVisitor = useMyId() === undefined;
+  const create = useMembersOnly('create', useOpenAsCreator(), { name: 'Tabs' });
 
   const open = (name: ItemName): void => {
-    if (name === 'Create') return openAsCreator('Editor');
+    if (name === 'Create') return create('Editor');
+    if (isVisitor && name !== 'Feed') return openTab(name);
     const target = state.routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);

@@ -7,11 +7,24 @@ export type Stage = 'visitor' | 'newcomer' | 'member';
 
 type Addresses = NonNullable<LinkingOptions<StackRoutes>['config']>;
 
+/** The screens that a link opens for anyone. */
+const SHARED = {
+  Video: { path: 'videos/:id', parse: { startMs: Number } },
+  Product: 'products/:id',
+  Member: 'members/:id',
+};
+
 export const addresses = {
   visitor: {
     path: basePath,
     initialRouteName: 'Welcome',
-    screens: { Welcome: 'welcome', SignIn: 'sign-in', Code: 'sign-in/code' },
+    screens: {
+      Welcome: 'welcome',
+      SignIn: 'sign-in',
+      Code: 'sign-in/code',
+      Tabs: { screens: { Feed: 'look-around' } },
+      ...SHARED,
+    },
   },
   newcomer: {
     path: basePath,
@@ -24,8 +37,7 @@ export const addresses = {
     screens: {
       Tabs: { screens: { Feed: 'feed', Search: 'search', Cart: 'cart', Profile: 'profile' } },
       Preferences: 'preferences',
-      Video: 'videos/:id',
-      Product: 'products/:id',
+      ...SHARED,
       Checkout: { path: 'checkout', parse: { qty: Number } },
       OrderResult: 'checkouts/:checkoutId',
       Orders: 'orders',
@@ -41,7 +53,6 @@ export const addresses = {
       Editor: 'editor/:draftId?',
       Publish: 'publish/:draftId',
       Drafts: 'drafts',
-      Member: 'members/:id',
       EditProfile: 'profile/edit',
       Settings: 'settings',
       BlockedMembers: 'settings/blocked',

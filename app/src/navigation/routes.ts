@@ -16,7 +16,7 @@ export type StackRoutes = {
   Preferences: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  Video: { id: string };
+  Video: { id: string; startMs?: number };
   Product: { id: string };
   /** Without a product it checks out the cart. `again` names a failed checkout, for its address and price. */
   Checkout: { productId?: string; option?: string; qty?: number; again?: string } | undefined;

@@ -1,10 +1,10 @@
 import { api, type Reply, type Video } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { PagedList, Sheet } from '@/components';
+import { PagedList, Sheet, Button } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import { ReportSheet } from '@/features/reports';
-import { useAppNavigation } from '@/navigation';
+import { useAppNavigation, askToSignIn } from '@/navigation';
 import { useApiList } from '@/services/api';
 import { useCommentDraft } from './hooks/useCommentDraft';
 import { messages } from './messages';
@@ -15,11 +15,14 @@ import { CommentThread } from './parts/CommentThread';
 interface CommentsSheetProps {
   video: Pick<Video, 'id' | 'creatorId'>;
   onClose: () => void;
+  /** For a visitor, in place of everything but reading. */
+  onSignIn?: () => void;
 }
 
 export function CommentsSheet({
   video: { id: videoId, creatorId },
   onClose,
+  onSignIn,
 }: CommentsSheetProps): ReactElement {
   const text = useMessages(messages);
   const navigation = useAppNavigation();
@@ -33,9 +36,10 @@ export function CommentsSheet({
   });
 
   const actions: CommentActions = {
-    onReply: draft.replyTo,
-    onReport: setReporting,
+    onReply: onSignIn ?? draft.replyTo,
+    onReport: onSignIn ?? setReporting,
     onOpenAuthor: ({ id }) => {
+      if (onSignIn && id !== creatorId) return askToSignIn({ name: 'Member', params: { id } });
       onClose();
       navigation.push('Member', { id });
     },
@@ -47,7 +51,13 @@ export function CommentsSheet({
       scroll={false}
       title={text.title}
       onClose={onClose}
-      footer={<CommentComposer videoId={videoId} draft={draft} />}
+      footer={
+        onSignIn ? (
+          <Button label={text.signIn} onPress={onSignIn} />
+        ) : (
+          <CommentComposer videoId={videoId} draft={draft} />
+        )
+      }
     >
       <PagedList
         key={latestOwnId}

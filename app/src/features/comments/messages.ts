@@ -18,6 +18,7 @@ export const messages = defineMessages({
     moreReplies: (count: number) => `View ${count} more ${count === 1 ? 'reply' : 'replies'}`,
     deleteTitle: 'Delete this comment?',
     deleteMessage: "This can't be undone.",
+    signIn: 'Sign in to comment',
   },
   ko: {
     title: '댓글',
@@ -36,5 +37,6 @@ export const messages = defineMessages({
     moreReplies: (count) => `답글 ${count}개 더 보기`,
     deleteTitle: '댓글을 삭제할까요?',
     deleteMessage: '삭제하면 되돌릴 수 없어요.',
+    signIn: '로그인하고 댓글 쓰기',
   },
 });

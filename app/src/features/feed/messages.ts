@@ -33,13 +33,12 @@ export const messages = defineMessages({
     share: 'Share',
     more: 'More',
     premiere: 'Premiere · Join the chat',
-    linkCopied: 'Link copied',
     followersOnlyLink: 'Only followers can open it.',
-    shareFailed: "Couldn't share the link",
 
     commission: 'Creator earns a commission on purchases',
     left: (stock: number) => `${stock} left`,
     withdrawn: 'No longer sold',
+    onScreen: 'On screen',
     allProducts: 'Products in this video',
 
     options: 'Video options',
@@ -60,7 +59,10 @@ export const messages = defineMessages({
     processingHint: "It will play here when it's ready. You can leave this screen.",
     renderFailed: "Couldn't finish this video",
     unavailable: "This video isn't available",
-    unavailableHint: "It may have been removed, or be for its creator's followers only.",
+    unavailableHint: 'It may have been removed.',
+    forFollowers: 'This video is for followers',
+    followToWatch: (handle: string) => `Follow @${handle} to watch it.`,
+    visit: (handle: string) => `Go to @${handle}`,
     backToFeed: 'Go to the feed',
 
     match: 'Your preferences',
@@ -108,13 +110,12 @@ export const messages = defineMessages({
     share: '공유',
     more: '더 보기',
     premiere: '프리미어 · 채팅 참여',
-    linkCopied: '링크를 복사했어요',
     followersOnlyLink: '팔로워만 열 수 있어요.',
-    shareFailed: '링크를 공유하지 못했어요',
 
     commission: '구매 시 크리에이터가 수수료를 받아요',
     left: (stock) => `${stock}개 남음`,
     withdrawn: '판매 종료',
+    onScreen: '지금 나오는 상품',
     allProducts: '영상 속 상품',
 
     options: '영상 옵션',
@@ -135,7 +136,10 @@ export const messages = defineMessages({
     processingHint: '준비되면 여기서 바로 재생돼요. 화면을 나가도 괜찮아요.',
     renderFailed: '영상을 완성하지 못했어요',
     unavailable: '볼 수 없는 영상이에요',
-    unavailableHint: '삭제되었거나 팔로워에게만 공개된 영상일 수 있어요.',
+    unavailableHint: '삭제된 영상일 수 있어요.',
+    forFollowers: '팔로워에게만 공개된 영상이에요',
+    followToWatch: (handle) => `@${handle} 님을 팔로우하면 볼 수 있어요.`,
+    visit: (handle) => `@${handle} 프로필 보기`,
     backToFeed: '피드로 가기',
 
     match: '내 관심사',

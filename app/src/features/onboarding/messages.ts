@@ -35,6 +35,7 @@ export const messages = defineMessages({
     picked: (count: number) => `${count} picked`,
     preferencesSaved: 'Preferences saved',
     signOut: 'Sign out',
+    lookAround: 'Look around',
   },
   ko: {
     headline: '보다가 마음에 들면,',
@@ -66,5 +67,6 @@ export const messages = defineMessages({
     picked: (count) => `${count}개 선택`,
     preferencesSaved: '관심사를 저장했어요',
     signOut: '로그아웃',
+    lookAround: '둘러보기',
   },
 });

@@ -1,6 +1,6 @@
 import type { Endpoint, InputOf, ResponseOf } from '@bogosa/contract';
 import { learningFrom } from '@/services/latest';
-import { withAccessToken } from '@/services/session';
+import { useSession, withAccessToken } from '@/services/session';
 import { send, type Request } from './http';
 
 /** An endpoint's input and then `Options`. The input may be left out when the call needs none. */
@@ -11,7 +11,7 @@ export type InputAnd<E extends Endpoint, Options> =
 
 export function request<E extends Endpoint>(endpoint: E, input: Request): Promise<ResponseOf<E>> {
   return learningFrom(endpoint, input, () =>
-    endpoint.access === 'public'
+    endpoint.access === 'public' || (endpoint.access === 'visitor' && !useSession.getState().member)
       ? send(endpoint, input)
       : withAccessToken((token) => send(endpoint, input, token)),
   );

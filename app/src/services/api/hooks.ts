@@ -14,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 import { use, useCallback, useEffect, useEffectEvent } from 'react';
 import { useGoneVideoIds, videosIn } from '@/services/latest';
+import { useMyId } from '@/services/session';
 import { invalidate, keyOf, type ItemOf } from './cache';
 import { request, type InputAnd } from './call';
 import { PERSISTED_FOR_MS, queryClient } from './queryClient';
@@ -45,6 +46,12 @@ function useRefetchOnReturn(queryKey: QueryKey): void {
   useEffect(() => navigation?.addListener('focus', () => void refetch()), [navigation]);
 }
 
+/** A visitor's screens leave out what only a member may read. */
+function useAccess({ access }: Endpoint): { enabled?: false } {
+  const isMember = useMyId() !== undefined;
+  return isMember || access === 'public' || access === 'visitor' ? {} : { enabled: false };
+}
+
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   ...[input, { persist, ...options } = {}]: InputAnd<E, QueryOptions<ResponseOf<E>>>
@@ -56,6 +63,7 @@ export function useApiQuery<E extends Endpoint>(
     queryFn: ({ signal }) => request(endpoint, { ...input, signal }),
     ...persistence(persist),
     ...options,
+    ...useAccess(endpoint),
   });
 }
 
@@ -89,6 +97,7 @@ export function useApiList<E extends Endpoint>(
     select: allItems,
     ...persistence(persist),
     ...options,
+    ...useAccess(endpoint),
   });
 }
 

@@ -7,7 +7,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { toast } from '@/components/toast';
-import { latestVideos } from '@/services/latest';
+import { forgetLatest, latestVideos } from '@/services/latest';
 import { onSignOut } from '@/services/session';
 import { errorMessage, isRefusal } from './errors';
 
@@ -30,21 +30,32 @@ export const queryClient = new QueryClient({
   }),
 });
 
-/** Feeds are saved as they now stand, so that a reported video does not return with a restart. */
-function withLatestFeeds(client: PersistedClient): PersistedClient {
+function mapFeeds(client: PersistedClient, change: (videos: Video[]) => Video[]): PersistedClient {
   const queries = client.clientState.queries.map((query) => {
     if (query.queryKey[0] !== api.getFeed.path) return query;
     const feed = query.state.data as { pages: Page<Video>[] };
-    const pages = feed.pages.map((page) => ({ ...page, items: latestVideos(page.items) }));
+    const pages = feed.pages.map((page) => ({ ...page, items: change(page.items) }));
     return { ...query, state: { ...query.state, data: { ...feed, pages } } };
   });
   return { ...client, clientState: { ...client.clientState, queries } };
 }
 
+/** Version 0.1 saved cards without these. */
+function upgraded(saved: Partial<Video> & Pick<Video, 'durationSec'>): Video {
+  return {
+    durationMs: saved.durationSec * SECOND_MS,
+    moments: [],
+    renditions: [],
+    ...saved,
+  } as Video;
+}
+
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'server-cache',
-  serialize: (client) => JSON.stringify(withLatestFeeds(client)),
+  // As they now stand, so that a reported video does not return with a restart.
+  serialize: (client) => JSON.stringify(mapFeeds(client, latestVideos)),
+  deserialize: (saved) => mapFeeds(JSON.parse(saved), (videos) => videos.map(upgraded)),
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
@@ -56,7 +67,10 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
 };
 
-onSignOut(() => {
+export async function forgetAnswers(): Promise<void> {
   queryClient.clear();
-  return persister.removeClient();
-});
+  forgetLatest();
+  await persister.removeClient();
+}
+
+onSignOut(forgetAnswers);

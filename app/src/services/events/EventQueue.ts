@@ -1,7 +1,7 @@
 import { limits, type EventType, type VideoEvent } from '@bogosa/contract';
 
 /** Likes are never queued: a like that failed is taken back on screen. */
-export interface Happening extends Pick<VideoEvent, 'videoId' | 'productId' | 'watchMs'> {
+export interface Happening extends Omit<VideoEvent, 'id' | 'type' | 'ageMs'> {
   type: Exclude<EventType, 'like'>;
 }
 

@@ -7,6 +7,7 @@ import { useOnline } from '@/services/online';
 import { onSignOut, useSession } from '@/services/session';
 import { EventQueue, type Happening } from './EventQueue';
 import { eventStoreOf } from './eventStore';
+import { recordVisitorEvent, withVisitorsTaps } from './visitor';
 
 const DELIVERY_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -16,7 +17,7 @@ function membersQueue(): EventQueue | undefined {
   const { member } = useSession.getState();
   if (!member) return undefined;
   queue ??= new EventQueue({
-    store: eventStoreOf(member.id),
+    store: withVisitorsTaps(eventStoreOf(member.id)),
     send: (events) => call(api.sendEvents, { body: { events } }),
     now: Date.now,
     newId: randomUUID,
@@ -39,7 +40,9 @@ export async function flushEvents(): Promise<void> {
 const tryToDeliver = (): Promise<void> => flushEvents().catch(() => undefined);
 
 export function recordEvent(happening: Happening): void {
-  membersQueue()?.add(happening);
+  const own = membersQueue();
+  if (!own) return recordVisitorEvent(happening);
+  own.add(happening);
   // A tap decides who earns, and the purchase may come from another device.
   if (happening.type === 'product_click') void tryToDeliver();
 }

@@ -5,6 +5,7 @@ export {
   onSignOut,
   updateMe,
   useMe,
+  useMyId,
   useSession,
 } from './store';
 export { forgetSession, getAccessToken, withAccessToken } from './tokens';

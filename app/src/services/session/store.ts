@@ -32,6 +32,11 @@ export function useMe(): Me {
   return member;
 }
 
+/** For screens that a visitor can open too, who has no id. */
+export function useMyId(): string | undefined {
+  return useSession((session) => session.member?.id);
+}
+
 /** Takes in the server's answer after a change to one's own account. */
 export function updateMe(changes: Partial<Me>): void {
   useSession.setState(({ member }) => ({ member: member && { ...member, ...changes } }));

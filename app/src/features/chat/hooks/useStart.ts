@@ -1,5 +1,5 @@
 import { api } from '@bogosa/contract';
-import { useAppNavigation } from '@/navigation';
+import { useAppNavigation, useMembersOnly } from '@/navigation';
 import { setCached, useApiMutation } from '@/services/api';
 
 /** Opens the DM with a member. With a product, the next message names it. */
@@ -8,11 +8,12 @@ export function useStartConversation(): (userId: string, productId?: string) => 
   const { mutate } = useApiMutation(api.startConversation, {
     onSuccess: (dm) => setCached(api.getConversation, { params: { id: dm.id } }, dm),
   });
-  return (userId, productId) =>
+  return useMembersOnly('message', (userId: string, productId?: string) =>
     mutate(
       { body: { userId } },
       { onSuccess: ({ id }) => navigation.push('Conversation', { id, productId }) },
-    );
+    ),
+  );
 }
 
 /** Opens a live chat on one's own video, or returns to the one that is open. */

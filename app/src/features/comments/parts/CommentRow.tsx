@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Avatar, Column, IconDisc, MemberName, Row, Tag, Text, Touchable } from '@/components';
 import { space, TOUCH_TARGET } from '@/constants';
 import { commonMessages, makeStyles, useFormats, useMessages } from '@/context';
-import { useMe } from '@/services/session';
+import { useMyId } from '@/services/session';
 import { useDeleteComment } from '../hooks/useDeleteComment';
 import { messages } from '../messages';
 
@@ -26,7 +26,7 @@ export function CommentRow({ comment, creatorId, actions }: CommentRowProps): Re
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const formats = useFormats();
-  const me = useMe();
+  const myId = useMyId();
   const remove = useDeleteComment(comment);
   const { author } = comment;
 
@@ -69,10 +69,10 @@ export function CommentRow({ comment, creatorId, actions }: CommentRowProps): Re
             {formats.ago(comment.createdAt)}
           </Text>
           <Action label={text.reply} onPress={() => actions.onReply(comment)} />
-          {[author.id, creatorId].includes(me.id) && (
+          {(myId === author.id || myId === creatorId) && (
             <Action label={common.delete} onPress={remove} />
           )}
-          {author.id !== me.id && (
+          {author.id !== myId && (
             <Action label={text.report} onPress={() => actions.onReport(comment)} />
           )}
         </Row>

@@ -51,7 +51,13 @@ describe('the player pool', () => {
 });
 
 describe('cues', () => {
-  const scene = { isFocused: true, isForeground: true, preloads: true, leaning: 0 } as const;
+  const scene = {
+    isFocused: true,
+    isForeground: true,
+    hasStarted: true,
+    preloads: true,
+    leaning: 0,
+  } as const;
   const cues = (changes: object) =>
     [-1, 0, 1, 2].map((offset) => cueFor(offset, { ...scene, ...changes }));
 
@@ -104,7 +110,9 @@ describe('the watch meter', () => {
       if (line === 'stop') meter.stop();
       else meter.playedTo(line);
     }
-    return readings.map((reading) => (reading.type === 'view' ? 'view' : reading.watchMs));
+    return readings.map((reading) =>
+      reading.type === 'view' ? 'view' : `${reading.fromMs}+${reading.watchMs}`,
+    );
   }
 
   it('counts a view at one second and not before', () => {
@@ -112,16 +120,20 @@ describe('the watch meter', () => {
     expect(watch(0, 600, 'stop', 600, 1000)).toEqual(['view']);
   });
 
+  it('keeps a stretch that came before the view apart', () => {
+    expect(watch(0, 600, 'stop', 3000, 3500, 'stop')).toEqual(['view', '0+600', '3000+500']);
+  });
+
   it('leaves out stalls and seeks, and reports each stretch once', () => {
     expect(watch(0, 1500, 1500, 1500, 'stop', 'stop', 4000, 4500, 'stop')).toEqual([
       'view',
-      1500,
-      500,
+      '0+1500',
+      '4000+500',
     ]);
   });
 
   it("stops at the video's length however often it loops", () => {
-    expect(watch(0, 4900, 100, 4900, 100, 4900, 'stop')).toEqual(['view', 5000]);
+    expect(watch(0, 4900, 100, 4900, 100, 4900, 'stop')).toEqual(['view', '0+4900', '100+100']);
   });
 });
 

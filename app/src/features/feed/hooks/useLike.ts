@@ -2,6 +2,7 @@ import { api, type Video } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { toast } from '@/components';
+import { useMembersOnly } from '@/navigation';
 import { ApiError, call, isNotFound } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { latest } from '@/services/latest';
@@ -32,14 +33,18 @@ export function useLike({ id, isLiked }: Video): (wish: boolean) => boolean {
       wish ? sendLike(id) : call(api.unlikeVideo, { params: { id } }),
   });
 
+  const setLiked = useMembersOnly(`like ${id}`, (wish: boolean) => {
+    if (wish === isLiked) return;
+    haptics.tap();
+    latest.videos.attempt(id, (video) => withLike(video, wish), mutateAsync(wish));
+  });
+
   return (wish) => {
     if (!isOnline()) {
       toast.error(ApiError.unanswered().message);
       return false;
     }
-    if (wish === isLiked) return true;
-    haptics.tap();
-    latest.videos.attempt(id, (video) => withLike(video, wish), mutateAsync(wish));
+    setLiked(wish);
     return true;
   };
 }

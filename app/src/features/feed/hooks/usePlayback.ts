@@ -1,10 +1,11 @@
-import { api, type Video } from '@bogosa/contract';
+import { api, SECOND_MS, type Video } from '@bogosa/contract';
 import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { invalidate } from '@/services/api';
 import { useOnline } from '@/services/online';
 import { useSocketEvent } from '@/services/socket';
 import type { Cue } from '../logic/cues';
+import { useOpening } from '../opening';
 import { usePlayerTurn } from './usePlayerTurn';
 import { useWatchMeter } from './useWatchMeter';
 
@@ -34,8 +35,13 @@ export interface Playback {
 }
 
 export function usePlayback(video: Video, { need, isCurrent, isLive }: Cue): Playback {
+  const { startMs = 0 } = useOpening(video.id);
   const [playhead] = useState(() =>
-    createStore<Position>(() => ({ seconds: 0, durationSec: video.durationSec, wasMoved: false })),
+    createStore<Position>(() => ({
+      seconds: startMs / SECOND_MS,
+      durationSec: video.durationMs / SECOND_MS,
+      wasMoved: false,
+    })),
   );
   const [isScrubbing, setScrubbing] = useState(false);
   const [isPaused, setPaused] = useState(false);

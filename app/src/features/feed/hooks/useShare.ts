@@ -1,30 +1,21 @@
 import { api, type Video } from '@bogosa/contract';
-import { toast } from '@/components';
-import { webAddress } from '@/config/server';
 import { useMessages } from '@/context';
 import { useApiMutation } from '@/services/api';
 import { latest } from '@/services/latest';
-import { shareLink } from '../device/share';
+import { useMyId } from '@/services/session';
+import { share } from '@/services/share';
 import { messages } from '../messages';
 
-export const pathOfVideo = ({ id }: Video): string => `videos/${id}`;
-
-export function useShare(video: Video): () => void {
+export function useShare({ id, visibility }: Video): () => void {
   const text = useMessages(messages);
-  const link = webAddress(pathOfVideo(video));
-  const detail = video.visibility === 'followers' ? text.followersOnlyLink : undefined;
+  const isMember = useMyId() !== undefined;
   // The link is shared whether or not the server hears of it, so a failure is not shown.
   const counting = useApiMutation(api.shareVideo, {
     inlineError: true,
-    onSuccess: (counted, { params }) =>
-      latest.videos.change(params.id, (card) => ({ ...card, ...counted })),
+    onSuccess: (counted) => latest.videos.change(id, (card) => ({ ...card, ...counted })),
   });
-  return () =>
-    void shareLink(link).then(
-      (outcome) => {
-        if (outcome === 'copied') toast.success(text.linkCopied, { detail });
-        if (outcome !== 'dismissed') counting.mutate({ params: { id: video.id } });
-      },
-      () => toast.error(text.shareFailed, { detail: link }),
-    );
+  return async () => {
+    const detail = visibility === 'followers' ? text.followersOnlyLink : undefined;
+    if ((await share('videos', id, detail)) && isMember) counting.mutate({ params: { id } });
+  };
 }

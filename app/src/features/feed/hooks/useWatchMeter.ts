@@ -6,7 +6,7 @@ import type { Playhead } from './usePlayback';
 
 /** Records the view and the watch time of each visit to a card. */
 export function useWatchMeter(
-  { id: videoId, durationSec }: Video,
+  { id: videoId, durationMs }: Video,
   playhead: Playhead,
   { isCurrent, isPlaying }: { isCurrent: boolean; isPlaying: boolean },
 ): void {
@@ -15,7 +15,7 @@ export function useWatchMeter(
   useEffect(() => {
     if (!isCurrent) visit.current = null;
     if (!isCurrent || !isPlaying) return undefined;
-    const meter = (visit.current ??= new WatchMeter(durationSec * SECOND_MS, (reading) =>
+    const meter = (visit.current ??= new WatchMeter(durationMs, (reading) =>
       recordEvent({ ...reading, videoId }),
     ));
     meter.playedTo(playhead.getState().seconds * SECOND_MS);
@@ -27,5 +27,5 @@ export function useWatchMeter(
       unsubscribe();
       meter.stop();
     };
-  }, [videoId, durationSec, playhead, isCurrent, isPlaying]);
+  }, [videoId, durationMs, playhead, isCurrent, isPlaying]);
 }

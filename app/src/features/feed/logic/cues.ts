@@ -5,6 +5,8 @@ export interface Scene {
   /** No other screen or tab covers this one. */
   isFocused: boolean;
   isForeground: boolean;
+  /** One of its videos has shown. A screen that was covered from the start loads none. */
+  hasStarted: boolean;
   preloads: boolean;
   leaning: Step;
 }
@@ -18,9 +20,13 @@ export interface Cue {
 }
 
 /** What the card `offset` places after the current one should do. */
-export function cueFor(offset: number, { isFocused, isForeground, preloads, leaning }: Scene): Cue {
+export function cueFor(
+  offset: number,
+  { isFocused, isForeground, hasStarted, preloads, leaning }: Scene,
+): Cue {
   const isCurrent = offset === 0;
-  if (!isFocused) return { need: isCurrent ? 'covered' : null, isCurrent, isLive: false };
+  if (!isFocused)
+    return { need: isCurrent && hasStarted ? 'covered' : null, isCurrent, isLive: false };
 
   const isPreloaded = preloads && Math.abs(offset) === 1;
   const neighbourNeed = isPreloaded ? 'neighbour' : null;

@@ -32,7 +32,7 @@ export function ActionRail({
           icon="bag-handle"
           label={text.allProducts}
           figure={count(products.length)}
-          onPress={() => openSheet('products', video)}
+          onPress={() => openSheet('products')}
         />
       )}
       {video.visibility !== 'draft' && (
@@ -48,7 +48,7 @@ export function ActionRail({
             icon="chatbubble-ellipses"
             label={text.comments}
             figure={count(video.commentCount)}
-            onPress={() => openSheet('comments', video)}
+            onPress={() => openSheet('comments')}
           />
           <Action
             icon="arrow-redo"
@@ -58,11 +58,7 @@ export function ActionRail({
           />
         </>
       )}
-      <Action
-        icon="ellipsis-horizontal"
-        label={text.more}
-        onPress={() => openSheet('options', video)}
-      />
+      <Action icon="ellipsis-horizontal" label={text.more} onPress={() => openSheet('options')} />
     </Glass>
   );
 }

@@ -6,7 +6,7 @@ import { radius, space, TOUCH_TARGET, tint } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
 import { useFollow } from '@/features/profile';
 import { useAppNavigation } from '@/navigation';
-import { useMe } from '@/services/session';
+import { useMyId } from '@/services/session';
 import { messages } from '../messages';
 
 export function Byline({ video }: { video: Video }): ReactElement {
@@ -28,7 +28,7 @@ export function Byline({ video }: { video: Video }): ReactElement {
           @{creator.handle}
         </Text>
       </Touchable>
-      {useMe().id !== creator.id && <FollowButton video={video} />}
+      {useMyId() !== creator.id && <FollowButton video={video} />}
     </Row>
   );
 }

@@ -46,9 +46,13 @@ export const CardDetails = memo(function CardDetails({
               <ActionRail video={video} openSheet={openSheet} />
             </View>
           </View>
-          {hasProducts && <ProductRail video={video} />}
+          {hasProducts && <ProductRail video={video} playhead={playhead} />}
         </Column>
-        <Scrubber playhead={playhead} onScrubbingChange={onScrubbingChange} />
+        <Scrubber
+          playhead={playhead}
+          moments={video.moments}
+          onScrubbingChange={onScrubbingChange}
+        />
       </View>
     </View>
   );

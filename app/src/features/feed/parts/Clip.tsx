@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Picture, useHasLasted } from '@/components';
 import { radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages, useTheme } from '@/context';
+import { openingVideo } from '@/services/openingVideo';
 import type { OpenClip } from '@/services/videoCache';
 import { useClipPlayer } from '../hooks/useClipPlayer';
 import { useOpenClip } from '../hooks/useOpenClip';
@@ -45,21 +46,18 @@ export function Clip({ coverUrl, onFirstFrame, ...props }: ClipProps): ReactElem
   );
 }
 
-interface PlayerProps extends Pick<ClipProps, 'playback' | 'onFirstFrame'> {
+interface PlayerProps extends Pick<ClipProps, 'videoId' | 'playback' | 'onFirstFrame'> {
   onLoadingChange: (isLoading: boolean) => void;
 }
 
-function Source({
-  videoId,
-  url,
-  ...props
-}: PlayerProps & Pick<ClipProps, 'videoId' | 'url'>): ReactElement | null {
-  const clip = useOpenClip(videoId, url);
+function Source({ url, ...props }: PlayerProps & Pick<ClipProps, 'url'>): ReactElement | null {
+  const clip = useOpenClip(props.videoId, url);
   return clip && <Player clip={clip} {...props} />;
 }
 
 function Player({
   clip,
+  videoId,
   playback,
   onFirstFrame,
   onLoadingChange,
@@ -77,7 +75,10 @@ function Player({
       playsInline
       // Android's default surface cannot slide, or lie under the cover.
       surfaceType="textureView"
-      onFirstFrameRender={onFirstFrame}
+      onFirstFrameRender={() => {
+        onFirstFrame();
+        openingVideo.handOver(videoId, view.current);
+      }}
       style={styles.video}
     />
   );

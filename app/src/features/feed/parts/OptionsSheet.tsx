@@ -1,4 +1,4 @@
-import type { Video } from '@bogosa/contract';
+import { sharedPath, type Video } from '@bogosa/contract';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
@@ -6,10 +6,9 @@ import { Divider, ListRow, Sheet } from '@/components';
 import { useMessages, useTheme } from '@/context';
 import { useOwnVideo } from '@/features/editor';
 import { useStartPremiere } from '@/features/chat';
-import { useMe } from '@/services/session';
-import { appLinkTo } from '../device/share';
+import { useMyId } from '@/services/session';
+import { appLinkTo } from '@/services/share';
 import { OUT_OF_REACH, switchThumb } from '../device/viewProps';
-import { pathOfVideo } from '../hooks/useShare';
 import { messages } from '../messages';
 import { usePlaybackSettings } from '../playbackSettings';
 import type { OpenSheet } from './VideoSheets';
@@ -24,18 +23,14 @@ interface OptionsSheetProps {
 export function OptionsSheet(props: OptionsSheetProps): ReactElement {
   const { video, openSheet, onClose } = props;
   const text = useMessages(messages);
-  const isOwn = useMe().id === video.creatorId;
-  const appLink = appLinkTo?.(pathOfVideo(video));
+  const myId = useMyId();
+  const isOwn = myId === video.creatorId;
+  const appLink = appLinkTo?.(sharedPath('videos', video.id));
 
   return (
     <Sheet visible padded={false} title={text.options} onClose={onClose}>
-      {video.visibility !== 'draft' && (
-        <ListRow
-          icon="sparkles"
-          tone="info"
-          title={text.why}
-          onPress={() => openSheet('why', video)}
-        />
+      {myId && video.visibility !== 'draft' && (
+        <ListRow icon="sparkles" tone="info" title={text.why} onPress={() => openSheet('why')} />
       )}
       <DataSaverRow />
       {appLink && (
@@ -52,7 +47,7 @@ export function OptionsSheet(props: OptionsSheetProps): ReactElement {
           icon="flag"
           tone="danger"
           title={text.report}
-          onPress={() => openSheet('report', video)}
+          onPress={() => openSheet('report')}
         />
       )}
     </Sheet>
@@ -103,7 +98,7 @@ function OwnerRows({ video, openSheet, onClose, onRemoved }: OptionsSheetProps):
         icon="create"
         title={text.edit}
         subtitle={text.editHint}
-        onPress={() => openSheet('edit', video)}
+        onPress={() => openSheet('edit')}
       />
       <ListRow icon="trash" tone="danger" title={text.remove} disabled={isBusy} onPress={remove} />
     </>

@@ -8,6 +8,8 @@ import { messages } from '../messages';
 
 interface ProductChipProps {
   product: ProductSummary;
+  /** The video is showing it now. */
+  isOnScreen?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -15,7 +17,12 @@ interface ProductChipProps {
 /** At or under this, the chip says how many are left. */
 const FEW = 10;
 
-export function ProductChip({ product, onPress, style }: ProductChipProps): ReactElement {
+export function ProductChip({
+  product,
+  isOnScreen,
+  onPress,
+  style,
+}: ProductChipProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
   const formats = useFormats();
@@ -28,9 +35,9 @@ export function ProductChip({ product, onPress, style }: ProductChipProps): Reac
 
   return (
     <Touchable
-      aria-label={[title, price, note].filter(Boolean).join(', ')}
+      aria-label={[title, price, note, isOnScreen && text.onScreen].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={[styles.chip, style]}
+      style={[styles.chip, isOnScreen && styles.onScreen, style]}
     >
       <Picture uri={product.imageUrl} size={48} style={!isOnSale && styles.faded} />
       <Column grow gap="none">
@@ -69,6 +76,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: tint(colors.onMedia, 0.16),
     backgroundColor: colors.mediaLabel,
   },
+  onScreen: { borderColor: colors.price, boxShadow: `inset 0 0 0 1px ${colors.price}` },
   faded: { opacity: 0.5 },
   figures: { columnGap: space.sm },
   go: {

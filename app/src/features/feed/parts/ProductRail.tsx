@@ -1,23 +1,54 @@
-import type { Video } from '@bogosa/contract';
-import type { ReactElement } from 'react';
+import { SECOND_MS, type Video } from '@bogosa/contract';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { Icon, Row, Text } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import { SIDEWAYS_ONLY } from '../device/viewProps';
+import { useIsLeftAlone } from '../hooks/useIsLeftAlone';
 import { useOpenProduct } from '../hooks/useOpenProduct';
+import type { Playhead } from '../hooks/usePlayback';
+import { productOnScreen } from '../logic/moments';
 import { messages } from '../messages';
 import { ProductChip } from './ProductChip';
 
 /** Narrow enough that the next chip peeks in on a small phone. */
 const CHIP_WIDTH = 272;
+const CHIP_STEP = CHIP_WIDTH + space.sm;
 
-export function ProductRail({ video: { id, products } }: { video: Video }): ReactElement {
-  const openProduct = useOpenProduct(id);
+/** The chips keep their order. The rail scrolls to the one whose product the video is showing. */
+export function ProductRail({
+  video,
+  playhead,
+}: {
+  video: Video;
+  playhead: Playhead;
+}): ReactElement {
+  const { id, products, moments } = video;
+  const openProduct = useOpenProduct(id, playhead);
+  const onScreenId = useStore(playhead, ({ seconds }) =>
+    productOnScreen(moments, seconds * SECOND_MS),
+  );
+  const leading = products.findIndex((product) => product.id === onScreenId);
+
+  const rail = useRef<ScrollView>(null);
+  const [isLeftAlone, contactProps] = useIsLeftAlone();
+  const reducesMotion = useReducedMotion();
+  const bringForward = useCallback(
+    (animated: boolean) => {
+      if (isLeftAlone && leading >= 0) rail.current?.scrollTo({ x: leading * CHIP_STEP, animated });
+    },
+    [isLeftAlone, leading],
+  );
+  useEffect(() => bringForward(!reducesMotion), [bringForward, reducesMotion]);
+
   const chips = products.map((product) => (
     <ProductChip
       key={product.id}
       product={product}
+      isOnScreen={product.id === onScreenId}
       onPress={() => openProduct(product.id)}
       style={products.length > 1 ? styles.oneOfMany : styles.only}
     />
@@ -25,9 +56,13 @@ export function ProductRail({ video: { id, products } }: { video: Video }): Reac
   if (chips.length === 1) return <>{chips}</>;
   return (
     <ScrollView
+      ref={rail}
+      testID="chips"
+      {...contactProps}
+      onContentSizeChange={() => bringForward(false)}
       horizontal
       showsHorizontalScrollIndicator={false}
-      snapToInterval={CHIP_WIDTH + space.sm}
+      snapToInterval={CHIP_STEP}
       decelerationRate="fast"
       style={[styles.rail, SIDEWAYS_ONLY]}
       contentContainerStyle={styles.chips}

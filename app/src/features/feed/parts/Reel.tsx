@@ -4,11 +4,14 @@ import { useCallback, useDeferredValue, useState, type ReactElement, type ReactN
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useReopenAs } from '@/navigation';
 import { useForeground } from '@/services/foreground';
 import { PagerInput } from '../device/PagerInput';
 import { OUT_OF_REACH } from '../device/viewProps';
+import { useFreshVideo } from '../hooks/useFreshVideo';
 import { usePager } from '../hooks/usePager';
 import { cueFor } from '../logic/cues';
+import { useOpening } from '../opening';
 import { usePlaybackSettings } from '../playbackSettings';
 import { PullIndicator } from './PullIndicator';
 import { VideoCard } from './VideoCard';
@@ -37,6 +40,12 @@ export function Reel({
   const count = videos.length + (ending ? 1 : 0);
   const pager = usePager({ index, count, height, onIndexChange, onPull: refreshing?.refresh });
   const sheets = useVideoSheets();
+  const current = videos[index];
+  const opening = useOpening(current?.id ?? '');
+  // A link's own route is kept, since it says how the video was come by.
+  useReopenAs(
+    current && !opening.viaLink ? { name: 'Video', params: { id: current.id } } : undefined,
+  );
 
   // The first video has the network to itself until it shows.
   const [hasStarted, setStarted] = useState(false);
@@ -45,6 +54,7 @@ export function Reel({
   const scene = {
     isFocused: useIsFocused(),
     isForeground: useForeground(),
+    hasStarted,
     preloads: hasStarted && !savesData,
     leaning: pager.leaning,
   };
@@ -71,7 +81,7 @@ export function Reel({
             {...cueFor(at - index, scene)}
             onLoaded={onLoaded}
             onStep={pager.step}
-            openSheet={sheets.open}
+            showSheet={sheets.show}
           />
         ) : (
           ending
@@ -103,8 +113,15 @@ export function Reel({
         </GestureDetector>
       </PagerInput>
       <VideoSheets sheets={sheets} videos={videos} onRemoved={onRemoved} />
+      {current && <Reread id={current.id} />}
     </>
   );
+}
+
+/** A page may be an hour old, so the card on screen is read again for its price, stock and counts. */
+function Reread({ id }: { id: string }): null {
+  useFreshVideo(id);
+  return null;
 }
 
 interface SlotProps {

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@bogosa/contract';
+import { SECOND_MS, type Video } from '@bogosa/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -18,16 +18,18 @@ import { messages } from '../messages';
 
 interface ScrubberProps {
   playhead: Playhead;
+  moments: Video['moments'];
   onScrubbingChange: (isScrubbing: boolean) => void;
 }
 
 const SCRUBBER_HEIGHT = 26;
+const MARK_SIZE = 8;
 const NUDGE = 0.1;
 /** The very end is the start of the next loop. */
 const LAST_SHARE = 0.99;
 const GLIDE = { duration: PLAYHEAD_TICK_MS, easing: Easing.linear };
 
-export function Scrubber({ playhead, onScrubbingChange }: ScrubberProps): ReactElement {
+export function Scrubber({ playhead, moments, onScrubbingChange }: ScrubberProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
   const { clock } = useFormats();
@@ -83,6 +85,13 @@ export function Scrubber({ playhead, onScrubbingChange }: ScrubberProps): ReactE
         <View style={[styles.track, isHeld && styles.heldTrack]}>
           <Animated.View style={[styles.fill, fill]} />
         </View>
+        {moments.map(({ productId, startMs }) => (
+          <View
+            key={productId + startMs}
+            testID="moment"
+            style={[styles.mark, { left: `${(100 * startMs) / SECOND_MS / durationSec}%` }]}
+          />
+        ))}
       </View>
     </GestureDetector>
   );
@@ -95,6 +104,14 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: radius.round,
     backgroundColor: tint(colors.onMedia, 0.28),
+  },
+  mark: {
+    position: 'absolute',
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    marginLeft: -MARK_SIZE / 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.price,
   },
   heldTrack: { height: 10 },
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: colors.onMedia },

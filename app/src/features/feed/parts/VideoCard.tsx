@@ -1,9 +1,10 @@
 import type { Video } from '@bogosa/contract';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, Icon, Text } from '@/components';
 import { radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
+import { useMembersOnly } from '@/navigation';
 import { useOnline } from '@/services/online';
 import { usePlayback } from '../hooks/usePlayback';
 import type { Cue } from '../logic/cues';
@@ -12,25 +13,30 @@ import { messages } from '../messages';
 import { CardDetails } from './CardDetails';
 import { Clip } from './Clip';
 import { TapSurface } from './TapSurface';
-import type { OpenSheet } from './VideoSheets';
+import { sheetAction, type OpenSheet, type ShownSheet } from './VideoSheets';
 
 interface VideoCardProps extends Cue {
   video: Video;
   /** Its player has shown a frame, or has given up. */
   onLoaded: () => void;
   onStep: (step: Step) => void;
-  openSheet: OpenSheet;
+  showSheet: (sheet: ShownSheet) => void;
 }
 
 export function VideoCard({
   video,
   onLoaded,
   onStep,
-  openSheet,
+  showSheet,
   ...cue
 }: VideoCardProps): ReactElement {
   const playback = usePlayback(video, cue);
-  const { hasFailed } = playback;
+  const { hasFailed, playhead } = playback;
+  const openSheet = useCallback<OpenSheet>(
+    (name) => showSheet({ name, video, playhead }),
+    [showSheet, video, playhead],
+  );
+  useMembersOnly(sheetAction(video.id), openSheet);
   useEffect(() => void (hasFailed && onLoaded()), [hasFailed, onLoaded]);
 
   return (
@@ -52,7 +58,7 @@ export function VideoCard({
       />
       <CardDetails
         video={video}
-        playhead={playback.playhead}
+        playhead={playhead}
         isScrubbing={playback.isScrubbing}
         onScrubbingChange={playback.setScrubbing}
         openSheet={openSheet}

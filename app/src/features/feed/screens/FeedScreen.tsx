@@ -3,7 +3,7 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { InboxButton } from '@/features/chat';
-import type { TabRoutes } from '@/navigation';
+import { useMembersOnly, type TabRoutes } from '@/navigation';
 import { useFeed } from '../hooks/useFeed';
 import { FeedBody } from '../parts/FeedBody';
 import { Glass } from '../parts/Glass';
@@ -16,6 +16,7 @@ export function FeedScreen(): ReactElement {
     following: useFeed('following', tab === 'following'),
   };
   const feed = feeds[tab];
+  const select = useMembersOnly('feed tab', setTab, { name: 'Tabs' });
 
   // Pressing the tab that is already showing refreshes, from however far down.
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
@@ -28,7 +29,7 @@ export function FeedScreen(): ReactElement {
         <MuteButton />
         <FeedTabs
           value={tab}
-          onPress={(pressed) => (pressed === tab ? feed.refresh() : setTab(pressed))}
+          onPress={(pressed) => (pressed === tab ? feed.refresh() : select(pressed))}
         />
         <Glass>
           <InboxButton tone="onMedia" />

@@ -2,9 +2,10 @@ import { offerFor, type Checkout, type Offer, type Product } from '@bogosa/contr
 import { useState } from 'react';
 import { maxQtyOf, useAddToCart } from '@/features/cart';
 import { useOwnHolds } from '@/features/orders';
-import { useAppNavigation } from '@/navigation';
+import { useAppNavigation, useMembersOnly } from '@/navigation';
 import { optionChosenIn, pickersFor, type Picker } from '../pickers';
 
+type Addition = Parameters<ReturnType<typeof useAddToCart>['mutate']>[0];
 type Intent = 'buyNow' | 'addToCart';
 
 export interface Purchase {
@@ -29,6 +30,9 @@ export function usePurchase(product: Product): Purchase {
   const navigation = useAppNavigation();
   const findHold = useOwnHolds();
   const adding = useAddToCart(product);
+  const addToCart = useMembersOnly(`add to cart ${product.id}`, (line: Addition) =>
+    adding.mutate(line),
+  );
   const [picks, setPicks] = useState<(string | undefined)[]>([]);
   const [wantedQty, setQty] = useState(1);
   const [waitingIntent, setWaitingIntent] = useState<Intent>();
@@ -43,7 +47,7 @@ export function usePurchase(product: Product): Purchase {
   const start = (intent: Intent): void => {
     setWaitingIntent(offer?.stock ? undefined : intent);
     if (!offer?.stock) return;
-    if (intent === 'addToCart') return adding.mutate({ option, qty, unitPriceKrw: offer.priceKrw });
+    if (intent === 'addToCart') return addToCart({ option, qty, unitPriceKrw: offer.priceKrw });
     navigation.navigate('Checkout', { productId: product.id, qty, ...(option && { option }) });
   };
 

@@ -7,7 +7,7 @@ import { useMessages } from '@/context';
 import { useStartConversation } from '@/features/chat';
 import { ResumePayment } from '@/features/orders';
 import { useOnline } from '@/services/online';
-import { useMe } from '@/services/session';
+import { useMyId } from '@/services/session';
 import type { Purchase } from '../hooks/usePurchase';
 import { messages } from '../messages';
 
@@ -20,7 +20,7 @@ export function BuyBar({
 }): ReactElement {
   const text = useMessages(messages);
   const isOnline = useOnline();
-  const isOwn = useMe().id === product.sellerId;
+  const isOwn = useMyId() === product.sellerId;
   const startConversation = useStartConversation();
   const disabled = !purchase.isAvailable || !isOnline;
   return (

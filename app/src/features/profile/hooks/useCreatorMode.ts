@@ -4,7 +4,7 @@ import { confirm, toast } from '@/components';
 import { useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { call } from '@/services/api';
-import { updateMe, useMe } from '@/services/session';
+import { updateMe, useSession } from '@/services/session';
 import { messages } from '../messages';
 
 function useBecomeCreator(): UseMutationResult<unknown, Error, void> {
@@ -22,12 +22,12 @@ function useBecomeCreator(): UseMutationResult<unknown, Error, void> {
 export function useOpenAsCreator(): (route: 'Editor' | 'Studio') => void {
   const text = useMessages(messages);
   const navigation = useAppNavigation();
-  const me = useMe();
+  const me = useSession((session) => session.member);
   const becomeCreator = useBecomeCreator();
 
   return async (route) => {
     const open = (): void => navigation.navigate(route);
-    if (me.isCreator) return open();
+    if (me?.isCreator) return open();
     const agreed = await confirm({
       icon: 'videocam',
       title: text.becomeCreator,
@@ -35,7 +35,7 @@ export function useOpenAsCreator(): (route: 'Editor' | 'Studio') => void {
       confirmLabel: text.turnOn,
     });
     if (!agreed) return;
-    if (me.isComplete) becomeCreator.mutate(undefined, { onSuccess: open });
+    if (me?.isComplete) becomeCreator.mutate(undefined, { onSuccess: open });
     else navigation.navigate('EditProfile', { next: route });
   };
 }

@@ -1,5 +1,6 @@
 import { api } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
+import { useMembersOnly } from '@/navigation';
 import { call, invalidate, keyOf, queryClient } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { latest } from '@/services/latest';
@@ -25,8 +26,8 @@ export function useFollow(id: string): (isFollowed: boolean) => void {
       call(isFollowed ? api.follow : api.unfollow, { params: { id } }),
     onSuccess: rereadWhatDependsOnFollows,
   });
-  return (isFollowed) => {
+  return useMembersOnly(`follow ${id}`, (isFollowed: boolean) => {
     haptics.tap();
     latest.members.attempt(id, () => ({ isFollowed }), mutateAsync(isFollowed));
-  };
+  });
 }
