@@ -41,6 +41,7 @@ export async function startServer(
     const gate = createGate(ctx.tokens, createAccessCheck(ctx), createSessionCheck(ctx));
     const routes = running.flatMap((feature) => feature.routes);
     const http = createHttpServer(createHttpApp(ctx, routes, gate));
+    http.on('connection', ctx.admission.noteConnection);
     const drain = prepareDrain(http);
     acceptSockets(ctx, gate, running);
     ctx.realtime.io.attach(http);

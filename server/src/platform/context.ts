@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 
+import { type Admission, createAdmission } from './admission';
 import { type Clock, systemClock } from './clock';
 import type { Db } from './db';
 import { type Database, openDatabase } from './db/database';
@@ -29,6 +30,7 @@ export interface Context {
   secrets: Secrets;
   tokens: Tokens;
   realtime: Realtime;
+  admission: Admission;
   /** Emitting a sweep's name runs it now, for work that should not wait for its timer. */
   sweepCalls: EventEmitter;
   close(): Promise<void>;
@@ -68,6 +70,7 @@ export async function openContext(
     secrets,
     tokens: createTokens(secrets, clock),
     realtime,
+    admission: createAdmission(database.poolUse),
     sweepCalls: new EventEmitter(),
     async close() {
       await realtime.close();

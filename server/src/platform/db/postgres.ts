@@ -63,6 +63,7 @@ export async function openPostgres(url: string, settings: Settings, log: Log): P
   return {
     db: sessionOver(pool),
     pool,
+    poolUse: () => (pool.totalCount - pool.idleCount + pool.waitingCount) / databasePoolSize,
     async transact(work) {
       const client = await pool.connect();
       const session = sessions.get(client) ?? sessionOver(client);

@@ -12,7 +12,7 @@ interface Rows extends PgQueryResultHKT {
 /** Runs statements: either on their own, or as part of a transaction. */
 export type Db = Omit<PgDatabase<Rows>, 'transaction'>;
 
-/** Runs SQL text, in the shape that pg-boss asks for. */
+/** Runs SQL text. */
 export interface TextRunner {
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
 }
@@ -30,6 +30,8 @@ export interface Driver {
   db: Session;
   /** Absent on the embedded database. */
   pool?: Pool;
+  /** The share of the connections that are in use or asked for. */
+  poolUse: () => number;
   transact<T>(work: (session: Session) => Promise<T>): Promise<T>;
   /** Runs start-up work while no other process does. */
   exclusively<T>(work: () => Promise<T>): Promise<T>;

@@ -69,7 +69,7 @@ export function createHttpApp(ctx: Context, routes: Route[], gate: Gate): Expres
   app.use(traceRequests(log), securityHeaders);
   if (settings.corsOrigins.length > 0)
     app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['Date'] }));
-  mountRoutes(app, [healthRoute(ctx), ...routes], gate);
+  mountRoutes(app, [healthRoute(ctx), ...routes], gate, ctx.admission);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', singlePageApp(settings.webDir));
   app.use('/admin', singlePageApp(paths.console));

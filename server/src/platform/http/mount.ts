@@ -1,11 +1,15 @@
+import { finished } from 'node:stream';
+
 import { type Endpoint, isId, limits, SECOND_MS } from '@bogosa/contract';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
+import type { Admission, Worth } from '../admission';
 import { type Gate, VISITOR } from '../gate';
 import { Refusal, tooFast } from '../refusal';
 import { validated } from '../validate';
 import type { Route } from './route';
+import { valuationOf } from './worth';
 
 const IDEMPOTENCY_KEY = /^[\x20-\x7e]{1,200}$/;
 
@@ -53,10 +57,23 @@ function answer({ endpoint, handle }: Route): RequestHandler {
   };
 }
 
+function waitTurn(admission: Admission, worthOf: (request: Request) => Worth): RequestHandler {
+  return async (request, response, next) => {
+    const worth = worthOf(request);
+    // Money may have moved, so word of a payment is acted on even if nobody waits for the answer.
+    const done = await admission.enter(
+      worth,
+      () => worth !== 'payment' && request.socket.destroyed,
+    );
+    finished(response, done);
+    next();
+  };
+}
+
 const isVisitor = (response: Response): boolean => response.locals.callerId === VISITOR;
 
-/** Serves each route behind its endpoint's access rule, then the rate limit, then its schemas. */
-export function mountRoutes(app: Express, routes: Route[], gate: Gate): void {
+/** Serves each route behind admission, its endpoint's access rule, the rate limit, then its schemas. */
+export function mountRoutes(app: Express, routes: Route[], gate: Gate, admission: Admission): void {
   const readJson = express.json({ limit: limits.request.bodyBytes });
   // This guards one process against a flood, so each process counts for itself.
   const limitRate = rateLimit({
@@ -75,6 +92,9 @@ export function mountRoutes(app: Express, routes: Route[], gate: Gate): void {
   for (const route of routes) {
     const { method, path, access, body } = route.endpoint;
     const steps: RequestHandler[] = [];
+    const worth = valuationOf(route.endpoint);
+    if (typeof worth === 'function') steps.push(readJson, waitTurn(admission, worth));
+    else if (worth) steps.push(waitTurn(admission, () => worth));
     if (access !== 'public') {
       steps.push(async (request, response, next) => {
         const token = request.headers.authorization?.replace(/^Bearer +/i, '');
