@@ -6,7 +6,10 @@ import type { WebSocketRoute } from '@playwright/test';
 import { runAudit } from '../server/src/features/audit';
 import {
   buy,
+  CLAIM_WINDOW_MS,
   createOperator,
+  payEveryone,
+  verifyAccount,
   listProduct,
   type Scene,
   sendEvents,
@@ -139,6 +142,7 @@ test('a creator adds an account, and sees it verified and paid without a reload'
   const { seller, creator, buyer, product, tapChip } = await setScene(shop);
   await tapChip();
   await buyer.call(api.receiveOrder, { params: await ship(seller, await buy(buyer, product)) });
+  await shop.pass(CLAIM_WINDOW_MS);
   const page = await openApp(creator, 'studio');
 
   await button(page, 'Add').click();
@@ -150,12 +154,10 @@ test('a creator adds an account, and sees it verified and paid without a reload'
   await expect(shown(page, 'Awaiting verification')).toBeVisible();
 
   const operator = await createOperator(shop);
-  const params = { id: creator.id };
-  const { revision } = await operator.call(api.revealPayoutAccount, { params });
-  await operator.call(api.verifyPayoutAccount, { params, body: { revision } });
-  await operator.call(api.recordPayout, { params, body: { amountKrw: 999, reference: 'T-77' } });
-
+  await verifyAccount(operator, creator);
   await expect(shown(page, 'Verified')).toBeVisible();
+
+  await payEveryone(operator, 'T-77');
   await expect(page.getByRole('article')).toHaveText(/₩999Shinhan \*{8}67891 earning · Ref. T-77/);
   await expectAccessible(page);
 });

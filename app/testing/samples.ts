@@ -17,6 +17,7 @@ export const aUser = (overrides: Partial<User> = {}): User => ({
   isCreator: false,
   isSeller: false,
   shopName: null,
+  business: null,
   isComplete: true,
   createdAt: CREATED_AT,
   ...overrides,

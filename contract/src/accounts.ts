@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 
+import { businessInputSchema, businessSchema } from './business';
 import { contactField } from './contact';
 import { endpoint, page, pageQuery } from './endpoint';
 import { digitText, id, shown, text } from './fields';
@@ -30,6 +31,7 @@ export const userSchema = userSummarySchema.shape({
   isCreator: shown.flag,
   isSeller: shown.flag,
   shopName: shown.text.nullable(),
+  business: businessSchema.nullable(),
   /** The member has chosen a handle and a display name. */
   isComplete: shown.flag,
   createdAt: shown.time,
@@ -152,11 +154,14 @@ export const accountCalls = {
     response: userSchema,
   }),
   setUpSeller: endpoint({
-    summary: 'Open or rename your shop',
+    summary: 'Open or rename your shop. Business details that are left out stay as they are',
     method: 'put',
     path: '/me/seller',
     access: 'member',
-    body: yup.object({ shopName: text(limits.profile.shopName).required() }),
+    body: yup.object({
+      shopName: text(limits.profile.shopName).required(),
+      business: businessInputSchema.optional().default(undefined),
+    }),
     response: userSchema,
   }),
   deleteAccount: endpoint({

@@ -16,6 +16,7 @@ import { operatorCalls } from './operator';
 import { orderCalls } from './orders';
 import { payeeCalls } from './payees';
 import { paymentCalls } from './payments';
+import { payoutRunCalls } from './payout-runs';
 import { payoutCalls } from './payouts';
 import { preferenceCalls } from './preferences';
 import { renderCalls } from './renders';
@@ -55,5 +56,6 @@ export const api = {
   ...operatorCalls,
   ...moderationCalls,
   ...payeeCalls,
+  ...payoutRunCalls,
   ...renderCalls,
 };

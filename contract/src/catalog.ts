@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
 import { userSummarySchema } from './accounts';
+import { businessSchema } from './business';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, id, integer, list, shown, text, withoutRepeats } from './fields';
 import { limits } from './limits';
@@ -41,7 +42,7 @@ export type Offering = yup.InferType<typeof offeringSchema>;
 
 export const productSchema = offeringSchema.shape({
   sellerId: shown.id,
-  seller: userSummarySchema.shape({ shopName: shown.text }),
+  seller: userSummarySchema.shape({ shopName: shown.text, business: businessSchema.nullable() }),
   description: shown.text,
   images: shown.list(shown.text),
   imageIds: shown.list(shown.id),

@@ -3,7 +3,7 @@ import * as yup from 'yup';
 import { id, shown } from './fields';
 
 /** `public` ignores a token. `visitor` needs none, but checks one that is sent. */
-export type Access = 'public' | 'visitor' | 'member' | 'creator' | 'seller' | 'operator';
+export type Access = 'public' | 'visitor' | 'member' | 'creator' | 'seller' | 'payee' | 'operator';
 
 /** One HTTP call. The server's router, the app's client and the OpenAPI document all read it. */
 export interface Endpoint {

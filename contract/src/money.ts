@@ -15,9 +15,14 @@ export function totalKrw(lines: readonly PricedLine[]): number {
   return lines.reduce((sum, line) => sum + lineTotalKrw(line), 0);
 }
 
-/** The creator's share of one line, rounded down to whole won. */
+/** The creator's share of one line, rounded down to whole won. A sale keeps the rate of its day. */
+export function commissionAtRate(line: PricedLine, ratePercent: number): number {
+  return Math.floor((lineTotalKrw(line) * ratePercent) / 100);
+}
+
+/** What a line would earn if it were sold now. */
 export function commissionKrw(line: PricedLine): number {
-  return Math.floor((lineTotalKrw(line) * COMMISSION_PERCENT) / 100);
+  return commissionAtRate(line, COMMISSION_PERCENT);
 }
 
 export function formatWon(amountKrw: number): string {

@@ -28,6 +28,12 @@ export const OPERATOR_ACTIONS = [
   'view_payout_account',
   'verify_payout_account',
   'record_payout',
+  'open_payout_run',
+  'download_bank_file',
+  'mark_run_paid',
+  'mark_payout_paid',
+  'mark_payout_failed',
+  'set_payday',
   'retry_refund',
   'retry_render',
 ] as const;

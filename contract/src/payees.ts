@@ -2,17 +2,21 @@ import * as yup from 'yup';
 
 import { userSummarySchema } from './accounts';
 import { endpoint, page, pageQuery } from './endpoint';
-import { choice, integer, shown, text } from './fields';
-import { limits } from './limits';
-import { payoutAccountSchema, payoutSchema } from './payouts';
+import { choice, integer, shown } from './fields';
+import { balanceSchema } from './ledger';
+import { PAYOUT_OBSTACLES, payoutAccountSchema } from './payouts';
 
-/** `owed`: settled earnings wait for a payout. `unverified`: the account waits for a check. */
+/** `owed`: settled money waits for a payout, or is owed back. `unverified`: the account waits for a check. */
 export const PAYEE_FILTERS = ['owed', 'unverified', 'all'] as const;
 export type PayeeFilter = (typeof PAYEE_FILTERS)[number];
 
 const payeeSchema = userSummarySchema.shape({
+  /** Settled and not paid out, in both roles. */
   owedKrw: shown.integer,
   paidOutKrw: shown.integer,
+  creator: balanceSchema,
+  seller: balanceSchema,
+  obstacle: choice(PAYOUT_OBSTACLES).nullable().defined(),
   account: payoutAccountSchema.nullable(),
 });
 export type Payee = yup.InferType<typeof payeeSchema>;
@@ -23,15 +27,9 @@ const fullAccountSchema = payoutAccountSchema.shape({
 });
 export type FullAccount = yup.InferType<typeof fullAccountSchema>;
 
-export const newPayoutSchema = yup.object({
-  /** What the operator saw owed, and transferred. */
-  amountKrw: integer(1, Number.MAX_SAFE_INTEGER).required(),
-  reference: text(limits.operator.transferReference).required(),
-});
-
 export const payeeCalls = {
   listPayees: endpoint({
-    summary: 'List creators with what each is owed',
+    summary: 'List creators and sellers with what each is owed',
     method: 'get',
     path: '/admin/api/creators',
     access: 'operator',
@@ -39,7 +37,7 @@ export const payeeCalls = {
     response: page(payeeSchema),
   }),
   revealPayoutAccount: endpoint({
-    summary: "Read a creator's full account number, which is logged",
+    summary: "Read a member's full account number, which is logged",
     method: 'get',
     path: '/admin/api/creators/:id/payout-account',
     access: 'operator',
@@ -52,15 +50,5 @@ export const payeeCalls = {
     access: 'operator',
     body: yup.object({ revision: integer(1, 2 ** 31 - 1).required() }),
     response: payoutAccountSchema,
-  }),
-  recordPayout: endpoint({
-    summary:
-      'Record the transfer of all that a creator is owed. 409 `account_not_verified`, `nothing_owed` or `amount_changed`',
-    method: 'post',
-    path: '/admin/api/creators/:id/payouts',
-    access: 'operator',
-    body: newPayoutSchema,
-    response: payoutSchema,
-    status: 201,
   }),
 };

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 
 import { endpoint, page, pageQuery } from './endpoint';
-import { digitText, shown, text } from './fields';
+import { choice, digitText, shown, text } from './fields';
 import { limits } from './limits';
 
 const { payout } = limits;
@@ -31,15 +31,34 @@ export const payoutAccountSchema = yup.object({
 });
 export type PayoutAccount = yup.InferType<typeof payoutAccountSchema>;
 
+/** `open`: set aside, and waiting for the operator's transfer. */
+export const PAYOUT_STATUSES = ['open', 'paid', 'failed'] as const;
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+/** What keeps a member's money out of payout runs. `no_business` keeps only their sales out. */
+export const PAYOUT_OBSTACLES = ['suspended', 'no_account', 'unverified', 'no_business'] as const;
+export type PayoutObstacle = (typeof PAYOUT_OBSTACLES)[number];
+
+export const PAYDAY_INTERVALS = ['week', 'fortnight', 'month'] as const;
+export type PaydayInterval = (typeof PAYDAY_INTERVALS)[number];
+
 export const payoutSchema = yup.object({
   id: shown.id,
+  memberId: shown.id,
   amountKrw: shown.integer,
+  /** The amount's two parts. One is negative where it makes up for a refund after a payout. */
+  creatorKrw: shown.integer,
+  sellerKrw: shown.integer,
   earningCount: shown.integer,
   bankName: shown.text,
   accountMasked: shown.text,
-  /** The bank's reference for the transfer. */
-  reference: shown.text,
+  status: choice(PAYOUT_STATUSES).required(),
+  /** Once paid: the bank's reference for the transfer. */
+  reference: shown.text.nullable(),
+  /** Once failed: why. */
+  note: shown.text.nullable(),
   createdAt: shown.time,
+  endedAt: shown.time.nullable(),
 });
 export type Payout = yup.InferType<typeof payoutSchema>;
 
@@ -48,14 +67,14 @@ export const payoutCalls = {
     summary: 'Read the account that you are paid into',
     method: 'get',
     path: '/payout-account',
-    access: 'creator',
+    access: 'payee',
     response: yup.object({ account: payoutAccountSchema.nullable() }),
   }),
   savePayoutAccount: endpoint({
     summary: 'Set the account that you are paid into; it then awaits verification',
     method: 'put',
     path: '/payout-account',
-    access: 'creator',
+    access: 'payee',
     body: payoutAccountInputSchema,
     response: payoutAccountSchema,
   }),
@@ -63,7 +82,7 @@ export const payoutCalls = {
     summary: 'List the payouts made to you, newest first',
     method: 'get',
     path: '/studio/payouts',
-    access: 'creator',
+    access: 'payee',
     query: pageQuery,
     response: page(payoutSchema),
   }),

@@ -1,16 +1,20 @@
 import type { Message, OutgoingMessage, RemovedMessage, Room } from './chat';
+import type { RefundReason } from './ledger';
 import type { Localized } from './localized';
 import type { OrderMove, OrderNews, OrderStatus } from './orders';
 import type { EarningStatus, EarningTotals } from './studio';
 import type { VideoStatus } from './videos';
 
-/** What one video's earnings in one order or checkout have become. */
+/** What one video's earnings in one order or checkout have become. A refund voids a part. */
 export interface EarningChange {
   status: EarningStatus;
   amountKrw: number;
   videoId: string;
   /** The start of the video's caption. */
   caption: string;
+  /** The second of the video in which the buyer tapped. */
+  tapSecond?: number;
+  reason?: RefundReason;
 }
 
 export interface EarningUpdate extends EarningTotals {
@@ -35,6 +39,8 @@ export interface ServerEvents {
   /** The host ended a live chat before its hour was up. */
   'premiere:end': (room: Room) => void;
   'earning:update': (update: EarningUpdate) => void;
+  /** One's balance as a seller changed, or one's payout account did. */
+  'balance:update': () => void;
   'order:update': (update: OrderUpdate) => void;
   /** The cart changed, perhaps on another device. */
   'cart:update': () => void;

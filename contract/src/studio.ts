@@ -3,6 +3,7 @@ import * as yup from 'yup';
 import { productSummarySchema } from './catalog';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown } from './fields';
+import { balanceSchema, REFUND_REASONS } from './ledger';
 import type { Localized } from './localized';
 import { VISIBILITIES } from './videos';
 
@@ -15,19 +16,16 @@ export const EARNING_STATUS_NAMES: Record<EarningStatus, Localized> = {
   voided: { en: 'Voided', ko: '취소' },
 };
 
-/** What can happen to an earning, in the order in which it can happen. */
-export const EARNING_STEPS = ['earned', 'shipped', 'settled', 'voided', 'paid_out'] as const;
+/** `reduced`: some of its units were refunded. `voided`: the last of them were. */
+export const EARNING_STEPS = [
+  'earned',
+  'shipped',
+  'settled',
+  'reduced',
+  'voided',
+  'paid_out',
+] as const;
 export type EarningStep = (typeof EARNING_STEPS)[number];
-
-export const VOID_REASONS = ['order_cancelled'] as const;
-export type VoidReason = (typeof VOID_REASONS)[number];
-
-export const VOID_REASON_TEXTS: Record<VoidReason, Localized> = {
-  order_cancelled: {
-    en: 'The buyer cancelled before it shipped',
-    ko: '구매자가 배송 전에 주문을 취소했어요',
-  },
-};
 
 export const STUDIO_PERIODS = [7, 30, 90] as const;
 export type StudioPeriod = (typeof STUDIO_PERIODS)[number];
@@ -42,6 +40,20 @@ export const VIDEO_SORTS = [
 ] as const;
 export type VideoSort = (typeof VIDEO_SORTS)[number];
 
+const earningStepSchema = yup.object({
+  step: choice(EARNING_STEPS).required(),
+  at: shown.time,
+  refund: yup
+    .object({
+      units: shown.integer,
+      reason: choice(REFUND_REASONS).required(),
+      fromKrw: shown.integer,
+      toKrw: shown.integer,
+    })
+    .optional()
+    .default(undefined),
+});
+
 /** A row of the statement. It says nothing of who bought. */
 export const earningSchema = yup.object({
   id: shown.id,
@@ -54,25 +66,30 @@ export const earningSchema = yup.object({
   productTitle: shown.text,
   unitPriceKrw: shown.integer,
   qty: shown.integer,
+  /** The units that have not been refunded. */
+  keptQty: shown.integer,
+  ratePercent: shown.integer,
+  /** On the units kept. Once voided, what it was when it was earned. */
   amountKrw: shown.integer,
+  /** The second of the video in which the buyer tapped the product. */
+  tapSecond: shown.integer.nullable(),
   status: choice(EARNING_STATUSES).required(),
   /** Set once the order has shipped: the latest time at which the earning settles. */
   settlesBy: shown.time.nullable(),
-  voidReason: choice(VOID_REASONS).nullable().defined(),
+  /** Set once it has settled: when its order can no longer be claimed on. */
+  payableAt: shown.time.nullable(),
+  isPayable: shown.flag,
+  /** Its order has an undecided claim. */
+  isHeld: shown.flag,
+  voidReason: choice(REFUND_REASONS).nullable().defined(),
   payoutId: shown.id.nullable(),
-  history: shown.list(yup.object({ step: choice(EARNING_STEPS).required(), at: shown.time })),
+  history: shown.list(earningStepSchema),
   createdAt: shown.time,
 });
 export type Earning = yup.InferType<typeof earningSchema>;
 
 /** All-time totals. `version` rises with every change, so a late update can be told from a new one. */
-export const earningTotalsSchema = yup.object({
-  pendingKrw: shown.integer,
-  settledKrw: shown.integer,
-  /** The part of `settledKrw` that has been transferred. */
-  paidOutKrw: shown.integer,
-  version: shown.integer,
-});
+export const earningTotalsSchema = balanceSchema.shape({ version: shown.integer });
 export type EarningTotals = yup.InferType<typeof earningTotalsSchema>;
 
 const salesSchema = yup.object({

@@ -1,8 +1,6 @@
-import { api } from '@bogosa/contract';
-
 import { loadDemoShop } from '../../server/src/demo';
 import { readSettings } from '../../server/src/platform/settings';
-import { createOperator, openShop } from '../../server/testing';
+import { createOperator, payEveryone, verifyAccount, openShop } from '../../server/testing';
 import { stageExtremes } from './extremes';
 import { stageShopping } from './shopping';
 import { stageTalk } from './talk';
@@ -22,12 +20,8 @@ export async function setStage() {
   const extremes = await stageExtremes(shop, cast);
   const trouble = await stageTrouble(shop, cast, shopping.orders.paid);
 
-  const params = { id: cast.creator.id };
-  const { revision } = await operator.call(api.revealPayoutAccount, { params });
-  await operator.call(api.verifyPayoutAccount, { params, body: { revision } });
-  const { settledKrw } = await cast.creator.call(api.getStudio, { query: { days: 7 } });
-  const body = { amountKrw: settledKrw, reference: 'KB-0001' };
-  await operator.call(api.recordPayout, { params, body });
+  await verifyAccount(operator, cast.creator);
+  await payEveryone(operator, 'KB-0001');
 
   return { shop, operator, ...cast, ...shopping, ...talk, ...trouble, extremes };
 }

@@ -7,4 +7,5 @@ export * from './shop';
 export * from './events';
 export * from './videos';
 export * from './orders';
+export * from './payouts';
 export * from './earnings';

@@ -6,6 +6,7 @@ import { api, type Visibility } from '@bogosa/contract';
 import { eq } from 'drizzle-orm';
 
 import { users } from '../src/features/accounts';
+import { sales } from '../src/features/ledger';
 import { paths } from '../src/platform/paths';
 import { say } from './chat';
 import { tap } from './events';
@@ -13,6 +14,7 @@ import { listProduct } from './goods';
 import type { TestMember } from './members';
 import type { TestOperator } from './operator';
 import { buy, placeOrder, ship } from './orders';
+import { ACCOUNT, makePayee } from './payouts';
 import type { Shop } from './shop';
 import { publishVideo } from './videos';
 
@@ -25,11 +27,7 @@ export const CLIP = path.join(paths.demoMedia, 'videos', 'vanity-top-five.mp4');
 /** Every render fails at once, which costs nothing and leaves videos to retry. */
 export const NO_RENDERS = { FFMPEG_PATH: 'false', LOG_LEVEL: 'error' };
 
-export const ACCOUNT = {
-  bankName: '국민은행',
-  accountNumber: '110-123-456789',
-  holderName: '보고사',
-};
+export { ACCOUNT };
 
 /** Holds every role, so that a refusal is about whose the thing is. */
 async function person(shop: WorldShop): Promise<TestMember> {
@@ -93,7 +91,7 @@ export async function createWorld(shop: WorldShop, operator: TestOperator) {
       await owner.call(api.savePayoutAccount, { body: ACCOUNT });
       return world.operator.call(api.revealPayoutAccount, { params: { id: owner.id } });
     },
-    /** Leaves the owner verified and owed ₩999. */
+    /** Leaves the owner verified, with ₩999 more payable. */
     async moneyOwed() {
       const product = await world.wares();
       await tap(
@@ -103,13 +101,11 @@ export async function createWorld(shop: WorldShop, operator: TestOperator) {
       );
       const { id } = await ship(party, await buy(stranger, product));
       await stranger.call(api.receiveOrder, { params: { id } });
-      const { revision } = await world.payoutAccount();
-      await world.operator.call(api.verifyPayoutAccount, {
-        params: { id: owner.id },
-        body: { revision },
-      });
-      return 999;
+      const payableAt = shop.context.clock.now();
+      await shop.context.db.update(sales).set({ payableAt }).where(eq(sales.orderId, id));
+      await makePayee(world.operator, owner);
     },
+    payoutRun: () => world.moneyOwed().then(() => world.operator.call(api.openPayoutRun)),
     async code() {
       const contact = `${randomUUID()}@example.test`;
       await shop.nobody.call(api.requestCode, { body: { contact } });

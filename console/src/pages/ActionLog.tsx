@@ -21,6 +21,12 @@ const ACTIONS: Record<OperatorAction, Localized> = {
   view_payout_account: { en: 'Viewed an account number', ko: '계좌번호 조회' },
   verify_payout_account: { en: 'Verified a payout account', ko: '정산 계좌 확인' },
   record_payout: { en: 'Recorded a payout', ko: '지급 기록' },
+  open_payout_run: { en: 'Opened a payout run', ko: '정산 시작' },
+  download_bank_file: { en: 'Downloaded a bank file', ko: '이체 파일 내려받기' },
+  mark_run_paid: { en: 'Marked a run paid', ko: '정산 전체 지급 완료' },
+  mark_payout_paid: { en: 'Marked a payout paid', ko: '지급 완료 기록' },
+  mark_payout_failed: { en: 'Marked a payout failed', ko: '지급 실패 기록' },
+  set_payday: { en: 'Set the payout day', ko: '정산일 설정' },
   retry_refund: { en: 'Retried a refund', ko: '환불 재시도' },
   retry_render: { en: 'Retried a render', ko: '영상 처리 재시도' },
 };

@@ -1,18 +1,15 @@
-import { api, formatWon, type FullAccount, newPayoutSchema, type Payee } from '@bogosa/contract';
+import { api, type FullAccount, type Payee } from '@bogosa/contract';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Confirmation } from '../parts/Action';
 import { Button } from '../parts/Button';
-import { Field } from '../parts/Field';
-import { Form } from '../parts/Form';
 import { Problem } from '../parts/Problem';
 import { call } from '../services/api';
 import { common } from '../text/common';
 import { useTranslator } from '../text/language';
 
 export const VERIFY_ACCOUNT = { en: 'Verify account', ko: '계좌 확인' };
-export const RECORD_PAYOUT = { en: 'Record payout', ko: '지급 기록' };
 
 interface PayoutDialogProps {
   payee: Payee;
@@ -72,34 +69,6 @@ export function VerifyAccount({ payee, onClose }: PayoutDialogProps): ReactNode 
             onClose={onClose}
           />
         </>
-      )}
-    </WithFullAccount>
-  );
-}
-
-export function RecordPayout({
-  payee,
-  onPaid,
-  onClose,
-}: PayoutDialogProps & { onPaid(amountKrw: number): void }): ReactNode {
-  // The amount on show is the amount recorded, even if more settles while the dialog is open.
-  const [amountKrw] = useState(payee.owedKrw);
-  return (
-    <WithFullAccount payee={payee} onClose={onClose}>
-      {() => (
-        <Form
-          schema={newPayoutSchema}
-          initial={{ amountKrw, reference: '' }}
-          submitLabel={RECORD_PAYOUT}
-          submit={async (body) => {
-            await call(api.recordPayout, { params: { id: payee.id }, body });
-            onPaid(amountKrw);
-          }}
-          onClose={onClose}
-        >
-          <p className="figure">{formatWon(amountKrw)}</p>
-          <Field name="reference" label={{ en: 'Transfer reference', ko: '이체 거래번호' }} />
-        </Form>
       )}
     </WithFullAccount>
   );

@@ -9,7 +9,7 @@ import { Summary } from '../parts/Summary';
 import { Tag } from '../parts/Tag';
 import { call } from '../services/api';
 import { useTranslator } from '../text/language';
-import { RECORD_PAYOUT, RecordPayout, VERIFY_ACCOUNT, VerifyAccount } from './PayoutDialogs';
+import { VERIFY_ACCOUNT, VerifyAccount } from './PayoutDialogs';
 
 const FILTERS = {
   owed: { en: 'Owed', ko: '지급 대상' },
@@ -22,12 +22,7 @@ const EMPTY = {
   all: { en: 'There are no creators yet.', ko: '아직 크리에이터가 없어요.' },
 };
 
-interface PayeeCardProps {
-  payee: Payee;
-  onPaid(amountKrw: number): void;
-}
-
-function PayeeCard({ payee, onPaid }: PayeeCardProps): ReactNode {
+function PayeeCard({ payee }: { payee: Payee }): ReactNode {
   const { t } = useTranslator();
   const { account, owedKrw } = payee;
   const paidOut = formatWon(payee.paidOutKrw);
@@ -61,11 +56,6 @@ function PayeeCard({ payee, onPaid }: PayeeCardProps): ReactNode {
             {(close) => <VerifyAccount payee={payee} onClose={close} />}
           </DialogButton>
         )}
-        {account?.verified && owedKrw > 0 && (
-          <DialogButton label={RECORD_PAYOUT} look="primary">
-            {(close) => <RecordPayout payee={payee} onPaid={onPaid} onClose={close} />}
-          </DialogButton>
-        )}
       </div>
     </>
   );
@@ -73,9 +63,6 @@ function PayeeCard({ payee, onPaid }: PayeeCardProps): ReactNode {
 
 export function Payouts(): ReactNode {
   const [filter, setFilter] = useState<PayeeFilter>('owed');
-  const { t } = useTranslator();
-  // A creator who is paid leaves the list, so the page itself says that it worked.
-  const [paid, setPaid] = useState<{ handle: string; amount: string }>();
   return (
     <>
       <Intro
@@ -84,26 +71,13 @@ export function Payouts(): ReactNode {
           ko: '확정된 수익이 지급 대상이에요. 은행에서 이체한 뒤 여기에 기록해 주세요.',
         }}
       />
-      {paid && (
-        <p role="status" className="card done">
-          {t({
-            en: `Recorded ${paid.amount} paid to @${paid.handle}.`,
-            ko: `@${paid.handle} 님에게 ${paid.amount} 지급을 기록했어요.`,
-          })}
-        </p>
-      )}
       <Chips labels={FILTERS} chosen={filter} onChoose={setFilter} />
       <PagedList
         queryKey={['payees', filter]}
         load={(cursor) => call(api.listPayees, { query: { filter, cursor } })}
         empty={EMPTY[filter]}
       >
-        {(payee) => (
-          <PayeeCard
-            payee={payee}
-            onPaid={(amountKrw) => setPaid({ handle: payee.handle, amount: formatWon(amountKrw) })}
-          />
-        )}
+        {(payee) => <PayeeCard payee={payee} />}
       </PagedList>
     </>
   );

@@ -39,7 +39,7 @@ describe('calls', () => {
   test('a member without the role is refused what creators and sellers may do', async () => {
     const member = await shop.member();
     for (const call of Object.values(api).filter(({ access }) =>
-      ['creator', 'seller'].includes(access),
+      ['creator', 'seller', 'payee'].includes(access),
     )) {
       const refusal = await member.refusal(call, { params: { id: member.id } });
       expect(refusal, call.path).toMatchObject({ status: 403, code: `not_${call.access}` });

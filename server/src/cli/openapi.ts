@@ -19,6 +19,7 @@ const WHO_MAY_CALL: Record<Access, { description: string; security: object[] }> 
   member: { description: 'For members.', security: [{ member: [] }] },
   creator: { description: 'For creators.', security: [{ member: [] }] },
   seller: { description: 'For sellers.', security: [{ member: [] }] },
+  payee: { description: 'For creators and sellers.', security: [{ member: [] }] },
   operator: { description: 'For operators.', security: [{ operator: [] }] },
 };
 

@@ -7,14 +7,15 @@ import { catalog } from './catalog';
 import { chat } from './chat';
 import { claims } from './claims';
 import { commenting } from './comments';
-import { creatorEarnings } from './earnings';
 import { erasure } from './erasure';
 import { feed } from './feed';
+import { ledger } from './ledger';
 import { media } from './media';
 import { moderation } from './moderation';
 import { operators } from './operators';
 import { ordering } from './orders';
 import { payments } from './payments';
+import { payingOut } from './payouts';
 import { search } from './search';
 import { studio } from './studio';
 import { publishing } from './videos';
@@ -29,7 +30,8 @@ export const features: Feature[] = [
   activity,
   commenting,
   chat,
-  creatorEarnings,
+  ledger,
+  payingOut,
   carts,
   addresses,
   ordering,

@@ -21,6 +21,10 @@ export type Gate = (token: unknown, access: MemberAccess | 'operator') => Promis
 const ROLE_NEEDED = {
   creator: { en: 'Turn on creator mode first', ko: '먼저 크리에이터 모드를 켜 주세요' },
   seller: { en: 'Set up your shop first', ko: '먼저 상점을 열어 주세요' },
+  payee: {
+    en: 'Turn on creator mode or set up your shop first',
+    ko: '먼저 크리에이터 모드를 켜거나 상점을 열어 주세요',
+  },
 };
 
 export function createGate(tokens: Tokens, hasAccess: AccessCheck, operatorOf: SessionCheck): Gate {

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { MEMBERS, OPERATORS, OWNER } from '../outcomes';
-import { ACCOUNT } from '../world';
+import { ACCOUNT, type World } from '../world';
 import { at, type Rows, withBody, withQuery } from './rows';
+
+const TRANSFER = { reference: 'KB-1' };
+const openPayout = async (w: World): Promise<{ id: string } | undefined> =>
+  (await w.payoutRun()).payouts[0];
 
 export const earningRows = {
   getStudio: [MEMBERS, withQuery({ days: 7 })],
@@ -20,8 +24,17 @@ export const earningRows = {
     OPERATORS,
     async (w) => at(w.owner, { body: { revision: (await w.payoutAccount()).revision } }),
   ],
-  recordPayout: [
+  openPayoutRun: [OPERATORS, (w) => w.moneyOwed().then(() => undefined)],
+  listPayoutRuns: [OPERATORS],
+  markRunPaid: [OPERATORS, (w) => at(w.payoutRun(), { body: { ...TRANSFER, openCount: 1 } })],
+  findPayouts: [OPERATORS, withQuery({ q: TRANSFER.reference })],
+  markPayoutPaid: [OPERATORS, (w) => at(openPayout(w), { body: TRANSFER })],
+  markPayoutFailed: [OPERATORS, (w) => at(openPayout(w), { body: { note: 'Account closed' } })],
+  recordOutsidePayout: [
     OPERATORS,
-    async (w) => at(w.owner, { body: { amountKrw: await w.moneyOwed(), reference: randomUUID() } }),
+    (w) => {
+      const body = { ...TRANSFER, amountKrw: 1 };
+      return w.order().then(() => at(w.party, { body, idempotencyKey: randomUUID() }));
+    },
   ],
 } satisfies Rows;

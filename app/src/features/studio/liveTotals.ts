@@ -15,14 +15,8 @@ export function newerOf<Totals extends EarningTotals | undefined>(
 }
 
 /** Answers and updates overtake one another, so anything older than what is held is dropped. */
-export function acceptTotals(
-  { pendingKrw, settledKrw, paidOutKrw, version }: EarningTotals,
-  source: Source,
-): void {
-  useLiveTotals.setState(({ totals }) => ({
-    totals: newerOf(totals, { pendingKrw, settledKrw, paidOutKrw, version }),
-    source,
-  }));
+export function acceptTotals(heard: EarningTotals, source: Source): void {
+  useLiveTotals.setState(({ totals }) => ({ totals: newerOf(totals, heard), source }));
 }
 
 onSignOut(() => useLiveTotals.setState({ totals: undefined }));

@@ -147,7 +147,7 @@ export const FIELD_TRIALS = {
       holderName: characters(holder),
     });
     await tryBounds(
-      'recordPayout',
+      'markPayoutPaid',
       { reference: characters(reference) },
       await createOperator(shop),
     );

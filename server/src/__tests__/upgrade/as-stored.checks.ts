@@ -8,6 +8,14 @@ import { callerOf, digestAt } from './caller';
 import { OPERATOR } from './release';
 import type { Upgraded } from './stored';
 
+/** The release went on showing a cancelled order's seller the proceeds that they had lost. */
+function netOfRefunds(answer) {
+  const proceeds = { grossKrw: 0, commissionKrw: 0, netKrw: 0 };
+  const isLost = (item) => item.proceeds && ['cancelled', 'refunded'].includes(item.status);
+  const items = answer.items?.map((item) => (isLost(item) ? { ...item, proceeds } : item));
+  return items ? { ...answer, items } : answer;
+}
+
 export default function (upgraded: Upgraded) {
   it('holds every kind of order and earning, payouts, messages and files', () => {
     const { answers, digests, conversation } = upgraded;
@@ -28,7 +36,9 @@ export default function (upgraded: Upgraded) {
         () => sessions[name].token,
       );
       for (const [path, answer] of Object.entries(answers[name])) {
-        expect.soft(await call(`GET ${path}`), `${name}: ${path}`).toMatchObject(answer);
+        expect
+          .soft(await call(`GET ${path}`), `${name}: ${path}`)
+          .toMatchObject(netOfRefunds(answer));
       }
     }
   });

@@ -15,6 +15,7 @@ const readRoles = prepared((db, { memberId }: Slots<{ memberId: string }>) =>
       member: sql<boolean>`true`,
       creator: users.isCreator,
       seller: sql<boolean>`${users.shopName} is not null`,
+      payee: sql<boolean>`${users.isCreator} or ${users.shopName} is not null`,
     })
     .from(users)
     .where(and(eq(users.id, memberId), isNull(users.deletedAt))),

@@ -37,6 +37,7 @@ export async function eraseAccountOf(tx: Tx, memberId: string, now: Date): Promi
       avatarUrl: null,
       isCreator: false,
       shopName: null,
+      business: null,
       searchText: '',
       deletedAt: now,
     })

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { isRandomHandle, type User } from '@bogosa/contract';
+import { type api, type BodyOf, isRandomHandle, type User } from '@bogosa/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
@@ -30,6 +30,7 @@ export function presentUser(row: UserRow): User {
     isCreator,
     isSeller: shopName !== null,
     shopName,
+    business: row.business,
     isComplete: row.hasChosenHandle && displayName !== '',
     createdAt: row.createdAt.toISOString(),
   };
@@ -113,6 +114,11 @@ export async function becomeCreator(db: Db, memberId: string): Promise<User> {
   return changeMember(db, memberId, { isCreator: true });
 }
 
-export function setUpSeller(db: Db, memberId: string, shopName: string): Promise<User> {
-  return changeMember(db, memberId, { shopName });
+/** Business details that are left out stay as they are. */
+export function setUpSeller(
+  db: Db,
+  memberId: string,
+  { shopName, business }: BodyOf<typeof api.setUpSeller>,
+): Promise<User> {
+  return changeMember(db, memberId, { shopName, business });
 }

@@ -1,9 +1,10 @@
-import type { ReportTarget } from '@bogosa/contract';
+import type { Business, ReportTarget } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
   index,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -29,6 +30,7 @@ export const users = pgTable(
     isCreator: boolean().notNull().default(false),
     /** Set for sellers only. */
     shopName: text(),
+    business: jsonb().$type<Business>(),
     searchText: text().notNull().default(''),
     createdAt: moment().notNull(),
     deletedAt: moment(),

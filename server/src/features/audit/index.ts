@@ -2,19 +2,12 @@ import { sql } from 'drizzle-orm';
 
 import type { Db } from '../../platform/db';
 import { type Difference, differencesIn } from './check';
-import { earningChecks, payoutChecks } from './earning-checks';
+import { ledgerChecks } from './ledger-checks';
 import { orderChecks, refundChecks, stockChecks, testPaymentChecks } from './order-checks';
 
 export { describeDifference } from './check';
 
-const CHECKS = [
-  stockChecks,
-  orderChecks,
-  refundChecks,
-  testPaymentChecks,
-  earningChecks,
-  payoutChecks,
-].flat();
+const CHECKS = [stockChecks, orderChecks, refundChecks, testPaymentChecks, ledgerChecks].flat();
 
 /**
  * Recomputes the books from their base rows. It is one statement, and so reads one snapshot and

@@ -39,7 +39,11 @@ const selectProducts = (db: Db) =>
       held: holds,
       preferenceItemIds: products.preferenceItemIds,
       createdAt: products.createdAt,
-      seller: { ...userSummaryColumns, shopName: sql<string>`coalesce(${users.shopName}, '')` },
+      seller: {
+        ...userSummaryColumns,
+        shopName: sql<string>`coalesce(${users.shopName}, '')`,
+        business: users.business,
+      },
     })
     .from(products)
     .innerJoin(users, eq(users.id, products.sellerId));

@@ -2,7 +2,7 @@ import type { api, BodyOf, Order } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
 import { releaseStock, writeOffUnits } from '../catalog';
-import { voidEarnings } from '../earnings';
+import { recordRefund } from '../ledger';
 import { actOnOrder, keptUnits, moveOrder } from '../orders';
 import { oweRefund } from '../payments';
 import { reasonNeeded } from './refusals';
@@ -26,6 +26,8 @@ export function cancelOrder(
     });
     const giveBack = bySeller && reason === 'out_of_stock' ? writeOffUnits : releaseStock;
     await giveBack(tx, order.lines, at);
-    await voidEarnings(ctx, tx, orderId, 'order_cancelled');
+    await recordRefund(ctx, tx, orderId, {
+      reason: bySeller ? 'seller_cancelled' : 'order_cancelled',
+    });
   });
 }

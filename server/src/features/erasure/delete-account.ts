@@ -12,12 +12,13 @@ import { eraseCartOf } from '../carts';
 import { eraseProductsOf } from '../catalog';
 import { eraseMessagesOf } from '../chat';
 import { eraseCommentsOf } from '../comments';
-import { eraseEarningsOf, unpaidKrwOf } from '../earnings';
 import { eraseFeedOf } from '../feed';
+import { unpaidKrwOf } from '../ledger';
 import { eraseMediaOf } from '../media';
 import { eraseReportsOf } from '../moderation';
 import { eraseOrdersOf, hasOpenOrders, isOrderPicture } from '../orders';
 import { eraseAttemptsOf } from '../payments';
+import { eraseBankDetailsOf } from '../payouts';
 import { eraseSearchesOf } from '../search';
 import { eraseVideosOf } from '../videos';
 
@@ -29,7 +30,7 @@ const ERASERS: ((tx: Tx, memberId: string) => Promise<void>)[] = [
   eraseActivityOf,
   eraseCommentsOf,
   eraseMessagesOf,
-  eraseEarningsOf,
+  eraseBankDetailsOf,
   eraseCartOf,
   eraseAddressesOf,
   eraseOrdersOf,
@@ -48,8 +49,8 @@ function openOrders(): Refusal {
 
 function unpaidEarnings(unpaidKrw: number): Refusal {
   const text = {
-    en: `${formatWon(unpaidKrw)} of your earnings has not been paid out. Deleting your account forfeits it`,
-    ko: `아직 지급되지 않은 수익 ${formatWon(unpaidKrw)}이 있어요. 탈퇴하면 받을 수 없어요`,
+    en: `${formatWon(unpaidKrw)} of your earnings and sales has not been paid out. Deleting your account forfeits it`,
+    ko: `아직 지급되지 않은 수익과 판매 대금 ${formatWon(unpaidKrw)}이 있어요. 탈퇴하면 받을 수 없어요`,
   };
   return new Refusal(409, 'unpaid_earnings', text, { unpaidKrw });
 }

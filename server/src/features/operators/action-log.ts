@@ -14,6 +14,20 @@ export interface Deed<Result> {
   author?: (result: Result) => string | undefined;
 }
 
+/** For work that is logged only if it changes something, or that takes several transactions. */
+export async function logAction(
+  ctx: Context,
+  tx: Tx,
+  operatorId: string,
+  action: OperatorAction,
+  targetId?: string,
+  authorId?: string,
+): Promise<void> {
+  await tx
+    .insert(operatorActions)
+    .values({ id: newId(), operatorId, action, targetId, authorId, at: ctx.clock.now() });
+}
+
 /** Does an operator's work and logs it in one transaction, so that neither happens alone. */
 export function asOperator<Result>(
   ctx: Context,
@@ -23,14 +37,7 @@ export function asOperator<Result>(
   return ctx.transaction(async (tx) => {
     const result = await work(tx);
     const targetId = typeof target === 'function' ? target(result) : target;
-    await tx.insert(operatorActions).values({
-      id: newId(),
-      operatorId,
-      action,
-      targetId,
-      authorId: author?.(result),
-      at: ctx.clock.now(),
-    });
+    await logAction(ctx, tx, operatorId, action, targetId, author?.(result));
     return result;
   });
 }

@@ -2,7 +2,7 @@ import type { Feature } from '../../platform/feature';
 import { operatorRoutes } from './routes';
 
 export { addOperator, listOperatorNames, removeOperator, resetPassword } from './accounts';
-export { asOperator } from './action-log';
+export { asOperator, logAction } from './action-log';
 export { randomPassword } from './passwords';
 export { createSessionCheck } from './sessions';
 export { operatorActions, operators as operatorAccounts } from './tables';

@@ -84,6 +84,7 @@ export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft
       history: [{ orderId: id, move: 'place', status: 'pending_payment', at: now }],
       claims: [],
       refunds: [],
+      proceeds: { grossKrw: 0, commissionKrw: 0, netKrw: 0 },
       addressChangedAt: null,
       lateAt: null,
       shipmentCorrectedAt: null,

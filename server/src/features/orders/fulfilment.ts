@@ -13,11 +13,11 @@ import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
 import { actOnEach, BATCH_SIZE, inBatches } from '../../platform/deadlines';
-import { expectSettlement, settleEarnings } from '../earnings';
+import { recordDelivery, recordShipment } from '../ledger';
 import { actOnOrder } from './actions';
 import { lockOrder, type OrderRecord } from './order-records';
 import { addressChanged, wrongStatus } from './refusals';
-import { enteredAt, hasUndecidedClaim } from './standing';
+import { claimWindowEnd, enteredAt, hasUndecidedClaim } from './standing';
 import { orders } from './tables';
 import { announceOrders, moveOrder } from './transitions';
 import { keptUnits } from './units';
@@ -51,7 +51,7 @@ export async function ship(
   const { carrier, trackingNo } = request;
   const deliversAt = deliveryDeadline(ctx);
   await moveOrder(ctx, tx, order, 'ship', { carrier, trackingNo, deliversAt });
-  await expectSettlement(ctx, tx, order.id, deliversAt);
+  await recordShipment(ctx, tx, order.id, deliversAt);
 }
 
 export function shipOrder(
@@ -86,7 +86,7 @@ export function correctShipment(
       .update(orders)
       .set({ ...shipment, deliversAt, shipmentCorrectedAt: ctx.clock.now() })
       .where(eq(orders.id, orderId));
-    await expectSettlement(ctx, tx, orderId, deliversAt);
+    await recordShipment(ctx, tx, orderId, deliversAt);
     announceOrders(ctx, tx, [order], 'correct_shipment');
   });
 }
@@ -97,8 +97,8 @@ async function deliver(
   order: OrderRecord,
   move: 'receive' | 'auto_deliver',
 ): Promise<void> {
-  await moveOrder(ctx, tx, order, move);
-  await settleEarnings(ctx, tx, order.id);
+  const at = await moveOrder(ctx, tx, order, move);
+  await recordDelivery(ctx, tx, order.id, claimWindowEnd(at));
 }
 
 export function receiveOrder(ctx: Context, memberId: string, orderId: string): Promise<Order> {

@@ -23,6 +23,7 @@ import {
   together,
   type Tx,
 } from '../../platform/db';
+import { proceedsOfOrder } from '../ledger';
 import { checkouts, claims, orderHistory, orderLines, orderRefunds, orders } from './tables';
 
 export type LineRecord = typeof orderLines.$inferSelect;
@@ -72,6 +73,7 @@ export const selectOrders = (db: Db, which: SQL | undefined) =>
       history: rowsOfOrder(orderHistory, sql`at`),
       claims: rowsOfOrder(claims),
       refunds: rowsOfOrder(orderRefunds),
+      proceeds: proceedsOfOrder(orders.id),
     })
     .from(orders)
     .innerJoin(checkouts, eq(checkouts.id, orders.checkoutId))

@@ -1,7 +1,6 @@
 import {
   type Checkout,
   type Claim,
-  commissionKrw,
   isUndecided,
   type NamedUnits,
   type Order,
@@ -86,14 +85,6 @@ function presentHistory({ history }: OrderRecord): Order['history'] {
     );
 }
 
-function proceedsOf({ totalKrw, lines }: OrderRecord): Order['proceeds'] {
-  const commission = lines.reduce(
-    (sum, line) => sum + (line.creatorId ? commissionKrw(line) : 0),
-    0,
-  );
-  return { grossKrw: totalKrw, commissionKrw: commission, netKrw: totalKrw - commission };
-}
-
 export function presentOrder(order: OrderRecord, viewerId: string): Order {
   const { lines, status, paymentRef, claims, refunds } = order;
   return {
@@ -122,7 +113,7 @@ export function presentOrder(order: OrderRecord, viewerId: string): Order {
     refundedKrw: refunds.reduce((sum, { amountKrw }) => sum + amountKrw, 0),
     isRefundOwed: refunds.some(({ refundedAt }) => !refundedAt),
     history: presentHistory(order),
-    proceeds: viewerId === order.sellerId ? proceedsOf(order) : undefined,
+    proceeds: viewerId === order.sellerId ? order.proceeds : undefined,
     createdAt: order.createdAt.toISOString(),
   };
 }

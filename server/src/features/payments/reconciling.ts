@@ -2,7 +2,7 @@ import { together, type Tx } from '../../platform/db';
 import { learnFrom } from '../accounts';
 import { removePaidLines } from '../carts';
 import { sellHeldStock } from '../catalog';
-import { recordEarnings } from '../earnings';
+import { recordSales } from '../ledger';
 import {
   type CheckoutState,
   endCheckout,
@@ -26,16 +26,11 @@ async function markPaid(
   const lines = orders.flatMap((order) => order.lines);
   const itemIds = lines.flatMap((line) => line.preferenceItemIds);
   if (checkout.fromCart) await removePaidLines(ctx, tx, checkout.buyerId, lines);
-  const attributed = lines.flatMap(({ id, creatorId, attributedVideoId, ...line }) =>
-    creatorId && attributedVideoId
-      ? { ...line, lineId: id, creatorId, videoId: attributedVideoId }
-      : [],
-  );
   await together(
     sellHeldStock(tx, orders),
     learnFrom(tx, checkout.buyerId, itemIds, ctx.clock.now()),
-    // Last, because a popular creator's totals are a row that many purchases wait for.
-    recordEarnings(ctx, tx, attributed),
+    // Last, because a popular creator's balance is a row that many purchases wait for.
+    recordSales(ctx, tx, orders),
   );
   return orders;
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { preparedSql } from '../../platform/db';
 import { chipDays } from '../activity';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
-import { videoSaleDays } from '../earnings';
+import { videoSaleDays } from '../ledger';
 import { productTags, videoNotFound } from '../videos';
 import { type Period, salesSums, total, within } from './period';
 import { loadStudioVideos } from './video-figures';

@@ -5,7 +5,7 @@ import { seoulDay } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { preparedSql } from '../../platform/db';
 import { videoDays } from '../activity';
-import { creatorSaleDays, readTotals } from '../earnings';
+import { creatorSaleDays, readBalance } from '../ledger';
 import { metricsOf, type Period, salesSums, type Sums, viewingSums, within } from './period';
 import { closedDays } from './tables';
 import { listStudioVideos } from './video-list';
@@ -48,7 +48,7 @@ const findDays = preparedSql<DaysWanted, Sums & { date: string }>(
 export async function readStudio(ctx: Context, creatorId: string, period: Period): Promise<Studio> {
   const lastClosedDay = seoulDay(ctx.clock.now(), OPEN_DAYS);
   const [totals, days, videos] = await Promise.all([
-    readTotals(ctx.db, creatorId),
+    readBalance(ctx.db, creatorId, 'creator'),
     findDays(ctx.db, { creatorId, lastClosedDay, ...period }),
     listStudioVideos(ctx, creatorId, period),
   ]);

@@ -3,14 +3,13 @@ import { pipeline } from 'node:stream/promises';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 
 import {
-  COMMISSION_PERCENT,
   type Earning,
   EARNING_STATUS_NAMES,
   type EarningStatus,
   type EarningStep,
   type Language,
   type Localized,
-  VOID_REASON_TEXTS,
+  REFUND_REASON_TEXTS,
 } from '@bogosa/contract';
 import { stringify } from 'csv-stringify';
 
@@ -37,7 +36,7 @@ const COLUMNS: Column[] = [
   { en: 'Video', ko: '영상', cell: (row) => row.videoCaption },
   { en: 'Unit price (KRW)', ko: '단가(원)', cell: (row) => row.unitPriceKrw },
   { en: 'Quantity', ko: '수량', cell: (row) => row.qty },
-  { en: 'Rate (%)', ko: '수수료율(%)', cell: () => COMMISSION_PERCENT },
+  { en: 'Rate (%)', ko: '수수료율(%)', cell: (row) => row.ratePercent },
   { en: 'Pending (KRW)', ko: '확정 대기(원)', cell: amountIf('pending') },
   { en: 'Settled (KRW)', ko: '확정(원)', cell: amountIf('settled') },
   { en: 'Voided (KRW)', ko: '취소(원)', cell: amountIf('voided') },
@@ -48,10 +47,12 @@ const COLUMNS: Column[] = [
   {
     en: 'Why voided',
     ko: '취소 사유',
-    cell: ({ voidReason }, language) => voidReason && VOID_REASON_TEXTS[voidReason][language],
+    cell: ({ voidReason }, language) => voidReason && REFUND_REASON_TEXTS[voidReason][language],
   },
   { en: 'Order ID', ko: '주문 번호', cell: (row) => row.orderId },
   { en: 'Earning ID', ko: '수익 번호', cell: (row) => row.id },
+  { en: 'Units refunded', ko: '환불 수량', cell: (row) => row.qty - row.keptQty },
+  { en: 'Payable from', ko: '지급 가능 일시', cell: (row) => inSeoul(row.payableAt) },
 ];
 
 interface Export {

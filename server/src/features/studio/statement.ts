@@ -1,13 +1,9 @@
-import {
-  type Earning,
-  EARNING_STEPS,
-  type EarningStatus,
-  type EarningStep,
-} from '@bogosa/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { commissionAtRate, type Earning, type EarningStatus } from '@bogosa/contract';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { type Db, olderThan } from '../../platform/db';
-import { attributedSales, earningHistory, earnings } from '../earnings';
+import { type Sale, sales, sharesOf } from '../ledger';
+import { payouts } from '../payouts';
 import { videos } from '../videos';
 
 export interface StatementFilter {
@@ -15,56 +11,93 @@ export interface StatementFilter {
   cursor?: string;
 }
 
-const timesByStep = sql<Partial<Record<EarningStep, string>>>`(
-  select json_object_agg(step, at) from ${earningHistory} where earning_id = ${earnings.id})`;
+type Step = Earning['history'][number];
+type Entry = Pick<NonNullable<Step['refund']>, 'units' | 'reason'> & {
+  kind: 'settlement' | 'refund';
+  changeKrw: number;
+  at: string;
+};
+
+const entriesOfSale = sql<Entry[] | null>`(
+  select json_agg(json_build_object('kind', kind, 'units', units, 'reason', reason,
+    'changeKrw', pending_krw + settled_krw, 'at', at) order by at, id)
+  from ledger_entries as entry
+  where (entry.order_id, entry.line_id) = (sales.order_id, sales.line_id)
+    and role = 'creator' and kind in ('settlement', 'refund'))`;
+
+function historyOf(sale: Sale, entries: Entry[], paidOutAt: Date | null): Step[] {
+  let amountKrw = commissionAtRate(sale, sale.ratePercent);
+  const fromEntries = entries.map(({ kind, units, reason, changeKrw, at }): Step => {
+    const time = new Date(at).toISOString();
+    if (kind === 'settlement') return { step: 'settled', at: time };
+    const refund = { units, reason, fromKrw: amountKrw, toKrw: amountKrw + changeKrw };
+    amountKrw = refund.toKrw;
+    return { step: amountKrw > 0 ? 'reduced' : 'voided', at: time, refund };
+  });
+  const stepAt = (step: Step['step'], at: Date | null): Step[] =>
+    at ? [{ step, at: at.toISOString() }] : [];
+  return [
+    ...stepAt('earned', sale.paidAt),
+    ...stepAt('shipped', sale.shippedAt),
+    ...fromEntries,
+    ...stepAt('paid_out', paidOutAt),
+  ].sort((one, other) => one.at.localeCompare(other.at));
+}
 
 /** A creator's earnings, newest first. No column here says who bought. */
 export async function readStatement(
   db: Db,
   creatorId: string,
-  { status, cursor }: StatementFilter,
+  filter: StatementFilter,
   limit: number,
 ): Promise<Earning[]> {
   const rows = await db
     .select({
-      id: earnings.id,
-      creatorId: earnings.creatorId,
-      orderId: earnings.orderId,
-      videoId: earnings.videoId,
+      id: sql<string>`${sales.earningId}`,
+      status: sql<EarningStatus>`${sales.earningStatus}`,
+      videoId: videos.id,
       videoCaption: videos.caption,
       isVideoRemoved: sql<boolean>`${videos.status} = 'removed'`,
-      productId: attributedSales.productId,
-      productTitle: attributedSales.title,
-      unitPriceKrw: attributedSales.unitPriceKrw,
-      qty: attributedSales.qty,
-      amountKrw: earnings.amountKrw,
-      status: earnings.status,
-      settlesBy: earnings.settlesBy,
-      voidReason: earnings.voidReason,
-      payoutId: earnings.payoutId,
-      createdAt: earnings.createdAt,
-      times: timesByStep,
+      sale: sales,
+      entries: entriesOfSale,
+      paidOutAt: payouts.endedAt,
     })
-    .from(earnings)
-    .innerJoin(attributedSales, eq(attributedSales.lineId, earnings.lineId))
-    .innerJoin(videos, eq(videos.id, earnings.videoId))
+    .from(sales)
+    .innerJoin(videos, eq(videos.id, sales.videoId))
+    .leftJoin(payouts, eq(payouts.id, sales.payoutId))
     .where(
       and(
-        eq(earnings.creatorId, creatorId),
-        status && eq(earnings.status, status),
-        olderThan(earnings.id, cursor),
+        eq(sales.creatorId, creatorId),
+        isNotNull(sales.earningId),
+        filter.status && eq(sales.earningStatus, filter.status),
+        olderThan(sales.earningId, filter.cursor),
       ),
     )
-    .orderBy(desc(earnings.id))
+    .orderBy(desc(sales.earningId))
     .limit(limit);
 
-  return rows.map(({ times, ...row }) => ({
-    ...row,
-    settlesBy: row.settlesBy?.toISOString() ?? null,
-    createdAt: row.createdAt.toISOString(),
-    history: EARNING_STEPS.flatMap((step) => {
-      const at = times[step];
-      return at ? { step, at: new Date(at).toISOString() } : [];
-    }),
-  }));
+  return rows.map(({ sale, entries, paidOutAt, ...row }) => {
+    const isVoided = row.status === 'voided';
+    return {
+      ...row,
+      creatorId,
+      orderId: sale.orderId,
+      productId: sale.productId,
+      productTitle: sale.title,
+      unitPriceKrw: sale.unitPriceKrw,
+      qty: sale.qty,
+      keptQty: sale.keptQty,
+      ratePercent: sale.ratePercent,
+      amountKrw: isVoided ? commissionAtRate(sale, sale.ratePercent) : sharesOf(sale).creatorKrw,
+      tapSecond: sale.tapSecond,
+      settlesBy: sale.settlesBy?.toISOString() ?? null,
+      payableAt: sale.payableAt?.toISOString() ?? null,
+      isPayable: sale.stage === 'payable',
+      isHeld: sale.isHeld,
+      voidReason: isVoided ? sale.refundReason : null,
+      payoutId: sale.payoutId,
+      history: historyOf(sale, entries ?? [], paidOutAt),
+      createdAt: sale.paidAt.toISOString(),
+    };
+  });
 }

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 
 import { type Db, preparedSql } from '../../platform/db';
 import { videoSeconds } from '../activity';
-import { videoSaleSeconds } from '../earnings';
+import { videoSaleSeconds } from '../ledger';
 import { videoNotFound, videos } from '../videos';
 
 type Figure = 'watchingChange' | 'taps' | 'linkTaps' | 'salesKrw' | 'linkSalesKrw' | 'earnedKrw';

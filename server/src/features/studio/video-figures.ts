@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { preparedSql } from '../../platform/db';
 import { videoDays } from '../activity';
 import { productSummaryJson, type ProductSummaryRow, products, summarizeProduct } from '../catalog';
-import { videoSaleDays } from '../earnings';
+import { videoSaleDays } from '../ledger';
 import { productTags, type VideoRow, videos, videoUrls } from '../videos';
 import { metricsOf, type Period, salesSums, type Sums, viewingSums, within } from './period';
 

@@ -4,7 +4,7 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
 import { videoDays } from '../activity';
-import { videoSaleDays } from '../earnings';
+import { videoSaleDays } from '../ledger';
 import { videos } from '../videos';
 import { type Period, total } from './period';
 import { daysOfVideo, loadStudioVideos } from './video-figures';

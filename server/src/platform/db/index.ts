@@ -6,5 +6,5 @@ export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';
 export { fixedLimit, prepared, preparedSql, type Slots } from './prepared';
 export { type Search, searchIndex, searchKey, searchPage } from './text-search';
 export type { Db, Tx } from './types';
-export { onlyRow } from './rows';
+export { jsonOfRows, onlyRow } from './rows';
 export { together } from './together';

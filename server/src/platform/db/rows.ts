@@ -1,6 +1,23 @@
+import { toSnakeCase } from 'drizzle-orm/casing';
+
 /** The row of a statement that always gives one. */
 export function onlyRow<Row>(rows: readonly Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('A statement that always gives a row gave none');
   return row;
+}
+
+const columnNames = new Map<string, string>();
+
+function columnName(key: string): string {
+  const name = columnNames.get(key) ?? toSnakeCase(key);
+  columnNames.set(key, name);
+  return name;
+}
+
+/** Any number of rows as one value of a prepared statement, for `json_populate_recordset`. */
+export function jsonOfRows(rows: object[]): string {
+  const named = (row: object): object =>
+    Object.fromEntries(Object.entries(row).map(([key, value]) => [columnName(key), value]));
+  return JSON.stringify(rows.map(named));
 }

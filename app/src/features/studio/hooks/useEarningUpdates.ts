@@ -27,6 +27,7 @@ export function useEarningUpdates(): void {
   useEffect(() => refetchSoon.cancel, [refetchSoon]);
 
   useSocketEvent('connect', refetchStudio);
+  useSocketEvent('balance:update', () => void refetchSoon());
   useSocketEvent('earning:update', (update) => {
     acceptTotals(update, 'update');
     void refetchSoon();

@@ -1,9 +1,8 @@
 import {
-  COMMISSION_PERCENT,
   EARNING_STATUS_NAMES,
   formatWon,
   lineTotalKrw,
-  VOID_REASON_TEXTS,
+  REFUND_REASON_TEXTS,
   type Earning,
 } from '@bogosa/contract';
 import type { ReactElement } from 'react';
@@ -20,9 +19,9 @@ export function EarningCard({ earning }: { earning: Earning }): ReactElement {
   const text = useMessages(moneyMessages);
   const { untitled } = useMessages(messages);
   const localize = useLocalize();
-  const { status, unitPriceKrw, qty, amountKrw } = earning;
+  const { status, unitPriceKrw, qty, ratePercent, amountKrw } = earning;
   const isVoided = status === 'voided';
-  const isRounded = amountKrw * 100 < lineTotalKrw(earning) * COMMISSION_PERCENT;
+  const isRounded = amountKrw * 100 < lineTotalKrw(earning) * ratePercent;
   const caption = earning.videoCaption || untitled;
 
   return (
@@ -43,7 +42,7 @@ export function EarningCard({ earning }: { earning: Earning }): ReactElement {
       </Row>
       <Row wrap gap="none" justify="space-between" style={styles.sum}>
         <Text variant="secondary" tone="muted">
-          {`${formatWon(unitPriceKrw)} × ${qty} × ${COMMISSION_PERCENT}% = `}
+          {`${formatWon(unitPriceKrw)} × ${qty} × ${ratePercent}% = `}
           <Text weight="800" tone={isVoided ? 'muted' : 'gold'} style={isVoided && styles.struck}>
             {formatWon(amountKrw)}
           </Text>
@@ -73,7 +72,7 @@ function History({ earning }: { earning: Earning }): ReactElement {
           tone={step === 'voided' ? 'danger' : 'primary'}
           label={
             step === 'voided' && voidReason
-              ? localize(VOID_REASON_TEXTS[voidReason])
+              ? localize(REFUND_REASON_TEXTS[voidReason])
               : text.steps[step]
           }
           time={formats.dateTime(at)}

@@ -20,7 +20,7 @@ export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
           {payout.bankName} {payout.accountMasked}
         </Text>
         <Text variant="caption" tone="muted">
-          {text.covers(payout.earningCount)} · {text.reference(payout.reference)}
+          {text.covers(payout.earningCount)} · {text.reference(payout.reference ?? '')}
         </Text>
       </Column>
     </Card>

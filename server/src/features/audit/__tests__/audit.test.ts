@@ -4,14 +4,17 @@ import { afterAll, expect, test } from 'vitest';
 
 import {
   buy,
+  CLAIM_WINDOW_MS,
+  createOperator,
   listProduct,
+  makePayee,
   openShop,
+  payEveryone,
   placeOrder,
   publishVideo,
   ship,
   tap,
 } from '../../../../testing';
-import { recordPayout, verifyPayoutAccount } from '../../earnings';
 import { describeDifference, runAudit } from '..';
 
 const shop = await openShop();
@@ -21,7 +24,6 @@ const [seller, creator, buyer] = await Promise.all([shop.seller(), shop.creator(
 const product = await listProduct(seller);
 const video = await publishVideo(shop, creator, { productIds: [product.id] });
 await tap(buyer, video.id, product.id);
-await placeOrder(buyer, product);
 const [paid, delivered, cancelled] = [
   await buy(buyer, product),
   await buy(buyer, product, { qty: 3 }),
@@ -30,19 +32,11 @@ const [paid, delivered, cancelled] = [
 await ship(seller, delivered);
 await buyer.call(api.receiveOrder, { params: delivered });
 await buyer.call(api.cancelOrder, { params: cancelled });
-await creator.call(api.savePayoutAccount, {
-  body: { bankName: '신한', accountNumber: '110123456789', holderName: '김보고' },
-});
-await shop.context.transaction(async (tx) => {
-  await verifyPayoutAccount(tx, creator.id, 1);
-  const payout = {
-    creatorId: creator.id,
-    amountKrw: 2998,
-    reference: 'T-1',
-    operatorId: seller.id,
-  };
-  await recordPayout(shop.context, tx, payout);
-});
+await shop.pass(CLAIM_WINDOW_MS);
+const operator = await createOperator(shop);
+await makePayee(operator, creator);
+await payEveryone(operator);
+await placeOrder(buyer, product);
 await shop.pass(60_000);
 
 /** Audits the shop with an error planted in it, then takes the error back. */
@@ -66,6 +60,8 @@ test('a shop that has sold, delivered, refunded and paid out has no differences'
   expect(await runAudit(shop.context.db)).toEqual([]);
 });
 
+const ORDER_CHECK = "seller's share and commissions of order";
+
 test.each([
   ['stock', 'update skus set stock = stock + 1'],
   ['units taken by orders', 'update skus set taken = taken + 1'],
@@ -79,25 +75,33 @@ test.each([
   ['refund', 'delete from refunds'],
   ['test payment', 'update local_payments set amount_krw = 1, due_at = null'],
   ['test refund', 'delete from local_refunds'],
-  ['attributed sale of line', 'update attributed_sales set qty = 9'],
-  ['earning of line', 'update earnings set amount_krw = amount_krw + 1'],
-  ['earning of line', `update earnings set status = 'settled' where order_id = '${paid.id}'`],
-  ['earning of line', `delete from earnings where order_id = '${paid.id}'`],
-  ['earning of line', `update orders set buyer_id = '${creator.id}'`],
-  ['history of earning', `delete from earning_history where step = 'shipped'`],
-  ['pending total', 'update earning_totals set pending_krw = 0'],
-  ['settled total', 'update earning_totals set settled_krw = settled_krw + 1'],
-  ['paid-out total', 'update earning_totals set paid_out_krw = 0'],
-  ['payout', 'update earnings set payout_id = null'],
+  ['sale of line', 'update sales set qty = 9'],
+  ['sale of line', `delete from sales where order_id = '${paid.id}'`],
+  ['sale of line', `update orders set buyer_id = '${creator.id}'`],
+  ['earning of line', `update sales set earning_status = 'settled' where order_id = '${paid.id}'`],
+  [ORDER_CHECK, `update ledger_entries set pending_krw = pending_krw + 1 where role = 'seller'`],
+  [ORDER_CHECK, `delete from ledger_entries where kind = 'refund'`],
+  ['entries of line', `update ledger_entries set member_id = '${buyer.id}' where role = 'creator'`],
+  ['entries of line', `delete from ledger_entries where kind = 'release'`],
+  ['entries of line', 'update sales set rate_percent = 6'],
+  ['entries of payout', `update payouts set status = 'failed'`],
+  ['entries of payout', `update ledger_entries set paid_out_krw = 1 where kind = 'payout'`],
+  ['balance', 'update balances set payable_krw = payable_krw + 1'],
+  ["second's sales of video", 'update video_sale_seconds set earned_krw = 0'],
   ["day's sales of video and product", 'update video_sale_days set sales_krw = 0'],
   ["day's sales of creator", 'delete from creator_sale_days'],
 ])('planted error %# is found by the %s check', async (check, error) => {
   expect((await auditWith(error)).map((difference) => difference.check)).toContain(check);
 });
 
-test('a difference names its row and both values', async () => {
-  const differences = await auditWith('update earning_totals set pending_krw = 1000');
+test('an entry tampered with by one won is named, even if the balance was made to match', async () => {
+  const differences = await auditWith(`
+    with entry as (
+      update ledger_entries set pending_krw = pending_krw + 1
+      where order_id = '${paid.id}' and role = 'creator')
+    update balances set pending_krw = pending_krw + 1 where role = 'creator'`);
   expect(differences.map(describeDifference)).toEqual([
-    `pending total ${creator.id}: recorded 1000, recomputed 999`,
+    expect.stringMatching(/^entries of line .* recorded 1000 pending.* recomputed 999 pending/),
+    `${ORDER_CHECK} ${paid.id}: recorded 19991, recomputed 19990`,
   ]);
 });

@@ -120,7 +120,7 @@ test('an order under way keeps both its buyer and its seller', async () => {
   }
   await deliver(buyer, seller, order);
   await shop.pass(7 * DAY_MS);
-  await seller.call(api.deleteAccount);
+  await seller.call(api.deleteAccount, { query: { forfeitEarnings: true } });
   await expect(placeOrder(buyer, product)).rejects.toThrow('product_withdrawn');
 });
 
@@ -130,7 +130,7 @@ test('old orders keep their pictures when the seller leaves, and other photos go
   const order = await buy(buyer, await listProduct(seller, { imageIds: [cover.id, back.id] }));
   await deliver(buyer, seller, order);
   await shop.pass(7 * DAY_MS);
-  await seller.call(api.deleteAccount);
+  await seller.call(api.deleteAccount, { query: { forfeitEarnings: true } });
   expect(await statusOf(back.url)).toBe(404);
   await shop.pass(30 * DAY_MS);
   const [{ imageUrl }] = (await buyer.call(api.getOrder, { params: { id: order.id } })).items;
@@ -206,20 +206,21 @@ test('the database guards every column that names a member, except in the books'
          where tgrelid = attrelid and strpos(pg_get_triggerdef(oid), 'is_deleted(new.' || attname || ')') > 0)`,
   );
   expect(unguarded.map(({ name }) => name).sort()).toEqual([
-    'attributed_sales.creator_id',
+    'balances.member_id',
     'checkouts.buyer_id',
     'closed_days.creator_id',
     'creator_sale_days.creator_id',
-    'earning_totals.creator_id',
-    'earnings.creator_id',
     // The shopper's own record, which attribution ignores once the creator is gone.
     'last_taps.creator_id',
+    'ledger_entries.member_id',
     'order_lines.creator_id',
     'orders.buyer_id',
     'orders.seller_id',
-    'payouts.creator_id',
+    'payouts.member_id',
     // Only ever written with its video.
     'renders.creator_id',
+    'sales.creator_id',
+    'sales.seller_id',
     'video_days.creator_id',
   ]);
 });

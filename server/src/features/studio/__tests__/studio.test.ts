@@ -242,7 +242,7 @@ describe('the statement', () => {
     );
 
     const empty = await creator.send(api.exportEarnings, { query: { status: 'voided' } });
-    expect(await empty.text()).toMatch(/^"Sold \(Seoul time\)".*"Earning ID"\r\n$/);
+    expect(await empty.text()).toMatch(/^"Sold \(Seoul time\)".*"Payable from"\r\n$/);
   });
 
   test('the CSV holds every row of a statement longer than one batch', async () => {

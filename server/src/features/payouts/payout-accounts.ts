@@ -3,11 +3,12 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/db';
+import { memberRoom } from '../../platform/realtime';
 import { notFound, Refusal } from '../../platform/refusal';
 import { maskNumber, openNumber, sealNumber } from './account-number';
 import { payoutAccounts } from './tables';
 
-/** All that the creator's app is ever told. */
+/** All that the member's app is ever told. */
 export const payoutAccountColumns = {
   creatorId: payoutAccounts.creatorId,
   bankName: payoutAccounts.bankName,
@@ -43,6 +44,7 @@ export async function savePayoutAccount(
       target: payoutAccounts.creatorId,
       set: { ...row, revision: sql`${payoutAccounts.revision} + 1` },
     });
+  ctx.realtime.emit(memberRoom(creatorId), 'balance:update');
   return account;
 }
 
@@ -63,7 +65,7 @@ export async function revealPayoutAccount(
     .from(payoutAccounts)
     .where(eq(payoutAccounts.creatorId, creatorId));
   if (!row) {
-    throw notFound({ en: 'This creator has no payout account', ko: '등록된 정산 계좌가 없어요' });
+    throw notFound({ en: 'This member has no payout account', ko: '등록된 정산 계좌가 없어요' });
   }
   const { sealed, ...account } = row;
   return { ...account, accountNumber: openNumber(ctx.secrets, creatorId, sealed) };
@@ -71,6 +73,7 @@ export async function revealPayoutAccount(
 
 /** `revision` is the one that the operator looked at. */
 export async function verifyPayoutAccount(
+  ctx: Context,
   tx: Tx,
   creatorId: string,
   revision: number,
@@ -80,9 +83,12 @@ export async function verifyPayoutAccount(
     .set({ verified: true })
     .where(and(eq(payoutAccounts.creatorId, creatorId), eq(payoutAccounts.revision, revision)))
     .returning(payoutAccountColumns);
-  if (account) return account;
+  if (account) {
+    tx.afterCommit(() => ctx.realtime.emit(memberRoom(creatorId), 'balance:update'));
+    return account;
+  }
   throw new Refusal(409, 'account_changed', {
-    en: 'The creator has changed this account. Check it again',
-    ko: '크리에이터가 계좌를 변경했어요. 다시 확인해 주세요',
+    en: 'The member has changed this account. Check it again',
+    ko: '회원이 계좌를 변경했어요. 다시 확인해 주세요',
   });
 }

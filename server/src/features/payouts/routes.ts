@@ -3,7 +3,7 @@ import { api } from '@bogosa/contract';
 import type { Context } from '../../platform/context';
 import { route, type Route } from '../../platform/http/route';
 import { findPayoutAccount, savePayoutAccount } from './payout-accounts';
-import { listPayouts } from './payouts';
+import { listPayouts } from './reading';
 
 export function payoutRoutes(ctx: Context): Route[] {
   return [

@@ -12,20 +12,20 @@ export function maskNumber(accountNumber: string): string {
   return accountNumber.slice(-DIGITS_SHOWN).padStart(accountNumber.length, '*');
 }
 
-/** Bound to its owner, so that a number copied into another creator's row does not open. */
-export function sealNumber(secrets: Secrets, creatorId: string, accountNumber: string): string {
+/** Bound to its owner, so that a number copied into another member's row does not open. */
+export function sealNumber(secrets: Secrets, memberId: string, accountNumber: string): string {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(CIPHER, secrets.keyFor(KEY_PURPOSE), nonce);
-  cipher.setAAD(Buffer.from(creatorId));
+  cipher.setAAD(Buffer.from(memberId));
   const encrypted = Buffer.concat([cipher.update(accountNumber), cipher.final()]);
   return Buffer.concat([nonce, encrypted, cipher.getAuthTag()]).toString('base64');
 }
 
-export function openNumber(secrets: Secrets, creatorId: string, sealed: string): string {
+export function openNumber(secrets: Secrets, memberId: string, sealed: string): string {
   const bytes = Buffer.from(sealed, 'base64');
   const nonce = bytes.subarray(0, NONCE_BYTES);
   const decipher = createDecipheriv(CIPHER, secrets.keyFor(KEY_PURPOSE), nonce);
-  decipher.setAAD(Buffer.from(creatorId)).setAuthTag(bytes.subarray(-TAG_BYTES));
+  decipher.setAAD(Buffer.from(memberId)).setAuthTag(bytes.subarray(-TAG_BYTES));
   const encrypted = bytes.subarray(NONCE_BYTES, -TAG_BYTES);
   return Buffer.concat([decipher.update(encrypted), decipher.final()]).toString();
 }

@@ -19,7 +19,7 @@ import {
   type TestMember,
 } from '../../../../testing';
 import { runAudit } from '../../audit';
-import { recordEarnings } from '..';
+import { recordSales } from '..';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -180,8 +180,8 @@ describe("an earning's life", () => {
     await tap(buyer, other.video.id, other.product.id);
     await buy(buyer, other.product);
 
-    const change = (status: string, amountKrw: number) => [
-      { status, amountKrw, videoId: video.id, caption: video.caption },
+    const change = (status: string, amountKrw: number, reason?: string) => [
+      { status, amountKrw, videoId: video.id, caption: video.caption, reason },
     ];
     const update = (
       version: number,
@@ -192,6 +192,8 @@ describe("an earning's life", () => {
       version,
       pendingKrw,
       settledKrw,
+      payableKrw: 0,
+      setAsideKrw: 0,
       paidOutKrw: 0,
       changes,
     });
@@ -205,7 +207,7 @@ describe("an earning's life", () => {
         update(2, 2998, 0, []),
         update(3, 0, 2998, change('settled', 2998)),
         update(4, 999, 2998, change('pending', 999)),
-        update(5, 0, 2998, change('voided', 999)),
+        update(5, 0, 2998, change('voided', 999, 'order_cancelled')),
       ]);
     expect(bystanders.flatMap((socket) => socket.received('earning:update'))).toEqual([]);
   });
@@ -221,16 +223,12 @@ describe("an earning's life", () => {
       );
 
     for (const [statement, rule] of Object.entries({
-      [`update earnings set status = 'pending' ${ofOrder}`]: 'earning_leaves_pending_once',
-      [`update earnings set amount_krw = 1 ${ofOrder}`]: 'earning_is_frozen',
-      [`delete from earnings ${ofOrder}`]: 'earning_is_kept',
-      'update earning_history set at = now()': 'history_is_append_only',
-      'delete from earning_history': 'history_is_append_only',
-      [`insert into earning_history select id, 'voided', now() from earnings ${ofOrder}`]:
-        'one_ending_per_earning',
-      [`insert into earnings (id, line_id, order_id, creator_id, video_id, amount_krw, created_at)
-        select gen_random_uuid(), line_id, order_id, creator_id, video_id, 1, now()
-        from earnings ${ofOrder}`]: 'one_earning_per_line',
+      [`update ledger_entries set settled_krw = 1 ${ofOrder}`]: 'ledger_is_append_only',
+      [`delete from ledger_entries ${ofOrder}`]: 'ledger_is_append_only',
+      [`update sales set rate_percent = 6 ${ofOrder}`]: 'sale_is_frozen',
+      [`delete from sales ${ofOrder}`]: 'sale_is_frozen',
+      [`update sales set kept_qty = kept_qty + 1 ${ofOrder}`]: 'refund_is_final',
+      [`update sales set kept_qty = -1 ${ofOrder}`]: 'kept_in_range',
     })) {
       expect(await refusedBy(statement), statement).toBe(rule);
     }
@@ -239,17 +237,10 @@ describe("an earning's life", () => {
   test('a payment that rolls back earns and announces nothing', async () => {
     const { creator, buyer, product, video, tapChip } = await setScene(shop);
     const socket = await creator.connect();
-    const ids = { creatorId: creator.id, videoId: video.id, productId: product.id };
-    const line = {
-      ...ids,
-      orderId: video.id,
-      lineId: video.id,
-      title: '',
-      unitPriceKrw: 100,
-      qty: 1,
-    };
+    const ids = { creatorId: creator.id, attributedVideoId: video.id, productId: product.id };
+    const line = { ...ids, id: video.id, title: '', unitPriceKrw: 100, qty: 1, viaLink: false };
     const failing = shop.context.transaction(async (tx) => {
-      await recordEarnings(shop.context, tx, [line]);
+      await recordSales(shop.context, tx, [{ id: video.id, sellerId: buyer.id, lines: [line] }]);
       throw new Error('Too late');
     });
     await expect(failing).rejects.toThrow('Too late');

@@ -1,0 +1,33 @@
+import type { Balance } from '@bogosa/contract';
+import { eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Db } from '../../platform/db';
+import { isSuspended, users, userSummaryColumns } from '../accounts';
+import { balanceOf } from '../ledger';
+import type { Standing } from './amounts';
+import { payoutAccountColumns } from './payout-accounts';
+import { payoutAccounts } from './tables';
+
+/** Members with all that decides what they can be paid. */
+export const selectPayees = (db: Db, which: SQL | undefined) =>
+  db
+    .select({
+      ...userSummaryColumns,
+      isSeller: sql<boolean>`${users.shopName} is not null`,
+      hasBusiness: sql<boolean>`${users.business} is not null`,
+      isSuspended: isSuspended(users.id),
+      creator: balanceOf(users.id, 'creator'),
+      seller: balanceOf(users.id, 'seller'),
+      account: payoutAccountColumns,
+    })
+    .from(users)
+    .leftJoin(payoutAccounts, eq(payoutAccounts.creatorId, users.id))
+    .where(which);
+
+type PayeeRow = Record<'creator' | 'seller', Balance> &
+  Pick<Standing, 'hasBusiness' | 'isSuspended'> & { account: { verified: boolean } | null };
+
+export function standingOf({ creator, seller, account, ...flags }: PayeeRow): Standing {
+  const payable = { creatorKrw: creator.payableKrw, sellerKrw: seller.payableKrw };
+  return { ...flags, payable, isVerified: account?.verified ?? null };
+}
