@@ -10,7 +10,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'moisture-cream',
     seller: 'dewy_lab',
-    title: '수분크림 Moisture Cream 50ml',
+    title: '수분크림 50ml',
     description:
       '히알루론산을 담아 끈적임 없이 촉촉한 젤 크림이에요.\nA light gel cream with hyaluronic acid that never feels sticky.',
     priceKrw: 24000,
@@ -21,7 +21,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'vitamin-serum',
     seller: 'dewy_lab',
-    title: '비타민 세럼 Vitamin C Serum 30ml',
+    title: '비타민 세럼 30ml',
     description:
       '제주 감귤 추출물로 아침 피부를 맑게 가꿔요.\nJeju tangerine extract for brighter-looking morning skin.',
     priceKrw: 32000,
@@ -32,7 +32,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'velvet-lipstick',
     seller: 'dewy_lab',
-    title: '벨벳 립스틱 Velvet Lipstick',
+    title: '벨벳 립스틱',
     description:
       '한 번만 발라도 선명하고 보송하게 마무리돼요.\nFull colour in one stroke, with a soft matte finish.',
     priceKrw: 18000,
@@ -43,7 +43,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'sun-cream',
     seller: 'dewy_lab',
-    title: '데일리 선크림 Daily Sun Cream SPF50+',
+    title: '데일리 선크림 SPF50+',
     description:
       '백탁 없이 가볍게 발려요. 얼굴과 몸에 함께 쓰세요.\nLight, with no white cast. For face and body.',
     priceKrw: 16900,
@@ -54,7 +54,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'fig-perfume',
     seller: 'dewy_lab',
-    title: '무화과 향수 Fig Eau de Parfum 50ml',
+    title: '무화과 향수 50ml',
     description:
       '잘 익은 무화과로 시작해 삼나무 향으로 남아요.\nOpens with ripe fig and settles into cedar.',
     priceKrw: 59000,
@@ -65,7 +65,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'camellia-shampoo',
     seller: 'dewy_lab',
-    title: '동백 샴푸 Camellia Shampoo 500ml',
+    title: '동백 샴푸 500ml',
     description:
       '동백 오일로 윤기를 더하는 약산성 샴푸예요.\nA mild shampoo with camellia oil, in a refillable bottle.',
     priceKrw: 21000,
@@ -76,7 +76,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'glow-cushion',
     seller: 'dewy_lab',
-    title: '글로우 쿠션 Glow Cushion 15g',
+    title: '글로우 쿠션 15g',
     description:
       '얇게 밀착되어 은은하게 빛나요. 퍼프가 들어 있어요.\nThin, luminous cover. Comes with a puff.',
     priceKrw: 28000,
@@ -87,7 +87,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'house-blend',
     seller: 'ongi_table',
-    title: '하우스 블렌드 원두 House Blend Coffee 200g',
+    title: 'House Blend Coffee 200g',
     description:
       '초콜릿과 견과류 향의 중배전 원두예요. 매주 볶아요.\nMedium roast with chocolate and nut notes, roasted weekly.',
     priceKrw: 14500,
@@ -98,7 +98,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'drip-kettle',
     seller: 'ongi_table',
-    title: '전기 드립 포트 Electric Drip Kettle 800ml',
+    title: 'Electric Drip Kettle',
     description:
       '가는 물줄기와 1도 단위 온도 조절로 편하게 내려요.\nA steady, narrow pour and temperature control to the degree.',
     priceKrw: 69000,
@@ -109,7 +109,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'ceramic-mug',
     seller: 'ongi_table',
-    title: '도자기 머그 Ceramic Mug 350ml',
+    title: 'Ceramic Mug 350ml',
     description:
       '이천 공방에서 하나씩 빚었어요. 식기세척기에 넣어도 돼요.\nThrown by hand in Icheon. Dishwasher safe.',
     priceKrw: 19000,
@@ -120,7 +120,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'yuja-tea',
     seller: 'ongi_table',
-    title: '고흥 유자차 Honey Yuja Tea 500g',
+    title: '고흥 유자차 500g',
     description:
       '얇게 썬 유자를 꿀에 재웠어요. 개봉 후 냉장 보관하세요.\nThinly sliced yuja in honey. Refrigerate after opening.',
     priceKrw: 12900,
@@ -131,7 +131,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'macarons',
     seller: 'ongi_table',
-    title: '수제 마카롱 Macarons, Box of 6',
+    title: '수제 마카롱 6개입',
     description:
       '딸기, 말차, 유자 맛이 두 개씩. 아몬드, 달걀, 우유가 들어 있어요.\nTwo each of strawberry, matcha and yuja. Contains almond, egg and milk.',
     priceKrw: 15000,
@@ -142,7 +142,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'ramyeon-pot',
     seller: 'ongi_table',
-    title: '양은 라면 냄비 Ramyeon Pot 18cm',
+    title: '양은 라면 냄비 18cm',
     description:
       '물이 금방 끓어 면이 꼬들꼬들해요. 인덕션에는 쓸 수 없어요.\nBoils fast for springy noodles. Not for induction hobs.',
     priceKrw: 9900,
@@ -153,7 +153,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'mushroom-lamp',
     seller: 'ongi_table',
-    title: '버섯 무드등 Mushroom Lamp',
+    title: 'Mushroom Lamp',
     description:
       '밝기를 3단계로 바꾸는 따뜻한 조명이에요. USB-C로 충전해요.\nWarm light at three levels. Charges by USB-C.',
     priceKrw: 39000,
@@ -164,7 +164,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'monstera',
     seller: 'ongi_table',
-    title: '몬스테라 화분 Potted Monstera',
+    title: 'Potted Monstera',
     description:
       '토분에 심어 보내요. 겉흙이 마르면 물을 주세요.\nArrives in a clay pot. Water when the topsoil is dry.',
     priceKrw: 27000,
@@ -175,7 +175,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'soy-candle',
     seller: 'ongi_table',
-    title: '편백 소이 캔들 Hinoki Soy Candle 200g',
+    title: 'Hinoki Soy Candle',
     description: '비 온 뒤 편백 숲의 향을 담았어요.\nSmells of a cypress forest after rain.',
     priceKrw: 22000,
     stock: 110,
@@ -185,7 +185,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'everyday-hoodie',
     seller: 'daily_gear',
-    title: '오버핏 후드티 Oversized Hoodie',
+    title: '오버핏 후드티',
     description:
       '도톰한 면 100% 원단의 남녀 공용 후드티예요.\nA relaxed unisex fit in heavy pure cotton.',
     variants: [
@@ -203,7 +203,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'court-sneakers',
     seller: 'daily_gear',
-    title: '코트 스니커즈 Court Sneakers',
+    title: '코트 스니커즈',
     description:
       '푹신한 깔창으로 오래 걸어도 편해요. 정사이즈예요.\nCushioned for long walks. True to size.',
     priceKrw: 79000,
@@ -214,7 +214,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'mini-bag',
     seller: 'daily_gear',
-    title: '미니 토트백 Mini Tote Bag',
+    title: '미니 토트백',
     description:
       '휴대폰과 지갑이 쏙 들어가는 비건 가죽 가방이에요.\nVegan leather, with room for a phone and a wallet.',
     priceKrw: 52000,
@@ -225,7 +225,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'wireless-headphones',
     seller: 'daily_gear',
-    title: '무선 헤드폰 Wireless Headphones',
+    title: 'Wireless Headphones',
     description:
       '노이즈 캔슬링으로 출근길도 조용해요.\nNoise cancelling and soft ear pads for a quiet commute.',
     priceKrw: 129000,
@@ -236,7 +236,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'film-camera',
     seller: 'daily_gear',
-    title: '필름 카메라 35mm Film Camera',
+    title: '35mm 필름 카메라',
     description:
       '플래시가 달린 다회용 카메라예요. 필름은 따로 준비하세요.\nReusable, with a built-in flash. Film not included.',
     priceKrw: 49000,
@@ -247,7 +247,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'camping-lantern',
     seller: 'daily_gear',
-    title: '캠핑 랜턴 Camping Lantern',
+    title: 'Camping Lantern',
     description:
       '호롱불처럼 따뜻한 충전식 LED 랜턴이에요.\nA rechargeable LED lantern with the glow of an oil lamp.',
     priceKrw: 35000,
@@ -258,7 +258,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'two-person-tent',
     seller: 'daily_gear',
-    title: '2인용 텐트 Two-Person Tent',
+    title: 'Two-Person Tent',
     description:
       '혼자서도 쉽게 치는 방수 텐트예요. 가방과 팩이 들어 있어요.\nWaterproof and easy to pitch alone. Bag and pegs included.',
     priceKrw: 159000,
@@ -269,7 +269,7 @@ export const products: DemoProduct[] = [
   {
     slug: 'steel-tumbler',
     seller: 'daily_gear',
-    title: '보온 텀블러 Steel Tumbler 600ml',
+    title: '보온 텀블러 600ml',
     description:
       '이중 진공 스테인리스라 얼음이 오래가요.\nDouble-walled steel that keeps ice for the afternoon.',
     priceKrw: 23000,

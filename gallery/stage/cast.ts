@@ -17,6 +17,7 @@ export async function meetCast(shop: Shop) {
   await creator.call(api.savePayoutAccount, { body: ACCOUNT });
   const find = async (q: string): Promise<Product> =>
     first(await shopper.call(api.listProducts, { query: { q } }));
+  const videos = await shopper.call(api.listMemberVideos, { params: { id: creator.id } });
 
   return {
     shopper,
@@ -28,12 +29,13 @@ export async function meetCast(shop: Shop) {
     newCreator: await shop.creator('first_day'),
     publisher: await shop.creator('busy_day'),
     newSeller: await shop.seller('새 가게'),
-    video: first(await shopper.call(api.listMemberVideos, { params: { id: creator.id } })),
+    video: first(videos),
+    manyTagged: first({ items: videos.items.filter(({ products }) => products.length > 2) }),
     products: {
-      cream: await find('Moisture Cream'),
-      lipstick: await find('Lipstick'),
+      cream: await find('수분크림'),
+      lipstick: await find('립스틱'),
       perfume: await find('향수'),
-      shampoo: await find('Shampoo'),
+      shampoo: await find('샴푸'),
       hoodie: await find('후드티'),
       mug: await find('Mug'),
     },

@@ -27,10 +27,12 @@ const findPublished: Step = (page) =>
   page.route('/videos', (route) =>
     route.fulfill({ status: 409, json: { code: 'already_published', message: '' } }),
   );
-const showCharts: Step = (page) =>
-  page
-    .getByRole('heading', { name: /^(Performance|성과)/ })
-    .evaluate((title) => title.scrollIntoView());
+const showing =
+  (name: RegExp): Step =>
+  (page) =>
+    page.getByRole('heading', { name }).evaluate((title) => title.scrollIntoView());
+const showCharts = showing(/^(Performance|성과)/);
+const editMoments = press(/^(Edit moments|등장 구간 수정)/);
 
 export function creatorViews(stage: Stage): View[] {
   const { creator, newCreator, newShopper, video, draftId, failedId, extremes } = stage;
@@ -46,7 +48,23 @@ export function creatorViews(stage: Stage): View[] {
     view('studio-closed', newShopper, 'studio'),
     ...bothEnds(view('studio-longest', extremes.member, 'studio')),
     view('studio-videos', creator, 'studio/videos'),
-    view('studio-video', creator, `studio/videos/${video.id}`),
+    ...bothEnds(view('studio-video', creator, `studio/videos/${video.id}`)),
+    view('studio-timeline', creator, `studio/videos/${stage.manyTagged.id}`),
+    {
+      ...view('studio-timeline-links', creator, `studio/videos/${stage.manyTagged.id}`),
+      scroll: showing(/^(From shared links|공유 링크로)/),
+    },
+    view(
+      'moment',
+      creator,
+      `studio/videos/${stage.manyTagged.id}`,
+      editMoments,
+      press(/^비타민 세럼 30ml\s?1/),
+    ),
+    {
+      ...view('moments', creator, `studio/videos/${stage.manyTagged.id}`, editMoments),
+      scroll: scrollToEnd,
+    },
     view(
       'studio-video-tags',
       creator,

@@ -4,7 +4,7 @@ import type { Feature } from '../../platform/feature';
 import { forgetOldEvents } from './forgetting';
 import { activityRoutes } from './routes';
 
-export { recordImpliedView } from './events';
+export { recordEvents, recordImpliedView } from './events';
 export { eraseActivityOf } from './forgetting';
 export { rollUp } from './roll-ups';
 export { chipDays, lastTaps, NO_SECOND, videoDays, videoSeconds } from './tables';

@@ -24,7 +24,12 @@ export function VideoRail({ productId }: { productId: string }): ReactElement | 
           <VideoTile
             captioned
             video={item}
-            onPress={() => navigation.push('Video', { id: item.id })}
+            onPress={() =>
+              navigation.push('Video', {
+                id: item.id,
+                startMs: item.moments.find((moment) => moment.productId === productId)?.startMs,
+              })
+            }
             style={styles.tile}
           />
         )}

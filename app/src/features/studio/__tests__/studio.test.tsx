@@ -5,6 +5,7 @@ import {
   aPage,
   aStudio,
   aStudioVideo,
+  aVideo,
   NO_METRICS,
   aProduct,
   arriveAt,
@@ -206,7 +207,7 @@ describe('the studio', () => {
     const byProduct = video.products.map((product) => ({ ...NO_METRICS, product, isTagged: true }));
     fakeServer.on(api.getFunnel, { ...video, byProduct });
     fakeServer.on(api.listProducts, aPage([successor]));
-    fakeServer.on(api.updateVideo);
+    fakeServer.on(api.updateVideo, aVideo({ id: video.id }));
     await renderScreen(StudioVideoScreen, { params: { id: video.id } });
     await screen.findByText("1 tag can't sell");
     expect(screen.getByText('12.5% of views')).toBeVisible();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Row, Text, useWidth } from '@/components';
 import { space, typography } from '@/constants';
 import { useTheme } from '@/context';
 import { Area, Bars } from './marks';
 import { axisTicks, labelledDays, scalesFor, type Shape } from './scales';
+import { Scrubbable } from './Scrubbable';
 
 export interface PlotProps {
   /** What a screen reader says in place of the picture. */
@@ -44,17 +44,6 @@ export function Plot({
   const scales = scalesFor({ shape, days, top, width, height: HEIGHT, margin: LABEL_HEIGHT / 2 });
   const { x, y } = scales;
 
-  const choose = (touch: { x: number }): void => onChoose(scales.dayAt(touch.x));
-  // It yields to the screen's scrolling unless the finger moves sideways.
-  const scrub = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-space.xs, space.xs])
-    .failOffsetY([-space.md, space.md])
-    .onStart(choose)
-    .onUpdate(choose);
-  const tap = Gesture.Tap().runOnJS(true).onEnd(choose);
-  const hover = Gesture.Hover().runOnJS(true).onUpdate(choose);
-
   return (
     <Row accessible role="img" aria-label={summary} align="flex-start">
       <View style={styles.valueAxis}>
@@ -62,10 +51,7 @@ export function Plot({
           <AxisLabel key={tick} label={formatValue(tick)} />
         ))}
       </View>
-      <GestureDetector
-        gesture={Gesture.Simultaneous(hover, Gesture.Race(scrub, tap))}
-        touchAction="pan-y"
-      >
+      <Scrubbable onPoint={(left) => onChoose(scales.dayAt(left))}>
         <View collapsable={false} onLayout={onLayout} style={styles.plot}>
           <Svg width={width} height={HEIGHT}>
             {ticks.map((tick) => (
@@ -101,7 +87,7 @@ export function Plot({
             </View>
           ))}
         </View>
-      </GestureDetector>
+      </Scrubbable>
     </Row>
   );
 }

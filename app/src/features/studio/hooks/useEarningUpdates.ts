@@ -13,6 +13,7 @@ export function refetchStudio(): Promise<void> {
     api.getStudio,
     api.listStudioVideos,
     api.getFunnel,
+    api.getTimeline,
     api.listEarnings,
     api.listPayouts,
     api.getPayoutAccount,

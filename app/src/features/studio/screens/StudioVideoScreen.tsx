@@ -15,6 +15,7 @@ import { PeriodView } from '../parts/PeriodView';
 import { StudioFrame } from '../parts/StudioFrame';
 import { TagEditor } from '../parts/TagEditor';
 import { VideoIdentity } from '../parts/VideoIdentity';
+import { VideoTimeline } from '../timeline/VideoTimeline';
 
 export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVideo'>): ReactElement {
   const text = useMessages(messages);
@@ -45,11 +46,12 @@ export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVide
   return (
     <StudioFrame title={text.videoFigures}>
       {query.data && <VideoIdentity video={query.data} trailing={!query.data.isRemoved && watch} />}
+      {query.data && <VideoTimeline id={id} isRemoved={query.data.isRemoved} />}
+      <SectionTitle icon="funnel" tone="info" title={text.funnel} />
       <PeriodPicker value={days} onChange={setDays} />
       <QueryView query={query}>
         {(funnel) => (
           <PeriodView query={query}>
-            <SectionTitle icon="funnel" tone="info" title={text.funnel} />
             <FunnelCard metrics={funnel} />
             <ByProduct funnel={funnel} onEdit={(replacedId) => setEditing({ replacedId })} />
           </PeriodView>
