@@ -2,13 +2,18 @@ import * as yup from 'yup';
 
 import { userSummarySchema } from './accounts';
 import { businessSchema } from './business';
-import { endpoint, page, pageQuery } from './endpoint';
+import { endpoint, pageQuery } from './endpoint';
 import { choice, id, integer, list, shown, text, withoutRepeats } from './fields';
 import { limits } from './limits';
 import { preferenceItemIdsField } from './preferences';
+import { searchPageOf } from './readings';
 
 export const PRODUCT_STATUSES = ['active', 'soldout', 'hidden'] as const;
 export type ProductStatus = (typeof PRODUCT_STATUSES)[number];
+
+/** Most sold, most earned by a sale, most in stock, and by the shop's name. */
+export const PRODUCT_SORTS = ['sold', 'earning', 'stock', 'shop'] as const;
+export type ProductSort = (typeof PRODUCT_SORTS)[number];
 
 /** What a chip or a tile shows of a product. */
 export const productSummarySchema = yup.object({
@@ -134,12 +139,17 @@ export type ProductEdit = yup.InferType<typeof productEditSchema>;
 
 export const catalogCalls = {
   listProducts: endpoint({
-    summary: 'List products, newest first, by words in the title or by seller',
+    summary:
+      "List products by words of their title or shop's name, or by seller; newest first unless sorted",
     method: 'get',
     path: '/products',
     access: 'visitor',
-    query: pageQuery.shape({ q: text(limits.search.query), sellerId: id() }),
-    response: page(productSchema),
+    query: pageQuery.shape({
+      q: text(limits.search.query),
+      sellerId: id(),
+      sort: choice(PRODUCT_SORTS),
+    }),
+    response: searchPageOf(productSchema),
   }),
   createProduct: endpoint({
     summary: 'List a product for sale',

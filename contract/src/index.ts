@@ -30,6 +30,7 @@ export * from './payments';
 export * from './payout-runs';
 export * from './payouts';
 export * from './preferences';
+export * from './readings';
 export * from './realtime';
 export * from './renders';
 export * from './reports';

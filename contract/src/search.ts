@@ -5,6 +5,7 @@ import { type Product, productSchema } from './catalog';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown, text } from './fields';
 import { limits } from './limits';
+import { searchPageOf } from './readings';
 import { type Video, videoSchema } from './videos';
 
 export const SEARCH_TYPES = ['videos', 'products', 'creators'] as const;
@@ -35,12 +36,12 @@ const queryField = text(limits.search.query);
 export const searchCalls = {
   search: endpoint({
     summary:
-      'Find videos by caption, products by title or creators by name, newest first; with no q, all',
+      'Find videos by caption or product, products by title or shop, or creators and shops by name; with no q, all',
     method: 'get',
     path: '/search',
     access: 'member',
     query: pageQuery.shape({ q: queryField, type: choice(SEARCH_TYPES) }),
-    response: page(resultSchema),
+    response: searchPageOf(resultSchema),
   }),
   listSearchHistory: endpoint({
     summary: 'List your latest searches',

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { api } from '@bogosa/contract';
 
 import type { Context } from '../src/platform/context';
@@ -81,7 +83,7 @@ export async function openShop(options: ShopOptions = {}): Promise<Shop> {
       await member.call(api.becomeCreator);
       return member;
     },
-    async seller(shopName = 'Test shop') {
+    async seller(shopName = `Test shop ${randomUUID().slice(0, 8)}`) {
       const member = await shopper();
       await member.call(api.setUpSeller, { body: { shopName } });
       return member;

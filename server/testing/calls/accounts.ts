@@ -25,7 +25,7 @@ export const accountRows = {
     async (w) => ({ body: { imageId: (await w.owner.upload(PHOTO)).id } }),
   ],
   becomeCreator: [MEMBERS],
-  setUpSeller: [MEMBERS, withBody({ shopName: '상점' })],
+  setUpSeller: [MEMBERS, () => ({ body: { shopName: randomUUID() } })],
   deleteAccount: [MEMBERS],
   getProfile: [withVisitors(MEMBERS, OK), (w) => at(w.owner)],
   follow: [NOT_ONESELF, (w) => at(w.owner)],

@@ -3,7 +3,7 @@ import { offerFor, optionNamed, partsOf, type Offering } from '@bogosa/contract'
 export interface PickerValue {
   name: string;
   isSoldOut: boolean;
-  /** Given where the picker's values differ in price. */
+  /** Given where the picker's values differ in price, once the parts above it are chosen. */
   price?: { priceKrw: number; hasPriceRange: boolean };
 }
 
@@ -19,6 +19,7 @@ type Picks = readonly (string | undefined)[];
 export function pickersFor(product: Offering, picks: Picks): Picker[] {
   const all = partsOf(product.options);
   let fitting = all;
+  let isNext = true;
   return (all[0] ?? []).map((_, place) => {
     const names = [...new Set(all.flatMap((parts) => parts[place] ?? []))];
     const pricesOnSale = (name: string): number[] =>
@@ -28,7 +29,7 @@ export function pickersFor(product: Offering, picks: Picks): Picker[] {
         .flatMap(({ priceKrw, stock }) => (stock > 0 ? priceKrw : []));
     const priced = names.map((name) => ({ name, prices: pricesOnSale(name) }));
     const lowest = priced.flatMap(({ prices }) => (prices.length > 0 ? Math.min(...prices) : []));
-    const differs = new Set(lowest).size > 1;
+    const differs = isNext && new Set(lowest).size > 1;
 
     const values = priced.map(({ name, prices }): PickerValue => {
       if (prices.length === 0 || !differs) return { name, isSoldOut: prices.length === 0 };
@@ -37,6 +38,7 @@ export function pickersFor(product: Offering, picks: Picks): Picker[] {
     });
     const chosen = names.find((name) => name === picks[place] || names.length === 1);
     if (chosen !== undefined) fitting = fitting.filter((parts) => parts[place] === chosen);
+    isNext &&= chosen !== undefined;
     return { values, chosen };
   });
 }

@@ -54,7 +54,7 @@ export const messages = defineMessages({
     shared: 'Shared by all',
     figures: { priceKrw: 'Price', stock: 'Stock' },
     fillAll: { priceKrw: 'Fill every price', stock: 'Fill every stock' },
-    held: (units: number) => `${units} more held by unpaid checkouts, back on sale if not paid`,
+    held: (units: number) => `${units} more held by unpaid checkouts`,
     heldOffSale: (units: number) =>
       `${units} held by unpaid checkouts, staying off sale if not paid`,
     markSoldOut: 'Mark sold out',
@@ -116,7 +116,7 @@ export const messages = defineMessages({
     shared: '모두 함께',
     figures: { priceKrw: '가격', stock: '재고' },
     fillAll: { priceKrw: '가격 일괄 입력', stock: '재고 일괄 입력' },
-    held: (units) => `결제 대기 ${units}개는 결제되지 않으면 다시 판매돼요`,
+    held: (units) => `결제 대기 중인 ${units}개는 빠져 있어요`,
     heldOffSale: (units) => `결제 대기 ${units}개는 결제되지 않아도 품절로 유지돼요`,
     markSoldOut: '품절 처리',
     stockMoved: (stock) => `지금은 ${stock}개예요. 확인하고 다시 저장해 주세요`,

@@ -38,6 +38,7 @@ export async function eraseAccountOf(tx: Tx, memberId: string, now: Date): Promi
       isCreator: false,
       shopName: null,
       business: null,
+      shopKey: null,
       searchText: '',
       deletedAt: now,
     })

@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { type Db, searchKey, type Tx, violates } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberNotFound, Refusal } from '../../platform/refusal';
+import { claimShopName } from './shop-names';
 import { HANDLE_TAKEN, users } from './tables';
 
 type UserRow = typeof users.$inferSelect;
@@ -60,9 +61,16 @@ export async function lockMember(tx: Tx, id: string): Promise<User> {
 }
 
 export async function findOrCreateMember(ctx: Context, contact: string): Promise<User> {
+  const handle = randomHandle('user');
   const [row] = await ctx.db
     .insert(users)
-    .values({ id: newId(), contact, handle: randomHandle('user'), createdAt: ctx.clock.now() })
+    .values({
+      id: newId(),
+      contact,
+      handle,
+      searchText: searchKey(handle),
+      createdAt: ctx.clock.now(),
+    })
     .onConflictDoUpdate({ target: users.contact, set: { contact } })
     .returning();
   return requireFound(row);
@@ -116,9 +124,12 @@ export async function becomeCreator(db: Db, memberId: string): Promise<User> {
 
 /** Business details that are left out stay as they are. */
 export function setUpSeller(
-  db: Db,
+  ctx: Context,
   memberId: string,
   { shopName, business }: BodyOf<typeof api.setUpSeller>,
 ): Promise<User> {
-  return changeMember(db, memberId, { shopName, business });
+  return ctx.transaction(async (tx) => {
+    const shopKey = await claimShopName(tx, memberId, shopName);
+    return changeMember(tx, memberId, { shopName, shopKey, business });
+  });
 }

@@ -40,7 +40,7 @@ export function accountRoutes(ctx: Context, channels: Channels): Route[] {
     })),
     route(api.updateMe, ({ memberId, body }) => editProfile(ctx, memberId, body)),
     route(api.becomeCreator, ({ memberId }) => becomeCreator(db, memberId)),
-    route(api.setUpSeller, ({ memberId, body }) => setUpSeller(db, memberId, body)),
+    route(api.setUpSeller, ({ memberId, body }) => setUpSeller(ctx, memberId, body)),
 
     route(api.getProfile, ({ memberId, params }) => readProfile(db, memberId, params.id)),
     route(api.follow, ({ memberId, params }) => follow(ctx, memberId, params.id)),

@@ -30,13 +30,19 @@ export const users = pgTable(
     isCreator: boolean().notNull().default(false),
     /** Set for sellers only. */
     shopName: text(),
+    /** The shop's name as it is searched for and compared. */
+    shopKey: text(),
     business: jsonb().$type<Business>(),
     searchText: text().notNull().default(''),
     createdAt: moment().notNull(),
     deletedAt: moment(),
   },
   (table) => [
-    searchIndex('users_search').where(sql`is_creator`),
+    searchIndex('users_search'),
+    searchIndex('shops_search', 'shop_key'),
+    index()
+      .on(table.shopKey)
+      .where(sql`shop_key is not null`),
     index('creators')
       .on(table.id)
       .where(sql`is_creator`),

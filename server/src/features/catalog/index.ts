@@ -1,7 +1,8 @@
 import type { Feature } from '../../platform/feature';
 import { catalogRoutes } from './routes';
 
-export { listProducts, productNotFound, readProduct } from './reading';
+export { listProducts } from './finding';
+export { loadProducts, productNotFound, readProduct } from './reading';
 export { eraseProductsOf, hideProductAsOperator, isProductPhoto } from './selling';
 export {
   ProductChanged,

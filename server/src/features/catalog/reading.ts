@@ -1,16 +1,7 @@
-import type { Page, Product } from '@bogosa/contract';
-import { and, desc, eq, or, sql } from 'drizzle-orm';
+import type { Product } from '@bogosa/contract';
+import { and, eq, or, sql } from 'drizzle-orm';
 
-import {
-  type Db,
-  olderThan,
-  PAGE_LIMIT,
-  pageOf,
-  prepared,
-  type Search,
-  searchPage,
-  type Slots,
-} from '../../platform/db';
+import { type Db, prepared, type Slots } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
 import { users, userSummaryColumns } from '../accounts';
 import { imageUrl } from '../media';
@@ -77,24 +68,11 @@ export async function readProduct(db: Db, viewerId: string, id: string): Promise
   return presentProduct(row, viewerId);
 }
 
-export function listProducts(
-  db: Db,
-  viewerId: string,
-  { sellerId, ...search }: Search & { sellerId?: string },
-): Promise<Page<Product>> {
-  return searchPage(products, search, async (matches) => {
-    const rows = await selectProducts(db)
-      .where(
-        and(
-          // Sellers are shown what an operator hid, so that it does not just vanish.
-          sellerId === viewerId ? sql`${products.hiddenBy} is distinct from 'seller'` : isOnSale,
-          sellerId ? eq(products.sellerId, sellerId) : undefined,
-          matches,
-          olderThan(products.id, search.cursor),
-        ),
-      )
-      .orderBy(desc(products.id))
-      .limit(PAGE_LIMIT);
-    return pageOf(rows.map((row) => presentProduct(row, viewerId)));
-  });
+const findProducts = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+  selectProducts(db).where(sql`${products.id} = any((select ${ids}::uuid[])::uuid[])`),
+);
+
+/** In any order. The caller has checked that the viewer may see them. */
+export async function loadProducts(db: Db, viewerId: string, ids: string[]): Promise<Product[]> {
+  return (await findProducts(db, { ids })).map((row) => presentProduct(row, viewerId));
 }

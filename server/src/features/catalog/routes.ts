@@ -4,7 +4,8 @@ import type { Context } from '../../platform/context';
 import { VISITOR } from '../../platform/gate';
 import { route, type Route } from '../../platform/http/route';
 import { notSignedIn } from '../../platform/refusal';
-import { listProducts, readProduct } from './reading';
+import { listProducts } from './finding';
+import { readProduct } from './reading';
 import { createProduct, editProduct, withdrawProduct } from './selling';
 
 export function catalogRoutes(ctx: Context): Route[] {

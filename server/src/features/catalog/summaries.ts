@@ -20,11 +20,13 @@ const OF_PRODUCT = sql`from skus where skus.product_id = products.id and not sku
 
 /** The price of a sold-out option counts only once all are sold out. */
 const priceOnSale = (pick: SQL): SQL =>
-  sql`coalesce(${pick}(skus.price_krw) filter (where skus.stock > 0), ${pick}(skus.price_krw))`;
+  sql`coalesce(${pick}(skus.price_krw) filter (where skus.stock > 0),
+    ${pick}(skus.price_krw) filter (where not skus.is_retired))`;
+export const LOWEST_PRICE: SQL = priceOnSale(sql`min`);
 
 const figures = sql<Figures>`(
-  select json_build_object('stock', sum(skus.stock), 'priceKrw', ${priceOnSale(sql`min`)},
-    'hasPriceRange', ${priceOnSale(sql`min`)} < ${priceOnSale(sql`max`)})
+  select json_build_object('stock', sum(skus.stock), 'priceKrw', ${LOWEST_PRICE},
+    'hasPriceRange', ${LOWEST_PRICE} < ${priceOnSale(sql`max`)})
   ${OF_PRODUCT})`;
 
 /** The columns that `summarizeProduct` needs, for other features' joins. */

@@ -8,7 +8,6 @@ import {
   primaryKey,
   smallint,
   text,
-  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -28,15 +27,12 @@ export const products = pgTable(
     /** Set once it is withdrawn from sale. */
     hiddenBy: text().$type<'seller' | 'operator'>(),
     searchText: text().notNull(),
-    /** A digest of the idempotency key and the body of the request that made it. */
-    requestHash: text(),
     /** Moves when what the product means to the ranking changes, and not with stock or price. */
     changedIn: changeMark(),
     createdAt: moment().notNull(),
   },
   (table) => [
     index().on(table.sellerId, table.id),
-    unique().on(table.sellerId, table.requestHash),
     index().on(table.changedIn),
     searchIndex('products_search'),
   ],

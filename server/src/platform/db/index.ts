@@ -4,7 +4,15 @@ export { violates } from './errors';
 export { lockByName } from './locks';
 export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';
 export { fixedLimit, prepared, preparedSql, type Slots } from './prepared';
-export { type Search, searchIndex, searchKey, searchPage } from './text-search';
+export { searchKey } from './query-readings';
+export {
+  holds,
+  mayHold,
+  type RelatedText,
+  type Search,
+  searchIndex,
+  searchPage,
+} from './text-search';
 export type { Db, Tx } from './types';
 export { jsonOfRows, onlyRow } from './rows';
 export { together } from './together';

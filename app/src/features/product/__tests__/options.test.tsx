@@ -45,7 +45,7 @@ test("each part has a picker, and checkout asks the chosen option's price", asyn
 });
 
 test('a size that the new colour lacks has to be chosen again', async () => {
-  await press('M, ₩39,000', 'radio');
+  await press('M', 'radio');
   await press('블랙', 'radio');
   await press('Buy now');
   await screen.findByText('Choose an option');

@@ -8,12 +8,13 @@ import { useResults } from '../hooks/useResults';
 import { useSearchBox } from '../hooks/useSearchBox';
 import { messages } from '../messages';
 import { Browse } from '../parts/Browse';
+import { ReadingNotice } from '../parts/ReadingNotice';
 import { Result } from '../parts/Result';
 
 export function SearchScreen(): ReactElement {
   const text = useMessages(messages);
   const box = useSearchBox();
-  const { type, choose, list } = useResults(box.query);
+  const { type, choose, list, reinterpreted } = useResults(box.query);
 
   return (
     <Screen title={text.title} scroll={false}>
@@ -40,7 +41,10 @@ export function SearchScreen(): ReactElement {
             key={`${type} ${box.query}`}
             query={list}
             columns={type === 'creators' ? 1 : 2}
-            renderItem={(result) => <Result result={result} />}
+            renderItem={(result) => (
+              <Result result={result} onOpen={() => box.remember(box.query)} />
+            )}
+            header={<ReadingNotice reinterpreted={reinterpreted} />}
             empty={{ icon: 'search', title: text.nothingFor(box.query), message: text.nothingHint }}
           />
         </>

@@ -195,7 +195,7 @@ describe('options with their own stock', () => {
   });
 
   test('one that is wholly held can be marked sold out', async () => {
-    await screen.findByText('2 more held by unpaid checkouts, back on sale if not paid');
+    await screen.findByText('2 more held by unpaid checkouts');
     await press('Mark sold out');
     await screen.findByText(/staying off sale/);
     const [edit] = await saved();
