@@ -19,6 +19,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-linking', () => ({
   createURL: () => 'bogosa://',
+  resolveScheme: () => 'bogosa',
   openSettings: jest.fn(),
   openURL: jest.fn(),
 }));

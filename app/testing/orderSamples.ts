@@ -1,5 +1,13 @@
-import type { Address, CartItem, Checkout, Order, Product } from '@bogosa/contract';
+import {
+  api,
+  type Address,
+  type CartItem,
+  type Checkout,
+  type Order,
+  type Product,
+} from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
+import { fakeServer } from './fakeServer';
 
 export const ADDRESS: Address = {
   recipient: '김보고',
@@ -68,3 +76,15 @@ export const aCartItem = (product: Product, overrides: Partial<CartItem> = {}): 
   product: { ...product, shopName: product.seller.shopName },
   ...overrides,
 });
+
+/** Answers what Checkout asks first: the shopper has these addresses, and takes test payments. */
+export function serveCheckout(saved: Address[] = [ADDRESS]) {
+  const items = saved.map((address, place) => ({
+    id: `address-${place}`,
+    address,
+    isDefault: place === 0,
+  }));
+  fakeServer.on(api.listAddresses, { items, nextCursor: null });
+  fakeServer.on(api.getCheckoutDetails, { address: saved[0] ?? null, pending: [] });
+  fakeServer.on(api.getPaymentMethod, { method: 'test' });
+}

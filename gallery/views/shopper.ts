@@ -3,6 +3,7 @@ import { first } from '../stage/cast';
 import { answering, bothEnds, goOffline, press, view, type View } from './view';
 
 const more = press(/^(More|더 보기)$/);
+const changeAddress = press(/^(Change address|배송지 변경)/);
 const comments = press(/^(Comments|댓글)/);
 
 export function shopperViews(stage: Stage): View[] {
@@ -66,6 +67,19 @@ export function shopperViews(stage: Stage): View[] {
     view('checkout-first', newShopper, buyCream),
     view('checkout-refused', newShopper, buyCream, press(/^Pay ₩|결제하기$/)),
     view('checkout-offline', shopper, buyCream, goOffline),
+    view('checkout-replacing', dawdler, buyCream),
+    view('addresses', shopper, buyCream, changeAddress),
+    view('addresses-longest', extremes.buyer, 'checkout', changeAddress),
+    view('addresses-empty', newShopper, 'settings', press(/^(Addresses|배송지 관리)/)),
+    ...bothEnds(
+      view(
+        'addresses-edit',
+        shopper,
+        buyCream,
+        changeAddress,
+        press(/^Edit the address|배송지 수정$/),
+      ),
+    ),
     view('checkout-longest', extremes.buyer, 'checkout'),
     view(
       'payment',
@@ -75,6 +89,12 @@ export function shopperViews(stage: Stage): View[] {
     ),
     view('result-paid', shopper, `checkouts/${orders.paid.checkoutId}`),
     view('result-unpaid', dawdler, `checkouts/${unpaid.checkoutId}`),
+    view(
+      'result-give-up',
+      dawdler,
+      `checkouts/${unpaid.checkoutId}`,
+      press(/^(Give up|결제 그만두기)/),
+    ),
     view('result-failed', shopper, `checkouts/${orders.failed.checkoutId}`),
     view('result-longest', extremes.buyer, `checkouts/${extremes.order.checkoutId}`),
 

@@ -13,6 +13,7 @@ import {
   fakeSocket,
   press,
   renderApp,
+  serveCheckout,
   signIn,
   swipe,
   tokensFor,
@@ -59,7 +60,7 @@ function serveShop() {
   fakeServer.on(api.getVideo, ({ params }) => (params.id === first.id ? first : shoppable));
   fakeServer.on(api.sendEvents);
   fakeServer.on(api.getProduct, product);
-  fakeServer.on(api.getCheckoutDetails, { address: null, pending: [] });
+  serveCheckout([]);
   fakeServer.on(api.placeOrder, () => {
     const events = fakeServer.calls(api.sendEvents).flatMap(({ body }) => body.events);
     tapsBeforeOrder.push(...events.filter((event) => event?.type === 'product_click'));

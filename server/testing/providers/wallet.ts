@@ -14,6 +14,7 @@ import {
   type Trade,
 } from './stand-in';
 
+/** Our own guess: we found no figure for the real one. */
 const APPROVAL_MS = 15 * MINUTE_MS;
 const STATUSES = {
   open: 'OPEN_PAYMENT',

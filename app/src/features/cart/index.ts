@@ -3,7 +3,7 @@ import { CartSync } from './parts/CartSync';
 import { CartScreen } from './screens/CartScreen';
 
 export { useAddToCart } from './hooks/useAddToCart';
-export { useCart, useCartCount, useCartItems, type Basket } from './hooks/useCart';
+export { useCart, useCartCount, type Basket } from './hooks/useCart';
 export { checkLines, maxQtyOf, toWantedLine } from './lines';
 export { BasketFooter } from './parts/BasketFooter';
 export { BasketLines } from './parts/BasketLines';

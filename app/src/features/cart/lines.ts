@@ -2,16 +2,13 @@ import {
   checkLines as checkOffers,
   limits,
   type CartItem,
-  type Checkout,
-  type LineCheck,
   type WantedLine,
 } from '@bogosa/contract';
-import type { FindHold } from '@/features/orders';
+import type { WithOwnHolds } from '@/features/orders';
 
 /** Why a line cannot be paid for as it stands. */
 export type LineProblem =
   | { kind: 'withdrawn' | 'optionGone' | 'soldOut' }
-  | { kind: 'held'; checkout: Checkout }
   | { kind: 'short'; available: number }
   | { kind: 'repriced'; priceKrw: number };
 
@@ -30,19 +27,12 @@ export function maxQtyOf(stock: number): number {
   return Math.min(stock, limits.checkout.qty);
 }
 
-function describe(
-  { line, offer, available, problem }: LineCheck<CartItem>,
-  ownHold?: Checkout,
-): LineProblem | undefined {
-  if (line.qty > available && ownHold) return { kind: 'held', checkout: ownHold };
-  return problem && { kind: problem, available, priceKrw: (offer ?? line.product).priceKrw };
-}
-
-export function checkLines(items: CartItem[], findHold: FindHold): CheckedLine[] {
-  return checkOffers(items).map((check) => ({
-    item: check.line,
-    maxQty: maxQtyOf(check.available),
-    problem: describe(check, findHold(check.line.productId)),
+export function checkLines(items: CartItem[], withOwnHolds: WithOwnHolds): CheckedLine[] {
+  const offered = items.map((item) => ({ ...item, item, product: withOwnHolds(item.product) }));
+  return checkOffers(offered).map(({ line, offer, available, problem }) => ({
+    item: line.item,
+    maxQty: maxQtyOf(available),
+    problem: problem && { kind: problem, available, priceKrw: (offer ?? line.product).priceKrw },
   }));
 }
 

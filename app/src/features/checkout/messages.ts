@@ -6,23 +6,19 @@ const HOLD_MINUTES = limits.checkout.paymentMs / MINUTE_MS;
 export const messages = defineMessages({
   en: {
     checkout: 'Checkout',
-    shipTo: 'Ship to',
-    change: 'Change',
-    changeAddress: 'Change address',
-    recipient: 'Recipient',
-    phone: 'Phone',
-    postcode: 'Postcode',
-    line1: 'Street address',
-    line2: 'Unit or floor (optional)',
-    examples: {
-      postcode: '5 digits',
-      line1: 'City, district, road and number',
-    },
     remembered: "We'll remember this address for next time.",
     pay: (amount: string) => `Pay ${amount}`,
     reassurance: 'Cancel for a full refund at any time before it ships.',
     safeToRetry: "You haven't been charged, and trying again won't order twice.",
-    alreadyOpen: 'You have an unfinished payment that includes this.',
+    replaces: (title: string, otherLines: number) =>
+      `This replaces your unfinished payment for ${title}${otherLines ? ` and ${otherLines} more` : ''}.`,
+    resumePayment: 'Resume payment',
+    giveUp: 'Give up',
+    giveUpTitle: 'Give up this payment?',
+    giveUpMessage: 'The order is cancelled, and its items are no longer held for you.',
+    keepPaying: 'Keep it',
+    unfinished: 'You have an unfinished payment',
+    unfinishedHint: 'Your items are still held. Tap to finish.',
     result: 'Order result',
     outcome: {
       paying: { title: 'Paying', detail: 'This takes a moment.' },
@@ -38,6 +34,10 @@ export const messages = defineMessages({
       paid: { title: 'Payment complete', detail: 'The seller has your order.' },
       failed: {
         title: 'Payment failed',
+        detail: "You weren't charged, and the order is cancelled.",
+      },
+      givenUp: {
+        title: 'Payment given up',
         detail: "You weren't charged, and the order is cancelled.",
       },
       expired: {
@@ -61,23 +61,19 @@ export const messages = defineMessages({
   },
   ko: {
     checkout: '주문/결제',
-    shipTo: '배송지',
-    change: '변경',
-    changeAddress: '배송지 변경',
-    recipient: '받는 사람',
-    phone: '연락처',
-    postcode: '우편번호',
-    line1: '주소',
-    line2: '상세 주소 (선택)',
-    examples: {
-      postcode: '숫자 5자리',
-      line1: '시·구, 도로명과 건물 번호',
-    },
     remembered: '다음 주문에도 이 배송지를 쓸게요.',
     pay: (amount) => `${amount} 결제하기`,
     reassurance: '발송 전에는 언제든 취소하고 전액 환불받을 수 있어요.',
     safeToRetry: '아직 결제되지 않았고, 다시 눌러도 두 번 주문되지 않아요.',
-    alreadyOpen: '이 상품이 담긴 결제가 아직 끝나지 않았어요.',
+    replaces: (title, otherLines) =>
+      `결제하면 끝내지 않은 이전 주문(${title}${otherLines ? ` 외 ${otherLines}건` : ''})은 취소돼요.`,
+    resumePayment: '이어서 결제하기',
+    giveUp: '결제 그만두기',
+    giveUpTitle: '결제를 그만둘까요?',
+    giveUpMessage: '주문이 취소되고, 맡아 둔 상품은 다시 판매돼요.',
+    keepPaying: '그대로 두기',
+    unfinished: '끝나지 않은 결제가 있어요',
+    unfinishedHint: '상품을 맡아 두고 있어요. 눌러서 마무리하세요.',
     result: '주문 결과',
     outcome: {
       paying: { title: '결제하고 있어요', detail: '잠시만 기다려 주세요.' },
@@ -91,6 +87,7 @@ export const messages = defineMessages({
       },
       paid: { title: '결제가 완료됐어요', detail: '판매자에게 주문을 전달했어요.' },
       failed: { title: '결제에 실패했어요', detail: '돈은 나가지 않았고, 주문은 취소됐어요.' },
+      givenUp: { title: '결제를 그만뒀어요', detail: '돈은 나가지 않았고, 주문은 취소됐어요.' },
       expired: {
         title: '결제 시간이 지났어요',
         detail: `${HOLD_MINUTES}분 안에 결제되지 않아 주문이 취소됐어요.`,

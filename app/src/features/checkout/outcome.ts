@@ -1,8 +1,8 @@
 import type { Checkout, Order, OrderMove } from '@bogosa/contract';
-import { awaitsPayment, type PaymentPhase } from '@/features/orders';
+import { awaitsPayment, type PaymentPhase } from './paying';
 
 export type Outcome =
-  PaymentPhase | 'unpaid' | 'paid' | 'failed' | 'expired' | 'refunding' | 'refunded';
+  PaymentPhase | 'unpaid' | 'paid' | 'failed' | 'givenUp' | 'expired' | 'refunding' | 'refunded';
 
 const isLive = ({ status }: Order): boolean => status !== 'cancelled' && status !== 'refunded';
 const made = (wanted: OrderMove, { history }: Order): boolean =>
@@ -15,5 +15,6 @@ export function outcomeOf(checkout: Checkout, phase?: PaymentPhase): Outcome {
   if (orders.some(isLive)) return 'paid';
   if (orders.some(({ isRefundOwed }) => isRefundOwed)) return 'refunding';
   if (orders.some(({ status }) => status === 'refunded')) return 'refunded';
+  if (orders.some((order) => made('give_up', order))) return 'givenUp';
   return orders.some((order) => made('expire', order)) ? 'expired' : 'failed';
 }

@@ -1,10 +1,10 @@
 import { api, type BodyOf, type Checkout } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { isPayable } from '@/features/orders';
 import { call } from '@/services/api';
 import { flushEvents } from '@/services/events';
 import { onSignOut } from '@/services/session';
+import { isPayable } from './paying';
 
 export type OrderRequest = BodyOf<typeof api.placeOrder>;
 

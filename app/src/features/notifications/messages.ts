@@ -18,6 +18,7 @@ export const messages = defineMessages<Messages>({
       },
       seller: {
         pay: 'You have a new order',
+        change_address: 'A buyer changed their delivery address',
         cancel: 'A buyer cancelled an order',
         receive: 'An order was delivered',
         auto_deliver: 'An order was delivered',
@@ -35,6 +36,7 @@ export const messages = defineMessages<Messages>({
       },
       seller: {
         pay: '새 주문이 들어왔어요',
+        change_address: '구매자가 배송지를 바꿨어요',
         cancel: '구매자가 주문을 취소했어요',
         receive: '배송이 완료됐어요',
         auto_deliver: '배송이 완료됐어요',

@@ -10,6 +10,7 @@ export function refreshOrders(): Promise<void> {
     api.getOrder,
     api.getCheckout,
     api.getCheckoutDetails,
+    api.listAddresses,
     api.getProduct,
     api.listProducts,
   );

@@ -1,7 +1,7 @@
-import { localPayments } from './localPayments';
+import { serversProvider } from './serversProvider';
 import type { PaymentProvider } from './types';
 
 export type { PaymentAnswer, PaymentProvider } from './types';
 
-// To take real money, put your own provider here.
-export const { startPayment, PaymentHost }: PaymentProvider = localPayments;
+// Only a provider that has no page, and draws its screen inside the app, needs to be put here.
+export const { startPayment, PaymentHost }: PaymentProvider = serversProvider;

@@ -2,13 +2,13 @@ import { api, type CartItem, type Product } from '@bogosa/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   aCartItem,
-  ADDRESS,
   aPage,
   aProduct,
   fakeServer,
   loseReply,
   press,
   renderApp,
+  serveCheckout,
   signIn,
 } from '@testing';
 import { navigationRef, openTab } from '@/navigation';
@@ -22,7 +22,7 @@ beforeEach(async () => {
   fakeServer.on(api.getFeed, aPage([]));
   fakeServer.on(api.getProduct, () => product);
   fakeServer.on(api.getCart, () => ({ items: cart }));
-  fakeServer.on(api.getCheckoutDetails, { address: ADDRESS, pending: [] });
+  serveCheckout();
   await signIn();
   await renderApp();
 });

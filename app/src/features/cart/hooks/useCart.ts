@@ -26,11 +26,6 @@ export function useCartCount(): number {
   return useCartStore((cart) => withWishes(cart).length);
 }
 
-/** The cart as last seen, without asking the server. */
-export function useCartItems(): CartItem[] {
-  return withWishes(useCartStore());
-}
-
 /** The cart for a screen, which reads today's prices and stock whenever it comes to the front. */
 export function useCart(): Basket {
   const text = useMessages(messages);

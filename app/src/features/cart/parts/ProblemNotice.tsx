@@ -2,7 +2,6 @@ import { formatWon, type CartItem } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Button, Notice } from '@/components';
 import { useMessages } from '@/context';
-import { ResumePayment } from '@/features/orders';
 import type { Basket } from '../hooks/useCart';
 import type { LineProblem } from '../lines';
 import { messages } from '../messages';
@@ -36,8 +35,6 @@ export function ProblemNotice({
   );
 
   switch (problem.kind) {
-    case 'held':
-      return <ResumePayment compact checkout={problem.checkout} />;
     case 'repriced': {
       const { priceKrw } = problem;
       const message = text.priceChanged(formatWon(item.unitPriceKrw), formatWon(priceKrw));

@@ -8,6 +8,8 @@ export interface BuyNowChoice {
   productId: string;
   option?: string;
   qty?: number;
+  /** What the shopper last agreed to, when they try again. */
+  seenPriceKrw?: number;
 }
 
 /** A link may carry any quantity. */
@@ -16,7 +18,7 @@ function usableQty(qty = 1): number {
 }
 
 /** A basket of one line, which leaves the cart alone. */
-export function useBuyNow({ productId, option, qty }: BuyNowChoice): Basket {
+export function useBuyNow({ productId, option, qty, seenPriceKrw }: BuyNowChoice): Basket {
   const navigation = useAppNavigation();
   const {
     data: product,
@@ -28,7 +30,7 @@ export function useBuyNow({ productId, option, qty }: BuyNowChoice): Basket {
   const [agreed, setAgreed] = useState<Pick<CartItem, 'qty' | 'unitPriceKrw'>>();
   if (product && !agreed) {
     const { priceKrw } = offerFor(product, option ?? null) ?? product;
-    setAgreed({ qty: usableQty(qty), unitPriceKrw: priceKrw });
+    setAgreed({ qty: usableQty(qty), unitPriceKrw: seenPriceKrw ?? priceKrw });
   }
 
   const item: CartItem | undefined = product &&

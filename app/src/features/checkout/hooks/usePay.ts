@@ -1,13 +1,15 @@
 import type { Address } from '@bogosa/contract';
 import { useMutation } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
+import { toast } from '@/components';
 import { toWantedLine, type Basket } from '@/features/cart';
-import { payCheckout, refreshOrders } from '@/features/orders';
+import { refreshOrders } from '@/features/orders';
 import { useAppNavigation } from '@/navigation';
 import { isRefusal, queryClient } from '@/services/api';
 import { haptics } from '@/services/haptics';
+import { payCheckout } from '../paying';
 import { placeOrder } from '../placeOrder';
-import type { AddressForm } from './useAddressForm';
+import type { Destination } from './useDestination';
 
 interface Pay {
   pay: () => void;
@@ -22,7 +24,7 @@ const namesLine = (error: unknown): boolean => isRefusal(error) && 'productId' i
 
 export function usePay(
   basket: Basket,
-  { form, allowLeaving }: AddressForm,
+  { submit, allowLeaving }: Destination,
   fromCart: boolean,
 ): Pay {
   const navigation = useAppNavigation();
@@ -39,25 +41,34 @@ export function usePay(
     },
   });
 
+  const showResult = (checkoutId: string): void => {
+    allowLeaving();
+    navigation.replace('OrderResult', { checkoutId });
+  };
+
   const place = (address: Address): void => {
     // Two taps can both land before the button is drawn as busy.
     if (queryClient.isMutating({ mutationKey }) > 0) return;
     Keyboard.dismiss();
     const items = (basket.query.data ?? []).map(toWantedLine);
     placing.mutate(
-      { items, address, fromCart },
+      { items, address, fromCart, replacesPending: true },
       {
         onSuccess: (checkout) => {
           void payCheckout(checkout);
-          allowLeaving();
-          navigation.replace('OrderResult', { checkoutId: checkout.checkoutId });
+          showResult(checkout.checkoutId);
+        },
+        onError: (error) => {
+          if (!isRefusal(error) || error.code !== 'already_paid') return;
+          toast.info(error.message);
+          showResult(String(error.body.checkoutId));
         },
       },
     );
   };
 
   return {
-    pay: form.handleSubmit(place, haptics.error),
+    pay: () => submit(place),
     isBusy: placing.isPending || placing.isSuccess,
     error: namesLine(placing.error) ? null : placing.error,
   };

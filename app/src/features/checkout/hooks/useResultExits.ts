@@ -1,5 +1,4 @@
 import type { Checkout } from '@bogosa/contract';
-import { useCartItems } from '@/features/cart';
 import { openTab, useAppNavigation } from '@/navigation';
 
 interface ResultExits {
@@ -8,9 +7,8 @@ interface ResultExits {
   tryAgain: () => void;
 }
 
-export function useResultExits({ orders }: Checkout): ResultExits {
+export function useResultExits({ checkoutId: again, fromCart, orders }: Checkout): ResultExits {
   const navigation = useAppNavigation();
-  const cartItems = useCartItems();
   return {
     keepWatching() {
       const { routes, index } = navigation.getState();
@@ -25,16 +23,11 @@ export function useResultExits({ orders }: Checkout): ResultExits {
       else navigation.navigate('Orders', undefined, { pop: true });
     },
     tryAgain() {
+      if (fromCart) return navigation.replace('Checkout', { again });
       const [line, ...others] = orders.flatMap(({ items }) => items);
-      const isInCart = cartItems.some(
-        (item) => item.productId === line?.productId && item.option === line.option,
-      );
-      if (!line || others.length > 0 || isInCart) return openTab('Cart');
-      navigation.replace('Checkout', {
-        productId: line.productId,
-        qty: line.qty,
-        ...(line.option && { option: line.option }),
-      });
+      if (!line || others.length > 0) return openTab('Cart');
+      const { productId, qty, option } = line;
+      navigation.replace('Checkout', { again, productId, qty, ...(option && { option }) });
     },
   };
 }

@@ -1,91 +1,38 @@
-import type { Address } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Button, Card, FormField, SectionTitle } from '@/components';
-import { space } from '@/constants';
+import { Text } from '@/components';
 import { useMessages } from '@/context';
-import { AddressText } from '@/features/orders';
+import { AddressFields, AddressSheet, AddressText, ShipToCard } from '@/features/addresses';
+import type { Destination } from '../hooks/useDestination';
 import { messages } from '../messages';
 
 interface AddressCardProps {
-  form: UseFormReturn<Address>;
-  remembered: Address | null;
+  destination: Destination;
+  disabled: boolean;
 }
 
-export function AddressCard({ form, remembered }: AddressCardProps): ReactElement {
+export function AddressCard({ destination, disabled }: AddressCardProps): ReactElement {
   const text = useMessages(messages);
-  const [isEditing, setEditing] = useState(remembered === null);
-  const { control, setFocus } = form;
-  const leadsTo = (next: keyof Address) =>
-    ({
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => setFocus(next),
-    }) as const;
-
-  if (remembered && !isEditing) {
-    const change = (
-      <Button
-        compact
-        variant="plain"
-        label={text.change}
-        aria-label={text.changeAddress}
-        onPress={() => setEditing(true)}
-        style={styles.change}
-      />
-    );
+  const [isChoosing, setChoosing] = useState(false);
+  const { address, form, pick } = destination;
+  if (!address) {
     return (
-      <Card>
-        <SectionTitle icon="location-outline" title={text.shipTo} action={change} />
-        <AddressText address={remembered} />
-      </Card>
+      <ShipToCard>
+        <AddressFields form={form} />
+        <Text variant="caption" tone="muted">
+          {text.remembered}
+        </Text>
+      </ShipToCard>
     );
   }
   return (
-    <Card>
-      <SectionTitle icon="location-outline" title={text.shipTo} />
-      <FormField
-        control={control}
-        name="recipient"
-        label={text.recipient}
-        autoComplete="name"
-        {...leadsTo('phone')}
-      />
-      <FormField
-        control={control}
-        name="phone"
-        label={text.phone}
-        inputMode="tel"
-        autoComplete="tel"
-        {...leadsTo('postcode')}
-      />
-      <FormField
-        control={control}
-        name="postcode"
-        label={text.postcode}
-        placeholder={text.examples.postcode}
-        inputMode="numeric"
-        autoComplete="postal-code"
-        {...leadsTo('line1')}
-      />
-      <FormField
-        control={control}
-        name="line1"
-        label={text.line1}
-        placeholder={text.examples.line1}
-        autoComplete="address-line1"
-        {...leadsTo('line2')}
-      />
-      <FormField
-        control={control}
-        name="line2"
-        label={text.line2}
-        hint={text.remembered}
-        autoComplete="address-line2"
-      />
-    </Card>
+    <ShipToCard onChange={() => setChoosing(true)} disabled={disabled}>
+      <AddressText address={address} />
+      {isChoosing && (
+        <AddressSheet
+          choice={{ current: address, onPick: pick }}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </ShipToCard>
   );
 }
-
-const styles = StyleSheet.create({ change: { marginVertical: -space.md, marginRight: -space.sm } });

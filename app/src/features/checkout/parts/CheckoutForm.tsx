@@ -1,20 +1,12 @@
-import { formatWon, totalKrw } from '@bogosa/contract';
+import { checkoutsReplacedBy, formatWon, totalKrw, type Address } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  ListSkeleton,
-  Notice,
-  QueryPlaceholder,
-  Screen,
-  Text,
-  useIsArmed,
-} from '@/components';
+import { ListSkeleton, Notice, QueryPlaceholder, Screen, useIsArmed } from '@/components';
 import { useMessages } from '@/context';
 import { BasketFooter, BasketLines, checkLines, EmptyCart, type Basket } from '@/features/cart';
-import { ResumePayment, useCheckoutDetails, useOwnHolds } from '@/features/orders';
+import { useOwnHolds, useUnpaidCheckouts } from '@/features/orders';
 import { errorMessage, isRefusal } from '@/services/api';
 import { useOnline } from '@/services/online';
-import { useAddressForm } from '../hooks/useAddressForm';
+import { useDestination } from '../hooks/useDestination';
 import { usePay } from '../hooks/usePay';
 import { messages } from '../messages';
 import { AddressCard } from './AddressCard';
@@ -22,27 +14,32 @@ import { AddressCard } from './AddressCard';
 interface CheckoutFormProps {
   basket: Basket;
   fromCart: boolean;
+  /** Where the order that is being tried again was to go. */
+  earlierAddress: Address | null | undefined;
 }
 
-export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElement {
+export function CheckoutForm({
+  basket,
+  fromCart,
+  earlierAddress,
+}: CheckoutFormProps): ReactElement {
   const text = useMessages(messages);
   const isOnline = useOnline();
-  const details = useCheckoutDetails();
-  const findHold = useOwnHolds();
-  const addressForm = useAddressForm(details.data?.address);
-  const { pay, isBusy, error } = usePay(basket, addressForm, fromCart);
-
+  const { unpaid } = useUnpaidCheckouts();
+  const withOwnHolds = useOwnHolds();
+  const destination = useDestination(earlierAddress);
+  const { pay, isBusy, error } = usePay(basket, destination, fromCart);
   const isArmed = useIsArmed();
 
   const items = basket.query.data;
-  if (!items || !details.data || items.length === 0) {
+  if (!items || !destination.book.data || items.length === 0) {
     return (
       <Screen title={text.checkout} scroll={false}>
         {items?.length === 0 ? (
           <EmptyCart />
         ) : (
           <QueryPlaceholder
-            query={items ? details : basket.query}
+            query={items ? destination.book : basket.query}
             skeleton={<ListSkeleton rows={3} />}
           />
         )}
@@ -51,14 +48,17 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
   }
 
   // While Pay is under way, the stock that goes missing is this very order's.
-  const lines = checkLines(items, findHold).map((line) =>
+  const lines = checkLines(items, withOwnHolds).map((line) =>
     isBusy ? { ...line, problem: undefined } : line,
   );
-  const hasProblem = lines.some(({ problem }) => problem);
-  const unfinished =
-    !hasProblem && !isBusy && items.map(({ productId }) => findHold(productId)).find(Boolean);
-  const { address: remembered } = details.data;
-  const address = <AddressCard key="address" form={addressForm.form} remembered={remembered} />;
+  // After Pay, even one whose reply was lost, the unpaid checkout may be this very one.
+  const [replaced, ...alsoReplaced] =
+    isBusy || (error && !isRefusal(error))
+      ? []
+      : checkoutsReplacedBy(items, unpaid).flatMap(({ orders }) =>
+          orders.flatMap((order) => order.items),
+        );
+  const address = <AddressCard key="address" destination={destination} disabled={isBusy} />;
 
   return (
     <Screen
@@ -84,23 +84,16 @@ export function CheckoutForm({ basket, fromCart }: CheckoutFormProps): ReactElem
         </>
       }
     >
-      {unfinished && (
-        <Card>
-          <Text variant="secondary" align="center">
-            {text.alreadyOpen}
-          </Text>
-          <ResumePayment compact checkout={unfinished} />
-        </Card>
-      )}
+      <Notice message={replaced && text.replaces(replaced.title, alsoReplaced.length)} />
       {/* Below a long cart, an old address could be paid for unseen. */}
-      {remembered && address}
+      {destination.address && address}
       <BasketLines
         lines={lines}
         basket={basket}
         removable={fromCart}
         disabled={isBusy || !isOnline}
       />
-      {!remembered && address}
+      {!destination.address && address}
       <Notice tone="primary" icon="shield-checkmark" message={text.reassurance} />
     </Screen>
   );

@@ -1,24 +1,17 @@
-import type { Checkout } from '@bogosa/contract';
+import { isSameAddress, type Checkout } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  Column,
-  Divider,
-  IconDisc,
-  Screen,
-  SectionTitle,
-  Text,
-  type IconName,
-} from '@/components';
+import { Button, Card, Column, Divider, IconDisc, Screen, Text, type IconName } from '@/components';
 import { space, type Tone } from '@/constants';
 import { useMessages } from '@/context';
-import { AddressText, awaitsPayment, LineSummary, ResumePayment, Totals } from '@/features/orders';
+import { AddressText, ShipToCard } from '@/features/addresses';
+import { LineSummary, Totals } from '@/features/orders';
 import { useResultExits } from '../hooks/useResultExits';
 import { messages } from '../messages';
 import type { Outcome } from '../outcome';
+import { awaitsPayment } from '../paying';
 import { CreatorCredits } from './CreatorCredits';
+import { ResumePayment } from './ResumePayment';
 
 const LOOKS: Record<Outcome, { name: IconName; tone: Tone }> = {
   paying: { name: 'card-outline', tone: 'info' },
@@ -26,6 +19,7 @@ const LOOKS: Record<Outcome, { name: IconName; tone: Tone }> = {
   unsettled: { name: 'hourglass-outline', tone: 'warning' },
   paid: { name: 'checkmark', tone: 'primary' },
   failed: { name: 'close', tone: 'danger' },
+  givenUp: { name: 'close', tone: 'muted' },
   expired: { name: 'time-outline', tone: 'danger' },
   refunding: { name: 'arrow-undo', tone: 'info' },
   refunded: { name: 'arrow-undo', tone: 'info' },
@@ -39,7 +33,6 @@ interface OutcomeViewProps {
 export function OutcomeView({ checkout, outcome }: OutcomeViewProps): ReactElement {
   const text = useMessages(messages);
   const { title, detail } = text.outcome[outcome];
-  const address = checkout.orders[0]?.address;
   const lines = checkout.orders.flatMap(({ items }) => items);
   return (
     <Screen title={text.result} footer={<Exits checkout={checkout} outcome={outcome} />}>
@@ -60,29 +53,48 @@ export function OutcomeView({ checkout, outcome }: OutcomeViewProps): ReactEleme
         <Totals totalKrw={checkout.totalKrw} />
       </Card>
       {outcome === 'paid' && <CreatorCredits lines={lines} />}
-      {address && (outcome === 'paid' || awaitsPayment(checkout)) && (
-        <Card>
-          <SectionTitle icon="location-outline" title={text.shipTo} />
-          <AddressText address={address} />
-        </Card>
-      )}
+      {(outcome === 'paid' || awaitsPayment(checkout)) && <Destinations checkout={checkout} />}
     </Screen>
+  );
+}
+
+/** One address, unless the buyer has since sent some of the orders elsewhere. */
+function Destinations({ checkout }: { checkout: Checkout }): ReactElement {
+  const parcels = checkout.orders.flatMap(({ id, shopName, address }) =>
+    address ? { id, shopName, address } : [],
+  );
+  const isOnePlace = parcels.every((one) =>
+    parcels.every((other) => isSameAddress(one.address, other.address)),
+  );
+  return (
+    <ShipToCard>
+      {parcels.slice(0, isOnePlace ? 1 : undefined).map(({ id, shopName, address }) => (
+        <Column key={id} gap="xs">
+          {!isOnePlace && <Text variant="strong">{shopName}</Text>}
+          <AddressText address={address} />
+        </Column>
+      ))}
+    </ShipToCard>
   );
 }
 
 function Exits({ checkout, outcome }: OutcomeViewProps): ReactElement {
   const text = useMessages(messages);
   const { keepWatching, viewOrder, tryAgain } = useResultExits(checkout);
-  const isWaiting = awaitsPayment(checkout);
-  if (isWaiting || outcome === 'failed' || outcome === 'expired') {
+  const leave = <Button compact variant="plain" label={text.keepWatching} onPress={keepWatching} />;
+  if (awaitsPayment(checkout)) {
     return (
       <>
-        {isWaiting ? (
-          <ResumePayment checkout={checkout} />
-        ) : (
-          <Button label={text.tryAgain} onPress={tryAgain} />
-        )}
-        <Button compact variant="plain" label={text.keepWatching} onPress={keepWatching} />
+        <ResumePayment checkout={checkout} />
+        {leave}
+      </>
+    );
+  }
+  if (outcome === 'failed' || outcome === 'givenUp' || outcome === 'expired') {
+    return (
+      <>
+        <Button label={text.tryAgain} onPress={tryAgain} />
+        {leave}
       </>
     );
   }

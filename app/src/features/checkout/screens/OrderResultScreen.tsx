@@ -8,7 +8,8 @@ import { OutcomeView } from '../parts/OutcomeView';
 
 export function OrderResultScreen({ route }: ScreenProps<'OrderResult'>): ReactElement {
   const text = useMessages(messages);
-  const { query, outcome } = useOutcome(route.params.checkoutId);
+  const { checkoutId, confirming } = route.params;
+  const { query, outcome } = useOutcome(checkoutId, confirming !== undefined);
   if (query.data && outcome) return <OutcomeView checkout={query.data} outcome={outcome} />;
   return (
     <Screen title={text.result} scroll={false}>

@@ -5,7 +5,7 @@ import { useMessages } from '@/context';
 import { useOnline } from '@/services/online';
 import { useBuyerActions } from '../hooks/useBuyerActions';
 import { messages } from '../messages';
-import { ResumePayment } from './ResumePayment';
+import { ReviewPayment } from '../unpaid/ReviewPayment';
 
 export const OPEN_STATUSES: OrderStatus[] = ['pending_payment', 'paid', 'shipped'];
 
@@ -14,7 +14,7 @@ export function BuyerActions({ order }: { order: Order }): ReactElement {
   const text = useMessages(messages);
   const { cancel, receive, isBusy } = useBuyerActions(order);
   const state = { loading: isBusy, disabled: !useOnline() };
-  if (order.status === 'pending_payment') return <ResumePayment checkout={order} />;
+  if (order.status === 'pending_payment') return <ReviewPayment checkout={order} />;
   if (order.status === 'shipped')
     return <Button label={text.confirmReceived} onPress={receive} {...state} />;
   return (

@@ -8,7 +8,6 @@ import { useAppNavigation } from '@/navigation';
 import { proceedsOf } from '../progress';
 import { Proceeds } from './Amounts';
 import { LineSummary } from './LineSummary';
-import { ResumePayment } from './ResumePayment';
 import { StatusTag } from './StatusTag';
 
 interface OrderCardProps {
@@ -48,7 +47,6 @@ export function OrderCard({ order, kind }: OrderCardProps): ReactElement {
           </>
         )}
       </Touchable>
-      {order.status === 'pending_payment' && <ResumePayment compact checkout={order} />}
     </Card>
   );
 }

@@ -17,13 +17,12 @@ import { useFormats, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { messages } from '../messages';
 import { proceedsOf } from '../progress';
-import { addressLines, AddressText } from './AddressText';
 import { Proceeds, Totals } from './Amounts';
 import { LineSummary } from './LineSummary';
 import { STATUS_LOOKS, StatusTag } from './StatusTag';
 import { Timeline } from './Timeline';
 
-function CopyButton({ label, value }: { label: string; value: string }): ReactElement {
+export function CopyButton({ label, value }: { label: string; value: string }): ReactElement {
   const text = useMessages(messages);
   const copy = async (): Promise<void> => {
     if (await setStringAsync(value)) toast.success(text.copied);
@@ -92,27 +91,6 @@ export function ItemsSection({ order }: { order: Order }): ReactElement {
       ))}
       <Divider />
       {proceeds ? <Proceeds proceeds={proceeds} /> : <Totals totalKrw={order.totalKrw} />}
-    </Card>
-  );
-}
-
-export function AddressSection({ order: { address } }: { order: Order }): ReactElement {
-  const text = useMessages(messages);
-  return (
-    <Card>
-      <SectionTitle icon="location-outline" title={text.shipTo} />
-      {address ? (
-        <Row>
-          <Column grow>
-            <AddressText address={address} />
-          </Column>
-          <CopyButton label={text.copyAddress} value={addressLines(address).join('\n')} />
-        </Row>
-      ) : (
-        <Text variant="secondary" tone="muted">
-          {text.addressErased}
-        </Text>
-      )}
     </Card>
   );
 }

@@ -10,7 +10,8 @@ import { useShipForm } from '../hooks/useShipForm';
 import { messages } from '../messages';
 import { BuyerActions } from './BuyerActions';
 import { MessageButton } from './MessageButton';
-import { AddressSection, ItemsSection, OrderHeading } from './OrderSections';
+import { AddressSection } from './AddressSection';
+import { ItemsSection, OrderHeading } from './OrderSections';
 
 /** A paid order as its seller sees it. */
 export function OrderToShip({ order }: { order: Order }): ReactElement {

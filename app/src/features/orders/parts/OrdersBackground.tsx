@@ -1,9 +1,6 @@
-import type { ReactElement } from 'react';
-import { PaymentHost } from '@/services/payment';
-import { useOrderUpdates, useUnfinishedPaymentReminder } from '../hooks/useOrderUpdates';
+import { useOrderUpdates } from '../hooks/useOrderUpdates';
 
-export function OrdersBackground(): ReactElement {
+export function OrdersBackground(): null {
   useOrderUpdates();
-  useUnfinishedPaymentReminder();
-  return <PaymentHost />;
+  return null;
 }

@@ -7,12 +7,8 @@ import { useOrder } from '../hooks/useOrder';
 import { messages } from '../messages';
 import { BuyerActions, OPEN_STATUSES } from '../parts/BuyerActions';
 import { MessageButton } from '../parts/MessageButton';
-import {
-  AddressSection,
-  ItemsSection,
-  OrderHeading,
-  ProgressSection,
-} from '../parts/OrderSections';
+import { AddressSection } from '../parts/AddressSection';
+import { ItemsSection, OrderHeading, ProgressSection } from '../parts/OrderSections';
 import { OrderToShip } from '../parts/OrderToShip';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {

@@ -1,6 +1,6 @@
 import { api } from '@bogosa/contract';
 import { act, screen } from '@testing-library/react-native';
-import { ADDRESS, aPage, aProduct, fakeServer, press, renderApp, signIn } from '@testing';
+import { aPage, aProduct, fakeServer, press, renderApp, serveCheckout, signIn } from '@testing';
 import { navigationRef } from '@/navigation';
 import { pickersFor } from '../pickers';
 
@@ -26,7 +26,7 @@ beforeEach(async () => {
   fakeServer.on(api.getFeed, aPage([]));
   fakeServer.on(api.getProduct, knit);
   fakeServer.on(api.getCart, { items: [] });
-  fakeServer.on(api.getCheckoutDetails, { address: ADDRESS, pending: [] });
+  serveCheckout();
   await signIn();
   await renderApp();
   await act(async () => navigationRef.navigate('Product', { id: knit.id }));

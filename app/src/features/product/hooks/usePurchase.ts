@@ -1,7 +1,6 @@
-import { offerFor, type Checkout, type Offer, type Product } from '@bogosa/contract';
+import { offerFor, type Offer, type Product } from '@bogosa/contract';
 import { useState } from 'react';
 import { maxQtyOf, useAddToCart } from '@/features/cart';
-import { useOwnHolds } from '@/features/orders';
 import { useAppNavigation, useMembersOnly } from '@/navigation';
 import { optionChosenIn, pickersFor, type Picker } from '../pickers';
 
@@ -17,8 +16,6 @@ export interface Purchase {
   setQty: (qty: number) => void;
   maxQty: number;
   isAvailable: boolean;
-  /** The shopper's own unpaid checkout, when it is the reason that nothing is left. */
-  ownHold: Checkout | undefined;
   start: (intent: Intent) => void;
   /** What the shopper asked for before choosing an option. */
   waitingIntent: Intent | undefined;
@@ -28,7 +25,6 @@ export interface Purchase {
 
 export function usePurchase(product: Product): Purchase {
   const navigation = useAppNavigation();
-  const findHold = useOwnHolds();
   const adding = useAddToCart(product);
   const addToCart = useMembersOnly(`add to cart ${product.id}`, (line: Addition) =>
     adding.mutate(line),
@@ -60,7 +56,6 @@ export function usePurchase(product: Product): Purchase {
     setQty,
     maxQty,
     isAvailable: product.status === 'active',
-    ownHold: product.stock === 0 ? findHold(product.id) : undefined,
     start,
     waitingIntent,
     dropIntent: () => setWaitingIntent(undefined),

@@ -1,11 +1,10 @@
 import type { Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, Icon, Row, Text, Touchable } from '@/components';
+import { Button, Icon, Row, Text, Touchable } from '@/components';
 import { space, TOUCH_TARGET } from '@/constants';
 import { useMessages } from '@/context';
 import { useStartConversation } from '@/features/chat';
-import { ResumePayment } from '@/features/orders';
 import { useOnline } from '@/services/online';
 import { useMyId } from '@/services/session';
 import type { Purchase } from '../hooks/usePurchase';
@@ -38,30 +37,22 @@ export function BuyBar({
           </Text>
         </Touchable>
       )}
-      {purchase.ownHold ? (
-        <Column grow>
-          <ResumePayment checkout={purchase.ownHold} />
-        </Column>
-      ) : (
-        <>
-          <Button
-            grow
-            variant="outlined"
-            label={text.addToCart}
-            disabled={disabled}
-            loading={purchase.isAdding}
-            onPress={() => purchase.start('addToCart')}
-            style={styles.button}
-          />
-          <Button
-            grow
-            label={text.buyNow}
-            disabled={disabled}
-            onPress={() => purchase.start('buyNow')}
-            style={styles.button}
-          />
-        </>
-      )}
+      <Button
+        grow
+        variant="outlined"
+        label={text.addToCart}
+        disabled={disabled}
+        loading={purchase.isAdding}
+        onPress={() => purchase.start('addToCart')}
+        style={styles.button}
+      />
+      <Button
+        grow
+        label={text.buyNow}
+        disabled={disabled}
+        onPress={() => purchase.start('buyNow')}
+        style={styles.button}
+      />
     </Row>
   );
 }

@@ -18,7 +18,6 @@ export function StockTag({ product, purchase }: OfferProps): ReactElement {
   const common = useMessages(commonMessages);
   const formats = useFormats();
   const { stock } = purchase.offer ?? product;
-  if (purchase.ownHold) return <Tag label={text.heldForYou} tone="warning" icon="time" />;
   if (product.status === 'hidden')
     return <Tag label={text.withdrawn} tone="danger" icon="close-circle" />;
   if (stock === 0) return <Tag label={common.soldOut} tone="danger" icon="close-circle" />;

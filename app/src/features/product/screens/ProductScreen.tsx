@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Bone, QueryPlaceholder, Screen, Skeleton } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
+import { useOwnHolds } from '@/features/orders';
 import type { ScreenProps } from '@/navigation';
 import { isNotFound, useApiQuery } from '@/services/api';
 import { messages } from '../messages';
@@ -19,9 +20,16 @@ const skeleton = (
 export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   const text = useMessages(messages);
   const query = useApiQuery(api.getProduct, { params: { id: route.params.id } });
+  const withOwnHolds = useOwnHolds();
   // A cached copy must not go on selling what has since been withdrawn.
   if (query.data && !isNotFound(query.error)) {
-    return <ProductView key={query.data.id} product={query.data} onRefresh={query.refetch} />;
+    return (
+      <ProductView
+        key={query.data.id}
+        product={withOwnHolds(query.data)}
+        onRefresh={query.refetch}
+      />
+    );
   }
   return (
     <Screen title={text.product} scroll={false}>

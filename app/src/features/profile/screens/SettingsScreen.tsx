@@ -10,6 +10,7 @@ import {
   Segmented,
 } from '@/components';
 import { useDeviceSettings, useMessages } from '@/context';
+import { SavedAddressesRow } from '@/features/addresses';
 import type { ScreenProps } from '@/navigation';
 import { useMe } from '@/services/session';
 import { useDeleteAccount, useSignOut } from '../hooks/useLeaving';
@@ -49,6 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </Card>
       <RowGroup>
+        <SavedAddressesRow />
         {shopName !== null && (
           <ListRow
             icon="storefront"

@@ -1,11 +1,11 @@
 import { api, type Checkout } from '@bogosa/contract';
 import { create } from 'zustand';
 import { toast } from '@/components';
+import { refreshOrders } from '@/features/orders';
 import { navigationRef } from '@/navigation';
 import { call, errorMessage, isRefusal, serverNow, setCached } from '@/services/api';
 import { startPayment } from '@/services/payment';
 import { onSignOut } from '@/services/session';
-import { refreshOrders } from './orderCache';
 
 /** `unsettled`: the provider gave an answer, but the server could not yet act on it. */
 export type PaymentPhase = 'paying' | 'unsettled';
@@ -26,7 +26,7 @@ export function isPayable(checkout: Checkout): boolean {
   return awaitsPayment(checkout) && Date.parse(checkout.expiresAt) > serverNow();
 }
 
-function remember(checkout: Checkout): void {
+export function remember(checkout: Checkout): void {
   setCached(api.getCheckout, { params: { id: checkout.checkoutId } }, checkout);
 }
 
@@ -47,7 +47,9 @@ async function handOff(checkout: Checkout): Promise<PaymentPhase | undefined> {
   remember(checkout);
   if (!isPayable(checkout)) return undefined;
   const answer = await startPayment(checkout);
-  if (answer.status === 'abandoned') return undefined;
+  // Until it is read again, a checkout that was paid on the provider's page looks unpaid.
+  if (answer.status === 'returned') await refreshOrders();
+  if (answer.paymentRef === null) return answer.status === 'timeout' ? 'unsettled' : undefined;
   // A browser's Back may have closed the result while the provider's screen was open.
   navigationRef.navigate('OrderResult', { checkoutId: checkout.checkoutId });
   await confirmPayment(checkout, answer.paymentRef);
