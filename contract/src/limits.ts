@@ -6,7 +6,13 @@ export const MEGABYTE = 1024 * 1024;
 
 /** Every stated limit. Text lengths count code points. */
 export const limits = {
-  request: { bodyBytes: 256 * 1024, packetBytes: 32 * 1024, perMemberPerSecond: 300, pageSize: 20 },
+  request: {
+    bodyBytes: 256 * 1024,
+    packetBytes: 32 * 1024,
+    perMemberPerSecond: 300,
+    perVisitingAddressPerSecond: 600,
+    pageSize: 20,
+  },
   code: {
     digits: 6,
     lifetimeMs: 5 * MINUTE_MS,

@@ -26,6 +26,7 @@ export * from './QueryView';
 export * from './Screen';
 export * from './SearchField';
 export * from './SectionTitle';
+export { ShareButton } from './ShareButton';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Stack';

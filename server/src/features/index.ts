@@ -10,6 +10,7 @@ import { commenting } from './comments';
 import { erasure } from './erasure';
 import { feed } from './feed';
 import { ledger } from './ledger';
+import { links } from './links';
 import { media } from './media';
 import { moderation } from './moderation';
 import { operators } from './operators';
@@ -38,6 +39,7 @@ export const features: Feature[] = [
   payments,
   claims,
   feed,
+  links,
   search,
   studio,
   moderation,

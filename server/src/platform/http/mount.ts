@@ -80,7 +80,7 @@ export function mountRoutes(app: Express, routes: Route[], gate: Gate, admission
     windowMs: SECOND_MS,
     limit: (_request, response) =>
       isVisitor(response)
-        ? 2 * limits.request.perMemberPerSecond
+        ? limits.request.perVisitingAddressPerSecond
         : limits.request.perMemberPerSecond,
     keyGenerator: (request, response) =>
       isVisitor(response) ? ipKeyGenerator(request.ip ?? '') : (response.locals.callerId as string),

@@ -68,11 +68,19 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           ))}
         </Column>
       </Animated.View>
-      <Button
-        label={text.getStarted}
-        onPress={() => navigation.navigate('SignIn')}
-        style={styles.start}
-      />
+      <Column gap="xs">
+        <Button
+          label={text.getStarted}
+          onPress={() => navigation.navigate('SignIn')}
+          style={styles.start}
+        />
+        <Button
+          variant="plain"
+          tone="text"
+          label={text.lookAround}
+          onPress={() => navigation.navigate('Tabs')}
+        />
+      </Column>
     </Screen>
   );
 }

@@ -1,12 +1,21 @@
 import type { Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Column, IconButton, ListRow, RowGroup, Screen } from '@/components';
+import {
+  Avatar,
+  Card,
+  Column,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Screen,
+  ShareButton,
+} from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import { useCartCount } from '@/features/cart';
 import { openTab, useAppNavigation } from '@/navigation';
-import { useMe } from '@/services/session';
+import { useMyId } from '@/services/session';
 import { usePhotos } from '../hooks/usePhotos';
 import { usePurchase } from '../hooks/usePurchase';
 import { messages } from '../messages';
@@ -30,7 +39,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
   const purchase = usePurchase(product);
   const photos = usePhotos(product.images);
   const { id, seller } = product;
-  const isEditable = useMe().id === seller.id && product.status !== 'hidden';
+  const isEditable = useMyId() === seller.id && product.status !== 'hidden';
 
   return (
     <Screen
@@ -46,6 +55,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
               onPress={() => navigation.push('ProductForm', { id })}
             />
           )}
+          {product.status !== 'hidden' && <ShareButton kind="products" id={id} />}
           <IconButton
             icon="cart-outline"
             label={text.cart}

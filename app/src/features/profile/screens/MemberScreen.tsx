@@ -1,7 +1,6 @@
 import { api, type Profile } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { QueryView, Screen } from '@/components';
-import { ShareButton } from '@/components/ShareButton';
+import { QueryView, Screen, ShareButton } from '@/components';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiQuery } from '@/services/api';
