@@ -9,6 +9,9 @@ import { readSettings } from '../platform/settings';
 import { type RunningServer, startServer } from '../server';
 import { commandLine } from './command-line';
 
+const NO_DEMO =
+  'The demo shop is left out: it needs an unused embedded database, outside production.';
+
 const DEMO_LINES = [
   '',
   'Sign in with any phone number or e-mail address, or as one of these. The code appears here.',
@@ -42,15 +45,14 @@ export async function serve({ demo }: { demo?: boolean }): Promise<void> {
   const settings = readSettings(process.env);
   // Before the demo, so that a bad setting is not reported only after the wait.
   requireNamedPlugins(settings);
-  if (demo && (settings.databaseUrl || settings.isProduction)) {
-    console.log('The demo shop is left out: it is for the embedded database, outside production.');
-  } else if (demo && (await canTakeDemo(settings))) {
+  if (demo && (await canTakeDemo(settings))) {
     console.log('Loading the demo shop (once)…');
     await loadDemoShop(settings);
   }
 
   const server = await startServer(settings);
   const signalled = shutdownSignal();
+  if (demo && !(await isDemo(server.context.db))) console.log(NO_DEMO);
   console.log(`\n${await welcome(server)}\n`);
 
   await signalled;

@@ -2,7 +2,7 @@ import { api, type BodyOf, type Checkout } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { call } from '@/services/api';
-import { flushEvents } from '@/services/events';
+import { flushTaps } from '@/services/events';
 import { onSignOut } from '@/services/session';
 import { isPayable } from './paying';
 
@@ -33,7 +33,7 @@ async function saveAttempt(body: OrderRequest): Promise<Attempt> {
 /** The same request leads to the same checkout, for as long as that one can still be paid. */
 export async function placeOrder(body: OrderRequest): Promise<Checkout> {
   // The server credits a creator from the taps that it has at this moment.
-  await flushEvents();
+  await flushTaps();
   const earlier = await findAttempt(body);
   const checkout = earlier && (await call(api.placeOrder, earlier));
   if (checkout && isPayable(checkout)) return checkout;

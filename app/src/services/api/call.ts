@@ -20,7 +20,7 @@ export function request<E extends Endpoint>(endpoint: E, input: Request): Promis
 /** Calls the server as the contract describes. It rejects with an `ApiError`. */
 export function call<E extends Endpoint>(
   endpoint: E,
-  ...[input, options]: InputAnd<E, Pick<Request, 'signal' | 'timeout'>>
+  ...[input, options]: InputAnd<E, Pick<Request, 'signal' | 'timeout' | 'retries'>>
 ): Promise<ResponseOf<E>> {
   return request(endpoint, { ...input, ...options });
 }

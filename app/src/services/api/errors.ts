@@ -38,6 +38,11 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }
 
+/** The server had no time for the call and did nothing of it, so any call may be sent again. */
+export function isOverloaded(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.code === 'overloaded';
+}
+
 export function errorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : commonMessages[currentLanguage()].unexpected;
 }

@@ -2,8 +2,9 @@ import { pathOf, type Endpoint, type ResponseOf } from '@bogosa/contract';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { SERVER_URL } from '@/config/server';
 import { currentLanguage } from '@/context';
+import { backoffMs } from '@/services/backoff';
 import { isOnline } from '@/services/online';
-import { ApiError } from './errors';
+import { ApiError, isOverloaded } from './errors';
 
 export const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
 
@@ -15,6 +16,8 @@ export interface Request extends Pick<
   query?: unknown;
   body?: unknown;
   idempotencyKey?: string;
+  /** How many more times to ask a server that is overloaded. */
+  retries?: number;
 }
 
 export function headersFor(accessToken?: string): Record<string, string> {
@@ -24,8 +27,7 @@ export function headersFor(accessToken?: string): Record<string, string> {
   };
 }
 
-/** One attempt at one call. Features use `call`, which also looks after the token. */
-export async function send<E extends Endpoint>(
+async function sendOnce<E extends Endpoint>(
   endpoint: E,
   { params, query, body, idempotencyKey, ...transport }: Request,
   accessToken?: string,
@@ -45,5 +47,22 @@ export async function send<E extends Endpoint>(
     if (!isAxiosError(error)) throw error;
     if (error.response) throw ApiError.fromAnswer(error.response.status, error.response.data);
     throw isCancel(error) ? error : ApiError.unanswered();
+  }
+}
+
+/** One call. Features use `call`, which also looks after the token. */
+export async function send<E extends Endpoint>(
+  endpoint: E,
+  { retries = 3, ...request }: Request,
+  accessToken?: string,
+): Promise<ResponseOf<E>> {
+  for (let failures = 0; ; failures++) {
+    try {
+      return await sendOnce(endpoint, request, accessToken);
+    } catch (error) {
+      if (!isOverloaded(error) || failures === retries) throw error;
+      const waitMs = backoffMs(Number(error.body.retryAfterMs), failures);
+      await new Promise((resolve) => setTimeout(resolve, waitMs));
+    }
   }
 }

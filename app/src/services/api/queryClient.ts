@@ -7,9 +7,10 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { toast } from '@/components/toast';
+import { backoffMs } from '@/services/backoff';
 import { forgetLatest, latestVideos } from '@/services/latest';
 import { onSignOut } from '@/services/session';
-import { errorMessage, isRefusal } from './errors';
+import { errorMessage, isOverloaded, isRefusal } from './errors';
 
 export const PERSISTED_FOR_MS = 7 * DAY_MS;
 
@@ -17,7 +18,8 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: 2 * SECOND_MS,
-      retry: (failures, error) => failures < 1 && !isRefusal(error),
+      retry: (failures, error) => failures < 1 && !isRefusal(error) && !isOverloaded(error),
+      retryDelay: (failures) => backoffMs(SECOND_MS / 2, failures),
     },
     // A write made offline fails at once. Queued, it would surprise the member later.
     mutations: { networkMode: 'always' },

@@ -54,6 +54,13 @@ export class EventQueue {
     return flushed;
   }
 
+  /** A flush that is waited for only if it holds a tap: a busy server puts the rest off. */
+  async flushTaps(): Promise<void> {
+    const flushed = this.flush();
+    await this.storing;
+    if (hasTap(this.waiting)) await flushed;
+  }
+
   async discard(): Promise<void> {
     this.isDiscarded = true;
     await this.withStore(async (store) => store.remove(idsOf(await store.readAll())));
@@ -77,5 +84,8 @@ export class EventQueue {
     return this.storing;
   }
 }
+
+export const hasTap = (events: Pick<VideoEvent, 'type'>[]): boolean =>
+  events.some(({ type }) => type === 'product_click');
 
 const idsOf = (events: QueuedEvent[]): string[] => events.map(({ id }) => id);

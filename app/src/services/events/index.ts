@@ -2,10 +2,11 @@ import { api, SECOND_MS } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { call } from '@/services/api';
+import { backoffMs } from '@/services/backoff';
 import { useForeground } from '@/services/foreground';
 import { useOnline } from '@/services/online';
 import { onSignOut, useSession } from '@/services/session';
-import { EventQueue, type Happening } from './EventQueue';
+import { EventQueue, hasTap, type Happening } from './EventQueue';
 import { eventStoreOf } from './eventStore';
 import { recordVisitorEvent, withVisitorsTaps } from './visitor';
 
@@ -18,7 +19,9 @@ function membersQueue(): EventQueue | undefined {
   if (!member) return undefined;
   queue ??= new EventQueue({
     store: withVisitorsTaps(eventStoreOf(member.id)),
-    send: (events) => call(api.sendEvents, { body: { events } }),
+    // Without a tap they can wait for the next round, and must not hold up one that comes meanwhile.
+    send: (events) =>
+      call(api.sendEvents, { body: { events } }, hasTap(events) ? {} : { retries: 0 }),
     now: Date.now,
     newId: randomUUID,
   });
@@ -36,8 +39,17 @@ export async function flushEvents(): Promise<void> {
   await membersQueue()?.flush();
 }
 
+/** The same for the taps among them. */
+export async function flushTaps(): Promise<void> {
+  await membersQueue()?.flushTaps();
+}
+
 /** Whatever fails to go stays queued for the next try. */
-const tryToDeliver = (): Promise<void> => flushEvents().catch(() => undefined);
+const tryToDeliver = (): Promise<boolean> =>
+  flushEvents().then(
+    () => true,
+    () => false,
+  );
 
 export function recordEvent(happening: Happening): void {
   const own = membersQueue();
@@ -55,9 +67,12 @@ export function useEventDelivery(): void {
     if (!isOnline) return undefined;
     let nextRound: ReturnType<typeof setTimeout> | undefined;
     let isRunning = isForeground;
-    const deliver = async (): Promise<void> => {
-      await tryToDeliver();
-      if (isRunning) nextRound = setTimeout(() => void deliver(), DELIVERY_INTERVAL_MS);
+    const deliver = async (failures = 0): Promise<void> => {
+      const isDelivered = await tryToDeliver();
+      if (!isRunning) return;
+      nextRound = isDelivered
+        ? setTimeout(() => void deliver(), DELIVERY_INTERVAL_MS)
+        : setTimeout(() => void deliver(failures + 1), backoffMs(DELIVERY_INTERVAL_MS, failures));
     };
     void deliver();
     return () => {

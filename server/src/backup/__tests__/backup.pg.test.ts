@@ -44,7 +44,15 @@ beforeAll(async () => {
   files = await openFixtures();
   backup = files.path('shop.tgz');
   const DATA_DIR = files.path('demo');
+  // An operator's account does not keep the demo shop out, and outlives its loading.
+  const operator = { name: 'early', password: 'made before the first start' };
+  await runCommand(
+    ['operator', 'add', 'early', '--password-stdin'],
+    { DATA_DIR },
+    operator.password,
+  );
   const server = await startServerProcess({ DATA_DIR }, ['--demo']);
+  await createClient(() => server.url).call(api.signInOperator, { body: operator });
   const contact = demoAccounts.Creators?.[0] ?? '';
   expect(server.output()).toContain(contact);
 

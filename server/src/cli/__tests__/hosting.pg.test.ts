@@ -52,6 +52,12 @@ describe('the command', () => {
     expect(server.output()).toContain('ffmpeg is missing');
   });
 
+  it('says so when it leaves the demo shop out', async () => {
+    const server = await startServerProcess(shop.env, ['--demo']);
+    await server.stop();
+    expect(server.output()).toContain('The demo shop is left out');
+  });
+
   it('makes an operator with a generated password, beside a running server', async () => {
     const { stdout } = await runCommand(['operator', 'add', 'jun'], shop.env);
     const password = /this once: (\S+)/.exec(stdout)?.[1] ?? '';
