@@ -1,4 +1,13 @@
-import { bigint, customType, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  customType,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { moment } from './db';
 
@@ -18,6 +27,13 @@ export const requestKeys = pgTable(
   'request_keys',
   { digest: text().primaryKey(), createdId: uuid().notNull(), expiresAt: moment().notNull() },
   (table) => [index().on(table.expiresAt)],
+);
+
+/** Changes to rows that were busy, for a moment, until `hotRows` adds them. */
+export const waitingChanges = pgTable(
+  'waiting_changes',
+  { kind: text().notNull(), targetId: uuid().notNull(), change: jsonb().notNull() },
+  (table) => [index().on(table.kind, table.targetId)],
 );
 
 /** Where the Socket.IO adapter puts a message that is too large for NOTIFY. */

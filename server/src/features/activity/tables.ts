@@ -1,4 +1,5 @@
 import type { EventType } from '@bogosa/contract';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -52,6 +53,9 @@ export const viewings = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.videoId] }),
     index().on(table.userId, table.seenAt),
+    index('viewings_to_forget')
+      .on(table.seenAt)
+      .where(sql`not has_ever_liked`),
   ],
 );
 
@@ -74,7 +78,7 @@ export const lastTaps = pgTable(
     ...tapOrigin(),
     at: moment().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.productId] })],
+  (table) => [primaryKey({ columns: [table.userId, table.productId] }), index().on(table.at)],
 );
 
 /** A video's figures for one Seoul day. */
