@@ -20,6 +20,7 @@ const SERVER_FEATURES = [
   'orders',
   'payments',
   'claims',
+  'shipping',
   'feed',
   'links',
   'search',

@@ -2,6 +2,7 @@ import { api } from '@bogosa/contract';
 import { type ReactNode, useSyncExternalStore } from 'react';
 
 import { ActionLog } from './pages/ActionLog';
+import { Orders, UrgentCount } from './pages/orders/Orders';
 import { Payouts } from './pages/Payouts';
 import { Preferences } from './pages/Preferences';
 import { Presets } from './pages/Presets';
@@ -18,6 +19,7 @@ import { useTranslator } from './text/language';
 
 const PAGES = [
   { hash: '#reports', Page: Reports, title: { en: 'Reports', ko: '신고' } },
+  { hash: '#orders', Page: Orders, title: { en: 'Orders', ko: '주문' } },
   { hash: '#products', Page: Products, title: { en: 'Products', ko: '상품' } },
   { hash: '#payouts', Page: Payouts, title: { en: 'Payouts', ko: '정산' } },
   { hash: '#refunds', Page: Refunds, title: { en: 'Stuck refunds', ko: '지연된 환불' } },
@@ -56,6 +58,7 @@ export function Shell(): ReactNode {
               aria-current={page === current ? 'page' : undefined}
             >
               {t(page.title)}
+              {page.Page === Orders && <UrgentCount />}
             </a>
           ))}
         </nav>

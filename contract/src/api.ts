@@ -6,6 +6,7 @@ import { cartCalls } from './cart';
 import { catalogCalls } from './catalog';
 import { chatCalls } from './chat';
 import { checkoutCalls } from './checkouts';
+import { claimCalls } from './claim-calls';
 import { commentCalls } from './comments';
 import { endpoint } from './endpoint';
 import { feedCalls } from './feed';
@@ -13,6 +14,7 @@ import { shown } from './fields';
 import { mediaCalls } from './media';
 import { moderationCalls } from './moderation';
 import { operatorCalls } from './operator';
+import { orderReviewCalls } from './order-review';
 import { orderCalls } from './orders';
 import { payeeCalls } from './payees';
 import { paymentCalls } from './payments';
@@ -22,6 +24,7 @@ import { preferenceCalls } from './preferences';
 import { renderCalls } from './renders';
 import { reportCalls } from './reports';
 import { searchCalls } from './search';
+import { shippingCalls } from './shipping';
 import { studioCalls } from './studio';
 import { timelineCalls } from './timeline';
 import { videoCalls } from './videos';
@@ -46,6 +49,9 @@ export const api = {
   ...checkoutCalls,
   ...paymentCalls,
   ...orderCalls,
+  ...claimCalls,
+  ...shippingCalls,
+  ...orderReviewCalls,
   ...studioCalls,
   ...timelineCalls,
   ...payoutCalls,

@@ -35,6 +35,10 @@ const unitsSchema = yup.object({
 });
 export type NamedUnits = yup.InferType<typeof unitsSchema>;
 
+export function describeUnits({ title, option, qty }: NamedUnits): string {
+  return `${title}${option ? ` (${option})` : ''} × ${qty}`;
+}
+
 export const claimSchema = yup.object({
   id: shown.id,
   orderId: shown.id,

@@ -24,6 +24,8 @@ export interface Endpoint {
   produces?: string;
 }
 
+export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;
 }
@@ -53,7 +55,9 @@ type BodyInput<Body> = [Body] extends [undefined]
 export type InputOf<E extends Endpoint> = ([ParamNames<E['path']>] extends [never]
   ? { params?: undefined }
   : { params: ParamsOf<E> }) &
-  BodyInput<BodyOf<E>> & {
+  (E extends { consumes: typeof XLSX }
+    ? { body: ArrayBuffer | Uint8Array }
+    : BodyInput<BodyOf<E>>) & {
     query?: QueryOf<E>;
     idempotencyKey?: string;
   };

@@ -34,6 +34,10 @@ export const OPERATOR_ACTIONS = [
   'mark_payout_paid',
   'mark_payout_failed',
   'set_payday',
+  'cancel_order',
+  'refund_order',
+  'uphold_claim',
+  'reject_claim',
   'retry_refund',
   'retry_render',
 ] as const;

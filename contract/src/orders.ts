@@ -4,6 +4,7 @@ import { shownAddressSchema } from './addresses';
 import { cancellationSchema, claimSchema, orderRefundSchema } from './claims';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown, text } from './fields';
+import { limits } from './limits';
 import { shipmentSchema } from './shipments';
 
 export const ORDER_STATUSES = [
@@ -127,11 +128,18 @@ export const orderCalls = {
     response: page(orderSchema),
   }),
   listSales: endpoint({
-    summary: 'List what you sold, newest first; `status=paid` is the to-ship list',
+    summary:
+      "List what you sold, newest first. `status=paid&sort=oldest` is the to-ship list; `q` finds an order's number, recipient, phone, goods or tracking number",
     method: 'get',
     path: '/seller/orders',
     access: 'seller',
-    query: pageQuery.shape({ status: choice(ORDER_STATUSES) }),
+    query: pageQuery.shape({
+      status: choice(ORDER_STATUSES),
+      /** Only those with an undecided claim. */
+      claimed: yup.boolean(),
+      q: text(limits.search.query),
+      sort: choice(['newest', 'oldest']),
+    }),
     response: page(orderSchema),
   }),
   getOrder: endpoint({

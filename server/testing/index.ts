@@ -7,5 +7,7 @@ export * from './shop';
 export * from './events';
 export * from './videos';
 export * from './orders';
+export * from './claims';
+export * from './spreadsheets';
 export * from './payouts';
 export * from './earnings';

@@ -27,6 +27,10 @@ const ACTIONS: Record<OperatorAction, Localized> = {
   mark_payout_paid: { en: 'Marked a payout paid', ko: '지급 완료 기록' },
   mark_payout_failed: { en: 'Marked a payout failed', ko: '지급 실패 기록' },
   set_payday: { en: 'Set the payout day', ko: '정산일 설정' },
+  cancel_order: { en: 'Cancelled an order', ko: '주문 취소' },
+  refund_order: { en: 'Refunded units of an order', ko: '주문 환불' },
+  uphold_claim: { en: 'Refunded a claim', ko: '환불 요청 승인' },
+  reject_claim: { en: 'Rejected a claim', ko: '환불 요청 기각' },
   retry_refund: { en: 'Retried a refund', ko: '환불 재시도' },
   retry_render: { en: 'Retried a render', ko: '영상 처리 재시도' },
 };

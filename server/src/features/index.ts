@@ -18,6 +18,7 @@ import { ordering } from './orders';
 import { payments } from './payments';
 import { payingOut } from './payouts';
 import { search } from './search';
+import { shipping } from './shipping';
 import { studio } from './studio';
 import { publishing } from './videos';
 
@@ -38,6 +39,7 @@ export const features: Feature[] = [
   ordering,
   payments,
   claims,
+  shipping,
   feed,
   links,
   search,

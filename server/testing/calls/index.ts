@@ -1,5 +1,6 @@
 import { accountRows } from './accounts';
 import { catalogRows } from './catalog';
+import { claimRows } from './claims';
 import { communityRows } from './community';
 import { earningRows } from './earnings';
 import { feedRows } from './feed';
@@ -22,6 +23,7 @@ export const CALLS: Record<CallName, Row> = {
   ...feedRows,
   ...paymentRows,
   ...orderRows,
+  ...claimRows,
   ...earningRows,
   ...communityRows,
   ...searchRows,

@@ -1,33 +1,50 @@
-import type { api, BodyOf, Order } from '@bogosa/contract';
+import type { api, BodyOf, Order, RefundReason } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
-import { releaseStock, writeOffUnits } from '../catalog';
-import { recordRefund } from '../ledger';
-import { actOnOrder, keptUnits, moveOrder } from '../orders';
-import { oweRefund } from '../payments';
+import type { Tx } from '../../platform/db';
+import { actOnOrder, keptUnits, moveOrder, type NewRefund, type OrderRecord } from '../orders';
+import { refundUnits } from './refunding';
 import { reasonNeeded } from './refusals';
+
+const LEDGER_REASONS = {
+  cancel: 'order_cancelled',
+  seller_cancel: 'seller_cancelled',
+  operator_cancel: 'operator_refund',
+} as const satisfies Record<string, RefundReason>;
+
+type Cancellation = Omit<NewRefund, 'cause' | 'units'>;
+
+/** Whoever cancels second has what they asked for, so it counts as a repeat. */
+export async function cancelPaidOrder(
+  ctx: Context,
+  tx: Tx,
+  order: OrderRecord,
+  move: keyof typeof LEDGER_REASONS,
+  cancellation: Cancellation = {},
+): Promise<void> {
+  if (order.refunds.some(({ cause }) => cause === 'cancel')) return;
+  await moveOrder(ctx, tx, order, move);
+  await refundUnits(ctx, tx, order, {
+    ...cancellation,
+    cause: 'cancel',
+    reason: LEDGER_REASONS[move],
+    units: keptUnits(order.lines),
+    isRestocked: cancellation.cancelReason !== 'out_of_stock',
+  });
+}
 
 /** Sellers can buy from themselves. Then a reason tells which of the two is cancelling. */
 export function cancelOrder(
   ctx: Context,
   memberId: string,
   orderId: string,
-  { reason, note }: BodyOf<typeof api.cancelOrder>,
+  { reason: cancelReason, note }: BodyOf<typeof api.cancelOrder>,
 ): Promise<Order> {
-  return actOnOrder(ctx, { memberId, orderId }, async (tx, order) => {
-    const bySeller = reason && memberId === order.sellerId && { cancelReason: reason, note };
-    if (!bySeller && memberId !== order.buyerId) throw reasonNeeded();
-    if (order.refunds.some(({ cause }) => cause === 'cancel')) return;
-    const at = await moveOrder(ctx, tx, order, bySeller ? 'seller_cancel' : 'cancel');
-    await oweRefund(ctx, tx, order, {
-      ...bySeller,
-      cause: 'cancel',
-      units: keptUnits(order.lines),
-    });
-    const giveBack = bySeller && reason === 'out_of_stock' ? writeOffUnits : releaseStock;
-    await giveBack(tx, order.lines, at);
-    await recordRefund(ctx, tx, orderId, {
-      reason: bySeller ? 'seller_cancelled' : 'order_cancelled',
-    });
+  return actOnOrder(ctx, { memberId, orderId }, (tx, order) => {
+    if (cancelReason && memberId === order.sellerId) {
+      return cancelPaidOrder(ctx, tx, order, 'seller_cancel', { cancelReason, note });
+    }
+    if (memberId !== order.buyerId) throw reasonNeeded();
+    return cancelPaidOrder(ctx, tx, order, 'cancel');
   });
 }

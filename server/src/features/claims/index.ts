@@ -1,4 +1,8 @@
 import type { Feature } from '../../platform/feature';
-import { claimRoutes } from './routes';
+import { escalateUnansweredClaims } from './deciding';
+import { consoleRoutes, memberRoutes } from './routes';
 
-export const claims: Feature = (ctx) => ({ routes: claimRoutes(ctx) });
+export const claims: Feature = (ctx) => ({
+  routes: [...memberRoutes(ctx), ...consoleRoutes(ctx)],
+  sweeps: [{ name: 'unanswered claims', run: () => escalateUnansweredClaims(ctx) }],
+});

@@ -1,5 +1,5 @@
 import { api, type MediaKind, pathOf } from '@bogosa/contract';
-import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, not, or, type SQL } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
 import type { Db, Tx } from '../../platform/db';
@@ -40,6 +40,19 @@ export async function claimMedia(tx: Tx, claim: Uploads & { kind: MediaKind }): 
     .where(isAmong(claim, kind))
     .returning({ id: mediaFiles.id });
   if (claimed.length !== new Set(ids).size) throw unusable('media_missing');
+}
+
+/** Keeps photos that nothing has shown yet, and takes them out of public view for good. */
+export async function keepPrivatePhotos(tx: Tx, photos: Uploads): Promise<void> {
+  if (photos.ids.length === 0) return;
+  const kept = await tx
+    .update(mediaFiles)
+    .set({ kind: 'private_image', expiresAt: null })
+    .where(
+      and(isAmong(photos, 'image'), isNotNull(mediaFiles.expiresAt), not(mediaFiles.isReleased)),
+    )
+    .returning({ id: mediaFiles.id });
+  if (kept.length !== photos.ids.length) throw unusable('media_missing');
 }
 
 /** Makes clips unused uploads again, once no render needs them. */

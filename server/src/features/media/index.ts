@@ -7,7 +7,7 @@ import { mediaRoutes } from './routes';
 import { clearAbandonedScratch } from './store';
 
 export { isAvatar } from './avatars';
-export { claimMedia, findClips, imageUrl, releaseClips } from './claim';
+export { claimMedia, findClips, imageUrl, keepPrivatePhotos, releaseClips } from './claim';
 export { adoptFiles, placeFiles } from './loose';
 export { type ClipFacts, probeClip } from './probe';
 export {
@@ -21,7 +21,7 @@ export { eraseMediaOf, letGoOfPhotos, type Photo, releaseUnusedPhotos } from './
 export { signedQueryFor, signedViewer } from './signatures';
 export { removeStored, storedPath, withScratchFolder } from './store';
 export { sendStored } from './transfer';
-export { addPhoto, findUpload, type StoredFile } from './uploads';
+export { addPhoto, privatePhotoUrl, findUpload, type StoredFile } from './uploads';
 
 export const media: Feature = (ctx) => ({
   routes: mediaRoutes(ctx),

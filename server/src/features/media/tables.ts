@@ -11,7 +11,8 @@ export const mediaFiles = pgTable(
   {
     id: uuid().primaryKey(),
     ownerId: member(),
-    kind: text().$type<MediaKind>().notNull(),
+    /** A `private_image` is served only at an address that was signed for its viewer. */
+    kind: text().$type<MediaKind | 'private_image'>().notNull(),
     bytes: bigint({ mode: 'number' }).notNull(),
     contentType: text().notNull(),
     /** Null for a photo. */

@@ -125,7 +125,12 @@ export async function acceptUpload(
   });
 }
 
-/** Photos are public. A raw clip is its owner's alone. */
+/** The caller has checked that this viewer may see it. */
+export function privatePhotoUrl(ctx: Context, id: string, viewerId: string): string {
+  return imageUrl(id) + signedQueryFor(ctx, id, viewerId);
+}
+
+/** Photos are public unless made private. A raw clip is its owner's alone. */
 export async function findUpload(
   ctx: Context,
   id: string,
@@ -136,7 +141,10 @@ export async function findUpload(
     .from(mediaFiles)
     .where(and(eq(mediaFiles.id, id), not(mediaFiles.isReleased), isKept(ctx.clock.now())));
   const isPhoto = media?.kind === 'image';
-  if (!media || !(isPhoto || signedViewer(ctx, id, signature) === media.ownerId)) throw notFound();
+  const viewerId = signedViewer(ctx, id, signature);
+  const isAllowed =
+    media?.kind === 'private_image' ? viewerId !== null : viewerId === media?.ownerId;
+  if (!media || !(isPhoto || isAllowed)) throw notFound();
   return {
     file: storedPath(ctx.settings, id),
     contentType: media.contentType,

@@ -17,7 +17,7 @@ import { recordDelivery, recordShipment } from '../ledger';
 import { actOnOrder } from './actions';
 import { lockOrder, type OrderRecord } from './order-records';
 import { addressChanged, wrongStatus } from './refusals';
-import { claimWindowEnd, enteredAt, hasUndecidedClaim } from './standing';
+import { claimWindowEnd, enteredAt, hasClaim } from './standing';
 import { orders } from './tables';
 import { announceOrders, moveOrder } from './transitions';
 import { keptUnits } from './units';
@@ -114,7 +114,7 @@ export function deliverOverdueOrders(ctx: Context): Promise<void> {
     ctx.db
       .select({ id: orders.id })
       .from(orders)
-      .where(and(lte(orders.deliversAt, ctx.clock.now()), not(hasUndecidedClaim)))
+      .where(and(lte(orders.deliversAt, ctx.clock.now()), not(hasClaim())))
       .orderBy(orders.deliversAt)
       .limit(BATCH_SIZE);
   const deliverIfStillDue = ({ id }: { id: string }): Promise<void> =>

@@ -17,6 +17,8 @@ export {
   saveClaim,
 } from './claim-records';
 export { eraseOrdersOf, hasOpenOrders, isOrderPicture } from './erase';
+export { needsShipping, ship } from './fulfilment';
+export { hasNumber, parseOrderNumber } from './listing';
 export {
   findOrder,
   findOrdersOf,
@@ -26,11 +28,11 @@ export {
 } from './order-records';
 export { type OrderRequest, PendingInTheWay, placeOrder } from './placing';
 export { presentClaim, presentOrder } from './presenting';
-export { isVisibleTo, requireFound } from './reading';
+export { isVisibleTo, requireFound, requireVisible } from './reading';
 export { addRefund, finishRefund, type NewRefund } from './refund-records';
 export { checkoutNotFound, keyReused, wrongStatus } from './refusals';
-export { claimableUntil, isUnderWay } from './standing';
-export { checkouts, orders } from './tables';
+export { claimableUntil, hasClaim, isLate, isUnderWay } from './standing';
+export { checkouts, orderLines, orders } from './tables';
 export { announceOrders, moveOrder, moveOrdersOf } from './transitions';
 export {
   claimableQty,

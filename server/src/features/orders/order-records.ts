@@ -1,28 +1,7 @@
-import type { OrderStatus } from '@bogosa/contract';
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  isNotNull,
-  lt,
-  type Placeholder,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { MAX as AFTER_EVERY_ID } from 'uuid';
 
-import {
-  type Db,
-  fixedLimit,
-  PAGE_LIMIT,
-  prepared,
-  preparedSql,
-  type Slots,
-  together,
-  type Tx,
-} from '../../platform/db';
+import { type Db, prepared, preparedSql, type Slots, together, type Tx } from '../../platform/db';
 import { proceedsOfOrder } from '../ledger';
 import { checkouts, claims, orderHistory, orderLines, orderRefunds, orders } from './tables';
 
@@ -107,43 +86,4 @@ const byCheckout = prepared((db, { checkoutId }: Slots<{ checkoutId: string }>) 
 
 export function findOrdersOf(db: Db, checkoutId: string): Promise<OrderRecord[]> {
   return byCheckout(db, { checkoutId });
-}
-
-const selectPage = (db: Db, cursor: Placeholder, ...conditions: SQL[]) =>
-  selectOrders(db, and(lt(orders.id, cursor), ...conditions))
-    .orderBy(desc(orders.id))
-    .limit(fixedLimit(PAGE_LIMIT));
-
-interface Listing {
-  memberId: string;
-  cursor: string;
-}
-
-const wasPaid = isNotNull(orders.paidAt);
-
-const bought = prepared((db, { memberId, cursor }: Slots<Listing>) =>
-  selectPage(db, cursor, eq(orders.buyerId, memberId)),
-);
-const sold = prepared((db, { memberId, cursor }: Slots<Listing>) =>
-  selectPage(db, cursor, eq(orders.sellerId, memberId), wasPaid),
-);
-const soldWithStatus = prepared(
-  (db, { memberId, cursor, status }: Slots<Listing & { status: OrderStatus }>) =>
-    selectPage(db, cursor, eq(orders.sellerId, memberId), wasPaid, eq(orders.status, status)),
-);
-
-export function findPurchases(
-  db: Db,
-  memberId: string,
-  cursor: string = AFTER_EVERY_ID,
-): Promise<OrderRecord[]> {
-  return bought(db, { memberId, cursor });
-}
-
-export function findSales(
-  db: Db,
-  memberId: string,
-  { cursor = AFTER_EVERY_ID, status }: { cursor?: string; status?: OrderStatus },
-): Promise<OrderRecord[]> {
-  return status ? soldWithStatus(db, { memberId, cursor, status }) : sold(db, { memberId, cursor });
 }

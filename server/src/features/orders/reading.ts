@@ -1,14 +1,8 @@
-import type { api, Checkout, Order, Page, QueryOf, ResponseOf } from '@bogosa/contract';
+import type { api, Checkout, Order, ResponseOf } from '@bogosa/contract';
 import { and, desc, eq } from 'drizzle-orm';
 
-import { type Db, pageOf } from '../../platform/db';
-import {
-  findOrder,
-  findOrdersOf,
-  findPurchases,
-  findSales,
-  type OrderRecord,
-} from './order-records';
+import { type Db } from '../../platform/db';
+import { findOrder, findOrdersOf, type OrderRecord } from './order-records';
 import { presentCheckout, presentOrder } from './presenting';
 import { orderNotFound } from './refusals';
 import { checkouts, orders } from './tables';
@@ -34,24 +28,6 @@ export async function readOrder(db: Db, viewerId: string, id: string): Promise<O
 
 export async function readCheckout(db: Db, buyerId: string, id: string): Promise<Checkout> {
   return presentCheckout(await findOrdersOf(db, id), buyerId);
-}
-
-export async function listPurchases(
-  db: Db,
-  buyerId: string,
-  cursor?: string,
-): Promise<Page<Order>> {
-  const orders = await findPurchases(db, buyerId, cursor);
-  return pageOf(orders.map((order) => presentOrder(order, buyerId)));
-}
-
-export async function listSales(
-  db: Db,
-  sellerId: string,
-  query: QueryOf<typeof api.listSales>,
-): Promise<Page<Order>> {
-  const orders = await findSales(db, sellerId, query);
-  return pageOf(orders.map((order) => presentOrder(order, sellerId)));
 }
 
 /** Newest first. */

@@ -3,8 +3,9 @@ import { api } from '@bogosa/contract';
 import type { Context } from '../../platform/context';
 import { route, type Route } from '../../platform/http/route';
 import { correctShipment, receiveOrder, shipOrder } from './fulfilment';
+import { listPurchases, listSales } from './listing';
 import { changeAddress } from './readdressing';
-import { listPurchases, listSales, readCheckout, readCheckoutDetails, readOrder } from './reading';
+import { readCheckout, readCheckoutDetails, readOrder } from './reading';
 
 export function orderRoutes(ctx: Context): Route[] {
   const { db } = ctx;

@@ -20,12 +20,16 @@ export function claimableUntil(order: OrderRecord): Date | undefined {
   return deliveredAt && claimWindowEnd(deliveredAt);
 }
 
-export const hasUndecidedClaim: SQL = sql`exists (
-  select from claims where order_id = ${orders.id} and ended_at is null)`;
+export const isLate: SQL = sql`(${orders.status} = 'paid' and ${orders.lateAt} is not null)`;
+
+/** The order has an undecided claim that meets the condition. */
+export function hasClaim(which: SQL = sql`true`): SQL {
+  return sql`exists (select from claims where order_id = ${orders.id} and ended_at is null and ${which})`;
+}
 
 /** Somebody has yet to pay, ship, receive, decide or be refunded. */
 export const isUnfinished: SQL = sql`(
-  ${orders.status} in ('pending_payment', 'paid', 'shipped') or ${hasUndecidedClaim}
+  ${orders.status} in ('pending_payment', 'paid', 'shipped') or ${hasClaim()}
   or exists (select from order_refunds where order_id = ${orders.id} and refunded_at is null))`;
 
 export function isInClaimWindow(now: Date | SQLWrapper): SQL {

@@ -1,6 +1,7 @@
 export { deleteInBatches } from './batches';
 export { changeMark, moment, THIS_TRANSACTION, won } from './columns';
 export { violates } from './errors';
+export { holdsText } from './holds-text';
 export { lockByName } from './locks';
 export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';
 export { fixedLimit, prepared, preparedSql, type Slots } from './prepared';

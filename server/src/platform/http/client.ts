@@ -56,7 +56,7 @@ export function createClient(url: () => string, token?: () => string): Client {
     for (const [name, value] of Object.entries(query ?? {})) {
       if (value !== undefined && value !== null) address.searchParams.set(name, String(value));
     }
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Uint8Array);
     return fetch(address, {
       method: endpoint.method.toUpperCase(),
       headers: {
