@@ -15,13 +15,21 @@ export interface Hardships {
 }
 
 /** A definite no. Anything else that goes wrong is retried. */
-export class Refused extends Error {
+class Refused extends Error {
   constructor(
     readonly code: string,
     message: string,
   ) {
     super(message);
   }
+}
+
+/** Gives nothing for a refusal with one of these codes. */
+export function unlessRefused<T>(fair: string[], call: Promise<T>): Promise<T | undefined> {
+  return call.catch((error: unknown) => {
+    if (error instanceof Refused && fair.includes(error.code)) return undefined;
+    throw error;
+  });
 }
 
 /** Resolves once a server has acknowledged the request. */

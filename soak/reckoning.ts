@@ -26,7 +26,7 @@ async function readAll<Item>(
 export async function comeToRest(world: World): Promise<Ending> {
   const { town, clock, acknowledged } = world;
   const ending: Ending = { orders: [], videos: [] };
-  await Promise.all(world.callbacks);
+  await Promise.all(world.openTabs);
 
   clock.jump(PAST_EXPIRY_MS);
   await until(async () => {
@@ -69,6 +69,12 @@ function* orderProblems({ acknowledged, provider }: World, orders: Order[]): Gen
   }
   for (const { checkoutId, orders: itsOrders } of acknowledged.checkouts) {
     const live = itsOrders.filter(({ id }) => LIVE.includes(byId.get(id)?.status ?? ''));
+    const wasPaid = byId.get(itsOrders[0]?.id ?? '')?.history.some(({ move }) => move === 'pay');
+    yield* differences(
+      `Charges for checkout ${checkoutId}`,
+      provider.timesCharged(checkoutId),
+      wasPaid ? 1 : 0,
+    );
     const liveKrw = sum(live.map((order) => order.totalKrw));
     yield* differences(
       `Won kept for checkout ${checkoutId}`,

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@bogosa/contract';
+import { api, SECOND_MS } from '@bogosa/contract';
 
 import type { PostgresCluster } from '../server/testing/postgres';
 import { runCommand } from '../server/testing/process';
@@ -38,6 +38,7 @@ function figuresOf(
     'failed provider calls': world.provider.failedCalls,
     'orders shipped': count('ship'),
     'orders cancelled': count('cancel'),
+    'orders given up': count('give_up'),
     'orders expired': count('expire'),
     'orders refunded': count('refund'),
     'videos published': videos.filter(({ status }) => status === 'published').length,
@@ -57,8 +58,11 @@ export async function runRound(
   const town = await foundTown(storage, BUYERS);
   const clock = createSharedClock(storage.env.DATA_DIR);
   const provider = await startProvider(clock, diceOf('provider'));
-  const env = { ...storage.env, ...clock.env, ...provider.env, LOG_LEVEL: 'warn' };
+  const env = { ...storage.env, ...clock.env, ...provider.standIn.env, LOG_LEVEL: 'warn' };
   const fleet = await startFleet(cluster ? 2 : 1, env);
+  const webhookDice = diceOf('webhooks');
+  provider.standIn.webhookUrl = () =>
+    webhookDice.pick(fleet.urls) + api.receivePaymentCallback.path;
 
   const hardships = { droppedReplies: 0, retries: 0 };
   const callers = new Map(
@@ -73,7 +77,8 @@ export async function runRound(
     provider,
     acknowledged: { taps: 0, checkouts: [], statuses: [], videos: [], purchases: 0 },
     as: (memberId) => callers.get(memberId) as Caller,
-    callbacks: [],
+    urls: fleet.urls,
+    openTabs: [],
   };
 
   let isOver = false;
@@ -88,7 +93,7 @@ export async function runRound(
   const problems = await findProblems(world, ending);
 
   const log = await fleet.stop();
-  provider.close();
+  provider.standIn.close();
   problems.push(...log.split('\n').filter((line) => line.includes('deadlock detected')));
   const audit = await runCommand(['audit'], storage.env);
   if (audit.exitCode !== 0)

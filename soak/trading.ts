@@ -2,16 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 
-import { api, type Checkout, limits, type Order, type PaymentOutcome } from '@bogosa/contract';
+import { api, type Checkout, limits, type Order } from '@bogosa/contract';
 
 import { paths } from '../server/src/platform/paths';
 import { lineOf, orderInput, SHIPMENT } from '../server/testing';
-import { Refused } from './caller';
+import { unlessRefused } from './caller';
 import type { Dice } from './dice';
+import { pay, returnTo, visitPage } from './paying';
 import type { World } from './world';
 
 const CLIP = path.join(paths.demoMedia, 'videos', 'daily-look.mp4');
-const FAIR_REFUSALS = ['out_of_stock', 'too_many_pending'];
+const FAIR_REFUSALS = ['out_of_stock', 'too_many_pending', 'already_paid', 'still_confirming'];
 
 function note({ acknowledged }: World, ...orders: Order[]): void {
   for (const { id, status } of orders) acknowledged.statuses.push({ orderId: id, status });
@@ -36,35 +37,11 @@ async function tapAndOrder(
   const lines = stalls.map(({ product }) =>
     lineOf(product, { qty: 1 + dice.below(3), option: product.options[dice.below(2)] }),
   );
-  try {
-    const checkout = await call(api.placeOrder, orderInput(lines));
-    world.acknowledged.checkouts.push(checkout);
-    return checkout;
-  } catch (error) {
-    if (error instanceof Refused && FAIR_REFUSALS.includes(error.code)) return undefined;
-    throw error;
-  }
-}
-
-/** Gives the orders as the confirm left them, or none if the buyer closed the app before it. */
-async function pay(
-  world: World,
-  buyerId: string,
-  checkout: Checkout,
-  outcome: PaymentOutcome,
-  dice: Dice,
-): Promise<Order[]> {
-  const call = world.as(buyerId);
-  const notice = world.provider.pay(checkout, outcome);
-  if (outcome === 'success') {
-    world.acknowledged.purchases += 1;
-    world.callbacks.push(call(api.receivePaymentCallback, world.provider.callbackFor(notice)));
-  }
-  if (outcome === 'success' && dice.chance(0.1)) return [];
-  const input = { params: { id: notice.checkoutId }, body: { paymentRef: notice.paymentRef } };
-  const { orders } = await call(api.confirmPayment, input);
-  note(world, ...orders);
-  return orders;
+  const { idempotencyKey, body } = orderInput(lines);
+  const input = { idempotencyKey, body: { ...body, replacesPending: dice.chance(0.1) } };
+  const checkout = await unlessRefused(FAIR_REFUSALS, call(api.placeOrder, input));
+  if (checkout) world.acknowledged.checkouts.push(checkout);
+  return checkout;
 }
 
 async function followUp(world: World, { id, buyerId, sellerId }: Order, dice: Dice): Promise<void> {
@@ -77,29 +54,32 @@ async function followUp(world: World, { id, buyerId, sellerId }: Order, dice: Di
   if (fate === 'received') note(world, await world.as(buyerId)(api.receiveOrder, { params }));
 }
 
-/** One buyer's trading. Some payments fail, and some time out and are then made too late. */
+/** One buyer's trading. Some pages are left open, and come back after their checkout has ended. */
 export async function shopUntil(
   world: World,
   buyerId: string,
   dice: Dice,
   isOver: () => boolean,
 ): Promise<void> {
-  let abandoned: Checkout | undefined;
+  let left: { expiresAt: string; returnUrl: string | undefined } | undefined;
   while (!isOver()) {
-    if (abandoned && new Date(abandoned.expiresAt) < world.clock.now()) {
-      await pay(world, buyerId, abandoned, 'success', dice);
-      abandoned = undefined;
+    if (left && new Date(left.expiresAt) < world.clock.now()) {
+      if (left.returnUrl) await returnTo(world, left.returnUrl, dice);
+      left = undefined;
     }
     const checkout = await tapAndOrder(world, buyerId, dice);
     if (!checkout) continue;
 
-    // One abandoned checkout at a time, or the limit on pending ones would end the trade.
-    const mishaps: PaymentOutcome[] = abandoned ? ['failure'] : ['failure', 'timeout'];
-    const outcome = dice.chance(0.92) ? 'success' : dice.pick(mishaps);
-    if (outcome === 'timeout') abandoned = checkout;
-    for (const order of await pay(world, buyerId, checkout, outcome, dice)) {
-      if (order.status === 'paid') await followUp(world, order, dice);
+    // One page left open at a time, or the limit on pending checkouts would end the trade.
+    if (!left && dice.chance(0.04)) {
+      left = { ...checkout, returnUrl: await visitPage(world, buyerId, checkout, 'pay') };
+      continue;
     }
+    const orders = await pay(world, buyerId, checkout, dice);
+    note(world, ...orders);
+    const paid = orders.filter(({ status }) => status === 'paid');
+    if (paid.length > 0) world.acknowledged.purchases += 1;
+    for (const order of paid) await followUp(world, order, dice);
   }
 }
 

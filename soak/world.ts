@@ -11,7 +11,7 @@ interface Acknowledged {
   checkouts: Checkout[];
   statuses: { orderId: string; status: OrderStatus }[];
   videos: { id: string; creatorId: string }[];
-  /** Checkouts for which the provider took money. */
+  /** Checkouts that their buyers saw paid. */
   purchases: number;
 }
 
@@ -22,6 +22,7 @@ export interface World {
   provider: OutsideProvider;
   acknowledged: Acknowledged;
   as(memberId: string): Caller;
-  /** The provider's callbacks, each sent until a server acknowledges it. */
-  callbacks: Promise<unknown>[];
+  urls: string[];
+  /** Payments that their buyers may have stopped waiting for. */
+  openTabs: Promise<unknown>[];
 }
