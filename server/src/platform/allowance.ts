@@ -1,7 +1,7 @@
 import { eq, lt, sql } from 'drizzle-orm';
 
 import { later } from './clock';
-import { type Db, preparedSql } from './db';
+import { type Db, deleteInBatches, preparedSql } from './db';
 import { tooFast } from './refusal';
 import { allowances } from './tables';
 
@@ -50,5 +50,5 @@ export async function takeAllowance(db: Db, now: Date, allowance: Allowance): Pr
 }
 
 export async function forgetSpentAllowances(db: Db, now: Date): Promise<void> {
-  await db.delete(allowances).where(lt(allowances.expiresAt, now));
+  await deleteInBatches(db, allowances, lt(allowances.expiresAt, now));
 }

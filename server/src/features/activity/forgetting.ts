@@ -1,5 +1,5 @@
 import { DAY_MS, limits } from '@bogosa/contract';
-import { eq, lt } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 
 import { earlier } from '../../platform/clock';
 import type { Context } from '../../platform/context';
@@ -7,10 +7,18 @@ import { deleteInBatches, type Tx } from '../../platform/db';
 import { removeLikes } from '../videos';
 import { lastTaps, videoEvents, viewings } from './tables';
 
-/** By then a repeat of an event would be dropped as stale, so its id need not be known. */
-export function forgetOldEvents(ctx: Context): Promise<void> {
-  const before = earlier(ctx.clock.now(), limits.events.staleAfterMs + DAY_MS);
-  return deleteInBatches(ctx.db, videoEvents, lt(videoEvents.at, before));
+/** For clocks that differ, or are put back. */
+const SPARE_MS = DAY_MS;
+
+/** Forgets what no event that may still arrive, and no order, can have to do with. */
+export async function forgetOldEvents({ db, clock }: Context): Promise<void> {
+  const { staleAfterMs, seenForMs } = limits.events;
+  const ago = (ms: number): Date => earlier(clock.now(), ms + SPARE_MS);
+  await deleteInBatches(db, videoEvents, lt(videoEvents.at, ago(staleAfterMs)));
+  await deleteInBatches(db, lastTaps, lt(lastTaps.at, ago(limits.checkout.attributionMs)));
+  // Only a first like teaches, so a viewing that has had one is kept.
+  const isOld = lt(viewings.seenAt, ago(staleAfterMs + seenForMs));
+  await deleteInBatches(db, viewings, sql`not has_ever_liked and (seen_at is null or ${isOld})`);
 }
 
 /** The daily figures stay: they name nobody. */

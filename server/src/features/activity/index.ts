@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@bogosa/contract';
 
 import type { Feature } from '../../platform/feature';
 import { forgetOldEvents } from './forgetting';
+import { videoTallies } from './roll-ups';
 import { activityRoutes } from './routes';
 
 export { recordEvents, recordImpliedView } from './events';
@@ -11,5 +12,8 @@ export { chipDays, lastTaps, NO_SECOND, videoDays, videoSeconds } from './tables
 
 export const activity: Feature = (ctx) => ({
   routes: activityRoutes(ctx),
-  sweeps: [{ name: 'old events', everyMs: MINUTE_MS, run: () => forgetOldEvents(ctx) }],
+  sweeps: [
+    videoTallies.sweep(ctx),
+    { name: 'old events', everyMs: MINUTE_MS, run: () => forgetOldEvents(ctx) },
+  ],
 });

@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 
 import { seoulDay } from '../../platform/clock';
-import { preparedSql, type Tx } from '../../platform/db';
+import type { Tx } from '../../platform/db';
+import { hotRows } from '../../platform/hot-rows';
 import type { WatchingChange } from './seconds';
 import { NO_SECOND } from './tables';
 
@@ -19,10 +20,12 @@ export interface Tally {
   watching?: WatchingChange[];
 }
 
-const addTallies = preparedSql<{ tallies: string }>(
-  ({ tallies }) => sql`
-    with tally as (
-      select * from jsonb_to_recordset(${tallies}::jsonb)
+export const videoTallies = hotRows<Omit<Tally, 'at'> & { day: string }>(
+  'tallies',
+  (tally) => tally.videoId,
+  (steps) => sql`
+    with ${steps}, tally as (
+      select tally.* from ready, jsonb_to_record(change)
         as tally("videoId" uuid, "creatorId" uuid, day date, views int, "watchMs" int, "productId" uuid,
           "tapSecond" smallint, "viaLink" boolean, watching jsonb)
     ), seconds as (
@@ -34,7 +37,7 @@ const addTallies = preparedSql<{ tallies: string }>(
         select "videoId", coalesce("tapSecond", ${sql.raw(String(NO_SECOND))}), 0, 1, ("viaLink" is true)::int
         from tally where "productId" is not null
       ) as parts
-      group by 1, 2 order by 1, 2
+      group by 1, 2
       on conflict (video_id, second) do update set
         watching_change = video_seconds.watching_change + excluded.watching_change,
         taps = video_seconds.taps + excluded.taps,
@@ -42,22 +45,22 @@ const addTallies = preparedSql<{ tallies: string }>(
     ), chips as (
       insert into chip_days (video_id, day, product_id, product_clicks)
       select "videoId", day, "productId", count(*) from tally where "productId" is not null
-      group by 1, 2, 3 order by 1, 2, 3
+      group by 1, 2, 3
       on conflict (video_id, day, product_id) do update
         set product_clicks = chip_days.product_clicks + excluded.product_clicks
     )
     insert into video_days (video_id, day, creator_id, views, watch_ms, product_clicks)
     select "videoId", day, "creatorId", coalesce(sum(views), 0), coalesce(sum("watchMs"), 0), count("productId")
-    from tally group by 1, 2, 3 order by 1, 2
+    from tally group by 1, 2, 3
     on conflict (video_id, day) do update set
       views = video_days.views + excluded.views,
       watch_ms = video_days.watch_ms + excluded.watch_ms,
       product_clicks = video_days.product_clicks + excluded.product_clicks`,
 );
 
-/** Call it last in a transaction: everyone who watches a popular video waits for its row. */
-export async function rollUp(tx: Tx, tallies: Tally[]): Promise<void> {
-  if (tallies.length === 0) return;
-  const dated = tallies.map(({ at, ...tally }) => ({ ...tally, day: seoulDay(at) }));
-  await addTallies(tx, { tallies: JSON.stringify(dated) });
+export function rollUp(tx: Tx, tallies: Tally[]): Promise<void> {
+  return videoTallies.add(
+    tx,
+    tallies.map(({ at, ...tally }) => ({ ...tally, day: seoulDay(at) })),
+  );
 }

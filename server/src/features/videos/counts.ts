@@ -1,6 +1,7 @@
-import { and, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
-import { type Db, preparedSql, THIS_TRANSACTION, type Tx } from '../../platform/db';
+import { type Db, THIS_TRANSACTION, type Tx } from '../../platform/db';
+import { hotRows } from '../../platform/hot-rows';
 import { likes, videoStats } from './tables';
 
 /** What one member's doings add to, or take from, a video's counts. */
@@ -13,65 +14,32 @@ export interface CountChange {
   ranked?: number;
 }
 
-type Count = Exclude<keyof CountChange, 'videoId'>;
-
-const lockCounts = preparedSql<{ videoIds: string[] }>(
-  ({ videoIds }) => sql`
-    select from video_stats where video_id = any(${videoIds}::uuid[])
-    order by video_id for no key update`,
+export const videoCounts = hotRows<CountChange & { memberId: string }>(
+  'counts',
+  (change) => change.videoId,
+  (steps) => sql`
+    with ${steps}, sums as (
+      select "videoId", sum(views) as views, sum(likes) as likes, sum(comments) as comments,
+        sum(likes + ranked) filter (where "memberId" <> (
+          select creator_id from videos where id = "videoId")) as reactions
+      from ready, jsonb_to_record(change)
+        as given ("videoId" uuid, "memberId" uuid, views int, likes int, comments int, ranked int)
+      group by "videoId")
+    update video_stats set
+      views = video_stats.views + sums.views,
+      likes = video_stats.likes + sums.likes,
+      comments = video_stats.comments + sums.comments,
+      reactions = video_stats.reactions + coalesce(sums.reactions, 0),
+      changed_in = ${THIS_TRANSACTION}
+    from sums where video_id = "videoId" and video_id = any(array(select "videoId" from sums))`,
 );
 
-function addToCounts(change: Record<Count | 'memberId', SQLWrapper>): SQL {
-  return sql`update video_stats set
-    views = video_stats.views + ${change.views},
-    likes = video_stats.likes + ${change.likes},
-    comments = video_stats.comments + ${change.comments},
-    reactions = reactions + case when videos.creator_id = ${change.memberId} then 0
-      else ${change.likes}::int + ${change.ranked}::int end,
-    changed_in = ${THIS_TRANSACTION}`;
-}
-
-const applyOne = preparedSql<Required<CountChange> & { memberId: string }>(
-  (change) => sql`${addToCounts(change)}
-    from videos where videos.id = video_id and video_id = ${change.videoId}`,
-);
-
-const applyMany = preparedSql<{ memberId: string; videoIds: string[] } & Record<Count, number[]>>(
-  ({ memberId, videoIds, views, likes, comments, ranked }) => sql`
-    ${addToCounts({ memberId, views: sql`sums.views`, likes: sql`sums.likes`, comments: sql`sums.comments`, ranked: sql`sums.ranked` })}
-    from videos join (
-      select id, sum(views) as views, sum(likes) as likes, sum(comments) as comments,
-        sum(ranked) as ranked
-      from unnest(${videoIds}::uuid[], ${views}::int[], ${likes}::int[], ${comments}::int[],
-        ${ranked}::int[]) as given (id, views, likes, comments, ranked)
-      group by id
-    ) sums using (id)
-    where videos.id = video_id`,
-);
-
-export async function changeCounts(
-  tx: Tx,
-  memberId: string,
-  changes: CountChange[],
-): Promise<void> {
-  const [first, second] = changes;
-  if (!first) return;
-  if (!second) {
-    await applyOne(tx, { views: 0, likes: 0, comments: 0, ranked: 0, ...first, memberId });
-    return;
-  }
-  const videoIds = changes.map(({ videoId }) => videoId);
-  const each = (count: Count): number[] => changes.map((change) => change[count] ?? 0);
-  // In one order everywhere, so that two members' batches cannot deadlock.
-  await lockCounts(tx, { videoIds });
-  await applyMany(tx, {
-    memberId,
-    videoIds,
-    views: each('views'),
-    likes: each('likes'),
-    comments: each('comments'),
-    ranked: each('ranked'),
-  });
+export function changeCounts(tx: Tx, memberId: string, changes: CountChange[]): Promise<void> {
+  const none = { views: 0, likes: 0, comments: 0, ranked: 0, memberId };
+  return videoCounts.add(
+    tx,
+    changes.map((change) => ({ ...none, ...change })),
+  );
 }
 
 /** Tells every process's feed index that a video's status, visibility or tags changed. */

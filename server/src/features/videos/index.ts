@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/feature';
+import { videoCounts } from './counts';
 import { deleteRemovedVideoFiles } from './files';
 import { watchForStalledRenders } from './render/queue';
 import { startRenderWorkers } from './render/worker';
@@ -42,6 +43,7 @@ export const publishing: Feature = async (ctx) => {
   return {
     routes: videoRoutes(ctx, await openTranscriber(ctx.settings)),
     sweeps: [
+      videoCounts.sweep(ctx),
       { name: 'stalled renders', run: watchForStalledRenders(ctx) },
       { name: 'removed videos', run: () => deleteRemovedVideoFiles(ctx) },
     ],

@@ -17,10 +17,19 @@ const each = (valuation: Valuation, ...calls: Endpoint[]): [Endpoint, Valuation]
 const VALUATIONS = new Map([
   ...each(null, api.getHealth),
   ...each('payment', api.confirmPayment, api.receivePaymentCallback, api.payLocally),
+  ...each('payment', api.returnFromPayment, api.returnFromPaymentByForm),
+  ...each(
+    'ordering',
+    api.beginPayment,
+    api.abandonCheckout,
+    api.getPaymentMethod,
+    api.listAddresses,
+  ),
   ...each('ordering', api.placeOrder, api.getCheckout, api.getCheckoutDetails, api.refreshTokens),
   // A tap decides who earns, and the app places no order until it is stored.
   ...each((request) => (hasTap(request) ? 'ordering' : 'browsing'), api.sendEvents),
   ...each(({ query }) => (query.cursor ? 'ordinary' : 'browsing'), api.getFeed),
+  ...each('browsing', api.sendVisitorViews),
 ]);
 
 /** What a call is worth when not all can be served. */

@@ -201,6 +201,7 @@ test('members whose batches cross never deadlock', async () => {
       ),
     ),
   );
+  await shop.sweep();
   expect(await card()).toMatchObject({ viewCount: 12, likeCount: 12 });
   expect(await today()).toMatchObject({ views: 24, productClicks: 24 });
 });

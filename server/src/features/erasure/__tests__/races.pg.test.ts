@@ -220,8 +220,8 @@ describe('files that no row names yet', () => {
     await stalled(uploading, rendering);
     await doomed.kill();
     for (const goOn of holds) await goOn();
-    // The clip, the photo, and the render with its cover.
-    expect(await storedFiles()).toHaveLength(before.length + 4);
+    // The clip, the photo, and the two renditions with their cover.
+    expect(await storedFiles()).toHaveLength(before.length + 5);
 
     await member.call(api.deleteAccount);
     await shop.pass(10 * MINUTE_MS);
