@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
 import { Icon, MediaTag, Picture, Row, Text, Touchable, type IconName } from '@/components';
 import { radius, space } from '@/constants';
@@ -22,11 +22,18 @@ const ADD_TILE = 60;
 export function ClipRail({ clips, chosen, onChoose, importing }: ClipRailProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
+  const rail = useRef<ScrollView>(null);
+  const place = clips.findIndex((clip) => clip === chosen);
+  // Half of the clip before stays in sight, to show that there is more.
+  useEffect(() => {
+    rail.current?.scrollTo({ x: Math.max(0, place - 0.5) * (TILE + space.sm) });
+  }, [place]);
   const adding = { isBusy: importing.isBusy, isLarge: clips.length === 0 };
   return (
     <Row>
       {clips.length > 0 && (
         <ScrollView
+          ref={rail}
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.rail}

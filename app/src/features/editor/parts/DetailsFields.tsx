@@ -1,22 +1,15 @@
 import { limits, VISIBILITIES } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Card, Column, FormField, Segmented, Text } from '@/components';
 import { useMessages } from '@/context';
 import { TagPicker } from '@/features/tagging';
-import type { DraftDetails } from '../drafts/draft';
 import { messages } from '../messages';
-import { Moments } from './Moments';
-import type { Footage } from './MomentSheet';
+import { MomentsField, type MomentsFieldProps } from './MomentsField';
 
-interface DetailsFieldsProps extends Footage {
-  control: Control<DraftDetails>;
-}
-
-export function DetailsFields({ control, ...footage }: DetailsFieldsProps): ReactElement {
+export function DetailsFields({ control, ...footage }: MomentsFieldProps): ReactElement {
   const text = useMessages(messages);
   const { field: products } = useController({ control, name: 'products' });
-  const { field: moments } = useController({ control, name: 'moments' });
   const { field: visibility } = useController({ control, name: 'visibility' });
   return (
     <>
@@ -31,14 +24,7 @@ export function DetailsFields({ control, ...footage }: DetailsFieldsProps): Reac
       <Card>
         <TagPicker value={products.value} onChange={products.onChange} />
       </Card>
-      {products.value.length > 0 && (
-        <Moments
-          products={products.value}
-          value={moments.value}
-          onChange={moments.onChange}
-          {...footage}
-        />
-      )}
+      <MomentsField control={control} {...footage} />
       <Column gap="xs">
         <Text variant="label">{text.audience}</Text>
         <Segmented

@@ -16,15 +16,22 @@ import { useDetailsForm } from '../hooks/useDetailsForm';
 import { saveDetails, useOwnVideo } from '../hooks/useOwnVideo';
 import { messages } from '../messages';
 import { DetailsFields } from './DetailsFields';
+import { MomentsField } from './MomentsField';
 
 interface OwnVideoSheetProps {
   video: Video;
+  isMomentsOnly?: boolean;
   onClose: () => void;
   onRemoved?: () => void;
 }
 
 /** What a creator can do with a video that the server has. Mount it only while it is open. */
-export function OwnVideoSheet({ video, onClose, onRemoved }: OwnVideoSheetProps): ReactElement {
+export function OwnVideoSheet({
+  video,
+  isMomentsOnly,
+  onClose,
+  onRemoved,
+}: OwnVideoSheetProps): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const localize = useLocalize();
@@ -42,6 +49,7 @@ export function OwnVideoSheet({ video, onClose, onRemoved }: OwnVideoSheetProps)
   });
   const submit = handleSubmit((details) => save(toVideoDetails(details, video.durationMs)));
   const disabled = !isOnline || isBusy || isSaving;
+  const Fields = isMomentsOnly ? MomentsField : DetailsFields;
 
   return (
     <Sheet
@@ -50,14 +58,16 @@ export function OwnVideoSheet({ video, onClose, onRemoved }: OwnVideoSheetProps)
       onClose={() => closeUnlessUnsaved(isDirty, onClose)}
       footer={
         <Row align="stretch">
-          <Button
-            grow
-            variant="outlined"
-            tone="danger"
-            label={text.removeVideo}
-            disabled={disabled}
-            onPress={remove}
-          />
+          {!isMomentsOnly && (
+            <Button
+              grow
+              variant="outlined"
+              tone="danger"
+              label={text.removeVideo}
+              disabled={disabled}
+              onPress={remove}
+            />
+          )}
           <Button grow label={common.save} disabled={disabled} onPress={submit} />
         </Row>
       }
@@ -78,7 +88,7 @@ export function OwnVideoSheet({ video, onClose, onRemoved }: OwnVideoSheetProps)
           }
         />
       )}
-      <DetailsFields
+      <Fields
         control={control}
         lengthMs={video.durationMs}
         renderFrame={(ms, height) => <VideoFrame video={video} ms={ms} height={height} />}

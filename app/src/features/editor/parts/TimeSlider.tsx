@@ -3,7 +3,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useWidth } from '@/components';
-import { radius, TOUCH_TARGET } from '@/constants';
+import { radius, tint, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
 import { formatSeconds } from '../drafts/timeline';
 import { messages } from '../messages';
@@ -102,7 +102,7 @@ const useStyles = makeStyles((colors) => ({
     height: 4,
     marginHorizontal: THUMB / 2,
     borderRadius: radius.round,
-    backgroundColor: colors.border,
+    backgroundColor: tint(colors.muted, 0.3),
   },
   range: { height: 4, borderRadius: radius.round, backgroundColor: colors.primary },
   thumb: {

@@ -59,7 +59,7 @@ test('a finger, a screen reader and a highlight each move the frame', async () =
     ]),
   );
   await expectReading(/^0:03, Still watching 20%/);
-  await press(/Most people left/);
+  await press(/Biggest drop/);
   await expectReading(/^0:00, Still watching 100%/);
   await act(async () =>
     fireEvent(chart(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),

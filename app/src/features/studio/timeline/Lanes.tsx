@@ -8,9 +8,9 @@ import { makeStyles, useFormats, useMessages, useTheme } from '@/context';
 import { Area, Bars } from '../chart/marks';
 import { scalesFor, type Shape } from '../chart/scales';
 import { Scrubbable } from '../chart/Scrubbable';
-import { METRIC_LOOKS } from '../looks';
+import { TONES } from './highlights';
 import { messages } from './messages';
-import { MomentLanes } from './MomentLanes';
+import { MomentLane } from './MomentLane';
 import type { Cursor } from './useCursor';
 
 interface LanesProps {
@@ -61,7 +61,7 @@ export function Lanes({ seconds, video, cursor, reading }: LanesProps): ReactEle
           {...lane}
           name={text.watching}
           shape="area"
-          tone={METRIC_LOOKS.views.tone}
+          tone={TONES.watching}
           values={seconds.map(({ watching }) => watching)}
           formatPeak={(peak) => text.ofViews(formats.count(peak))}
         />
@@ -69,7 +69,7 @@ export function Lanes({ seconds, video, cursor, reading }: LanesProps): ReactEle
           {...lane}
           name={text.taps}
           shape="bars"
-          tone={METRIC_LOOKS.productClicks.tone}
+          tone={TONES.taps}
           values={seconds.map(({ taps }) => taps)}
           formatPeak={(peak) => text.upTo(formats.count(peak))}
         />
@@ -77,11 +77,11 @@ export function Lanes({ seconds, video, cursor, reading }: LanesProps): ReactEle
           {...lane}
           name={text.sales}
           shape="bars"
-          tone={METRIC_LOOKS.salesKrw.tone}
+          tone={TONES.sales}
           values={seconds.map(({ salesKrw }) => salesKrw)}
           formatPeak={(peak) => text.upTo(formatWon(peak))}
         />
-        {video && <MomentLanes video={video} band={band} />}
+        {video && <MomentLane video={video} band={band} second={cursor.second} />}
         <Row justify="space-between">
           {[0, seconds.length].map((second) => (
             <Text key={second} variant="caption" tone="muted">

@@ -2,16 +2,15 @@ import { formatWon, type Timeline } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Card, Column, Icon, ProgressBar, Row, Text } from '@/components';
 import { useFormats, useMessages } from '@/context';
-import { METRIC_LOOKS } from '../looks';
-import { percentOf } from './highlights';
+import { percentOf, TONES } from './highlights';
 import { messages } from './messages';
 
 export function LinkShare({ total, viaLink }: Pick<Timeline, 'total' | 'viaLink'>): ReactElement {
   const text = useMessages(messages);
   const { number } = useFormats();
   const shares = [
-    { figure: 'salesKrw', name: text.sales, format: formatWon, tone: METRIC_LOOKS.salesKrw.tone },
-    { figure: 'taps', name: text.taps, format: number, tone: METRIC_LOOKS.productClicks.tone },
+    { figure: 'salesKrw', name: text.sales, format: formatWon, tone: TONES.sales },
+    { figure: 'taps', name: text.taps, format: number, tone: TONES.taps },
   ] as const;
   return (
     <Card>

@@ -4,7 +4,6 @@ import { Button, Card, QueryView, SectionTitle, Text } from '@/components';
 import { useMessages } from '@/context';
 import { OwnVideoSheet } from '@/features/editor';
 import { useApiQuery } from '@/services/api';
-import { refetchStudio } from '../hooks/useEarningUpdates';
 import { usePolling } from '../hooks/useFreshness';
 import { audienceOf } from './highlights';
 import { LinkShare } from './LinkShare';
@@ -62,10 +61,6 @@ function Figures({ timeline, video }: { timeline: Timeline; video?: Video }): Re
 function EditMoments({ video }: { video: Video }): ReactElement {
   const text = useMessages(messages);
   const [isOpen, setOpen] = useState(false);
-  const close = (): void => {
-    setOpen(false);
-    void refetchStudio();
-  };
   return (
     <>
       <Button
@@ -75,7 +70,7 @@ function EditMoments({ video }: { video: Video }): ReactElement {
         label={video.moments.length > 0 ? text.editMoments : text.markMoments}
         onPress={() => setOpen(true)}
       />
-      {isOpen && <OwnVideoSheet video={video} onClose={close} />}
+      {isOpen && <OwnVideoSheet isMomentsOnly video={video} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,9 +1,16 @@
 import type { TimelineSecond } from '@bogosa/contract';
+import { METRIC_LOOKS } from '../looks';
+
+export const TONES = {
+  watching: METRIC_LOOKS.views.tone,
+  taps: METRIC_LOOKS.productClicks.tone,
+  sales: METRIC_LOOKS.salesKrw.tone,
+  earned: METRIC_LOOKS.earnedKrw.tone,
+};
 
 export interface Highlight {
-  kind: 'sales' | 'taps' | 'drop';
+  kind: 'sales' | 'taps' | 'watching';
   second: number;
-  value: number;
 }
 
 /** The views that the curve's shares are of: the most that were watching at once. */
@@ -19,7 +26,7 @@ export function percentOf(part: number, whole: number): string {
 export function highlightsOf(seconds: TimelineSecond[]): Highlight[] {
   const peak = (kind: Highlight['kind'], values: number[]): Highlight[] => {
     const value = Math.max(...values);
-    return value > 0 ? [{ kind, second: values.indexOf(value), value }] : [];
+    return value > 0 ? [{ kind, second: values.indexOf(value) }] : [];
   };
   return [
     ...peak(
@@ -32,7 +39,7 @@ export function highlightsOf(seconds: TimelineSecond[]): Highlight[] {
     ),
     // Those who saw this second and not the next.
     ...peak(
-      'drop',
+      'watching',
       seconds.map(({ watching }, at) => watching - (seconds[at + 1]?.watching ?? watching)),
     ),
   ];

@@ -1,17 +1,17 @@
 import { limits, type Moment, type ProductSummary } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { Chip, ChipRow, Column, Picture, RowGroup, Text } from '@/components';
 import { useMessages } from '@/context';
+import type { DraftDetails } from '../drafts/draft';
 import { inOrder } from '../drafts/following';
 import { newSpanAt } from '../drafts/timeline';
 import { messages } from '../messages';
 import { MomentSheet, type Footage } from './MomentSheet';
 import { SpanRow } from './SpanRow';
 
-interface MomentsProps extends Footage {
-  products: ProductSummary[];
-  value: Moment[];
-  onChange: (moments: Moment[]) => void;
+export interface MomentsFieldProps extends Footage {
+  control: Control<DraftDetails>;
 }
 
 interface Marked {
@@ -22,9 +22,13 @@ interface Marked {
 }
 
 /** When each tagged product is on screen. */
-export function Moments({ products, value, onChange, ...footage }: MomentsProps): ReactElement {
+export function MomentsField({ control, ...footage }: MomentsFieldProps): ReactElement | null {
+  const products = useWatch({ control, name: 'products' });
+  const { value, onChange } = useController({ control, name: 'moments' }).field;
   const text = useMessages(messages);
   const [editing, setEditing] = useState<Marked>();
+  if (products.length === 0) return null;
+
   const marked = value.flatMap((moment) => {
     const product = products.find(({ id }) => id === moment.productId);
     return product ? { product, moment } : [];
