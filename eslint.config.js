@@ -24,6 +24,7 @@ const SERVER_FEATURES = [
   'feed',
   'links',
   'search',
+  'library',
   'studio',
   'moderation',
   'erasure',

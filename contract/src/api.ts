@@ -11,6 +11,7 @@ import { commentCalls } from './comments';
 import { endpoint } from './endpoint';
 import { feedCalls } from './feed';
 import { shown } from './fields';
+import { libraryCalls } from './library';
 import { mediaCalls } from './media';
 import { moderationCalls } from './moderation';
 import { operatorCalls } from './operator';
@@ -58,6 +59,7 @@ export const api = {
   ...commentCalls,
   ...chatCalls,
   ...searchCalls,
+  ...libraryCalls,
   ...reportCalls,
   ...operatorCalls,
   ...moderationCalls,

@@ -99,6 +99,7 @@ export const limits = {
     premiereMs: HOUR_MS,
   },
   search: { query: 100, history: 20 },
+  library: { viewedProducts: 60 },
   report: { reason: 500 },
   operator: {
     name: 40,

@@ -11,6 +11,7 @@ import { erasure } from './erasure';
 import { feed } from './feed';
 import { ledger } from './ledger';
 import { links } from './links';
+import { library } from './library';
 import { media } from './media';
 import { moderation } from './moderation';
 import { operators } from './operators';
@@ -43,6 +44,7 @@ export const features: Feature[] = [
   feed,
   links,
   search,
+  library,
   studio,
   moderation,
   erasure,

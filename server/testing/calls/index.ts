@@ -4,6 +4,7 @@ import { claimRows } from './claims';
 import { communityRows } from './community';
 import { earningRows } from './earnings';
 import { feedRows } from './feed';
+import { libraryRows } from './library';
 import { mediaRows } from './media';
 import { moderationRows } from './moderation';
 import { orderRows } from './orders';
@@ -27,5 +28,6 @@ export const CALLS: Record<CallName, Row> = {
   ...earningRows,
   ...communityRows,
   ...searchRows,
+  ...libraryRows,
   ...moderationRows,
 };

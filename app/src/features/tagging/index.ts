@@ -1,2 +1,4 @@
+export { useEarningText } from './hooks/useEarningText';
+export { summarize } from './hooks/useTagging';
 export { Availability } from './parts/Availability';
 export { TagPicker } from './parts/TagPicker';

@@ -133,6 +133,25 @@ export const FIELD_TRIALS = {
     expect(items.map(({ text }) => text)).toEqual(queries.slice(1).reverse());
   },
 
+  async 'Recently viewed products'(kept) {
+    const [seller, member] = [await newMember(), await newMember()];
+    await seller.call(api.setUpSeller, { body: { shopName: seller.id } });
+    const products = await Promise.all(times(kept + 1, () => listProduct(seller)));
+    for (const params of products) await member.call(api.noteViewedProduct, { params });
+    const viewed = async (cursor?: string | null) => {
+      const { items, nextCursor } = await member.call(api.listViewedProducts, {
+        query: { cursor },
+      });
+      return nextCursor ? [...items, ...(await viewed(nextCursor))] : items;
+    };
+    expect(await viewed()).toMatchObject(
+      products
+        .slice(1)
+        .reverse()
+        .map(({ id }) => ({ id })),
+    );
+  },
+
   'A reason': (reason) => tryBounds('report', { reason: characters(reason) }),
 
   async 'An account number'(fewest, most) {

@@ -27,6 +27,7 @@ export {
   isFollowing,
   isHiddenFrom,
   isShownTo,
+  listFollows,
   reportedMember,
   readProfile,
 } from './relations';

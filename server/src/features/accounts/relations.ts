@@ -140,6 +140,16 @@ export function listReported(
   return listMembers(db, isHiddenFrom(memberId, users.id), cursor);
 }
 
+export async function listFollows(
+  db: Db,
+  viewerId: string,
+  { id, side, cursor }: { id: string; side: 'followers' | 'following'; cursor?: string },
+): Promise<Page<UserSummary>> {
+  await readProfile(db, viewerId, id);
+  const isListed = side === 'followers' ? isFollowing(users.id, id) : isFollowing(id, users.id);
+  return listMembers(db, sql`${isListed} and not ${isHiddenFrom(viewerId, users.id)}`, cursor);
+}
+
 export async function hideFromMember(
   db: Db,
   userId: string,

@@ -1,7 +1,7 @@
 import type { Product } from '@bogosa/contract';
 import { and, eq, or, sql } from 'drizzle-orm';
 
-import { type Db, prepared, type Slots } from '../../platform/db';
+import { type Db, inOrderOf, prepared, type Slots } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
 import { users, userSummaryColumns } from '../accounts';
 import { imageUrl } from '../media';
@@ -72,7 +72,9 @@ const findProducts = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
   selectProducts(db).where(sql`${products.id} = any((select ${ids}::uuid[])::uuid[])`),
 );
 
-/** In any order. The caller has checked that the viewer may see them. */
+/** The caller has checked that the viewer may see them. */
 export async function loadProducts(db: Db, viewerId: string, ids: string[]): Promise<Product[]> {
-  return (await findProducts(db, { ids })).map((row) => presentProduct(row, viewerId));
+  return inOrderOf(ids, await findProducts(db, { ids })).map((row) =>
+    presentProduct(row, viewerId),
+  );
 }

@@ -14,6 +14,7 @@ import { eraseMessagesOf } from '../chat';
 import { eraseCommentsOf } from '../comments';
 import { eraseFeedOf } from '../feed';
 import { unpaidKrwOf } from '../ledger';
+import { eraseLibraryOf } from '../library';
 import { eraseMediaOf } from '../media';
 import { eraseReportsOf } from '../moderation';
 import { eraseOrdersOf, hasOpenOrders, isOrderPicture } from '../orders';
@@ -37,6 +38,7 @@ const ERASERS: ((tx: Tx, memberId: string) => Promise<void>)[] = [
   eraseAttemptsOf,
   eraseFeedOf,
   eraseSearchesOf,
+  eraseLibraryOf,
   eraseReportsOf,
 ];
 

@@ -7,14 +7,14 @@ import { videoRoutes } from './routes';
 import { seedTemplates } from './templates';
 import { openTranscriber } from './transcribers/drafting';
 
-export { listVideos, loadVideos } from './cards';
+export { loadVideos } from './cards';
 export { addLikes, changeCounts, removeLikes } from './counts';
 export { findVideoPart, operatorVideoUrls, videoUrls } from './files';
 export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
 export { addRenderedVideo } from './publishing';
 export { encodeSmall, encodeVideo, THRIFTY, type Tuning } from './render/encode';
 export type { RenderPlan } from './render/plan';
-export { presets, productTags, recipes, videos, videoStats } from './tables';
+export { likes, presets, productTags, recipes, videos, videoStats } from './tables';
 export {
   editPreset,
   editRecipe,

@@ -21,7 +21,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { changeMark, moment, searchIndex } from '../../platform/db';
+import { changeMark, entryNumber, moment, searchIndex } from '../../platform/db';
 import { member } from '../accounts/tables';
 import { products } from '../catalog/tables';
 
@@ -145,15 +145,11 @@ export const videoStats = pgTable(
 );
 
 /** Something that a member does to a video at most once. */
-const memberMarks = (name: string) =>
-  pgTable(
-    name,
-    {
-      userId: member(),
-      videoId: video(),
-    },
-    (table) => [primaryKey({ columns: [table.userId, table.videoId] })],
-  );
+const memberMark = () => ({ userId: member(), videoId: video() });
 
-export const likes = memberMarks('likes');
-export const shares = memberMarks('shares');
+export const likes = pgTable('likes', { ...memberMark(), seq: entryNumber() }, (table) => [
+  primaryKey({ columns: [table.userId, table.videoId] }),
+]);
+export const shares = pgTable('shares', memberMark(), (table) => [
+  primaryKey({ columns: [table.userId, table.videoId] }),
+]);

@@ -6,6 +6,9 @@ export const moment = () => timestamp({ withTimezone: true, precision: 3 });
 /** Whole won, in 64 bits. */
 export const won = () => bigint({ mode: 'number' });
 
+/** Rises with each row, so that a list can run from the latest back. */
+export const entryNumber = () => bigint({ mode: 'number' }).generatedByDefaultAsIdentity();
+
 export const THIS_TRANSACTION: SQL = sql`pg_current_xact_id()`;
 
 /**

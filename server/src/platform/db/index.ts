@@ -1,5 +1,5 @@
 export { deleteInBatches } from './batches';
-export { changeMark, moment, THIS_TRANSACTION, won } from './columns';
+export { changeMark, entryNumber, moment, THIS_TRANSACTION, won } from './columns';
 export { violates } from './errors';
 export { holdsText } from './holds-text';
 export { lockByName } from './locks';
@@ -15,5 +15,5 @@ export {
   searchPage,
 } from './text-search';
 export type { Db, Tx } from './types';
-export { jsonOfRows, onlyRow } from './rows';
+export { inOrderOf, jsonOfRows, onlyRow } from './rows';
 export { together } from './together';

@@ -50,7 +50,7 @@ function startingWith(consonant: string): Term {
     combineCharacter(consonant, 'ㅏ'),
     combineCharacter(consonant, 'ㅣ', 'ㅎ'),
   ];
-  return { pattern: `[${first}-${last}]`, outline: searchKey(consonant) };
+  return { pattern: `[${first}-${last}]`, outline: consonant };
 }
 
 /** Keyboards join two consonants typed in a row, such as ㅂ and ㅅ, into one letter. */
@@ -71,7 +71,7 @@ function growingFrom(syllable: string): Term {
   const ways = [`[${completions.join('')}]`];
   if (jongseong)
     ways.push(removeLastCharacter(syllable) + startingWith(jongseong.slice(-1)).pattern);
-  return { pattern: `(?:${ways.join('|')})`, outline: searchKey(choseong) };
+  return { pattern: `(?:${ways.join('|')})`, outline: choseong };
 }
 
 function asUnfinished(words: string[]): Term[] | undefined {

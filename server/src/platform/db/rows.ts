@@ -21,3 +21,9 @@ export function jsonOfRows(rows: object[]): string {
     Object.fromEntries(Object.entries(row).map(([key, value]) => [columnName(key), value]));
   return JSON.stringify(rows.map(named));
 }
+
+/** The rows that were found for these ids, in the ids' order. */
+export function inOrderOf<Row extends { id: string }>(ids: string[], rows: Row[]): Row[] {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}

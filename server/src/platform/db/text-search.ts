@@ -1,9 +1,11 @@
 import type { SearchPage } from '@bogosa/contract';
 import { and, desc, eq, gt, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { index, type IndexBuilder, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import { getChoseong } from 'es-hangul';
 
 import { olderThan, PAGE_LIMIT, pageOf } from './paging';
 import { joinTerms, type Reading, readingsOf, type Term } from './query-readings';
+import { inOrderOf } from './rows';
 import type { Db } from './types';
 
 /**
@@ -21,8 +23,8 @@ function gramsOf(text: string): string[] {
 
 /** The index entries that every match of a term has. */
 function entriesOf({ outline }: Term): string[] {
-  const certain = outline.split(/[\u1100-\u1112]/);
-  const initials = outline.normalize('NFD').replace(/[\u1161-\u11ff]/g, '');
+  const certain = outline.split(/[ㄱ-ㅎ]/);
+  const initials = outline.replace(/[가-힣]+/g, (syllables) => getChoseong(syllables));
   return (certain.length > 1 ? [...certain, initials] : certain).flatMap(gramsOf);
 }
 
@@ -135,8 +137,8 @@ export async function searchPage<Item extends { id: string }>(
   for (const reading of readingsOf(q)) {
     const { items: found, nextCursor } = pageOf(await findIds(db, source, reading, cursor));
     if (found.length === 0) continue;
-    const loaded = await load(found.map(({ id }) => id));
-    const items = found.flatMap(({ id }) => loaded.find((item) => item.id === id) ?? []);
+    const ids = found.map(({ id }) => id);
+    const items = inOrderOf(ids, await load(ids));
     return { items, nextCursor, reinterpreted: reading.reinterpreted };
   }
   return { items: [], nextCursor: null };

@@ -43,3 +43,12 @@ test('a sixth tag is blocked with a message, until one is taken off', async () =
   expect(screen.queryByText('You can tag up to 5 products')).toBeNull();
   expect(screen.getByText('5 of 5 tagged')).toBeVisible();
 });
+
+test('each product shows its shop, sales and stock, and the server sorts by them', async () => {
+  expect(await screen.findAllByText('Dewy Lab · 0 sold · 10 in stock')).toHaveLength(6);
+  const best = aProduct({ title: 'Knit', soldCount: 1200, hasPriceRange: true });
+  fakeServer.on(api.listProducts, ({ query }) => aPage(query.sort === 'sold' ? [best] : []));
+  await press('Sold', 'radio');
+  await screen.findByText('Dewy Lab · 1,200 sold · 10 in stock');
+  expect(screen.getByText('You earn from ₩999 a sale')).toBeVisible();
+});

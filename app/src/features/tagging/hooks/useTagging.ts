@@ -16,7 +16,7 @@ interface Tagging {
 }
 
 /** A search gives whole products; a draft need keep only this much of each. */
-function summarize(product: ProductSummary): ProductSummary {
+export function summarize(product: ProductSummary): ProductSummary {
   return productSummarySchema.cast(product, { stripUnknown: true });
 }
 

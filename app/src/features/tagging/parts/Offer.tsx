@@ -1,12 +1,14 @@
-import { commissionKrw, formatWon, type ProductSummary } from '@bogosa/contract';
+import type { Product, ProductSummary } from '@bogosa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { ProductLine, Row, Text } from '@/components';
 import { useFormats, useMessages } from '@/context';
+import { useEarningText } from '../hooks/useEarningText';
 import { messages } from '../messages';
 import { Availability } from './Availability';
 
 interface OfferProps {
-  product: ProductSummary;
+  /** A search gives the whole product, and a draft only its summary. */
+  product: ProductSummary | Product;
   trailing: ReactNode;
 }
 
@@ -14,7 +16,7 @@ interface OfferProps {
 export function Offer({ product, trailing }: OfferProps): ReactElement {
   const text = useMessages(messages);
   const formats = useFormats();
-  const earnedKrw = commissionKrw({ unitPriceKrw: product.priceKrw, qty: 1 });
+  const earning = useEarningText(product);
   return (
     <ProductLine product={product} size={56} trailing={trailing}>
       <Row wrap>
@@ -23,9 +25,18 @@ export function Offer({ product, trailing }: OfferProps): ReactElement {
         </Text>
         <Availability status={product.status} />
       </Row>
+      {'seller' in product && (
+        <Text variant="caption" tone="muted">
+          {[
+            product.seller.shopName,
+            text.sold(formats.number(product.soldCount)),
+            text.inStock(formats.number(product.stock)),
+          ].join(' · ')}
+        </Text>
+      )}
       {product.status === 'active' && (
         <Text variant="caption" tone="gold" weight="600">
-          {text.earns(formatWon(earnedKrw))}
+          {earning}
         </Text>
       )}
     </ProductLine>

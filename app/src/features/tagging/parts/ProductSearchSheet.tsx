@@ -1,5 +1,5 @@
-import { api, limits } from '@bogosa/contract';
-import type { ReactElement } from 'react';
+import { api, limits, PRODUCT_SORTS } from '@bogosa/contract';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -7,16 +7,20 @@ import {
   Notice,
   PagedList,
   SearchField,
+  Segmented,
   Sheet,
   Touchable,
   useSearchText,
 } from '@/components';
 import { space } from '@/constants';
 import { commonMessages, useMessages } from '@/context';
+import { ReadingNotice, reinterpretationOf } from '@/features/search';
 import { useApiList } from '@/services/api';
 import { useTagging, type TagsProps } from '../hooks/useTagging';
 import { messages } from '../messages';
 import { Offer } from './Offer';
+
+const SORTS = ['newest', ...PRODUCT_SORTS] as const;
 
 export function ProductSearchSheet({
   onClose,
@@ -26,7 +30,9 @@ export function ProductSearchSheet({
   const { done } = useMessages(commonMessages);
   const { isTagged, toggle, refusal } = useTagging(tags);
   const { typed, query, type } = useSearchText();
-  const products = useApiList(api.listProducts, { query: { q: query || undefined } });
+  const [sort, setSort] = useState<(typeof SORTS)[number]>('newest');
+  const input = { query: { q: query || undefined, sort: sort === 'newest' ? undefined : sort } };
+  const products = useApiList(api.listProducts, input);
   const empty = query
     ? { title: text.noMatch, message: text.noMatchHint }
     : { title: text.noProducts, message: text.noProductsHint };
@@ -51,9 +57,17 @@ export function ProductSearchSheet({
           onChangeText={type}
           maxLength={limits.search.query}
         />
+        <Segmented
+          label={text.sortBy}
+          options={SORTS.map((value) => ({ value, label: text.sorts[value] }))}
+          value={sort}
+          onChange={setSort}
+        />
       </View>
       <PagedList
+        key={sort}
         query={products}
+        header={<ReadingNotice reinterpreted={reinterpretationOf(api.listProducts, input)} />}
         empty={{ icon: 'pricetags-outline', ...empty }}
         renderItem={(product) => (
           <Touchable
@@ -77,4 +91,4 @@ function Tick({ isOn }: { isOn: boolean }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, gap: space.sm } });
