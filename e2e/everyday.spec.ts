@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { api } from '@bogosa/contract';
+import { api, limits } from '@bogosa/contract';
 
 import { buy, lineOf, listProduct, publishVideo, ship, tap } from '../server/testing';
 import { expect, expectAccessible, test } from './support';
@@ -99,7 +99,8 @@ test('an order from a seller who has left says so, and offers no message', async
   const [seller, buyer] = [await shop.seller(), await shop.shopper()];
   const { id } = await ship(seller, await buy(buyer, await listProduct(seller)));
   await buyer.call(api.receiveOrder, { params: { id } });
-  await seller.call(api.deleteAccount);
+  await shop.pass(limits.claim.windowMs);
+  await seller.call(api.deleteAccount, { query: { forfeitEarnings: true } });
   const page = await openApp(buyer, `orders/${id}`);
   await expect(heading(page, 'Closed shop')).toBeVisible();
   await expect(button(page, 'Message seller')).toHaveCount(0);

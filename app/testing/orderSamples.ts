@@ -5,6 +5,7 @@ import {
   type Checkout,
   type Order,
   type Product,
+  Workload,
 } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
 import { fakeServer } from './fakeServer';
@@ -88,3 +89,12 @@ export function serveCheckout(saved: Address[] = [ADDRESS]) {
   fakeServer.on(api.getCheckoutDetails, { address: saved[0] ?? null, pending: [] });
   fakeServer.on(api.getPaymentMethod, { method: 'test' });
 }
+
+export const aWorkload = (overrides: Partial<Workload> = {}): Workload => ({
+  toShip: 0,
+  late: 0,
+  claims: 0,
+  units: [],
+  lastCarrier: null,
+  ...overrides,
+});

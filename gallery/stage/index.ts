@@ -1,6 +1,7 @@
 import { loadDemoShop } from '../../server/src/demo';
 import { readSettings } from '../../server/src/platform/settings';
 import { createOperator, payEveryone, verifyAccount, openShop } from '../../server/testing';
+import { stageClaims } from './claims';
 import { stageExtremes } from './extremes';
 import { stageShopping } from './shopping';
 import { stageTalk } from './talk';
@@ -16,6 +17,7 @@ export async function setStage() {
   const cast = await meetCast(shop);
   const operator = await createOperator(shop);
   const shopping = await stageShopping(shop, cast);
+  const claims = await stageClaims(shop, cast);
   const talk = await stageTalk(shop, cast);
   const extremes = await stageExtremes(shop, cast);
   const trouble = await stageTrouble(shop, cast, shopping.orders.paid);
@@ -23,5 +25,5 @@ export async function setStage() {
   await verifyAccount(operator, cast.creator);
   await payEveryone(operator, 'KB-0001');
 
-  return { shop, operator, ...cast, ...shopping, ...talk, ...trouble, extremes };
+  return { shop, operator, ...cast, ...shopping, ...talk, ...trouble, extremes, claims };
 }

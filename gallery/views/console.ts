@@ -3,6 +3,7 @@ import { press, type Step, view, type View } from './view';
 
 const PAGES = [
   'reports',
+  'orders',
   'products',
   'payouts',
   'refunds',
@@ -12,6 +13,8 @@ const PAGES = [
   'recipes',
   'log',
 ];
+
+const openFirstOrder: Step = (page) => page.locator('summary').first().click();
 
 export function consoleViews({ operator }: Stage): View[] {
   const signIn: Step = (page) =>
@@ -27,6 +30,15 @@ export function consoleViews({ operator }: Stage): View[] {
   return [
     view('console-sign-in', null, '/admin/'),
     ...PAGES.map((page) => signedIn(page, page)),
+    {
+      ...signedIn('order', 'orders', openFirstOrder),
+      scroll: (page) =>
+        page
+          .locator('details')
+          .first()
+          .evaluate((details) => details.scrollIntoView()),
+    },
+    signedIn('order-refund', 'orders', openFirstOrder, press(/^(Refund units|수량 골라)/)),
     signedIn('recipe-form', 'recipes', press(/^(New recipe|새 레시피)/)),
   ];
 }

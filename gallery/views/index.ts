@@ -1,4 +1,5 @@
 import type { Stage } from '../stage';
+import { claimViews } from './claims';
 import { consoleViews } from './console';
 import { creatorViews } from './creator';
 import { memberViews } from './member';
@@ -7,7 +8,7 @@ import { shopperViews } from './shopper';
 import type { View } from './view';
 
 export function listViews(stage: Stage): View[] {
-  return [shopperViews, creatorViews, sellerViews, memberViews, consoleViews].flatMap((of) =>
-    of(stage),
+  return [shopperViews, creatorViews, claimViews, sellerViews, memberViews, consoleViews].flatMap(
+    (of) => of(stage),
   );
 }

@@ -17,6 +17,7 @@ export * from './MemberName';
 export * from './Notice';
 export * from './OfflineBanner';
 export * from './PagedList';
+export * from './PhotoRail';
 export * from './Picture';
 export * from './PreferenceChips';
 export * from './ProductLine';

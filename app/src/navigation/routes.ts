@@ -24,9 +24,11 @@ export type StackRoutes = {
   OrderResult: { checkoutId: string; confirming?: string };
   Orders: undefined;
   Order: { id: string };
+  Claim: { orderId: string };
 
   SellerSetup: undefined;
   SellerHub: undefined;
+  ShipBySheet: undefined;
   ProductForm: { id?: string } | undefined;
 
   Studio: { days?: number } | undefined;

@@ -8,7 +8,6 @@ export const messages = defineMessages({
     checkout: 'Checkout',
     remembered: "We'll remember this address for next time.",
     pay: (amount: string) => `Pay ${amount}`,
-    reassurance: 'Cancel for a full refund at any time before it ships.',
     safeToRetry: "You haven't been charged, and trying again won't order twice.",
     replaces: (title: string, otherLines: number) =>
       `This replaces your unfinished payment for ${title}${otherLines ? ` and ${otherLines} more` : ''}.`,
@@ -63,7 +62,6 @@ export const messages = defineMessages({
     checkout: '주문/결제',
     remembered: '다음 주문에도 이 배송지를 쓸게요.',
     pay: (amount) => `${amount} 결제하기`,
-    reassurance: '발송 전에는 언제든 취소하고 전액 환불받을 수 있어요.',
     safeToRetry: '아직 결제되지 않았고, 다시 눌러도 두 번 주문되지 않아요.',
     replaces: (title, otherLines) =>
       `결제하면 끝내지 않은 이전 주문(${title}${otherLines ? ` 외 ${otherLines}건` : ''})은 취소돼요.`,

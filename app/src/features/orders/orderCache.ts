@@ -7,6 +7,7 @@ export function refreshOrders(): Promise<void> {
   return invalidate(
     api.listOrders,
     api.listSales,
+    api.getWorkload,
     api.getOrder,
     api.getCheckout,
     api.getCheckoutDetails,
@@ -16,18 +17,31 @@ export function refreshOrders(): Promise<void> {
   );
 }
 
-export function findListedOrder(id: string): Order | undefined {
+/** The newest copy of an order in any list, and when that list was read. */
+export function findListedOrder(id: string): { order: Order; readAt: number } | undefined {
   return [api.listOrders, api.listSales]
-    .flatMap((list) =>
-      queryClient.getQueriesData<InfiniteData<Page<Order>>>({ queryKey: keyOf(list, 'list') }),
+    .flatMap((list) => queryClient.getQueryCache().findAll({ queryKey: keyOf(list, 'list') }))
+    .flatMap(({ state: { data, dataUpdatedAt: readAt } }) =>
+      ((data as InfiniteData<Page<Order>> | undefined)?.pages ?? [])
+        .flatMap((page) => page.items)
+        .filter((order) => order.id === id)
+        .map((order) => ({ order, readAt })),
     )
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((order) => order.id === id);
+    .sort((one, other) => other.readAt - one.readAt)[0];
 }
 
-/** For a write that moves an order. A refusal refreshes too: the other party moved it first. */
-export const afterOrderMove = {
-  onSuccess: (order: Order): void => setCached(api.getOrder, { params: { id: order.id } }, order),
-  onSettled: (): void => void refreshOrders(),
-};
+interface Outcomes {
+  onSuccess: (order: Order) => void;
+  onSettled: () => void;
+}
+
+/** For a write that changes an order. A refusal refreshes too: the other party got there first. */
+export function afterOrderMove(then?: () => void): Outcomes {
+  return {
+    onSuccess: (order) => {
+      setCached(api.getOrder, { params: { id: order.id } }, order);
+      then?.();
+    },
+    onSettled: () => void refreshOrders(),
+  };
+}

@@ -1,6 +1,15 @@
-import type { Order, OrderStatus } from '@bogosa/contract';
+import { isUndecided, type Order, type OrderStatus } from '@bogosa/contract';
 
-type StepAhead = 'pay' | 'ship' | 'receive' | 'refund';
+export function keptKrw({ totalKrw, refundedKrw }: Order): number {
+  return totalKrw - refundedKrw;
+}
+
+/** An order stays shipped until its refund is made, even with nothing left to deliver. */
+export function isInTransit(order: Order): boolean {
+  return order.status === 'shipped' && keptKrw(order) > 0;
+}
+
+type StepAhead = 'pay' | 'ship' | 'receive' | 'answer' | 'decision' | 'refund';
 
 const AHEAD: Partial<Record<OrderStatus, StepAhead[]>> = {
   pending_payment: ['pay', 'ship', 'receive'],
@@ -8,11 +17,18 @@ const AHEAD: Partial<Record<OrderStatus, StepAhead[]>> = {
   shipped: ['receive'],
 };
 
-export function stepsAhead({ status, isRefundOwed }: Order): StepAhead[] {
-  return isRefundOwed ? ['refund'] : (AHEAD[status] ?? []);
+export function stepsAhead(order: Order): StepAhead[] {
+  const deciding = order.claims
+    .filter(isUndecided)
+    .map(({ status }): StepAhead => (status === 'open' ? 'answer' : 'decision'));
+  return [
+    ...(order.isRefundOwed ? (['refund'] as const) : []),
+    ...new Set(deciding),
+    ...((keptKrw(order) > 0 && AHEAD[order.status]) || []),
+  ];
 }
 
-/** What the seller keeps. A cancelled order leaves them nothing to count on. */
-export function proceedsOf({ status, proceeds }: Order): Order['proceeds'] {
-  return status === 'cancelled' || status === 'refunded' ? undefined : proceeds;
+/** What the seller keeps. An order with nothing kept leaves them nothing to count on. */
+export function proceedsOf(order: Order): Order['proceeds'] {
+  return keptKrw(order) > 0 ? order.proceeds : undefined;
 }

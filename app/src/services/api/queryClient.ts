@@ -11,6 +11,7 @@ import { backoffMs } from '@/services/backoff';
 import { forgetLatest, latestVideos } from '@/services/latest';
 import { onSignOut } from '@/services/session';
 import { errorMessage, isOverloaded, isRefusal } from './errors';
+import { reviveOrder } from './savedOrders';
 
 export const PERSISTED_FOR_MS = 7 * DAY_MS;
 
@@ -57,7 +58,8 @@ const persister = createAsyncStoragePersister({
   key: 'server-cache',
   // As they now stand, so that a reported video does not return with a restart.
   serialize: (client) => JSON.stringify(mapFeeds(client, latestVideos)),
-  deserialize: (saved) => mapFeeds(JSON.parse(saved), (videos) => videos.map(upgraded)),
+  deserialize: (saved) =>
+    mapFeeds(JSON.parse(saved, reviveOrder), (videos) => videos.map(upgraded)),
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {

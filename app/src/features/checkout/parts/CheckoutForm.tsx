@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListSkeleton, Notice, QueryPlaceholder, Screen, useIsArmed } from '@/components';
 import { useMessages } from '@/context';
 import { BasketFooter, BasketLines, checkLines, EmptyCart, type Basket } from '@/features/cart';
-import { useOwnHolds, useUnpaidCheckouts } from '@/features/orders';
+import { ReturnTerms, useOwnHolds, useUnpaidCheckouts } from '@/features/orders';
 import { errorMessage, isRefusal } from '@/services/api';
 import { useOnline } from '@/services/online';
 import { useDestination } from '../hooks/useDestination';
@@ -94,7 +94,7 @@ export function CheckoutForm({
         disabled={isBusy || !isOnline}
       />
       {!destination.address && address}
-      <Notice tone="primary" icon="shield-checkmark" message={text.reassurance} />
+      <ReturnTerms />
     </Screen>
   );
 }

@@ -2,8 +2,10 @@ import { api, formatWon, type Order } from '@bogosa/contract';
 import { confirm } from '@/components';
 import { useMessages } from '@/context';
 import { useApiMutation } from '@/services/api';
+import { WINDOW_DAYS } from '../claims/window';
 import { messages } from '../messages';
 import { afterOrderMove } from '../orderCache';
+import { keptKrw } from '../progress';
 
 interface BuyerActions {
   cancel: () => Promise<void>;
@@ -11,15 +13,16 @@ interface BuyerActions {
   isBusy: boolean;
 }
 
-export function useBuyerActions({ id, totalKrw }: Order): BuyerActions {
+export function useBuyerActions(order: Order): BuyerActions {
+  const { id } = order;
   const text = useMessages(messages);
-  const cancelling = useApiMutation(api.cancelOrder, afterOrderMove);
-  const receiving = useApiMutation(api.receiveOrder, afterOrderMove);
+  const cancelling = useApiMutation(api.cancelOrder, afterOrderMove());
+  const receiving = useApiMutation(api.receiveOrder, afterOrderMove());
   return {
     async cancel() {
       const isSure = await confirm({
         title: text.cancelTitle,
-        message: text.cancelMessage(formatWon(totalKrw)),
+        message: text.cancelMessage(formatWon(keptKrw(order))),
         confirmLabel: text.cancelOrder,
         cancelLabel: text.keepOrder,
         destructive: true,
@@ -30,7 +33,7 @@ export function useBuyerActions({ id, totalKrw }: Order): BuyerActions {
       const isSure = await confirm({
         icon: 'cube-outline',
         title: text.receivedTitle,
-        message: text.receivedMessage,
+        message: text.receivedMessage(WINDOW_DAYS),
         confirmLabel: text.received,
         cancelLabel: text.notYet,
       });

@@ -7,7 +7,6 @@ import { findListedOrder } from '../orderCache';
 export function useOrder(id: string): { order: Order | undefined; query: UseQueryResult<Order> } {
   const query = useApiQuery(api.getOrder, { params: { id } }, { persist: true });
   const listed = findListedOrder(id);
-  // History only grows, so the longer one is the newer copy.
-  const isListNewer = (listed?.history.length ?? 0) > (query.data?.history.length ?? 0);
-  return { order: isListNewer ? listed : query.data, query };
+  const isListNewer = listed && listed.readAt > query.dataUpdatedAt && !query.isFetchedAfterMount;
+  return { order: isListNewer ? listed.order : (query.data ?? listed?.order), query };
 }

@@ -1,4 +1,4 @@
-import { api, shipmentSchema, type Shipment } from '@bogosa/contract';
+import { api, type Order, type Shipment, shipmentSchema } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type Control } from 'react-hook-form';
 import { toast, useDiscardGuard } from '@/components';
@@ -7,6 +7,7 @@ import { useApiMutation } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { messages } from '../messages';
 import { afterOrderMove } from '../orderCache';
+import { useWorkload } from './useWorkload';
 
 interface ShipForm {
   control: Control<Shipment>;
@@ -14,24 +15,25 @@ interface ShipForm {
   isSaving: boolean;
 }
 
-export function useShipForm(id: string): ShipForm {
+export function useShipForm({ id, addressChangedAt }: Order): ShipForm {
   const text = useMessages(messages);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(shipmentSchema),
-    defaultValues: { carrier: '', trackingNo: '' },
+    values: { carrier: useWorkload().data?.lastCarrier ?? '', trackingNo: '' },
+    resetOptions: { keepDirtyValues: true },
   });
-  useDiscardGuard(formState.isDirty);
+  useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
 
-  const shipping = useApiMutation(api.shipOrder, {
-    ...afterOrderMove,
-    onSuccess: (order) => {
-      afterOrderMove.onSuccess(order);
-      toast.success(text.markedShipped);
-    },
-  });
+  const shipping = useApiMutation(
+    api.shipOrder,
+    afterOrderMove(() => toast.success(text.markedShipped)),
+  );
   return {
     control,
-    submit: handleSubmit((body) => shipping.mutate({ params: { id }, body }), haptics.error),
+    submit: handleSubmit(
+      (shipment) => shipping.mutate({ params: { id }, body: { ...shipment, addressChangedAt } }),
+      haptics.error,
+    ),
     isSaving: shipping.isPending,
   };
 }

@@ -8,14 +8,17 @@ import { useOnline } from '@/services/online';
 import { useMe } from '@/services/session';
 import { messages } from '../messages';
 import { afterOrderMove } from '../orderCache';
-import { CopyButton } from './OrderSections';
+import { CopyButton } from './CopyButton';
 
 export function AddressSection({ order }: { order: Order }): ReactElement {
   const text = useMessages(messages);
   const formats = useFormats();
   const isOnline = useOnline();
   const [isChoosing, setChoosing] = useState(false);
-  const changing = useApiMutation(api.changeOrderAddress, afterOrderMove);
+  const changing = useApiMutation(
+    api.changeOrderAddress,
+    afterOrderMove(() => toast.success(text.readdressed)),
+  );
   const { id, address, addressChangedAt, status } = order;
   const isBuyer = useMe().id === order.buyerId;
   const canChange = isBuyer && status === 'paid';
@@ -38,11 +41,7 @@ export function AddressSection({ order }: { order: Order }): ReactElement {
       message: addressLines(body).join('\n'),
       confirmLabel: text.readdress,
     });
-    if (isSure)
-      changing.mutate(
-        { params: { id }, body },
-        { onSuccess: () => toast.success(text.readdressed) },
-      );
+    if (isSure) changing.mutate({ params: { id }, body });
   };
 
   return (

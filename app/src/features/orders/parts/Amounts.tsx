@@ -32,21 +32,34 @@ function Sum({ label, value, tone }: AmountProps & { tone: Tone }): ReactElement
   );
 }
 
-export function Totals({ totalKrw }: { totalKrw: number }): ReactElement {
+interface TotalsProps {
+  totalKrw: number;
+  refundedKrw?: number;
+}
+
+export function Totals({ totalKrw, refundedKrw = 0 }: TotalsProps): ReactElement {
   const text = useMessages(messages);
   return (
     <Column gap="xs">
       <Amount label={text.shipping} value={text.free} />
       <Sum label={text.total} value={formatWon(totalKrw)} tone="price" />
+      {refundedKrw > 0 && <Amount label={text.refunded} value={formatWon(-refundedKrw)} />}
     </Column>
   );
 }
 
-export function Proceeds({ proceeds }: { proceeds: NonNullable<Order['proceeds']> }): ReactElement {
+interface ProceedsProps {
+  /** Of the units that are kept. */
+  proceeds: NonNullable<Order['proceeds']>;
+  refundedKrw: number;
+}
+
+export function Proceeds({ proceeds, refundedKrw }: ProceedsProps): ReactElement {
   const text = useMessages(messages);
   return (
     <Column gap="xs">
-      <Amount label={text.gross} value={formatWon(proceeds.grossKrw)} />
+      <Amount label={text.gross} value={formatWon(proceeds.grossKrw + refundedKrw)} />
+      {refundedKrw > 0 && <Amount label={text.refunded} value={formatWon(-refundedKrw)} />}
       <Amount label={text.commission} value={formatWon(-proceeds.commissionKrw)} />
       <Sum label={text.net} value={formatWon(proceeds.netKrw)} tone="gold" />
     </Column>

@@ -1,13 +1,16 @@
-import type { Order, OrderStatus } from '@bogosa/contract';
+import type { Order } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Button } from '@/components';
 import { useMessages } from '@/context';
 import { useOnline } from '@/services/online';
 import { useBuyerActions } from '../hooks/useBuyerActions';
 import { messages } from '../messages';
+import { isInTransit } from '../progress';
 import { ReviewPayment } from '../unpaid/ReviewPayment';
 
-export const OPEN_STATUSES: OrderStatus[] = ['pending_payment', 'paid', 'shipped'];
+export function isOpen(order: Order): boolean {
+  return order.status === 'pending_payment' || order.status === 'paid' || isInTransit(order);
+}
 
 /** The one thing that the buyer can do with an open order. */
 export function BuyerActions({ order }: { order: Order }): ReactElement {

@@ -15,6 +15,7 @@ export function LineSummary({ line, whole }: LineSummaryProps): ReactElement {
   const details = [
     line.option,
     text.quantity(line.qty),
+    line.refundedQty && text.refundedUnits(line.refundedQty),
     whole?.otherLines && text.andMore(whole.otherLines),
   ];
   return (

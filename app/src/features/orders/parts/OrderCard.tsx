@@ -1,10 +1,12 @@
-import type { Order } from '@bogosa/contract';
+import { isUndecided, type Order } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Divider, Icon, Row, Text, Touchable } from '@/components';
+import { Card, Column, Divider, Icon, Row, Tag, Text, Touchable } from '@/components';
 import { space } from '@/constants';
-import { useFormats } from '@/context';
+import { useFormats, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
+import { ClaimTag } from '../claims/ClaimCard';
+import { messages } from '../messages';
 import { proceedsOf } from '../progress';
 import { Proceeds } from './Amounts';
 import { LineSummary } from './LineSummary';
@@ -17,6 +19,8 @@ interface OrderCardProps {
 }
 
 export function OrderCard({ order, kind }: OrderCardProps): ReactElement {
+  const text = useMessages(messages);
+  const claim = order.claims.find(isUndecided);
   const formats = useFormats();
   const navigation = useAppNavigation();
   const [firstLine, ...otherLines] = order.items;
@@ -29,11 +33,21 @@ export function OrderCard({ order, kind }: OrderCardProps): ReactElement {
           <StatusTag status={order.status} />
           <Column grow>
             <Text variant="caption" tone="muted" align="right" numberOfLines={1}>
-              {[formats.day(order.createdAt), party].filter(Boolean).join(' · ')}
+              {[order.number, formats.day(order.createdAt), party].filter(Boolean).join(' · ')}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={16} tone="muted" />
         </Row>
+        {order.isLate && (
+          <Row>
+            <Tag label={text.late} tone="danger" icon="alarm" />
+          </Row>
+        )}
+        {claim && (
+          <Row>
+            <ClaimTag claim={claim} />
+          </Row>
+        )}
         {firstLine && (
           <LineSummary
             line={firstLine}
@@ -43,7 +57,7 @@ export function OrderCard({ order, kind }: OrderCardProps): ReactElement {
         {proceeds && (
           <>
             <Divider />
-            <Proceeds proceeds={proceeds} />
+            <Proceeds proceeds={proceeds} refundedKrw={order.refundedKrw} />
           </>
         )}
       </Touchable>

@@ -1,4 +1,4 @@
-import type { Order } from '@bogosa/contract';
+import { isUndecided, type Order } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Icon, Row, Text } from '@/components';
@@ -6,9 +6,11 @@ import { space, type Tone } from '@/constants';
 import { makeStyles, useFormats, useMessages } from '@/context';
 import { messages } from '../messages';
 import { stepsAhead } from '../progress';
+import { pastSteps } from '../timeline';
 
 interface Step {
   title: string;
+  details?: string;
   note?: string;
   mark: keyof typeof MARKS;
 }
@@ -25,12 +27,15 @@ export function Timeline({ order }: { order: Order }): ReactElement {
   const formats = useFormats();
   const deliveryNote = order.deliversAt
     ? text.deliversOn(formats.day(order.deliversAt))
-    : undefined;
+    : order.claims.some(isUndecided)
+      ? text.deliveryPaused
+      : undefined;
   const steps = [
-    ...order.history.map(({ move, status, at }): Step => ({
-      title: text.move[move],
+    ...pastSteps(order, text).map(({ title, at, details, isSetback }): Step => ({
+      title,
+      details: details?.filter(Boolean).join('\n'),
       note: formats.dateTime(at),
-      mark: status === 'cancelled' ? 'stopped' : 'done',
+      mark: isSetback ? 'stopped' : 'done',
     })),
     ...stepsAhead(order).map((step): Step => ({
       title: text.ahead[step],
@@ -41,10 +46,10 @@ export function Timeline({ order }: { order: Order }): ReactElement {
 
   return (
     <View role="list" aria-label={text.progress}>
-      {steps.map(({ title, note, mark }, index) => {
+      {steps.map(({ title, details, note, mark }, index) => {
         const isLast = index === steps.length - 1;
         return (
-          <Row key={title} role="listitem" align="stretch" gap="md">
+          <Row key={index} role="listitem" align="stretch" gap="md">
             <Column align="center" gap="none">
               <Icon {...MARKS[mark]} />
               {!isLast && <View style={styles.link} />}
@@ -53,6 +58,11 @@ export function Timeline({ order }: { order: Order }): ReactElement {
               <Text variant="label" tone={mark === 'ahead' ? 'muted' : 'text'}>
                 {title}
               </Text>
+              {details ? (
+                <Text selectable variant="secondary">
+                  {details}
+                </Text>
+              ) : null}
               {note ? (
                 <Text variant="caption" tone="muted">
                   {note}

@@ -1,11 +1,14 @@
+import { type Claim, isUndecided } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { ListSkeleton, QueryPlaceholder, Screen } from '@/components';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useMe } from '@/services/session';
+import { ClaimCard } from '../claims/ClaimCard';
+import { ReturnWindow } from '../claims/ReturnTerms';
 import { useOrder } from '../hooks/useOrder';
 import { messages } from '../messages';
-import { BuyerActions, OPEN_STATUSES } from '../parts/BuyerActions';
+import { BuyerActions, isOpen } from '../parts/BuyerActions';
 import { MessageButton } from '../parts/MessageButton';
 import { AddressSection } from '../parts/AddressSection';
 import { ItemsSection, OrderHeading, ProgressSection } from '../parts/OrderSections';
@@ -24,7 +27,9 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
   }
   if (order.sellerId === me.id && order.status === 'paid') return <OrderToShip order={order} />;
 
-  const isMineToMove = order.buyerId === me.id && OPEN_STATUSES.includes(order.status);
+  const claimCards = (claims: Claim[]): ReactElement[] =>
+    claims.map((claim) => <ClaimCard key={claim.id} order={order} claim={claim} />);
+  const isMineToMove = order.buyerId === me.id && isOpen(order);
   return (
     <Screen
       title={text.order}
@@ -33,8 +38,11 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
       footer={isMineToMove && <BuyerActions order={order} />}
     >
       <OrderHeading order={order} />
+      {claimCards(order.claims.filter(isUndecided))}
       <ProgressSection order={order} />
       <ItemsSection order={order} />
+      <ReturnWindow order={order} />
+      {claimCards(order.claims.filter((claim) => !isUndecided(claim)))}
       <AddressSection order={order} />
     </Screen>
   );

@@ -1,8 +1,8 @@
-import { api, type Product, type Submission } from '@bogosa/contract';
+import { api, limits, type Product, type Submission } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
-import { toast, useDiscardGuard, useFormSave } from '@/components';
+import { toast, useDiscardGuard, useFormSave, usePhotos, type Photos } from '@/components';
 import { useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { call, invalidate, isRefusal, setCached } from '@/services/api';
@@ -10,7 +10,6 @@ import { haptics } from '@/services/haptics';
 import { messages } from '../messages';
 import { movedStocks, toEdit, toFields, toNewProduct, type ProductFields } from '../productBodies';
 import { productFormSchema, toTyped, type CheckedProduct, type TypedProduct } from '../productForm';
-import { usePhotos, type Photos } from './usePhotos';
 
 export type ProductForm = UseFormReturn<TypedProduct, unknown, CheckedProduct>;
 type ProductResolver = Resolver<TypedProduct, unknown, CheckedProduct>;
@@ -34,7 +33,10 @@ function fieldsOf(product: Product): ProductFields {
 export function useProductForm(product?: Product): ProductEditing {
   const text = useMessages(messages);
   const navigation = useAppNavigation();
-  const photos = usePhotos(product);
+  const photos = usePhotos(
+    limits.product.images,
+    product?.images.map((uri, place) => ({ uri, mediaId: product.imageIds[place] })),
+  );
   const form = useForm({ resolver, defaultValues: toTyped(product) });
   const allowLeaving = useDiscardGuard(form.formState.isDirty || photos.isChanged);
   const lastRead = useRef<Product>(undefined);
@@ -86,7 +88,7 @@ export function useProductForm(product?: Product): ProductEditing {
 
   const saveChecked = (checked: CheckedProduct): void => {
     if (photos.imageIds) save(toFields(checked, photos.imageIds, product));
-    else toast.error(text.photosUnfinished);
+    else toast.error(photos.unfinished ?? text.waitingForPhotos);
   };
   const refuse = (): void => {
     haptics.error();

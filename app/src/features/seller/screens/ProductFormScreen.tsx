@@ -1,6 +1,6 @@
 import { api, type Product } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, QueryPlaceholder, Screen } from '@/components';
+import { Button, EmptyState, QueryPlaceholder, Screen, PhotoRail } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiQuery } from '@/services/api';
@@ -10,7 +10,6 @@ import { useProductForm } from '../hooks/useProductForm';
 import { messages } from '../messages';
 import { FigureFields } from '../parts/FigureFields';
 import { OptionFields } from '../parts/OptionFields';
-import { PhotoRail } from '../parts/PhotoRail';
 import { AudienceFields, DetailFields } from '../parts/ProductFields';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactElement {
@@ -54,7 +53,7 @@ function ProductEditor({ product }: { product?: Product }): ReactElement {
         />
       }
     >
-      <PhotoRail photos={photos} />
+      <PhotoRail hasCover photos={photos} />
       <DetailFields form={form} />
       <OptionFields form={form} />
       <FigureFields form={form} held={product?.held} />

@@ -1,17 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, IconButton, Screen, UnderlineTabs } from '@/components';
 import { useMessages } from '@/context';
+import { useWorkload } from '@/features/orders';
 import type { ScreenProps } from '@/navigation';
 import { useMe } from '@/services/session';
 import { messages } from '../messages';
-import { ProductList, SalesList } from '../parts/HubLists';
+import { ProductList } from '../parts/ProductList';
+import { AllSalesList, ClaimedList, ToShipList } from '../shipping/SalesLists';
 
-const SECTIONS = ['toShip', 'orders', 'products'] as const;
+const SECTIONS = ['toShip', 'claims', 'orders', 'products'] as const;
 
 export function SellerHubScreen({ navigation }: ScreenProps<'SellerHub'>): ReactElement {
   const text = useMessages(messages);
   const { shopName } = useMe();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('toShip');
+  const { toShip, claims } = useWorkload().data ?? {};
+  const counts = { toShip, claims, orders: 0, products: 0 };
   const openSetup = (): void => navigation.navigate('SellerSetup');
   const addProduct = (): void => {
     setSection('products');
@@ -39,12 +43,16 @@ export function SellerHubScreen({ navigation }: ScreenProps<'SellerHub'>): React
     >
       <UnderlineTabs
         label={text.hub}
-        options={SECTIONS.map((value) => ({ value, label: text.sections[value] }))}
+        options={SECTIONS.map((value) => ({
+          value,
+          label: [text.sections[value], counts[value]].filter(Boolean).join(' '),
+        }))}
         value={section}
         onChange={setSection}
       />
-      {section === 'toShip' && <SalesList status="paid" />}
-      {section === 'orders' && <SalesList />}
+      {section === 'toShip' && <ToShipList />}
+      {section === 'claims' && <ClaimedList />}
+      {section === 'orders' && <AllSalesList />}
       {section === 'products' && <ProductList />}
     </Screen>
   );

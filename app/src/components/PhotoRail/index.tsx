@@ -1,26 +1,31 @@
-import { limits } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Card,
-  Icon,
-  IconButton,
-  MediaTag,
-  Notice,
-  Picture,
-  SectionTitle,
-  Text,
-  Touchable,
-} from '@/components';
 import { radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages, useTheme } from '@/context';
-import type { Photo, Photos } from '../hooks/usePhotos';
-import { messages } from '../messages';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { Picture } from '../Picture';
+import { SectionTitle } from '../SectionTitle';
+import { MediaTag } from '../Tag';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { messages } from './messages';
+import type { Photo, Photos } from './usePhotos';
+
+export { type Photos, usePhotos } from './usePhotos';
 
 const TILE = 112;
 
-export function PhotoRail({ photos }: { photos: Photos }): ReactElement {
+interface PhotoRailProps {
+  photos: Photos;
+  /** The first is the cover, and a tap moves another there. */
+  hasCover?: boolean;
+}
+
+export function PhotoRail({ photos, hasCover }: PhotoRailProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
   const { items } = photos;
@@ -31,7 +36,7 @@ export function PhotoRail({ photos }: { photos: Photos }): ReactElement {
         title={text.photos}
         action={
           <Text variant="caption" tone="muted">
-            {items.length}/{limits.product.images}
+            {items.length}/{items.length + photos.room}
           </Text>
         }
       />
@@ -49,10 +54,16 @@ export function PhotoRail({ photos }: { photos: Photos }): ReactElement {
           </Touchable>
         )}
         {items.map((photo, index) => (
-          <Tile key={photo.uri} photo={photo} position={index + 1} photos={photos} />
+          <Tile
+            key={photo.uri}
+            photo={photo}
+            position={index + 1}
+            photos={photos}
+            hasCover={hasCover}
+          />
         ))}
       </ScrollView>
-      {items.length > 1 && (
+      {hasCover && items.length > 1 && (
         <Text variant="secondary" tone="muted">
           {text.photosHint}
         </Text>
@@ -66,25 +77,26 @@ function Tile({
   photo,
   position,
   photos,
-}: {
-  photo: Photo;
-  position: number;
-  photos: Photos;
-}): ReactElement {
+  hasCover,
+}: PhotoRailProps & { photo: Photo; position: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   return (
     <View>
-      <Touchable aria-label={text.makeCover(position)} onPress={() => photos.makeCover(photo)}>
-        <Picture uri={photo.uri} size={TILE}>
-          <MediaTag
-            label={position === 1 ? text.cover : String(position)}
-            style={styles.position}
-          />
-        </Picture>
-      </Touchable>
+      {hasCover ? (
+        <Touchable aria-label={text.makeCover(position)} onPress={() => photos.makeCover(photo)}>
+          <Picture uri={photo.uri} size={TILE}>
+            <MediaTag
+              label={position === 1 ? text.cover : String(position)}
+              style={styles.position}
+            />
+          </Picture>
+        </Touchable>
+      ) : (
+        <Picture uri={photo.uri} size={TILE} />
+      )}
       {!photo.mediaId && (
         <View style={styles.veil}>
           {photo.failure ? (

@@ -1,9 +1,10 @@
-import { limits, type Product } from '@bogosa/contract';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { useMessages } from '@/context';
 import { errorMessage } from '@/services/api';
 import { pickPhotos } from '@/services/picker';
 import { uploadMedia, type LocalFile } from '@/services/upload';
+import { toast } from '../toast';
+import { messages } from './messages';
 
 export interface Photo extends LocalFile {
   /** Set once the server has it. */
@@ -18,6 +19,8 @@ export interface Photos {
   isChanged: boolean;
   /** Null while any photo has yet to reach the server. */
   imageIds: string[] | null;
+  /** Why the photos keep a form from being sent, if they do. */
+  unfinished: string | undefined;
   add: () => Promise<void>;
   retry: (photo: Photo) => void;
   remove: (photo: Photo) => void;
@@ -25,12 +28,11 @@ export interface Photos {
 }
 
 /** Each photo goes up as soon as it is picked, so that saving has little left to wait for. */
-export function usePhotos(product?: Product): Photos {
-  const [saved] = useState<Photo[]>(
-    () => product?.images.map((uri, index) => ({ uri, mediaId: product.imageIds[index] })) ?? [],
-  );
+export function usePhotos(limit: number, stored: Photo[] = []): Photos {
+  const text = useMessages(messages);
+  const [saved] = useState(stored);
   const [items, setItems] = useState(saved);
-  const room = limits.product.images - items.length;
+  const room = limit - items.length;
   const uploadedIds = items.flatMap(({ mediaId }) => mediaId ?? []);
 
   const update = ({ uri }: Photo, changes: Partial<Photo>): void =>
@@ -53,6 +55,7 @@ export function usePhotos(product?: Product): Photos {
     isUploading: items.some(({ mediaId, failure }) => !mediaId && !failure),
     isChanged: items !== saved,
     imageIds: uploadedIds.length === items.length ? uploadedIds : null,
+    unfinished: items.some(({ failure }) => failure) ? text.photosUnfinished : undefined,
     async add() {
       try {
         const picked = await pickPhotos(room);
