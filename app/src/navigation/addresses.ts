@@ -56,6 +56,8 @@ export const addresses = {
       Publish: 'publish/:draftId',
       Drafts: 'drafts',
       EditProfile: 'profile/edit',
+      Library: 'library',
+      Follows: 'members/:id/follows',
       Settings: 'settings',
       BlockedMembers: 'settings/blocked',
       ReportedMembers: 'settings/reported',

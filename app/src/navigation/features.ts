@@ -3,6 +3,7 @@ import { chatFeature } from '@/features/chat';
 import { checkoutFeature } from '@/features/checkout';
 import { editorFeature } from '@/features/editor';
 import { feedFeature } from '@/features/feed';
+import { libraryFeature } from '@/features/library';
 import { notificationsFeature } from '@/features/notifications';
 import { onboardingFeature } from '@/features/onboarding';
 import { ordersFeature } from '@/features/orders';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   studioFeature,
   editorFeature,
   profileFeature,
+  libraryFeature,
   chatFeature,
   notificationsFeature,
 ];

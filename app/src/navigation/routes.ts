@@ -33,17 +33,21 @@ export type StackRoutes = {
 
   Studio: { days?: number } | undefined;
   StudioVideos: { days?: number } | undefined;
-  StudioVideo: { id: string; days?: number };
+  /** `replace` names a tagged product, whose successor is to be picked at once. */
+  StudioVideo: { id: string; days?: number; replace?: string };
   Statement: undefined;
   Payouts: undefined;
 
-  Editor: { draftId?: string } | undefined;
+  /** A new draft starts with the product tagged. */
+  Editor: { draftId?: string; productId?: string } | undefined;
   Publish: { draftId: string };
   Drafts: undefined;
 
   Member: { id: string; shelf?: 'products' };
   /** `next` turns on creator mode once the profile is complete, and says where to go then. */
   EditProfile: { next?: 'Editor' | 'Studio' } | undefined;
+  Library: { shelf?: 'liked' | 'saved' | 'viewed' } | undefined;
+  Follows: { id: string; side?: 'followers' | 'following' };
   Settings: undefined;
   BlockedMembers: undefined;
   ReportedMembers: undefined;

@@ -1,7 +1,19 @@
 import { api } from '@bogosa/contract';
-import { act, screen } from '@testing-library/react-native';
-import { aPage, aProduct, fakeServer, press, renderApp, serveCheckout, signIn } from '@testing';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  aPage,
+  aProduct,
+  arriveAt,
+  aUser,
+  fakeServer,
+  press,
+  renderApp,
+  serveCheckout,
+  signIn,
+} from '@testing';
+import { useDraftStore } from '@/features/editor/drafts/store';
 import { navigationRef } from '@/navigation';
+import { updateMe } from '@/services/session';
 import { pickersFor } from '../pickers';
 
 const variants = [
@@ -20,6 +32,7 @@ const knit = aProduct({
   options,
   variants,
 });
+const me = aUser();
 const radio = (name: string) => screen.getByRole('radio', { name });
 
 beforeEach(async () => {
@@ -27,7 +40,7 @@ beforeEach(async () => {
   fakeServer.on(api.getProduct, knit);
   fakeServer.on(api.getCart, { items: [] });
   serveCheckout();
-  await signIn();
+  await signIn(me);
   await renderApp();
   await act(async () => navigationRef.navigate('Product', { id: knit.id }));
   await screen.findByText('from ₩39,000');
@@ -56,4 +69,14 @@ test.each([[['S/M', 'L/XL']], [['블랙 / M', '프리']]])('%j stay in one picke
   const [picker, ...others] = pickersFor(aProduct({ options: names }), []);
   expect(picker?.values.map(({ name }) => name)).toEqual(names);
   expect(others).toEqual([]);
+});
+
+test('a creator is offered a video, whose draft starts with the product tagged', async () => {
+  expect(screen.queryByText('Make a video with this')).toBeNull();
+  await act(async () => updateMe({ ...me, isCreator: true }));
+  await press(/Make a video with this/);
+  await arriveAt('Editor');
+  await waitFor(() =>
+    expect(useDraftStore.getState().drafts).toMatchObject([{ products: [{ id: knit.id }] }]),
+  );
 });

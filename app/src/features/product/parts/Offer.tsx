@@ -1,7 +1,9 @@
 import type { Product } from '@bogosa/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row, Tag, Text } from '@/components';
 import { commonMessages, useFormats, useMessages } from '@/context';
+import { SaveButton } from '@/features/library';
 import type { Purchase } from '../hooks/usePurchase';
 import { messages } from '../messages';
 
@@ -52,9 +54,16 @@ export function Offer({ product, purchase }: OfferProps): ReactElement {
           </Text>
         )}
       </Row>
-      <Text role="heading" variant="section">
-        {product.title}
-      </Text>
+      <Row gap="none" align="flex-start">
+        <Column grow>
+          <Text role="heading" variant="section">
+            {product.title}
+          </Text>
+        </Column>
+        <View style={styles.save}>
+          <SaveButton productId={product.id} />
+        </View>
+      </Row>
       <Row wrap gap="xs">
         <StockTag product={product} purchase={purchase} />
         {purchase.isAvailable && <Tag label={text.freeShipping} />}
@@ -63,3 +72,5 @@ export function Offer({ product, purchase }: OfferProps): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ save: { margin: -10, marginLeft: 0 } });

@@ -14,8 +14,9 @@ import {
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import { useCartCount } from '@/features/cart';
+import { useNoteViewed } from '@/features/library';
 import { openTab, useAppNavigation } from '@/navigation';
-import { useMyId } from '@/services/session';
+import { useMyId, useSession } from '@/services/session';
 import { usePhotos } from '../hooks/usePhotos';
 import { usePurchase } from '../hooks/usePurchase';
 import { messages } from '../messages';
@@ -24,6 +25,7 @@ import { Choice, ChoiceSheet } from './Choice';
 import { Description } from './Description';
 import { Gallery } from './Gallery';
 import { LongPicture } from './LongPicture';
+import { MakeVideo } from './MakeVideo';
 import { Offer } from './Offer';
 import { VideoRail } from './VideoRail';
 
@@ -40,6 +42,8 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
   const photos = usePhotos(product.images);
   const { id, seller } = product;
   const isEditable = useMyId() === seller.id && product.status !== 'hidden';
+  const isCreator = useSession(({ member }) => member?.isCreator);
+  useNoteViewed(id);
 
   return (
     <Screen
@@ -82,6 +86,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
             onPress={() => navigation.push('Member', { id: seller.id, shelf: 'products' })}
           />
         </RowGroup>
+        {isCreator && purchase.isAvailable && <MakeVideo product={product} />}
         <Description description={product.description} />
         <VideoRail productId={id} />
       </Column>

@@ -1,9 +1,10 @@
 import { limits, tidyText, type Profile, type User } from '@bogosa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Column, Row, Tag, Text } from '@/components';
-import { radius, space } from '@/constants';
+import { Avatar, Column, Row, Tag, Text, Touchable } from '@/components';
+import { radius, space, TOUCH_TARGET } from '@/constants';
 import { makeStyles, nameOf, useFormats, useMessages } from '@/context';
+import { useAppNavigation } from '@/navigation';
 import { messages } from '../messages';
 
 interface ProfileCardProps {
@@ -18,6 +19,9 @@ const AVATAR = 88;
 export function ProfileCard({ profile, children }: ProfileCardProps): ReactElement {
   const styles = useStyles();
   const text = useMessages(messages);
+  const navigation = useAppNavigation();
+  const openList = (side: 'followers' | 'following'): void =>
+    navigation.push('Follows', { id: profile.id, side });
   return (
     <View style={styles.card}>
       <View style={styles.band} />
@@ -26,9 +30,17 @@ export function ProfileCard({ profile, children }: ProfileCardProps): ReactEleme
           <View style={styles.ring}>
             <Avatar user={profile} size={AVATAR} />
           </View>
-          <Count label={text.followers} value={profile.followerCount} />
+          <Count
+            label={text.followers}
+            value={profile.followerCount}
+            onPress={() => openList('followers')}
+          />
           <View style={styles.rule} />
-          <Count label={text.following} value={profile.followingCount} />
+          <Count
+            label={text.following}
+            value={profile.followingCount}
+            onPress={() => openList('following')}
+          />
         </Row>
         <Column gap="xs">
           {profile.displayName !== '' && <Text variant="title">{nameOf(profile)}</Text>}
@@ -51,18 +63,24 @@ export function ProfileCard({ profile, children }: ProfileCardProps): ReactEleme
   );
 }
 
-function Count({ label, value }: { label: string; value: number | undefined }): ReactElement {
+interface CountProps {
+  label: string;
+  value: number | undefined;
+  onPress: () => void;
+}
+
+function Count({ label, value, onPress }: CountProps): ReactElement {
   const formats = useFormats();
   const shown = value === undefined ? '–' : formats.count(value);
   return (
-    <Column grow accessible aria-label={`${label} ${shown}`} align="center" gap="none">
+    <Touchable aria-label={`${label} ${shown}`} onPress={onPress} style={useStyles().count}>
       <Text variant="section" weight="800">
         {shown}
       </Text>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-    </Column>
+    </Touchable>
   );
 }
 
@@ -77,5 +95,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
+  count: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'flex-end' },
   rule: { width: 1, height: 36, backgroundColor: colors.border },
 }));

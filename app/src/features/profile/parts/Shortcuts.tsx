@@ -3,14 +3,22 @@ import { StyleSheet } from 'react-native';
 import { Card, IconDisc, Row, Text, type IconName } from '@/components';
 import { space, type Tone } from '@/constants';
 import { useMessages } from '@/context';
+import { libraryMessages } from '@/features/library';
 import { useAppNavigation } from '@/navigation';
 import { useMe } from '@/services/session';
 import { useOpenAsCreator } from '../hooks/useCreatorMode';
 import { useSignOut } from '../hooks/useLeaving';
 import { messages } from '../messages';
 
+const SHELVES = [
+  { shelf: 'liked', icon: 'heart', tone: 'like' },
+  { shelf: 'saved', icon: 'bookmark', tone: 'primary' },
+  { shelf: 'viewed', icon: 'time', tone: 'info' },
+] as const;
+
 export function Shortcuts(): ReactElement {
   const text = useMessages(messages);
+  const { shelves } = useMessages(libraryMessages);
   const { navigate } = useAppNavigation();
   const { isCreator, isSeller } = useMe();
   const openAsCreator = useOpenAsCreator();
@@ -35,6 +43,14 @@ export function Shortcuts(): ReactElement {
         label={text.orders}
         onPress={() => navigate('Orders')}
       />
+      {SHELVES.map(({ shelf, ...look }) => (
+        <Shortcut
+          key={shelf}
+          {...look}
+          label={shelves[shelf]}
+          onPress={() => navigate('Library', { shelf })}
+        />
+      ))}
       <Shortcut
         icon="sparkles"
         tone="primary"
