@@ -20,6 +20,18 @@
       #root {
         display: flex;
       }
+      /* The server adds it for a video's link. It lies exactly where the app's player will. */
+      #opening-video {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        width: 100%;
+        max-width: 480px;
+        height: 100%;
+        margin: auto;
+        background: #0d0d0d;
+        pointer-events: none;
+      }
     </style>
   </head>
   <body>

@@ -2,9 +2,9 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost, ToastHost } from '@/components';
+import { KeyboardProvider } from '@/components/keyboard';
 import { COLUMN_WIDTH, FLOATING_SHADOW, palettes } from '@/constants';
 import { Surface } from '@/context';
 import { persistOptions, queryClient } from '@/services/api';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { space } from '@/constants';
 import { makeStyles } from '@/context';
 import { Header, type HeaderProps } from './Header';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
 import { useBottomInset, useIsTabRoot } from './useBottomInset';
 import { usePullToRefresh } from './usePullToRefresh';

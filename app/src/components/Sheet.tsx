@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, MOTION_MS, radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
 import { Layer } from './Layer';
 import { Row } from './Stack';
 import { Text } from './Text';

@@ -1,13 +1,17 @@
+import { deferred } from '@/components/deferred';
 import type { Feature } from '@/navigation';
 import { ChatSync } from './parts/ChatSync';
-import { ConversationScreen } from './screens/ConversationScreen';
-import { InboxScreen } from './screens/InboxScreen';
-import { LiveChatScreen } from './screens/LiveChatScreen';
 
 export { useStartConversation, useStartPremiere } from './hooks/useStart';
 export { InboxButton } from './parts/InboxButton';
 
+const later = deferred('chat', () => import('./chatScreens'));
+
 export const chatFeature: Feature = {
-  screens: { Inbox: InboxScreen, Conversation: ConversationScreen, LiveChat: LiveChatScreen },
+  screens: {
+    Inbox: later('InboxScreen'),
+    Conversation: later('ConversationScreen'),
+    LiveChat: later('LiveChatScreen'),
+  },
   Background: ChatSync,
 };

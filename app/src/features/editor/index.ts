@@ -1,13 +1,18 @@
+import { deferred, inSheet } from '@/components/deferred';
 import type { Feature } from '@/navigation';
 import { RenderWatcher } from './parts/RenderWatcher';
-import { DraftsScreen } from './screens/DraftsScreen';
-import { EditorScreen } from './screens/EditorScreen';
-import { PublishScreen } from './screens/PublishScreen';
 
 export { useOwnVideo } from './hooks/useOwnVideo';
-export { OwnVideoSheet } from './parts/OwnVideoSheet';
+
+const later = deferred('editor', () => import('./editorScreens'));
+
+export const OwnVideoSheet = later('OwnVideoSheet', inSheet);
 
 export const editorFeature: Feature = {
-  screens: { Editor: EditorScreen, Publish: PublishScreen, Drafts: DraftsScreen },
+  screens: {
+    Editor: later('EditorScreen'),
+    Publish: later('PublishScreen'),
+    Drafts: later('DraftsScreen'),
+  },
   Background: RenderWatcher,
 };

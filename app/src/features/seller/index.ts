@@ -1,14 +1,14 @@
+import { deferred } from '@/components/deferred';
 import type { Feature } from '@/navigation';
-import { ProductFormScreen } from './screens/ProductFormScreen';
-import { SellerHubScreen } from './screens/SellerHubScreen';
-import { SellerSetupScreen } from './screens/SellerSetupScreen';
 import { ShipBySheetScreen } from './shipping/ShipBySheetScreen';
+
+const later = deferred('seller', () => import('./sellerScreens'));
 
 export const sellerFeature: Feature = {
   screens: {
-    SellerSetup: SellerSetupScreen,
-    SellerHub: SellerHubScreen,
+    SellerSetup: later('SellerSetupScreen'),
+    SellerHub: later('SellerHubScreen'),
     ShipBySheet: ShipBySheetScreen,
-    ProductForm: ProductFormScreen,
+    ProductForm: later('ProductFormScreen'),
   },
 };

@@ -44,7 +44,12 @@ function fromNetwork(videoId: string, uri: string): OpenClip {
 function fromFile(videoId: string, file: Blob): OpenClip {
   const uri = URL.createObjectURL(file);
   noteUse(videoId, file).catch(withoutCache);
-  return { source: { uri }, keep: () => undefined, close: () => URL.revokeObjectURL(uri) };
+  return {
+    source: { uri },
+    isStored: true,
+    keep: () => undefined,
+    close: () => URL.revokeObjectURL(uri),
+  };
 }
 
 /** expo-video has no cache in a browser, so whole files are kept in IndexedDB. */

@@ -2,6 +2,8 @@ import type { VideoSource } from 'expo-video';
 
 export interface OpenClip {
   source: VideoSource;
+  /** It is known to play from the device. */
+  isStored?: boolean;
   /** Tells the cache that the player has downloaded the whole file. */
   keep: () => void;
   close: () => void;

@@ -2,10 +2,11 @@ import { SECOND_MS } from '@bogosa/contract';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, type VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
-import type { OpenClip } from '@/services/videoCache';
 import { start, unload } from '../device/playback';
 import { usePlaybackSettings } from '../playbackSettings';
+import type { ChosenClip } from './useOpenClip';
 import { PLAYHEAD_TICK_MS, type Playback } from './usePlayback';
+import { useSpeedSample } from './useSpeedSample';
 
 /** Phones only. A browser holds a paused video to a few seconds by itself. */
 const BUFFER = {
@@ -21,9 +22,9 @@ const adjust = (player: VideoPlayer, changes: Partial<Adjustable>): void =>
 
 /** Makes the clip's player, and keeps it doing what `playback` says. */
 export function useClipPlayer(
-  clip: OpenClip,
+  clip: ChosenClip,
   view: RefObject<VideoView | null>,
-  { playhead, isPlaying, setPaused, fail }: Playback,
+  { playhead, heading, isPlaying, isPaused, setPaused, fail }: Playback,
   onLoadingChange: (isLoading: boolean) => void,
 ): VideoPlayer {
   const isMuted = usePlaybackSettings((settings) => settings.isMuted);
@@ -47,6 +48,7 @@ export function useClipPlayer(
     };
   }, [player, playhead, view]);
 
+  useSpeedSample(player, clip);
   useEffect(() => adjust(player, { muted: isMuted }), [player, isMuted]);
 
   // A browser that will not start a video with sound may still start it without.
@@ -58,6 +60,12 @@ export function useClipPlayer(
     if (!isPlaying) player.pause();
     else if (view.current) void start(player, view.current).then((ran) => ran || onRefused());
   }, [player, view, isPlaying, isMuted]);
+
+  const onHeading = useEffectEvent((videoId?: string) => {
+    if (videoId !== clip.videoId) player.pause();
+    else if (view.current && !isPaused) void start(player, view.current);
+  });
+  useEffect(() => heading.subscribe(({ videoId }) => onHeading(videoId)), [heading]);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') fail();

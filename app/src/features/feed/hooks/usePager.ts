@@ -9,6 +9,8 @@ interface PagerOptions {
   count: number;
   height: number;
   onIndexChange: (index: number) => void;
+  /** A step has begun. It is told before anything renders. */
+  onDeparture: (index: number) => void;
   onPull?: () => void;
 }
 
@@ -28,8 +30,17 @@ export interface Pager {
 }
 
 const SNAP = { mass: 1, stiffness: 420, damping: 40, overshootClamping: true };
+/** In a browser, a step's render would hold up the first frames of the slide and of the video. */
+const RENDER_AFTER_MS = 100;
 
-export function usePager({ index, count, height, onIndexChange, onPull }: PagerOptions): Pager {
+export function usePager({
+  index,
+  count,
+  height,
+  onIndexChange,
+  onDeparture,
+  onPull,
+}: PagerOptions): Pager {
   const [page, setPage] = useState(0);
   const [leaning, setLeaning] = useState<Step>(0);
   const position = useSharedValue(0);
@@ -84,6 +95,10 @@ export function usePager({ index, count, height, onIndexChange, onPull }: PagerO
     position,
     leaning: within(page + leaning, bounds) === page ? 0 : leaning,
     gesture,
-    step: (step) => arrive(slide(step, 0)),
+    step: (step) => {
+      const destination = slide(step, 0);
+      onDeparture(destination - firstPage);
+      setTimeout(() => arrive(destination), RENDER_AFTER_MS);
+    },
   };
 }

@@ -19,10 +19,14 @@ interface Position {
 /** Outside React's state, since it changes several times a second. It outlives the card's player. */
 export type Playhead = StoreApi<Position>;
 
+/** The video that a key has just turned to. Its player hears of that before React does. */
+export type Heading = StoreApi<{ videoId?: string }>;
+
 export const PLAYHEAD_TICK_MS = 250;
 
 export interface Playback {
   playhead: Playhead;
+  heading: Heading;
   hasPlayer: boolean;
   isPlaying: boolean;
   isPaused: boolean;
@@ -34,7 +38,11 @@ export interface Playback {
   retry: () => void;
 }
 
-export function usePlayback(video: Video, { need, isCurrent, isLive }: Cue): Playback {
+export function usePlayback(
+  video: Video,
+  { need, isCurrent, isLive }: Cue,
+  heading: Heading,
+): Playback {
   const { startMs = 0 } = useOpening(video.id);
   const [playhead] = useState(() =>
     createStore<Position>(() => ({
@@ -62,6 +70,7 @@ export function usePlayback(video: Video, { need, isCurrent, isLive }: Cue): Pla
 
   return {
     playhead,
+    heading,
     hasPlayer,
     isPlaying,
     isPaused,

@@ -5,15 +5,12 @@ import { Picture, useHasLasted } from '@/components';
 import { radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages, useTheme } from '@/context';
 import { openingVideo } from '@/services/openingVideo';
-import type { OpenClip } from '@/services/videoCache';
 import { useClipPlayer } from '../hooks/useClipPlayer';
-import { useOpenClip } from '../hooks/useOpenClip';
+import { useOpenClip, type ChosenClip, type Playable } from '../hooks/useOpenClip';
 import type { Playback } from '../hooks/usePlayback';
 
 interface ClipProps {
-  videoId: string;
-  url: string;
-  coverUrl: string | null;
+  video: Playable;
   playback: Playback;
   onFirstFrame: () => void;
 }
@@ -21,10 +18,10 @@ interface ClipProps {
 const SPINNER_AFTER_MS = 500;
 
 /** The picture of a card: its own cover, until its own player has a frame to show. */
-export function Clip({ coverUrl, onFirstFrame, ...props }: ClipProps): ReactElement {
+export function Clip({ onFirstFrame, ...props }: ClipProps): ReactElement {
   const styles = useStyles();
   // A signed address changes with each read, and loading the cover again would blink.
-  const [cover] = useState(coverUrl);
+  const [cover] = useState(props.video.coverUrl);
   const [hasFrame, setHasFrame] = useState(false);
   const { hasPlayer } = props.playback;
   if (hasFrame && !hasPlayer) setHasFrame(false);
@@ -46,22 +43,21 @@ export function Clip({ coverUrl, onFirstFrame, ...props }: ClipProps): ReactElem
   );
 }
 
-interface PlayerProps extends Pick<ClipProps, 'videoId' | 'playback' | 'onFirstFrame'> {
+interface PlayerProps extends Pick<ClipProps, 'playback' | 'onFirstFrame'> {
   onLoadingChange: (isLoading: boolean) => void;
 }
 
-function Source({ url, ...props }: PlayerProps & Pick<ClipProps, 'url'>): ReactElement | null {
-  const clip = useOpenClip(props.videoId, url);
+function Source({ video, ...props }: PlayerProps & Pick<ClipProps, 'video'>): ReactElement | null {
+  const clip = useOpenClip(video);
   return clip && <Player clip={clip} {...props} />;
 }
 
 function Player({
   clip,
-  videoId,
   playback,
   onFirstFrame,
   onLoadingChange,
-}: PlayerProps & { clip: OpenClip }): ReactElement {
+}: PlayerProps & { clip: ChosenClip }): ReactElement {
   const styles = useStyles();
   const view = useRef<VideoView>(null);
   const player = useClipPlayer(clip, view, playback, onLoadingChange);
@@ -77,7 +73,7 @@ function Player({
       surfaceType="textureView"
       onFirstFrameRender={() => {
         onFirstFrame();
-        openingVideo.handOver(videoId, view.current);
+        openingVideo.handOver(clip.videoId, view.current);
       }}
       style={styles.video}
     />

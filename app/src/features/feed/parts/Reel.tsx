@@ -4,12 +4,14 @@ import { useCallback, useDeferredValue, useState, type ReactElement, type ReactN
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { createStore } from 'zustand';
 import { useReopenAs } from '@/navigation';
 import { useForeground } from '@/services/foreground';
 import { PagerInput } from '../device/PagerInput';
 import { OUT_OF_REACH } from '../device/viewProps';
 import { useFreshVideo } from '../hooks/useFreshVideo';
 import { usePager } from '../hooks/usePager';
+import type { Heading } from '../hooks/usePlayback';
 import { cueFor } from '../logic/cues';
 import { useOpening } from '../opening';
 import { usePlaybackSettings } from '../playbackSettings';
@@ -38,7 +40,16 @@ export function Reel({
 }: ReelProps): ReactElement {
   const [height, setHeight] = useState(useWindowDimensions().height);
   const count = videos.length + (ending ? 1 : 0);
-  const pager = usePager({ index, count, height, onIndexChange, onPull: refreshing?.refresh });
+  const [heading] = useState<Heading>(() => createStore(() => ({})));
+  const onDeparture = (to: number): void => heading.setState({ videoId: videos[to]?.id });
+  const pager = usePager({
+    index,
+    count,
+    height,
+    onIndexChange,
+    onDeparture,
+    onPull: refreshing?.refresh,
+  });
   const sheets = useVideoSheets();
   const current = videos[index];
   const opening = useOpening(current?.id ?? '');
@@ -78,6 +89,7 @@ export function Reel({
         {video ? (
           <VideoCard
             video={video}
+            heading={heading}
             {...cueFor(at - index, scene)}
             onLoaded={onLoaded}
             onStep={pager.step}

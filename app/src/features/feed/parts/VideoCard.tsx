@@ -6,7 +6,8 @@ import { radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
 import { useMembersOnly } from '@/navigation';
 import { useOnline } from '@/services/online';
-import { usePlayback } from '../hooks/usePlayback';
+import { openingVideo } from '@/services/openingVideo';
+import { usePlayback, type Heading } from '../hooks/usePlayback';
 import type { Cue } from '../logic/cues';
 import type { Step } from '../logic/paging';
 import { messages } from '../messages';
@@ -17,6 +18,7 @@ import { sheetAction, type OpenSheet, type ShownSheet } from './VideoSheets';
 
 interface VideoCardProps extends Cue {
   video: Video;
+  heading: Heading;
   /** Its player has shown a frame, or has given up. */
   onLoaded: () => void;
   onStep: (step: Step) => void;
@@ -25,30 +27,29 @@ interface VideoCardProps extends Cue {
 
 export function VideoCard({
   video,
+  heading,
   onLoaded,
   onStep,
   showSheet,
   ...cue
 }: VideoCardProps): ReactElement {
-  const playback = usePlayback(video, cue);
+  const playback = usePlayback(video, cue, heading);
   const { hasFailed, playhead } = playback;
   const openSheet = useCallback<OpenSheet>(
     (name) => showSheet({ name, video, playhead }),
     [showSheet, video, playhead],
   );
   useMembersOnly(sheetAction(video.id), openSheet);
-  useEffect(() => void (hasFailed && onLoaded()), [hasFailed, onLoaded]);
+  useEffect(() => {
+    if (!hasFailed) return;
+    openingVideo.dismiss();
+    onLoaded();
+  }, [hasFailed, onLoaded]);
 
   return (
     <>
       {video.url && (
-        <Clip
-          videoId={video.id}
-          url={video.url}
-          coverUrl={video.coverUrl}
-          playback={playback}
-          onFirstFrame={onLoaded}
-        />
+        <Clip video={{ ...video, url: video.url }} playback={playback} onFirstFrame={onLoaded} />
       )}
       <TapSurface
         video={video}

@@ -1,5 +1,5 @@
 import type { Video } from '@bogosa/contract';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { BackButton, QueryPlaceholder } from '@/components';
 import { useMessages } from '@/context';
 import { openTab, useAppNavigation, type ScreenProps } from '@/navigation';
@@ -37,8 +37,10 @@ function OpenedVideo({ id }: { id: string }): ReactElement {
   const [video] = useLatestVideos(copy ? [copy] : []);
   const [hasMovedOn, setMovedOn] = useState(false);
 
+  const isGone = copy ? !video : isNotFound(query.error);
+  useEffect(() => void ((isGone || hasMovedOn) && openingVideo.dismiss()), [isGone, hasMovedOn]);
+
   const body = (): ReactElement => {
-    const isGone = copy ? !video : isNotFound(query.error);
     if (isGone && !hasMovedOn) return <Unavailable videoId={id} />;
     if (!copy) return <QueryPlaceholder query={query} />;
     if (video && video.status !== 'published')

@@ -1,0 +1,3 @@
+export { ConversationScreen } from './screens/ConversationScreen';
+export { InboxScreen } from './screens/InboxScreen';
+export { LiveChatScreen } from './screens/LiveChatScreen';

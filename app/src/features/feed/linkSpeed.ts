@@ -1,0 +1,54 @@
+import type { Video } from '@bogosa/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { isOnline } from '@/services/online';
+import { openingVideo } from '@/services/openingVideo';
+import { onSignOut } from '@/services/session';
+import { isSlow, SAMPLES_KEPT, smallUrlOf } from './logic/renditions';
+import { usePlaybackSettings } from './playbackSettings';
+
+interface Loading {
+  /** The latest measurements, by `speedOf`. */
+  speeds: number[];
+  /** The videos last loaded small. A phone caches by address, so offline it must ask for the same. */
+  smallIds: string[];
+}
+
+const IDS_KEPT = 200;
+
+const loading = create<Loading>()(
+  persist((): Loading => ({ speeds: [], smallIds: [] }), {
+    name: 'small-videos',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ smallIds }) => ({ smallIds }),
+  }),
+);
+
+onSignOut(() => loading.setState(loading.getInitialState()));
+
+export function noteSpeed(speed: number): void {
+  loading.setState(({ speeds }) => ({ speeds: [...speeds, speed].slice(-SAMPLES_KEPT) }));
+}
+
+export function noteLoaded(videoId: string, isSmall: boolean): void {
+  loading.setState(({ smallIds }) => ({
+    smallIds: [...smallIds.filter((id) => id !== videoId), ...(isSmall ? [videoId] : [])].slice(
+      -IDS_KEPT,
+    ),
+  }));
+}
+
+function wantsSmall(videoId: string): boolean {
+  const { speeds, smallIds } = loading.getState();
+  if (!isOnline()) return smallIds.includes(videoId);
+  // The server's page is loading the full one already.
+  if (openingVideo.cardOf(videoId)) return false;
+  return usePlaybackSettings.getState().savesData || isSlow(speeds);
+}
+
+/** The address to play: the small rendition's under Data saver, and on a slow link. */
+export function chooseRendition(video: Video & { url: string }): { url: string; isSmall: boolean } {
+  const smallUrl = wantsSmall(video.id) ? smallUrlOf(video) : undefined;
+  return { url: smallUrl ?? video.url, isSmall: smallUrl !== undefined };
+}

@@ -1,0 +1,3 @@
+export { ProductFormScreen } from './screens/ProductFormScreen';
+export { SellerHubScreen } from './screens/SellerHubScreen';
+export { SellerSetupScreen } from './screens/SellerSetupScreen';
