@@ -157,8 +157,8 @@ test("the bank's app may return to a browser that is not signed in", async ({
   await reachPage(page);
 
   const elsewhere = await openWindow(provider.act(page.url(), 'pay'));
-  await expect(elsewhere.getByRole('heading').first()).toBeVisible();
+  await expect(shown(elsewhere, 'Your result is where you ordered')).toBeVisible();
   await expect(elsewhere.locator('body')).not.toContainText(/Cream|19,990|김보고/);
-  await page.goBack();
+  await page.goto('/app/');
   await expect(heading(page, 'Payment complete')).toBeVisible();
 });

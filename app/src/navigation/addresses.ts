@@ -12,6 +12,7 @@ const SHARED = {
   Video: { path: 'videos/:id', parse: { startMs: Number } },
   Product: 'products/:id',
   Member: 'members/:id',
+  OrderResult: 'checkouts/:checkoutId',
 };
 
 export const addresses = {
@@ -39,7 +40,6 @@ export const addresses = {
       Preferences: 'preferences',
       ...SHARED,
       Checkout: { path: 'checkout', parse: { qty: Number } },
-      OrderResult: 'checkouts/:checkoutId',
       Orders: 'orders',
       Order: 'orders/:id',
       Claim: 'orders/:orderId/problem',

@@ -5,6 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { peakMegabytes } from '../../testing/memory';
 import { paths } from '../platform/paths';
+import { ADDRESS_TRIALS } from './limits/addresses';
 import { FIELD_TRIALS } from './limits/fields';
 import { MEDIA_TRIALS } from './limits/media';
 import { ORDER_TRIALS } from './limits/orders';
@@ -14,7 +15,13 @@ import { closeRig, server } from './limits/rig';
 afterAll(closeRig);
 
 /** Keyed by a row's "What". Each is given the figures of its "Limit", so the page is what is tried. */
-const TRIALS = { ...FIELD_TRIALS, ...RATE_TRIALS, ...MEDIA_TRIALS, ...ORDER_TRIALS };
+const TRIALS = {
+  ...FIELD_TRIALS,
+  ...ADDRESS_TRIALS,
+  ...RATE_TRIALS,
+  ...MEDIA_TRIALS,
+  ...ORDER_TRIALS,
+};
 
 const CAP_MB = 384;
 const CAP_WHILE_DECODING_MB = 640;

@@ -19,6 +19,10 @@ export const messages = defineMessages({
     unfinished: 'You have an unfinished payment',
     unfinishedHint: 'Your items are still held. Tap to finish.',
     result: 'Order result',
+    elsewhere: 'Your result is where you ordered',
+    elsewhereHint:
+      "Go back to the app or browser in which you pressed Pay. You needn't pay again here.",
+    signIn: 'Sign in to see it here',
     outcome: {
       paying: { title: 'Paying', detail: 'This takes a moment.' },
       unpaid: {
@@ -73,6 +77,10 @@ export const messages = defineMessages({
     unfinished: '끝나지 않은 결제가 있어요',
     unfinishedHint: '상품을 맡아 두고 있어요. 눌러서 마무리하세요.',
     result: '주문 결과',
+    elsewhere: '주문한 곳에서 결과를 확인해 주세요',
+    elsewhereHint:
+      '결제하기를 누른 앱이나 브라우저로 돌아가면 돼요. 여기서 다시 결제하지 않아도 돼요.',
+    signIn: '로그인하고 여기서 보기',
     outcome: {
       paying: { title: '결제하고 있어요', detail: '잠시만 기다려 주세요.' },
       unpaid: {

@@ -6,6 +6,7 @@ import { navigationRef } from '@/navigation';
 import { call, errorMessage, isRefusal, serverNow, setCached } from '@/services/api';
 import { startPayment } from '@/services/payment';
 import { onSignOut } from '@/services/session';
+import { whilePaying } from './interrupted';
 
 /** `unsettled`: the provider gave an answer, but the server could not yet act on it. */
 export type PaymentPhase = 'paying' | 'unsettled';
@@ -46,7 +47,7 @@ async function confirmPayment(checkout: Checkout, paymentRef: string): Promise<v
 async function handOff(checkout: Checkout): Promise<PaymentPhase | undefined> {
   remember(checkout);
   if (!isPayable(checkout)) return undefined;
-  const answer = await startPayment(checkout);
+  const answer = await whilePaying(checkout, () => startPayment(checkout));
   // Until it is read again, a checkout that was paid on the provider's page looks unpaid.
   if (answer.status === 'returned') await refreshOrders();
   if (answer.paymentRef === null) return answer.status === 'timeout' ? 'unsettled' : undefined;

@@ -1,7 +1,7 @@
 // expo-web-browser's own JavaScript runs here. Only its native half is played, as its Swift and
 // Kotlin behave: iOS answers when the session ends, and Android as soon as the tab has opened.
 import { api, type Checkout, type Order } from '@bogosa/contract';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import {
   aCheckout,
   aPage,
@@ -16,6 +16,7 @@ import {
 } from '@testing';
 import { AppState, Linking, Platform } from 'react-native';
 import { navigationRef } from '@/navigation';
+import { whilePaying } from '../interrupted';
 
 const PAGE = 'https://provider.example/pay/1';
 const isIos = Platform.OS === 'ios';
@@ -111,7 +112,7 @@ test('closing the page leaves it to be resumed, or given up', async () => {
   });
   await press('Give up');
   await screen.findByText('Give up this payment?');
-  await press('Give up');
+  fireEvent.press(within(screen.getByTestId('layer')).getByRole('button', { name: 'Give up' }));
   expect(await screen.findByText('Payment given up')).toBeOnTheScreen();
 });
 
@@ -145,6 +146,13 @@ test.each(['a link', 'the socket'])(
 test('an app that was killed meanwhile starts at the result', async () => {
   moveOrder({ status: 'paid' });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(resultLink());
+  await renderApp();
+  expect(await screen.findByText('Payment complete')).toBeOnTheScreen();
+});
+
+test('one that was killed, and is opened by its icon, shows the result too', async () => {
+  void whilePaying(checkout, () => new Promise(() => {}));
+  moveOrder({ status: 'paid' });
   await renderApp();
   expect(await screen.findByText('Payment complete')).toBeOnTheScreen();
 });

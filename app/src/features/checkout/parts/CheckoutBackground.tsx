@@ -4,23 +4,31 @@ import { useMessages } from '@/context';
 import { useUnpaidCheckouts } from '@/features/orders';
 import { navigationRef } from '@/navigation';
 import { PaymentHost } from '@/services/payment';
+import { takeInterrupted } from '../interrupted';
 import { messages } from '../messages';
 
-/** Points to a payment that was left open when the app last closed. */
+/** At launch, shows how an interrupted payment ended, or points to one that is still open. */
 function useUnfinishedPaymentReminder(): void {
   const text = useMessages(messages);
   const { unpaid, isFresh } = useUnpaidCheckouts();
-  const remind = useEffectEvent(() => {
-    const checkoutId = unpaid[0]?.checkoutId;
-    if (!checkoutId || navigationRef.getCurrentRoute()?.name !== 'Feed') return;
-    toast.info(text.unfinished, {
-      detail: text.unfinishedHint,
-      icon: 'time-outline',
-      onPress: () => navigationRef.navigate('OrderResult', { checkoutId }),
-    });
+  const remind = useEffectEvent(async () => {
+    const interrupted = await takeInterrupted();
+    if (navigationRef.getCurrentRoute()?.name !== 'Feed') return;
+    const show = (checkoutId: string): void =>
+      navigationRef.navigate('OrderResult', { checkoutId });
+    const [open] = unpaid;
+    if (interrupted && !unpaid.some(({ checkoutId }) => checkoutId === interrupted))
+      show(interrupted);
+    else if (open) {
+      toast.info(text.unfinished, {
+        detail: text.unfinishedHint,
+        icon: 'time-outline',
+        onPress: () => show(open.checkoutId),
+      });
+    }
   });
   useEffect(() => {
-    if (isFresh) remind();
+    if (isFresh) void remind();
   }, [isFresh]);
 }
 
