@@ -10,10 +10,12 @@ import {
   hasBlocked,
   isHiddenFrom,
   isSuspended,
+  reportedMember,
   requireMember,
   users,
   userSummaryColumns,
 } from '../accounts';
+import { isUnderWay, orders } from '../orders';
 import { videos, visibleTo } from '../videos';
 import { conversations, dmSides } from './tables';
 
@@ -27,6 +29,15 @@ function closureFor(viewerId: Id, now: Date | SQLWrapper): SQL<Closure | null> {
     when ${conversations.kind} = 'live' then case when ${conversations.endsAt} <= ${now} then 'ended' end
     when ${hasBlocked(viewerId, users.id)} then 'blocked'
     when ${hasBlocked(users.id, viewerId)} or ${users.deletedAt} is not null then 'unreachable' end`;
+}
+
+/** The viewer reported that member, and the two have no order under way to talk about. */
+export function isCutOff(viewerId: Id, peerId: Id, now: Date | SQLWrapper): SQL<boolean> {
+  const isBetweenThem = sql`(${orders.buyerId} = ${viewerId} and ${orders.sellerId} = ${peerId})
+    or (${orders.buyerId} = ${peerId} and ${orders.sellerId} = ${viewerId})`;
+  return sql`(case when ${isHiddenFrom(viewerId, peerId)}
+    then not exists (select from ${orders} where (${isBetweenThem}) and ${isUnderWay(now)})
+    else false end)`;
 }
 
 /** A live chat is for whoever sees its video, and whom its host has not blocked. */
@@ -62,7 +73,7 @@ export function selectConversations(
       and(
         condition,
         or(isNotNull(dmSides.memberId), isLetIntoLiveChat(viewerId)),
-        not(isHiddenFrom(viewerId, users.id)),
+        not(isCutOff(viewerId, users.id, now)),
       ),
     );
 }
@@ -74,10 +85,20 @@ export function presentConversation(viewerId: string, row: ConversationRow): Con
   return { ...row, memberIds, endsAt: row.endsAt?.toISOString() ?? null };
 }
 
-const findConversation = prepared(
+const selectOne = prepared(
   (db, { viewerId, id, now }: Slots<{ viewerId: string; id: string; now: string }>) =>
     selectConversations(db, viewerId, now, eq(conversations.id, id)),
 );
+
+async function findConversation(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  db: Db,
+): Promise<Conversation | undefined> {
+  const [row] = await selectOne(db, { viewerId, id, now: ctx.clock.now().toISOString() });
+  return row && presentConversation(viewerId, row);
+}
 
 export async function requireConversation(
   ctx: Context,
@@ -85,8 +106,8 @@ export async function requireConversation(
   id: string,
   db: Db = ctx.db,
 ): Promise<Conversation> {
-  const [row] = await findConversation(db, { viewerId, id, now: ctx.clock.now().toISOString() });
-  if (row) return presentConversation(viewerId, row);
+  const conversation = await findConversation(ctx, viewerId, id, db);
+  if (conversation) return conversation;
   throw notFound({ en: "This conversation isn't available", ko: '볼 수 없는 대화예요' });
 }
 
@@ -122,7 +143,8 @@ export async function startConversation(
         { conversationId: id, memberId: peerId, peerId: memberId },
       ])
       .onConflictDoNothing();
-    const conversation = await requireConversation(ctx, memberId, id, tx);
+    const conversation = await findConversation(ctx, memberId, id, tx);
+    if (!conversation) throw reportedMember();
     refuseIfClosed(conversation);
     return conversation;
   });

@@ -1,10 +1,10 @@
 import type { Message, Page } from '@bogosa/contract';
-import { and, desc, eq, isNull, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
 import { notFound, Refusal } from '../../platform/refusal';
-import { isShownTo, users, userSummaryColumns } from '../accounts';
+import { isHiddenFrom, isShownTo, users, userSummaryColumns } from '../accounts';
 import { isOnSale, products, productSummaryColumns, summarizeProduct } from '../catalog';
 import { requireConversation } from './conversations';
 import { conversations, messages } from './tables';
@@ -13,7 +13,19 @@ const PAST_EVERY_SEQ = 2 ** 31 - 1;
 
 /** Neither removed by an operator nor reported by this member. */
 export function isReadableBy(viewerId: string | SQLWrapper): SQL | undefined {
-  return and(isNull(messages.removedAt), isShownTo(viewerId, messages.id, messages.senderId));
+  return and(isNull(messages.removedAt), not(isHiddenFrom(viewerId, messages.id)));
+}
+
+/** A DM with a reported member is shown or hidden whole; a live chat leaves their messages out. */
+function isShownInConversation(viewerId: string | SQLWrapper): SQL | undefined {
+  return and(
+    isNull(messages.removedAt),
+    isShownTo(
+      viewerId,
+      messages.id,
+      sql`case when ${conversations.kind} = 'live' then ${messages.senderId} end`,
+    ),
+  );
 }
 
 const selectMessages = (db: Db) =>
@@ -73,7 +85,13 @@ export async function loadSent(db: Db, sent: Sent): Promise<Message[]> {
 const findBefore = prepared(
   (db, { viewerId, id, before }: Slots<{ viewerId: string; id: string; before: number }>) =>
     selectMessages(db)
-      .where(and(eq(messages.conversationId, id), lt(messages.seq, before), isReadableBy(viewerId)))
+      .where(
+        and(
+          eq(messages.conversationId, id),
+          lt(messages.seq, before),
+          isShownInConversation(viewerId),
+        ),
+      )
       .orderBy(desc(messages.seq))
       .limit(fixedLimit(PAGE_LIMIT)),
 );
@@ -99,7 +117,9 @@ export async function requireVisibleMessage(
   id: string,
   db: Db = ctx.db,
 ): Promise<Message> {
-  const [row] = await selectMessages(db).where(and(eq(messages.id, id), isReadableBy(viewerId)));
+  const [row] = await selectMessages(db).where(
+    and(eq(messages.id, id), isShownInConversation(viewerId)),
+  );
   if (!row) throw notFound();
   await requireConversation(ctx, viewerId, row.conversationId, db);
   return present(row);

@@ -3,8 +3,12 @@ import { and, count, desc, eq, gt, inArray, isNotNull, not, type SQL, sql } from
 
 import type { Context } from '../../platform/context';
 import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
-import { isHiddenFrom } from '../accounts';
-import { presentConversation, requireConversation, selectConversations } from './conversations';
+import {
+  isCutOff,
+  presentConversation,
+  requireConversation,
+  selectConversations,
+} from './conversations';
 import { loadMessages, isReadableBy } from './history';
 import { conversations, dmSides, messages } from './tables';
 
@@ -51,7 +55,7 @@ export async function listInbox(
           eq(dmSides.memberId, memberId),
           isNotNull(dmSides.lastMessageId),
           olderThan(dmSides.lastMessageId, cursor),
-          not(isHiddenFrom(memberId, dmSides.peerId)),
+          not(isCutOff(memberId, dmSides.peerId, ctx.clock.now())),
         ),
       )
       .orderBy(desc(dmSides.lastMessageId))
@@ -75,11 +79,16 @@ export async function listInbox(
   return { items, nextCursor };
 }
 
-export async function countUnread(db: Db, memberId: string): Promise<{ count: number }> {
+export async function countUnread(
+  { db, clock }: Context,
+  memberId: string,
+): Promise<{ count: number }> {
   const [total] = await db
     .select({ count: sql<number>`coalesce(sum(${unreadOnSide(db, memberId)}), 0)::int` })
     .from(dmSides)
-    .where(eq(dmSides.memberId, memberId));
+    .where(
+      and(eq(dmSides.memberId, memberId), not(isCutOff(memberId, dmSides.peerId, clock.now()))),
+    );
   return { count: total?.count ?? 0 };
 }
 

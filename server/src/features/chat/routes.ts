@@ -22,7 +22,7 @@ export function chatRoutes(ctx: Context): Route[] {
     route(api.markRead, ({ memberId, params, body }) =>
       markRead(ctx, memberId, params.id, body.seq),
     ),
-    route(api.countUnread, ({ memberId }) => countUnread(ctx.db, memberId)),
+    route(api.countUnread, ({ memberId }) => countUnread(ctx, memberId)),
     route(api.startPremiere, ({ memberId, params }) => startPremiere(ctx, memberId, params.id)),
     route(api.endPremiere, ({ memberId, params }) => endPremiere(ctx, memberId, params.id)),
   ];

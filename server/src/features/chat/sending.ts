@@ -12,8 +12,7 @@ import type { Context } from '../../platform/context';
 import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberRoom } from '../../platform/realtime';
-import { isHiddenFrom } from '../accounts';
-import { refuseIfClosed, requireConversation } from './conversations';
+import { isCutOff, refuseIfClosed, requireConversation } from './conversations';
 import { loadSent } from './history';
 import { liveRoom } from './live-rooms';
 import { createTurns } from './turns';
@@ -24,7 +23,7 @@ const lockConversation = preparedSql<{ id: string }>(
 
 type NewMessage = Required<OutgoingMessage> & { id: string; senderId: string; createdAt: Date };
 
-/** Gives the members of a DM who are to hear of it: not one who has reported the sender. */
+/** Gives the members of a DM who are to hear of it. */
 const store = preparedSql<NewMessage, { member_id: string }>(
   ({ id, conversationId, senderId, clientId, text, productId, createdAt }) => sql`
     with numbered as (
@@ -38,7 +37,7 @@ const store = preparedSql<NewMessage, { member_id: string }>(
         read_seq = case when member_id = ${senderId} then (select last_seq from numbered) else read_seq end
       where conversation_id = ${conversationId} returning member_id
     )
-    select member_id from sides where not ${isHiddenFrom(sql`sides.member_id`, senderId)}`,
+    select member_id from sides where not ${isCutOff(sql`sides.member_id`, senderId, createdAt)}`,
 );
 
 /** A refusal by the room rolls the transaction back, which returns the member's own allowance. */
