@@ -5,6 +5,7 @@ import typescript from 'typescript-eslint';
 
 /** A server feature may import only those before it, and only through their entry file. */
 const SERVER_FEATURES = [
+  'policies',
   'accounts',
   'operators',
   'media',
@@ -12,7 +13,6 @@ const SERVER_FEATURES = [
   'videos',
   'activity',
   'comments',
-  'chat',
   'ledger',
   'payouts',
   'carts',
@@ -20,6 +20,7 @@ const SERVER_FEATURES = [
   'orders',
   'payments',
   'claims',
+  'chat',
   'shipping',
   'feed',
   'links',

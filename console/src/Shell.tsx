@@ -2,6 +2,8 @@ import { api } from '@bogosa/contract';
 import { type ReactNode, useSyncExternalStore } from 'react';
 
 import { ActionLog } from './pages/ActionLog';
+import { Launch } from './pages/Launch';
+import { Members } from './pages/Members';
 import { Orders, UrgentCount } from './pages/orders/Orders';
 import { Payouts } from './pages/Payouts';
 import { Preferences } from './pages/Preferences';
@@ -11,6 +13,7 @@ import { Recipes } from './pages/Recipes';
 import { Refunds } from './pages/Refunds';
 import { Renders } from './pages/Renders';
 import { Reports } from './pages/Reports';
+import { Words } from './pages/Words';
 import { Action } from './parts/Action';
 import { LanguageSwitch } from './parts/LanguageSwitch';
 import { call, forgetSession } from './services/api';
@@ -20,6 +23,7 @@ import { useTranslator } from './text/language';
 const PAGES = [
   { hash: '#reports', Page: Reports, title: { en: 'Reports', ko: '신고' } },
   { hash: '#orders', Page: Orders, title: { en: 'Orders', ko: '주문' } },
+  { hash: '#members', Page: Members, title: { en: 'Members', ko: '회원' } },
   { hash: '#products', Page: Products, title: { en: 'Products', ko: '상품' } },
   { hash: '#payouts', Page: Payouts, title: { en: 'Payouts', ko: '정산' } },
   { hash: '#refunds', Page: Refunds, title: { en: 'Stuck refunds', ko: '지연된 환불' } },
@@ -27,6 +31,8 @@ const PAGES = [
   { hash: '#preferences', Page: Preferences, title: { en: 'Preference items', ko: '관심사 항목' } },
   { hash: '#presets', Page: Presets, title: { en: 'Presets', ko: '프리셋' } },
   { hash: '#recipes', Page: Recipes, title: { en: 'Recipes', ko: '레시피' } },
+  { hash: '#words', Page: Words, title: { en: 'Refused words', ko: '금칙어' } },
+  { hash: '#launch', Page: Launch, title: { en: 'Launch', ko: '오픈 준비' } },
   { hash: '#log', Page: ActionLog, title: { en: 'Action log', ko: '작업 기록' } },
 ] as const;
 

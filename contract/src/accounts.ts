@@ -6,6 +6,7 @@ import { endpoint, page, pageQuery } from './endpoint';
 import { digitText, id, shown, text } from './fields';
 import { limits } from './limits';
 import type { Localized } from './localized';
+import { policyVersionField } from './policies';
 
 export const userSummarySchema = yup.object({
   id: shown.id,
@@ -98,7 +99,12 @@ export const accountCalls = {
     method: 'post',
     path: '/auth/verify',
     access: 'public',
-    body: yup.object({ contact: contactField, code: codeField }),
+    body: yup.object({
+      contact: contactField,
+      code: codeField,
+      /** The version of the terms that the member agreed to by going on. */
+      acceptedVersion: policyVersionField,
+    }),
     response: signInSchema,
   }),
   refreshTokens: endpoint({

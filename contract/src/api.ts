@@ -21,11 +21,13 @@ import { payeeCalls } from './payees';
 import { paymentCalls } from './payments';
 import { payoutRunCalls } from './payout-runs';
 import { payoutCalls } from './payouts';
+import { policyCalls } from './policies';
 import { preferenceCalls } from './preferences';
 import { renderCalls } from './renders';
 import { reportCalls } from './reports';
 import { searchCalls } from './search';
 import { shippingCalls } from './shipping';
+import { standingCalls } from './standing';
 import { studioCalls } from './studio';
 import { timelineCalls } from './timeline';
 import { videoCalls } from './videos';
@@ -63,6 +65,8 @@ export const api = {
   ...reportCalls,
   ...operatorCalls,
   ...moderationCalls,
+  ...standingCalls,
+  ...policyCalls,
   ...payeeCalls,
   ...payoutRunCalls,
   ...renderCalls,

@@ -103,6 +103,9 @@ export const limits = {
   report: { reason: 500 },
   operator: {
     name: 40,
+    policy: 30_000,
+    supportContact: 200,
+    word: 40,
     passwordMin: 12,
     passwordMax: 200,
     sessionMs: 12 * HOUR_MS,

@@ -3,15 +3,17 @@ import * as yup from 'yup';
 import { userSummarySchema } from './accounts';
 import { productSchema, productSummarySchema } from './catalog';
 import { endpoint, page, pageQuery } from './endpoint';
-import { choice, shown, text } from './fields';
+import { choice, id, shown, text } from './fields';
 import { limits } from './limits';
 import { reportSchema } from './reports';
+import { reasonSchema } from './standing';
 
 export const REPORT_STATUSES = ['open', 'resolved'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 const reportedContentSchema = yup.object({
   author: userSummarySchema,
+  isAuthorSuspended: shown.flag,
   /** A caption, a comment, a message or a bio. */
   text: shown.text,
   isRemoved: shown.flag,
@@ -31,11 +33,12 @@ export type ReviewedReport = yup.InferType<typeof reviewedReportSchema>;
 
 export const moderationCalls = {
   listReports: endpoint({
-    summary: 'List reports with what they are about, newest first',
+    summary:
+      'List reports with what they are about, newest first; with `memberId`, those against that member',
     method: 'get',
     path: '/admin/api/reports',
     access: 'operator',
-    query: pageQuery.shape({ status: choice(REPORT_STATUSES).required() }),
+    query: pageQuery.shape({ status: choice(REPORT_STATUSES), memberId: id() }),
     response: page(reviewedReportSchema),
   }),
   resolveReport: endpoint({
@@ -45,10 +48,11 @@ export const moderationCalls = {
     access: 'operator',
   }),
   takeDownVideo: endpoint({
-    summary: 'Remove a video for good, and resolve its reports',
+    summary: 'Remove a video for good, tell its creator why, and resolve its reports',
     method: 'delete',
     path: '/admin/api/videos/:id',
     access: 'operator',
+    body: reasonSchema.partial(),
   }),
   takeDownComment: endpoint({
     summary: 'Remove a comment for good, and resolve its reports',

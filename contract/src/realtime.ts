@@ -42,6 +42,8 @@ export interface ServerEvents {
   /** One's balance as a seller changed, or one's payout account did. */
   'balance:update': () => void;
   'order:update': (update: OrderUpdate) => void;
+  /** An operator suspended the member, lifted that, or removed a video of theirs. */
+  'standing:update': () => void;
   /** The cart changed, perhaps on another device. */
   'cart:update': () => void;
   /** One's own video finished processing. */

@@ -1,27 +1,20 @@
-import { api, limits } from '@bogosa/contract';
-import { type ReactNode, useId, useState } from 'react';
+import { api } from '@bogosa/contract';
+import { type ReactNode, useState } from 'react';
 
 import { PagedList } from '../parts/PagedList';
 import { ProductRow } from '../parts/ProductRow';
+import { SearchBox } from '../parts/SearchBox';
 import { call } from '../services/api';
-import { useTranslator } from '../text/language';
 
 export function Products(): ReactNode {
-  const { t } = useTranslator();
   const [q, setQ] = useState('');
-  const fieldId = useId();
   return (
     <>
-      <div className="field">
-        <label htmlFor={fieldId}>{t({ en: 'Search by title', ko: '상품명으로 검색' })}</label>
-        <input
-          id={fieldId}
-          type="search"
-          maxLength={limits.search.query}
-          value={q}
-          onChange={(event) => setQ(event.target.value)}
-        />
-      </div>
+      <SearchBox
+        label={{ en: 'Search by title', ko: '상품명으로 검색' }}
+        value={q}
+        onChange={setQ}
+      />
       <PagedList
         queryKey={['products', q]}
         load={(cursor) => call(api.reviewProducts, { query: { q, cursor } })}

@@ -1,5 +1,6 @@
 import {
   api,
+  isDeletedMember,
   type ReportedContent,
   type ReportStatus,
   type ReviewedReport,
@@ -11,6 +12,7 @@ import { Chips } from '../parts/Chips';
 import { Intro } from '../parts/Intro';
 import { PagedList } from '../parts/PagedList';
 import { ProductRow } from '../parts/ProductRow';
+import { ReasonedAction, SuspendAction } from '../parts/ReasonedAction';
 import { Summary } from '../parts/Summary';
 import { Tag } from '../parts/Tag';
 import { call } from '../services/api';
@@ -32,10 +34,15 @@ const TARGET = {
   user: { en: 'Member', ko: '회원' },
 };
 const REMOVALS = {
-  video: { endpoint: api.takeDownVideo, label: { en: 'Remove video', ko: '영상 삭제' } },
+  video: undefined,
   comment: { endpoint: api.takeDownComment, label: { en: 'Remove comment', ko: '댓글 삭제' } },
   message: { endpoint: api.takeDownMessage, label: { en: 'Remove message', ko: '메시지 삭제' } },
   user: undefined,
+};
+
+const FOR_GOOD = {
+  en: 'It is removed for everyone, and its owner cannot bring it back.',
+  ko: '모든 회원에게서 삭제되고, 작성자도 되돌릴 수 없어요.',
 };
 
 function Content({ content }: { content: ReportedContent }): ReactNode {
@@ -54,7 +61,7 @@ function Content({ content }: { content: ReportedContent }): ReactNode {
   );
 }
 
-function ReportCard({ report }: { report: ReviewedReport }): ReactNode {
+export function ReportCard({ report }: { report: ReviewedReport }): ReactNode {
   const { time } = useTranslator();
   const { id, targetType, targetId, content, status } = report;
   const isUp = content !== null && !content.isRemoved;
@@ -67,6 +74,9 @@ function ReportCard({ report }: { report: ReviewedReport }): ReactNode {
         detail={`@${report.reporterHandle} · ${time(report.createdAt)}`}
       >
         <Tag label={TARGET[targetType]} />
+        {content?.isAuthorSuspended && (
+          <Tag label={{ en: 'Suspended', ko: '이용 정지 중' }} tone="bad" />
+        )}
         {!isUp && <Tag label={{ en: 'Removed', ko: '삭제됨' }} tone="bad" />}
       </Summary>
       {content && <Content content={content} />}
@@ -78,15 +88,22 @@ function ReportCard({ report }: { report: ReviewedReport }): ReactNode {
             run={() => call(api.resolveReport, { params: { id } })}
           />
         )}
+        {isUp && targetType === 'video' && (
+          <ReasonedAction
+            label={{ en: 'Remove video', ko: '영상 삭제' }}
+            warning={FOR_GOOD}
+            run={(body) => call(api.takeDownVideo, { params: { id: targetId }, body })}
+          />
+        )}
         {removal && (
           <FinalAction
             label={removal.label}
-            warning={{
-              en: 'It is removed for everyone, and its owner cannot bring it back.',
-              ko: '모든 회원에게서 삭제되고, 작성자도 되돌릴 수 없어요.',
-            }}
+            warning={FOR_GOOD}
             run={() => call(removal.endpoint, { params: { id: targetId } })}
           />
+        )}
+        {content?.isAuthorSuspended === false && !isDeletedMember(content.author) && (
+          <SuspendAction member={content.author} />
         )}
       </div>
     </>

@@ -22,23 +22,25 @@ export function FieldProblem({ name, id }: { name: string; id?: string }): React
 interface FieldProps extends ComponentProps<'input'> {
   name: string;
   label: Localized | string;
+  /** Makes it a box of that many lines. */
+  rows?: number;
 }
 
-export function Field({ name, label, ...input }: FieldProps): ReactNode {
+export function Field({ name, label, rows, ...input }: FieldProps): ReactNode {
   const { t } = useTranslator();
   const id = useId();
   const { register, getFieldState, formState } = useFormContext();
+  const control = {
+    id,
+    autoComplete: 'off',
+    'aria-invalid': getFieldState(name, formState).invalid,
+    'aria-describedby': `${id}-problem`,
+    ...register(name, { valueAsNumber: input.type === 'number' }),
+  };
   return (
     <div className="field">
       <label htmlFor={id}>{t(label)}</label>
-      <input
-        id={id}
-        autoComplete="off"
-        aria-invalid={getFieldState(name, formState).invalid}
-        aria-describedby={`${id}-problem`}
-        {...input}
-        {...register(name, { valueAsNumber: input.type === 'number' })}
-      />
+      {rows ? <textarea rows={rows} {...control} /> : <input {...control} {...input} />}
       <FieldProblem name={name} id={`${id}-problem`} />
     </div>
   );

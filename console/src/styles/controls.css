@@ -1,5 +1,6 @@
 button,
 input,
+textarea,
 select {
   min-height: 44px;
   border-radius: 12px;
@@ -65,11 +66,17 @@ button.chip[aria-pressed='true'] {
 }
 
 .field input,
+.field textarea,
 .field select {
   width: 100%;
   padding: 0 12px;
   border: 1px solid var(--border);
   background: var(--field);
+}
+
+.field textarea {
+  padding: 12px;
+  resize: vertical;
 }
 
 .field [aria-invalid='true'] {

@@ -18,6 +18,7 @@ import { operators } from './operators';
 import { ordering } from './orders';
 import { payments } from './payments';
 import { payingOut } from './payouts';
+import { policies } from './policies';
 import { search } from './search';
 import { shipping } from './shipping';
 import { studio } from './studio';
@@ -25,6 +26,7 @@ import { publishing } from './videos';
 
 /** In the order in which they may depend on one another. */
 export const features: Feature[] = [
+  policies,
   accounts,
   operators,
   media,
@@ -32,7 +34,6 @@ export const features: Feature[] = [
   publishing,
   activity,
   commenting,
-  chat,
   ledger,
   payingOut,
   carts,
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   ordering,
   payments,
   claims,
+  chat,
   shipping,
   feed,
   links,

@@ -9,6 +9,7 @@ import { mediaRows } from './media';
 import { moderationRows } from './moderation';
 import { orderRows } from './orders';
 import { paymentRows } from './payments';
+import { policyRows } from './policies';
 import type { CallName, Row } from './rows';
 import { searchRows } from './search';
 import { videoRows } from './videos';
@@ -30,4 +31,5 @@ export const CALLS: Record<CallName, Row> = {
   ...searchRows,
   ...libraryRows,
   ...moderationRows,
+  ...policyRows,
 };

@@ -6,6 +6,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export interface SentCode {
   contact: string;
   sentAt: number;
+  /** The terms that were on screen when the code was asked for. */
+  acceptedVersion?: number;
 }
 
 interface SentCodeState {
@@ -20,8 +22,8 @@ export const useSentCode = create<SentCodeState>()(
   }),
 );
 
-export function rememberSentCode(contact: string, ageMs = 0): void {
-  useSentCode.setState({ sent: { contact, sentAt: Date.now() - ageMs } });
+export function rememberSentCode(sent: Omit<SentCode, 'sentAt'>, ageMs = 0): void {
+  useSentCode.setState({ sent: { ...sent, sentAt: Date.now() - ageMs } });
 }
 
 export function forgetSentCode(): void {

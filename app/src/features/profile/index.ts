@@ -1,4 +1,5 @@
 import type { Feature } from '@/navigation';
+import { StandingListener } from './parts/Standing';
 import { BlockedMembersScreen } from './screens/BlockedMembersScreen';
 import { EditProfileScreen } from './screens/EditProfileScreen';
 import { MemberScreen } from './screens/MemberScreen';
@@ -18,4 +19,5 @@ export const profileFeature: Feature = {
     BlockedMembers: BlockedMembersScreen,
     ReportedMembers: ReportedMembersScreen,
   },
+  Background: StandingListener,
 };

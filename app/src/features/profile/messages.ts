@@ -55,6 +55,16 @@ export const messages = defineMessages({
     removePhoto: 'Remove photo',
     profileSaved: 'Profile saved',
 
+    standingChanged: 'There is news about your account',
+    seeProfile: 'See your profile',
+    suspended: 'Your account is suspended.',
+    suspendedHint:
+      "You can't publish, list, comment or send messages, and payouts wait. You can still finish your orders.",
+    videoRemoved: (caption: string) => `We removed your video${caption && ` “${caption}”`}.`,
+    reason: (reason: string) => `Reason: ${reason}`,
+    appeal: (contact: string) => `Questions: ${contact}`,
+    dismiss: 'Dismiss',
+
     settings: 'Settings',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
@@ -122,6 +132,16 @@ export const messages = defineMessages({
     changePhoto: '사진 바꾸기',
     removePhoto: '사진 삭제',
     profileSaved: '프로필을 저장했어요',
+
+    standingChanged: '계정에 관한 안내가 있어요',
+    seeProfile: '프로필에서 확인해 주세요',
+    suspended: '계정 이용이 정지됐어요.',
+    suspendedHint:
+      '영상, 상품, 댓글, 메시지를 올릴 수 없고 정산은 보류돼요. 진행 중인 주문은 마칠 수 있어요.',
+    videoRemoved: (caption) => `${caption && `‘${caption}’ `}영상이 운영자에 의해 삭제됐어요.`,
+    reason: (reason) => `사유: ${reason}`,
+    appeal: (contact) => `문의: ${contact}`,
+    dismiss: '확인했어요',
 
     settings: '설정',
     theme: '화면 테마',

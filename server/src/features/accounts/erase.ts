@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/db';
 import { forgetRolesOf } from './access';
 import { randomHandle } from './members';
 import {
+  agreements,
   blocks,
   follows,
   hiddenItems,
@@ -20,6 +21,7 @@ export async function eraseAccountOf(tx: Tx, memberId: string, now: Date): Promi
   await tx.delete(signInCodes).where(inArray(signInCodes.contact, contact));
   await tx.delete(refreshTokens).where(eq(refreshTokens.userId, memberId));
   await tx.delete(userPreferences).where(eq(userPreferences.userId, memberId));
+  await tx.delete(agreements).where(eq(agreements.userId, memberId));
   await tx.delete(suspensions).where(eq(suspensions.memberId, memberId));
   await tx.delete(hiddenItems).where(eq(hiddenItems.userId, memberId));
   await tx

@@ -8,6 +8,7 @@ import { accountRoutes } from './routes';
 import { forgetExpiredSessions } from './sessions';
 
 export { createAccessCheck } from './access';
+export { versionToAccept } from './agreements';
 export { eraseAccountOf } from './erase';
 export {
   findOrCreateMember,
@@ -32,8 +33,14 @@ export {
   readProfile,
 } from './relations';
 export { issueAccessToken, startSession } from './sessions';
-export { isSuspended, refuseIfSuspended } from './suspensions';
-export { hiddenItems, preferenceItems, users } from './tables';
+export {
+  isSuspended,
+  presentSuspension,
+  requireMayPost,
+  saveSuspension,
+  suspensionOf,
+} from './suspensions';
+export { hiddenItems, preferenceItems, suspensions, users } from './tables';
 
 export const accounts: Feature = async (ctx) => {
   await seedPreferenceItems(ctx.db);

@@ -8,6 +8,7 @@ import { type Db, searchKey, type Tx, violates } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberNotFound, Refusal } from '../../platform/refusal';
 import { claimShopName } from './shop-names';
+import { refuseListedWords } from '../policies';
 import { HANDLE_TAKEN, users } from './tables';
 
 type UserRow = typeof users.$inferSelect;
@@ -95,6 +96,7 @@ export function editProfile(
     .transaction(async (tx) => {
       const before = await lockMember(tx, memberId);
       const { handle, displayName } = { ...before, ...edit };
+      await refuseListedWords(tx, edit);
       const isNewHandle = handle !== before.handle;
       if (isNewHandle && isRandomHandle(handle)) throw handleTaken();
       return changeMember(tx, memberId, {
@@ -123,12 +125,13 @@ export async function becomeCreator(db: Db, memberId: string): Promise<User> {
 }
 
 /** Business details that are left out stay as they are. */
-export function setUpSeller(
+export async function setUpSeller(
   ctx: Context,
   memberId: string,
   { shopName, business }: BodyOf<typeof api.setUpSeller>,
 ): Promise<User> {
   return ctx.transaction(async (tx) => {
+    await refuseListedWords(tx, { shopName });
     const shopKey = await claimShopName(tx, memberId, shopName);
     return changeMember(tx, memberId, { shopName, shopKey, business });
   });

@@ -5,6 +5,8 @@ import type { Context } from '../../platform/context';
 import { wholeList } from '../../platform/db';
 import { route, type Route } from '../../platform/http/route';
 import { refuseIfForwarded } from '../../platform/plugins';
+import { Refusal } from '../../platform/refusal';
+import { recordAgreement } from './agreements';
 import type { Channels } from './code-sender';
 import { channelFor, sendCode } from './codes';
 import { becomeCreator, editProfile, requireMember, setUpSeller } from './members';
@@ -30,7 +32,7 @@ export function accountRoutes(ctx: Context, channels: Channels): Route[] {
       if (channel.isDefault) refuseIfForwarded(request);
       await sendCode(ctx, channel, { contact, network: ipKeyGenerator(request.ip ?? '') });
     }),
-    route(api.verifyCode, ({ body }) => signIn(ctx, body.contact, body.code)),
+    route(api.verifyCode, ({ body }) => signIn(ctx, body)),
     route(api.refreshTokens, ({ body }) => refreshSession(ctx, body.refreshToken)),
     route(api.signOut, ({ body }) => endSession(ctx, body.refreshToken)),
 
@@ -38,6 +40,13 @@ export function accountRoutes(ctx: Context, channels: Channels): Route[] {
       ...(await requireMember(db, memberId)),
       isNew: !(await hasSavedPreferences(db, memberId)),
     })),
+    route(api.acceptPolicies, async ({ memberId, body }) => {
+      if (await recordAgreement(ctx, memberId, body.version)) return;
+      throw new Refusal(409, 'policies_changed', {
+        en: 'The terms have just changed. Please read them again',
+        ko: '약관이 방금 바뀌었어요. 다시 확인해 주세요',
+      });
+    }),
     route(api.updateMe, ({ memberId, body }) => editProfile(ctx, memberId, body)),
     route(api.becomeCreator, ({ memberId }) => becomeCreator(db, memberId)),
     route(api.setUpSeller, ({ memberId, body }) => setUpSeller(ctx, memberId, body)),

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
-import { limits, type SignIn, type Tokens } from '@bogosa/contract';
+import { type api, type BodyOf, limits, type SignIn, type Tokens } from '@bogosa/contract';
 import { and, eq, gt, lt } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { digestOf } from '../../platform/digest';
 import { notSignedIn } from '../../platform/refusal';
+import { recordAgreement } from './agreements';
 import { redeemCode } from './codes';
 import { findOrCreateMember } from './members';
 import { hasSavedPreferences } from './preferences';
@@ -26,9 +27,13 @@ export async function startSession(ctx: Context, memberId: string): Promise<Toke
   return { accessToken: issueAccessToken(ctx, memberId), refreshToken };
 }
 
-export async function signIn(ctx: Context, contact: string, code: string): Promise<SignIn> {
+export async function signIn(
+  ctx: Context,
+  { contact, code, acceptedVersion }: BodyOf<typeof api.verifyCode>,
+): Promise<SignIn> {
   await redeemCode(ctx, contact, code);
   const user = await findOrCreateMember(ctx, contact);
+  if (acceptedVersion) await recordAgreement(ctx, user.id, acceptedVersion);
   const isNew = !(await hasSavedPreferences(ctx.db, user.id));
   return { ...(await startSession(ctx, user.id)), user, isNew };
 }

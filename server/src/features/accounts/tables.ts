@@ -4,6 +4,7 @@ import {
   boolean,
   check,
   index,
+  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -13,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { moment, searchIndex } from '../../platform/db';
+import { policyVersions } from '../policies/tables';
 
 export const HANDLE_TAKEN = 'users_handle_unique';
 
@@ -61,6 +63,19 @@ export const suspensions = pgTable('suspensions', {
   reason: text().notNull(),
   createdAt: moment().notNull(),
 });
+
+/** The member agreed to that version of the terms and privacy policy, and said they were 14 or over. */
+export const agreements = pgTable(
+  'agreements',
+  {
+    userId: member(),
+    version: integer()
+      .notNull()
+      .references(() => policyVersions.version),
+    acceptedAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.version] })],
+);
 
 /** A contact's latest code. */
 export const signInCodes = pgTable('sign_in_codes', {

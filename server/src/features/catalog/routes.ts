@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context';
 import { VISITOR } from '../../platform/gate';
 import { route, type Route } from '../../platform/http/route';
 import { notSignedIn } from '../../platform/refusal';
+import { requireMayPost } from '../accounts';
 import { listProducts } from './finding';
 import { readProduct } from './reading';
 import { createProduct, editProduct, withdrawProduct } from './selling';
@@ -16,12 +17,14 @@ export function catalogRoutes(ctx: Context): Route[] {
       if (memberId === VISITOR && (!query.sellerId || query.q)) throw notSignedIn();
       return listProducts(ctx.db, memberId, query);
     }),
-    route(api.createProduct, ({ memberId, body, idempotencyKey }) =>
-      createProduct(ctx, memberId, body, idempotencyKey),
-    ),
-    route(api.updateProduct, ({ memberId, params, body }) =>
-      editProduct(ctx, memberId, params.id, body),
-    ),
+    route(api.createProduct, async ({ memberId, body, idempotencyKey }) => {
+      await requireMayPost(ctx.db, memberId);
+      return createProduct(ctx, memberId, body, idempotencyKey);
+    }),
+    route(api.updateProduct, async ({ memberId, params, body }) => {
+      await requireMayPost(ctx.db, memberId);
+      return editProduct(ctx, memberId, params.id, body);
+    }),
     route(api.deleteProduct, ({ memberId, params }) => withdrawProduct(ctx, memberId, params.id)),
   ];
 }

@@ -5,6 +5,7 @@ import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
+import { requireMayPost } from '../accounts';
 import { lockOwnVideo, setPremiere, type VideoRow } from '../videos';
 import { requireConversation } from './conversations';
 import { liveRoom } from './live-rooms';
@@ -20,6 +21,7 @@ export function startPremiere(
   videoId: string,
 ): Promise<Conversation> {
   return ctx.transaction(async (tx) => {
+    await requireMayPost(tx, memberId);
     const video = await lockOwnVideo(tx, memberId, videoId);
     if (video.status !== 'published' || video.visibility === 'draft') {
       throw new Refusal(409, 'not_published', {

@@ -12,6 +12,7 @@ import type { Context } from '../../platform/context';
 import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberRoom } from '../../platform/realtime';
+import { refuseListedWords } from '../policies';
 import { isCutOff, refuseIfClosed, requireConversation } from './conversations';
 import { loadSent } from './history';
 import { liveRoom } from './live-rooms';
@@ -74,6 +75,7 @@ function storeAndDeliver(
     if (earlier) return earlier;
 
     refuseIfClosed(conversation);
+    if (isLive) await refuseListedWords(tx, { text });
     const createdAt = ctx.clock.now();
     if (isLive) await takeLiveAllowances(tx, createdAt, senderId, conversationId);
     const productId = isLive ? null : (outgoing.productId ?? null);

@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
 import { Refusal } from '../../platform/refusal';
 import { idForCreate } from '../../platform/request-keys';
-import { isBlockedByAny, refuseIfSuspended } from '../accounts';
+import { isBlockedByAny, requireMayPost } from '../accounts';
 import { recordImpliedView } from '../activity';
 import { requireVisibleVideo } from '../videos';
 import { countComments, lockAuthor } from './counting';
@@ -71,7 +71,7 @@ export function postComment(
   const { videoId, text, parentId = null } = given;
   return ctx.transaction(async (tx) => {
     await lockAuthor(tx, authorId);
-    await refuseIfSuspended(tx, authorId);
+    await requireMayPost(tx, authorId, { text });
     const video = await requireVisibleVideo(tx, authorId, videoId);
     if (video.status !== 'published') {
       throw new Refusal(409, 'not_published', {

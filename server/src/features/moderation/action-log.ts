@@ -1,26 +1,29 @@
 import type { LoggedAction, Page } from '@bogosa/contract';
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
 import { preferenceItems, users } from '../accounts';
 import { products } from '../catalog';
 import { messages } from '../chat';
 import { operatorAccounts, operatorActions } from '../operators';
+import { orders } from '../orders';
+import { payouts } from '../payouts';
 import { presets, recipes, videos } from '../videos';
 import { reports } from './tables';
 
 const { id, action, targetId, authorId, at } = operatorActions;
 
-// Only a preference item's id is not a UUID.
-const target = sql`case when length(${targetId}) = 36 then ${targetId}::uuid end`;
+// Other targets are a preference item's number, and a refused word itself.
+const isUuid = sql`${targetId} ~ '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'`;
+const target = sql`case when ${isUuid} then ${targetId}::uuid end`;
 
 const targetName = sql<string | null>`coalesce(
   ${videos.caption}, ${products.title}, ${presets.name}, ${recipes.name}, ${preferenceItems.label},
-  ${reports.reason})`;
+  ${reports.reason}, ${orders.number}::text, case when not ${isUuid} then ${targetId} end)`;
 
 const memberId = sql`coalesce(
   ${authorId}, ${videos.creatorId}, ${products.sellerId}, ${messages.senderId},
-  ${reports.reporterId}, ${target})`;
+  ${reports.authorId}, ${orders.buyerId}, ${payouts.memberId}, ${target})`;
 
 /** Targets are named as they are now: the log keeps no copy of what a member may erase. */
 export async function listActions(db: Db, cursor?: string): Promise<Page<LoggedAction>> {
@@ -37,8 +40,21 @@ export async function listActions(db: Db, cursor?: string): Promise<Page<LoggedA
     .leftJoin(messages, eq(messages.id, target))
     .leftJoin(presets, eq(presets.id, target))
     .leftJoin(recipes, eq(recipes.id, target))
-    .leftJoin(preferenceItems, sql`${preferenceItems.id}::text = ${targetId}`)
+    .leftJoin(
+      preferenceItems,
+      and(eq(action, 'edit_preference_item'), sql`${preferenceItems.id}::text = ${targetId}`),
+    )
     .leftJoin(reports, eq(reports.id, target))
+    .leftJoin(
+      orders,
+      eq(
+        orders.id,
+        sql`coalesce(
+      (select order_id from refunds where id = ${target}),
+      (select order_id from claims where id = ${target}), ${target})`,
+      ),
+    )
+    .leftJoin(payouts, eq(payouts.id, target))
     .leftJoin(users, eq(users.id, memberId))
     .where(olderThan(id, cursor))
     .orderBy(desc(id))

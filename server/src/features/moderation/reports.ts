@@ -1,11 +1,12 @@
-import type { api, BodyOf, Page, Report, ReportStatus, ReviewedReport } from '@bogosa/contract';
-import { and, desc, eq } from 'drizzle-orm';
+import type { api, BodyOf, Page, QueryOf, Report, ReviewedReport } from '@bogosa/contract';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { olderThan, onlyRow, PAGE_LIMIT, pageOf, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
 import { hideFromMember, isHiddenFrom, users } from '../accounts';
+import { dismissRemovals } from './standing';
 import { reports } from './tables';
 import { loadContents, TARGETS } from './targets';
 
@@ -50,7 +51,13 @@ export async function fileReport(
       });
     }
     await hideFromMember(tx, memberId, given);
-    const row = { ...given, id: newId(), reporterId: memberId, createdAt: ctx.clock.now() };
+    const row = {
+      ...given,
+      id: newId(),
+      authorId,
+      reporterId: memberId,
+      createdAt: ctx.clock.now(),
+    };
     // A member who was reported, seen again and reported anew goes to the top of the queue.
     return onlyRow(
       await tx
@@ -64,13 +71,19 @@ export async function fileReport(
 
 export async function listReports(
   ctx: Context,
-  query: { status: ReportStatus; cursor?: string },
+  query: QueryOf<typeof api.listReports>,
 ): Promise<Page<ReviewedReport>> {
   const rows = await ctx.db
     .select({ ...reportColumns, createdAt: reports.createdAt, reporterHandle: users.handle })
     .from(reports)
     .innerJoin(users, eq(users.id, reporterId))
-    .where(and(eq(status, query.status), olderThan(id, query.cursor)))
+    .where(
+      and(
+        query.status && eq(status, query.status),
+        query.memberId ? eq(reports.authorId, query.memberId) : undefined,
+        olderThan(id, query.cursor),
+      ),
+    )
     .orderBy(desc(id))
     .limit(PAGE_LIMIT);
   const page = pageOf(rows);
@@ -92,10 +105,15 @@ export async function resolveReport(tx: Tx, reportId: string): Promise<void> {
   if (resolved.length === 0) throw notFound();
 }
 
-export async function resolveReportsOn(tx: Tx, removedId: string): Promise<void> {
-  await tx.update(reports).set({ status: 'resolved' }).where(eq(targetId, removedId));
+export async function resolveReportsOn(tx: Tx, removedIds: string[]): Promise<void> {
+  await tx
+    .update(reports)
+    .set({ status: 'resolved' })
+    .where(sql`${targetId} = any(${sql.param(removedIds)}::uuid[])`);
 }
 
 export async function eraseReportsOf(tx: Tx, memberId: string): Promise<void> {
   await tx.delete(reports).where(eq(reporterId, memberId));
+  await tx.update(reports).set({ authorId: null }).where(eq(reports.authorId, memberId));
+  await dismissRemovals(tx, memberId);
 }

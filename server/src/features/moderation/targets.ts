@@ -3,7 +3,7 @@ import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
-import { requireMember, users, userSummaryColumns } from '../accounts';
+import { isSuspended, requireMember, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { messages, requireVisibleMessage } from '../chat';
 import { comments, requireVisibleComment } from '../comments';
@@ -18,6 +18,8 @@ interface Target {
   /** As they are now: a report keeps no copy, so what its author erases is gone. */
   contents(ctx: Context, ids: string[]): Promise<Content[]>;
 }
+
+const authorColumns = { author: userSummaryColumns, isAuthorSuspended: isSuspended(users.id) };
 
 const TEXT_ONLY = { isRemoved: false, video: null, products: [] };
 
@@ -36,7 +38,7 @@ const video: Target = {
     const rows = await ctx.db
       .select({
         id: videos.id,
-        author: userSummaryColumns,
+        ...authorColumns,
         text: videos.caption,
         status: videos.status,
         tagged,
@@ -58,7 +60,7 @@ const comment: Target = {
     (await requireVisibleComment(tx, viewerId, id)).authorId,
   async contents({ db }, ids) {
     const rows = await db
-      .select({ id: comments.id, author: userSummaryColumns, text: comments.text })
+      .select({ id: comments.id, ...authorColumns, text: comments.text })
       .from(comments)
       .innerJoin(users, eq(users.id, comments.authorId))
       .where(inArray(comments.id, ids));
@@ -71,7 +73,7 @@ const message: Target = {
     (await requireVisibleMessage(ctx, viewerId, id, tx)).senderId,
   async contents({ db }, ids) {
     const rows = await db
-      .select({ id: messages.id, author: userSummaryColumns, text: messages.text })
+      .select({ id: messages.id, ...authorColumns, text: messages.text })
       .from(messages)
       .innerJoin(users, eq(users.id, messages.senderId))
       .where(and(inArray(messages.id, ids), isNull(messages.removedAt)));
@@ -85,7 +87,7 @@ const user: Target = {
     // Nested, because Drizzle drops the table names from the outermost columns of a one-table select.
     const sold = sql<ProductSummaryRow[]>`${productsWhere(eq(products.sellerId, users.id))}`;
     const rows = await db
-      .select({ id: users.id, author: userSummaryColumns, text: users.bio, sold })
+      .select({ id: users.id, ...authorColumns, text: users.bio, sold })
       .from(users)
       .where(and(inArray(users.id, ids), isNull(users.deletedAt)));
     return rows.map(({ sold, ...row }) => ({

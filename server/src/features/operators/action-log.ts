@@ -9,7 +9,7 @@ export interface Deed<Result> {
   operatorId: string;
   action: OperatorAction;
   /** What was acted on: its id, or how to read a new thing's id from the result. */
-  target?: string | ((result: Result) => string);
+  target?: string | ((result: Result) => string | undefined);
   /** Whose it was, where the work leaves nothing to tell that by. */
   author?: (result: Result) => string | undefined;
 }

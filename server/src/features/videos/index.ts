@@ -8,7 +8,7 @@ import { seedTemplates } from './templates';
 import { openTranscriber } from './transcribers/drafting';
 
 export { loadVideos } from './cards';
-export { addLikes, changeCounts, removeLikes } from './counts';
+export { addLikes, changeCounts, markForRanking, removeLikes } from './counts';
 export { findVideoPart, operatorVideoUrls, videoUrls } from './files';
 export { eraseVideosOf, removeVideo, setPremiere } from './lifecycle';
 export { addRenderedVideo } from './publishing';
@@ -30,6 +30,7 @@ export {
   FOLLOWERS,
   listedFor,
   lockOwnVideo,
+  lockVideo,
   NOBODY,
   readCreatorOf,
   requireVisibleVideo,

@@ -3,6 +3,7 @@ import { api } from '@bogosa/contract';
 import type { Context } from '../../platform/context';
 import { languageOf } from '../../platform/http/failures';
 import { route, type Route } from '../../platform/http/route';
+import { requireMayPost } from '../accounts';
 import { sendStored } from '../media';
 import { asOperator } from '../operators';
 import { listMemberVideos, listProductVideos, readVideo } from './cards';
@@ -18,9 +19,10 @@ import { videoNotFound } from './visibility';
 
 export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
   return [
-    route(api.createVideo, async ({ memberId, body, idempotencyKey }) =>
-      readVideo(ctx, memberId, await createVideo(ctx, memberId, body, idempotencyKey)),
-    ),
+    route(api.createVideo, async ({ memberId, body, idempotencyKey }) => {
+      await requireMayPost(ctx.db, memberId, { caption: body.caption });
+      return readVideo(ctx, memberId, await createVideo(ctx, memberId, body, idempotencyKey));
+    }),
     route(api.getSentVideo, async ({ memberId, query }) => {
       const render = await ctx.transaction((tx) => findEarlierTry(tx, memberId, query.key));
       if (!render) throw videoNotFound();
@@ -29,10 +31,12 @@ export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
     }),
     route(api.getVideo, ({ memberId, params }) => readVideo(ctx, memberId, params.id)),
     route(api.updateVideo, async ({ memberId, params, body }) => {
+      await requireMayPost(ctx.db, memberId, { caption: body.caption });
       await updateVideo(ctx, memberId, params.id, body);
       return readVideo(ctx, memberId, params.id);
     }),
     route(api.retryVideo, async ({ memberId, params, body }) => {
+      await requireMayPost(ctx.db, memberId);
       await retryOwnRender(ctx, memberId, params.id, body);
       return readVideo(ctx, memberId, params.id);
     }),

@@ -5,7 +5,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useApiMutation } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { startSession } from '@/services/session';
-import { forgetSentCode } from '../sentCode';
+import { forgetSentCode, type SentCode } from '../sentCode';
 
 type Values = BodyOf<typeof api.verifyCode>;
 
@@ -16,10 +16,10 @@ interface CodeForm {
   isVerifying: boolean;
 }
 
-export function useCodeForm(contact: string): CodeForm {
+export function useCodeForm({ contact, acceptedVersion }: SentCode): CodeForm {
   const { control, handleSubmit, setError, reset } = useForm<Values>({
     resolver: yupResolver(api.verifyCode.body),
-    defaultValues: { contact, code: '' },
+    defaultValues: { contact, acceptedVersion, code: '' },
     reValidateMode: 'onSubmit',
   });
   const verify = useApiMutation(api.verifyCode, {

@@ -1,6 +1,7 @@
 import { api, type BodyOf } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type Control } from 'react-hook-form';
+import { useMarketplace } from '@/features/policies';
 import { useAppNavigation } from '@/navigation';
 import { isRefusal, useApiMutation } from '@/services/api';
 import { haptics } from '@/services/haptics';
@@ -20,8 +21,9 @@ export function useSignInForm(): SignInForm {
     resolver: yupResolver(api.requestCode.body),
     defaultValues: { contact: '' },
   });
+  const acceptedVersion = useMarketplace()?.policyVersion ?? undefined;
   const askForCode = (contact: string, ageMs?: number): void => {
-    rememberSentCode(contact, ageMs);
+    rememberSentCode({ contact, acceptedVersion }, ageMs);
     navigation.navigate('Code');
   };
   const requestCode = useApiMutation(api.requestCode, {

@@ -23,7 +23,7 @@ export function ResendButton({
 
   const resend = useApiMutation(api.requestCode, {
     onSuccess: () => {
-      rememberSentCode(sent.contact);
+      rememberSentCode(sent);
       toast.success(text.resent);
       onResent();
     },

@@ -21,7 +21,7 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>): ReactElement | 
 
 function CodeForm({ sent }: { sent: SentCode }): ReactElement {
   const text = useMessages(messages);
-  const { control, submit, clear, isVerifying } = useCodeForm(sent.contact);
+  const { control, submit, clear, isVerifying } = useCodeForm(sent);
   return (
     <Screen>
       <Intro icon="chatbox-ellipses" title={text.codeTitle} hint={text.codeHint}>

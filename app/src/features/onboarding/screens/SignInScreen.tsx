@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, FormField, Screen } from '@/components';
 import { useMessages } from '@/context';
+import { SignInAgreement } from '@/features/policies';
 import { useSignInForm } from '../hooks/useSignInForm';
 import { messages } from '../messages';
 import { Intro } from '../parts/Intro';
@@ -25,6 +26,7 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={() => submit()}
       />
       <Button label={text.sendCode} loading={isSending} onPress={submit} />
+      <SignInAgreement />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useOpenAsCreator } from '../hooks/useCreatorMode';
 import { messages } from '../messages';
 import { ProfileCard } from '../parts/ProfileCard';
 import { Shortcuts } from '../parts/Shortcuts';
+import { StandingNotices } from '../parts/Standing';
 import { VideoGrid, VideosTitle } from '../parts/VideoGrid';
 
 const refreshVideos = (): void => void invalidate(api.listMemberVideos);
@@ -47,6 +48,7 @@ export function ProfileScreen(): ReactElement {
         }}
         header={
           <>
+            <StandingNotices />
             <ProfileCard profile={{ ...profile.data, ...me }}>
               <Button
                 compact

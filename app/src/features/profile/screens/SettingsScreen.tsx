@@ -11,6 +11,7 @@ import {
 } from '@/components';
 import { useDeviceSettings, useMessages } from '@/context';
 import { SavedAddressesRow } from '@/features/addresses';
+import { AboutCard } from '@/features/policies';
 import type { ScreenProps } from '@/navigation';
 import { useMe } from '@/services/session';
 import { useDeleteAccount, useSignOut } from '../hooks/useLeaving';
@@ -81,6 +82,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </RowGroup>
       <Notice tone="danger" message={deletion.error?.message} />
+      <AboutCard />
       <Button
         variant="outlined"
         tone="danger"

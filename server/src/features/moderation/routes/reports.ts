@@ -6,12 +6,11 @@ import { hideProductAsOperator, listProducts } from '../../catalog';
 import { removeMessage } from '../../chat';
 import { removeComment } from '../../comments';
 import { asOperator } from '../../operators';
-import { removeVideo } from '../../videos';
 import { listActions } from '../action-log';
 import { fileReport, listReports, resolveReport, resolveReportsOn } from '../reports';
+import { takeDownVideo } from '../standing';
 
 const TAKE_DOWNS = [
-  { endpoint: api.takeDownVideo, action: 'remove_video', remove: removeVideo },
   { endpoint: api.takeDownMessage, action: 'remove_message', remove: removeMessage },
   { endpoint: api.takeDownProduct, action: 'hide_product', remove: hideProductAsOperator },
 ] as const;
@@ -26,13 +25,19 @@ export function reportRoutes(ctx: Context): Route[] {
       ),
     ),
     route(api.reviewProducts, ({ operatorId, query }) => listProducts(ctx.db, operatorId, query)),
+    route(api.takeDownVideo, ({ operatorId, params: { id }, body }) =>
+      asOperator(ctx, { operatorId, action: 'remove_video', target: id }, async (tx) => {
+        await takeDownVideo(ctx, tx, id, body.reason);
+        await resolveReportsOn(tx, [id]);
+      }),
+    ),
     route(api.takeDownComment, async ({ operatorId, params: { id } }) => {
       const deed = { operatorId, action: 'remove_comment', target: id } as const;
       await asOperator<string | undefined>(
         ctx,
         { ...deed, author: (authorId) => authorId },
         async (tx) => {
-          await resolveReportsOn(tx, id);
+          await resolveReportsOn(tx, [id]);
           return removeComment(tx, id);
         },
       );
@@ -42,7 +47,7 @@ export function reportRoutes(ctx: Context): Route[] {
       route(endpoint, ({ operatorId, params: { id } }) =>
         asOperator(ctx, { operatorId, action, target: id }, async (tx) => {
           await remove(tx, id, ctx);
-          await resolveReportsOn(tx, id);
+          await resolveReportsOn(tx, [id]);
         }),
       ),
     ),
