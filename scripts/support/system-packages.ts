@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline/promises';
 import { defaultProgram, ffmpegProblem } from '../../server/src/platform/ffmpeg';
-import { findChromium, findProgram } from '../../server/testing/programs';
+import { CONDA_HOME, findChromium, findProgram } from '../../server/testing/programs';
 
 export interface SystemPackage {
   name: string;
@@ -84,4 +84,16 @@ export async function offerToInstall(packages: SystemPackage[], purpose: string)
 
   console.log(`${purpose} needs ${namesOf(missing)}, from the system's package manager.`);
   if (await mayRun(command)) spawnSync(command, { shell: true, stdio: 'inherit' });
+}
+
+/** Debian has no package of it. Gives the command that installs it, unless it is now there. */
+export async function offerSeaweedFs(): Promise<string | undefined> {
+  if (findProgram('weed')) return undefined;
+  const tool = ['micromamba', 'mamba', 'conda', 'brew'].find(findProgram);
+  const command =
+    tool === 'brew'
+      ? 'brew install seaweedfs'
+      : `${tool ?? 'micromamba'} create -y -q -p "${CONDA_HOME}" --override-channels -c conda-forge seaweedfs`;
+  if (tool && (await mayRun(command))) spawnSync(command, { shell: true, stdio: 'inherit' });
+  return findProgram('weed') ? undefined : command;
 }

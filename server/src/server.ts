@@ -10,9 +10,11 @@ import { housekeeping } from './platform/housekeeping';
 import { createHttpApp } from './platform/http/app';
 import { prepareDrain } from './platform/http/drain';
 import { createHttpServer, listen } from './platform/http/listen';
+import { type Metrics, serveMetrics } from './platform/metrics';
 import { requireNamedPlugins } from './platform/plugins';
 import type { Settings } from './platform/settings';
 import { acceptSockets } from './platform/sockets';
+import { requireMediaInPlace } from './platform/store/moving';
 import { startSweeps } from './platform/sweeps';
 
 export interface RunningServer {
@@ -30,17 +32,24 @@ export async function startServer(
   requireNamedPlugins(settings);
   const ctx = await openContext(settings, clock);
   const running: RunningFeature[] = [];
+  let metrics: Metrics | undefined;
   const closeData = async (): Promise<void> => {
+    metrics?.close();
     for (const feature of running.toReversed()) await feature.stop?.();
     await ctx.close();
   };
 
   try {
     await refuseDemoInProduction(ctx);
+    await requireMediaInPlace(ctx.db, settings);
     for (const feature of features) running.push(await feature(ctx));
     const gate = createGate(ctx.tokens, createAccessCheck(ctx), createSessionCheck(ctx));
     const routes = running.flatMap((feature) => feature.routes);
-    const http = createHttpServer(createHttpApp(ctx, routes, gate));
+    metrics = await serveMetrics(
+      ctx,
+      running.flatMap((feature) => feature.readings ?? []),
+    );
+    const http = createHttpServer(createHttpApp(ctx, routes, gate, metrics));
     http.on('connection', ctx.admission.noteConnection);
     const drain = prepareDrain(http);
     acceptSockets(ctx, gate, running);

@@ -1,12 +1,17 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+import { paths } from '../src/platform/paths';
+
 /** Debian and Homebrew keep PostgreSQL's server programs off the PATH, in a folder per version. */
 const VERSIONED_HOMES = [
   { parent: '/usr/lib/postgresql', name: /^\d+$/ },
   { parent: '/opt/homebrew/opt', name: /^postgresql@\d+$/ },
   { parent: '/usr/local/opt', name: /^postgresql@\d+$/ },
 ];
+
+/** Where set-up puts the programs that it takes from conda-forge. */
+export const CONDA_HOME = join(paths.root, '.cache', 'programs');
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
@@ -19,7 +24,7 @@ function searchFolders(): string[] {
         .reverse()
         .map((entry) => join(parent, entry, 'bin')),
   );
-  return [...(process.env.PATH ?? '').split(delimiter), ...versioned];
+  return [...(process.env.PATH ?? '').split(delimiter), ...versioned, join(CONDA_HOME, 'bin')];
 }
 
 /** The full path of an installed program. */

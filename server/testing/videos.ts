@@ -6,6 +6,8 @@ import { api, type Video, type VideoDetails } from '@bogosa/contract';
 import { withScratchFolder } from '../src/features/media';
 import { addRenderedVideo } from '../src/features/videos';
 import { paths } from '../src/platform/paths';
+import type { Settings } from '../src/platform/settings';
+import { mediaKey } from '../src/platform/store';
 import type { TestMember } from './members';
 import type { Shop } from './shop';
 
@@ -16,6 +18,11 @@ export interface VideoFixture extends Partial<VideoDetails> {
 
 export const STAND_IN_BYTES = 'These bytes stand in for a video or its cover.';
 const DEMO_CLIP_MS = 6000;
+
+/** Where a shop that keeps its media in the folder has that file. */
+export function storedPath({ dataDir }: Settings, id: string, extension = ''): string {
+  return path.join(dataDir, mediaKey(id, extension));
+}
 
 /** Publishes a 6 s video without rendering it. */
 export async function publishVideo(

@@ -1,13 +1,11 @@
-// A backup is a tar file of the data folder, with the database as one JSON Lines file per table.
+// A backup is a tar file of the secret key, the media, and one JSON Lines file per table.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type Database, openDatabase } from '../platform/db/database';
 import { createLog } from '../platform/log';
-import { SECRET_FILE } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 
-export const KEPT_FILES = [SECRET_FILE, 'media'];
 export const DUMP_PREFIX = 'dump-';
 export const ROWS_PER_BATCH = 1000;
 

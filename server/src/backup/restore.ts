@@ -1,12 +1,15 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import * as tar from 'tar';
 
 import type { TextRunner } from '../platform/db/types';
+import { createLog } from '../platform/log';
 import { SECRET_FILE } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 import { StartupError } from '../platform/startup-error';
+import { openStore } from '../platform/store';
+import { moveFolderToBucket, noteMediaPlace } from '../platform/store/moving';
 import { DUMP_PREFIX, readManifest, totalRows, withDatabase } from './archive';
 import { loadDump } from './dump';
 import { migrateUpTo } from './migrations';
@@ -48,12 +51,20 @@ export async function restore(settings: Settings, file: string): Promise<number>
   await requireEmptyFolder(dataDir);
   try {
     const dumpFolder = await unpack(file, dataDir);
+    if (settings.secretKey?.equals(await readFile(path.join(dataDir, SECRET_FILE))) === false) {
+      throw new StartupError(
+        `SECRET_KEY is not the key of this backup, which holds its own as ${SECRET_FILE}.`,
+      );
+    }
     const manifest = await readManifest(dumpFolder);
     await withDatabase(settings, async (database) => {
       await requireEmptyDatabase(database.db);
+      if (settings.bucket)
+        await moveFolderToBucket(dataDir, await openStore(settings, createLog(settings)));
       await migrateUpTo(database, manifest.schemaVersion);
       await database.transaction(async (tx) => {
         await loadDump(tx, dumpFolder, manifest);
+        await noteMediaPlace(tx, settings);
         await tx.executeSql('analyze');
         await rm(dumpFolder, { recursive: true });
       });

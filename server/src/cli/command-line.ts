@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Context, openContext } from '../platform/context';
+import { EMBEDDED_FOLDER } from '../platform/db/embedded';
 import { SECRET_FILE } from '../platform/secrets';
 import { readSettings } from '../platform/settings';
 import { StartupError } from '../platform/startup-error';
@@ -24,7 +25,8 @@ export async function withContext<T>(work: (ctx: Context) => Promise<T>): Promis
 
 /** Without this, a mistyped DATA_DIR would be audited or backed up as a new, empty shop. */
 export function requireShop(): void {
-  const { dataDir } = readSettings(process.env);
-  if (existsSync(path.join(dataDir, SECRET_FILE))) return;
+  const { dataDir, databaseUrl, secretKey } = readSettings(process.env);
+  const has = (name: string): boolean => existsSync(path.join(dataDir, name));
+  if (databaseUrl ? secretKey || has(SECRET_FILE) : has(EMBEDDED_FOLDER)) return;
   throw new StartupError(`There is no shop in ${dataDir}. Set DATA_DIR to the server's.`);
 }

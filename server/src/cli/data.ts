@@ -4,6 +4,8 @@ import { backUp } from '../backup/back-up';
 import { restore } from '../backup/restore';
 import { describeDifference, runAudit } from '../features/audit';
 import { readSettings } from '../platform/settings';
+import { StartupError } from '../platform/startup-error';
+import { moveFolderToBucket } from '../platform/store/moving';
 import { requireShop, withContext } from './command-line';
 
 export function addDataCommands(program: Command): void {
@@ -36,6 +38,20 @@ export function addDataCommands(program: Command): void {
     .action(async (file: string) => {
       const settings = readSettings(process.env);
       const rows = await restore(settings, file);
-      console.log(`Restored ${rows} rows, and the media to ${settings.dataDir}.`);
+      console.log(
+        `Restored ${rows} rows, and the media to ${settings.bucket ? 'the bucket' : settings.dataDir}.`,
+      );
+    });
+
+  program
+    .command('move-media')
+    .description('move the media from DATA_DIR into the bucket at S3_URL, with the servers stopped')
+    .action(async () => {
+      requireShop();
+      const count = await withContext(async ({ settings, store }) => {
+        if (!settings.bucket) throw new StartupError('Set S3_URL to the bucket to move it into.');
+        return moveFolderToBucket(settings.dataDir, store);
+      });
+      console.log(`Moved ${count} files into the bucket.`);
     });
 }

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 
 import manifest from '../../../package.json';
 import { isDiskFull } from '../platform/db/errors';
+import { Refusal } from '../platform/refusal';
 import { StartupError } from '../platform/startup-error';
 import { runProviderCheck } from './check-provider';
 import { addDataCommands } from './data';
@@ -45,7 +46,7 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (isDiskFull(error)) console.error('The disk is full. Free 100 MB or more, and try again.');
-  else if (error instanceof StartupError) console.error(error.message);
+  else if (error instanceof StartupError || error instanceof Refusal) console.error(error.message);
   else throw error;
   process.exit(1);
 }

@@ -12,11 +12,14 @@ import {
   createSecretOnce,
   deriveSecrets,
   readSecret,
+  rememberSecret,
   requireSameSecret,
   type Secrets,
 } from './secrets';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
+import { openStore, type Store } from './store';
+import { notingPlace } from './store/moving';
 import { createTokens, type Tokens } from './tokens';
 
 /** What the platform gives to every feature. */
@@ -27,6 +30,7 @@ export interface Context {
   database: Database;
   db: Db;
   transaction: Database['transaction'];
+  store: Store;
   secrets: Secrets;
   tokens: Tokens;
   realtime: Realtime;
@@ -41,6 +45,7 @@ async function unlockAndMigrate(database: Database, settings: Settings): Promise
   if (await database.isNew()) await createSecretOnce(settings);
   const secrets = deriveSecrets(await readSecret(settings));
   await database.migrate(paths.migrations);
+  await rememberSecret(database.db, secrets);
   await requireSameSecret(database.db, secrets, settings);
   return secrets;
 }
@@ -67,6 +72,7 @@ export async function openContext(
     database,
     db: database.db,
     transaction: database.transaction,
+    store: notingPlace(await openStore(settings, log), database.db, settings),
     secrets,
     tokens: createTokens(secrets, clock),
     realtime,

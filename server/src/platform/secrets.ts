@@ -62,16 +62,24 @@ export function deriveSecrets(secret: Buffer): Secrets {
   };
 }
 
+const fingerprintOf = (secrets: Secrets): string =>
+  secrets.keyFor(FINGERPRINT).export().toString('hex');
+
 /** A database remembers the first secret that it is opened with, and opens with no other. */
+export async function rememberSecret(db: Db, secrets: Secrets): Promise<void> {
+  await db
+    .insert(installation)
+    .values({ key: FINGERPRINT, value: fingerprintOf(secrets) })
+    .onConflictDoNothing();
+}
+
 export async function requireSameSecret(
   db: Db,
   secrets: Secrets,
   settings: Settings,
 ): Promise<void> {
-  const value = secrets.keyFor(FINGERPRINT).export().toString('hex');
-  await db.insert(installation).values({ key: FINGERPRINT, value }).onConflictDoNothing();
   const [known] = await db.select().from(installation).where(eq(installation.key, FINGERPRINT));
-  if (known?.value === value) return;
+  if (!known || known.value === fingerprintOf(secrets)) return;
   const source = settings.secretKey ? 'SECRET_KEY' : secretFile(settings);
   throw new StartupError(`${source} is not the key of this database. ${HOW_TO_MEND}`);
 }

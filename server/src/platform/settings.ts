@@ -12,6 +12,18 @@ import { StartupError } from './startup-error';
 export const LOCAL = 'local';
 const LOG_LEVELS = ['error', 'warn', 'info', 'http'] as const;
 
+export interface BucketSettings {
+  endpoint: string;
+  /** The same store as viewers reach it, if they may. */
+  publicEndpoint: string | undefined;
+  bucket: string;
+  /** Empty, or a folder in the bucket that ends in a slash. */
+  prefix: string;
+  region: string;
+  accessKey: string;
+  secretKey: string;
+}
+
 export interface Settings {
   port: number;
   host: string;
@@ -24,6 +36,9 @@ export interface Settings {
   databaseTimeoutMs: number;
   /** In place of the key file in `dataDir`. */
   secretKey: Buffer | undefined;
+  /** Keeps the media in place of `dataDir`. */
+  bucket: BucketSettings | undefined;
+  metricsAddress: { host: string; port: number } | undefined;
   /** How many proxies stand in front of the server. */
   trustedProxies: number;
   corsOrigins: string[];
@@ -66,17 +81,39 @@ function isOrigin(address: string | undefined): boolean {
   return !address || (/^https?:\/\/[^/?#@]+\/?$/i.test(address) && URL.canParse(address));
 }
 
+const origin = yup
+  .string()
+  .test('origin', 'must be an address with no path, such as https://shop.example', isOrigin);
+
+const neededWith = (setting: string) =>
+  yup
+    .string()
+    .when(setting, ([given], field) =>
+      given ? field.required(`is needed with ${setting}`) : field,
+    );
+
 const environment = yup.object({
   PORT: wholeNumber(0, 65_535, 4000),
   HOST: yup.string().default('127.0.0.1'),
-  PUBLIC_URL: yup
-    .string()
-    .test('origin', 'must be an address with no path, such as https://shop.example', isOrigin),
+  PUBLIC_URL: origin,
   DATA_DIR: yup.string().default('data'),
   DATABASE_URL: yup.string().matches(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: wholeNumber(4, 500, 20),
   DATABASE_TIMEOUT_S: wholeNumber(1, 3600, 15),
   SECRET_KEY: yup.string().matches(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits'),
+  S3_URL: yup
+    .string()
+    .test(
+      'bucket',
+      "must be the bucket's address, such as https://s3.example/bucket",
+      (url) => !url || (/^https?:\/\/[^/?#@]+(\/[\w.-]+)+\/?$/i.test(url) && URL.canParse(url)),
+    ),
+  S3_ACCESS_KEY: neededWith('S3_URL'),
+  S3_SECRET_KEY: neededWith('S3_URL'),
+  S3_REGION: yup.string().default('us-east-1'),
+  S3_PUBLIC_URL: origin,
+  METRICS_PORT: wholeNumber(0, 65_535, 0),
+  METRICS_HOST: yup.string().default('127.0.0.1'),
   TRUST_PROXY: wholeNumber(0, 10, 0),
   CORS_ORIGINS: yup.string(),
   NODE_ENV: yup.string(),
@@ -91,9 +128,7 @@ const environment = yup.object({
       'must be an address, with its password percent-encoded',
       (url) => !url || URL.canParse(url),
     ),
-  MAIL_FROM: yup
-    .string()
-    .when('SMTP_URL', ([url], from) => (url ? from.required('is needed with SMTP_URL') : from)),
+  MAIL_FROM: neededWith('SMTP_URL'),
   PAYMENT_PROVIDER: yup.string(),
   IOS_APP_ID: yup
     .string()
@@ -136,6 +171,24 @@ function programPath(program: string): string {
   return program === path.basename(program) ? program : path.resolve(program);
 }
 
+function readBucket(given: yup.InferType<typeof environment>): BucketSettings | undefined {
+  const { S3_URL, S3_ACCESS_KEY: accessKey = '', S3_SECRET_KEY: secretKey = '' } = given;
+  if (!S3_URL) return undefined;
+  const { origin: endpoint, pathname } = new URL(S3_URL);
+  const [bucket = '', ...folders] = pathname.split('/').filter(Boolean);
+  const prefix = folders.map((folder) => `${folder}/`).join('');
+  const publicEndpoint = given.S3_PUBLIC_URL && new URL(given.S3_PUBLIC_URL).origin;
+  return {
+    endpoint,
+    publicEndpoint,
+    bucket,
+    prefix,
+    region: given.S3_REGION,
+    accessKey,
+    secretKey,
+  };
+}
+
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const given = readEnvironment(env);
   const isProduction = given.NODE_ENV === 'production';
@@ -148,6 +201,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     databasePoolSize: given.DATABASE_POOL_SIZE,
     databaseTimeoutMs: given.DATABASE_TIMEOUT_S * SECOND_MS,
     secretKey: given.SECRET_KEY ? Buffer.from(given.SECRET_KEY, 'hex') : undefined,
+    bucket: readBucket(given),
+    metricsAddress: given.METRICS_PORT
+      ? { host: given.METRICS_HOST, port: given.METRICS_PORT }
+      : undefined,
     trustedProxies: given.TRUST_PROXY,
     corsOrigins: given.CORS_ORIGINS?.split(',').map((origin) => origin.trim()) ?? [],
     isProduction,

@@ -69,8 +69,9 @@ async function draw({ kind, title, detail, price, handle, picture }: Preview): P
   const layers: OverlayOptions[] = [];
   const pictureWidth = !picture ? 0 : kind === 'videos' ? COVER_WIDTH : PICTURE.height;
   if (picture) {
-    const { file } = await picture.find();
-    const input = await sharp(file).resize(pictureWidth, PICTURE.height).toBuffer();
+    const input = await sharp(await picture.read())
+      .resize(pictureWidth, PICTURE.height)
+      .toBuffer();
     layers.push({ input, left: 0, top: 0 });
   }
 

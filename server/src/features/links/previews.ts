@@ -1,14 +1,16 @@
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import { formatWon, type ProductSummary, type SharedKind, type Video } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
 import { digestOf } from '../../platform/digest';
 import { VISITOR } from '../../platform/gate';
-import { Refusal } from '../../platform/refusal';
+import { notFound, Refusal } from '../../platform/refusal';
+import type { StoredFile } from '../../platform/store';
 import { readProfile } from '../accounts';
 import { readProduct } from '../catalog';
-import { findUpload, type StoredFile } from '../media';
+import { findUpload } from '../media';
 import { findVideoPart, loadVideos, readCreatorOf } from '../videos';
 
 /** What a link says of itself. It is read as a visitor would, whoever shared it. */
@@ -20,7 +22,7 @@ export interface Preview {
   detail: string;
   price?: string;
   handle: string;
-  picture?: { url: string; find(): Promise<StoredFile> };
+  picture?: { url: string; read(): Promise<Buffer> };
   video?: Video;
 }
 
@@ -29,8 +31,17 @@ function priceOf({ priceKrw, hasPriceRange }: ProductSummary): string {
   return formatWon(priceKrw) + (hasPriceRange ? '~' : '');
 }
 
+function pictureAt(ctx: Context, url: string, find: () => Promise<StoredFile>): Preview['picture'] {
+  async function read(): Promise<Buffer> {
+    const file = await ctx.store.read((await find()).key);
+    if (!file) throw notFound();
+    return buffer(file.stream);
+  }
+  return { url, read };
+}
+
 function photoAt(ctx: Context, url: string | null): Preview['picture'] {
-  return url ? { url, find: () => findUpload(ctx, path.posix.basename(url)) } : undefined;
+  return url ? pictureAt(ctx, url, () => findUpload(ctx, path.posix.basename(url))) : undefined;
 }
 
 async function previewOfMember(ctx: Context, id: string): Promise<Preview> {
@@ -65,7 +76,7 @@ async function previewOfVideo(ctx: Context, id: string): Promise<Preview> {
     detail: product?.title ?? '',
     price: product && priceOf(product),
     handle: creator.handle,
-    picture: { url: String(coverUrl), find: () => findVideoPart(ctx, id, 'cover') },
+    picture: pictureAt(ctx, String(coverUrl), () => findVideoPart(ctx, id, 'cover')),
     video,
   };
 }

@@ -19,9 +19,8 @@ export {
 } from './programs';
 export { eraseMediaOf, letGoOfPhotos, type Photo, releaseUnusedPhotos } from './release';
 export { signedQueryFor, signedViewer } from './signatures';
-export { removeStored, storedPath, withScratchFolder } from './store';
-export { sendStored } from './transfer';
-export { addPhoto, privatePhotoUrl, findUpload, type StoredFile } from './uploads';
+export { removeStored, withScratchFolder } from './store';
+export { addPhoto, privatePhotoUrl, findUpload } from './uploads';
 
 export const media: Feature = (ctx) => ({
   routes: mediaRoutes(ctx),

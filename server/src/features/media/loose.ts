@@ -1,5 +1,5 @@
 // A file is noted in a row before it enters the store, so whatever a kill leaves there is known by
-// name. The folder is never compared with the database, which might be the wrong one.
+// name. The store is never compared with the database, which might be the wrong one.
 import { MINUTE_MS } from '@bogosa/contract';
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 
@@ -7,7 +7,8 @@ import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
 import { Refusal } from '../../platform/refusal';
-import { GIVEN_UP, keepFile, removeStored, storedPath } from './store';
+import { mediaKey } from '../../platform/store';
+import { GIVEN_UP, removeStored } from './store';
 import { looseFiles } from './tables';
 
 const ADOPT_WITHIN_MS = 10 * MINUTE_MS;
@@ -21,7 +22,7 @@ export async function placeFiles(
   const expiresAt = later(ctx.clock.now(), ADOPT_WITHIN_MS);
   await ctx.db.insert(looseFiles).values({ id, extensions: Object.keys(scratchFiles), expiresAt });
   for (const [extension, file] of Object.entries(scratchFiles)) {
-    await keepFile(file, storedPath(ctx.settings, id, extension));
+    await ctx.store.put(mediaKey(id, extension), file);
   }
 }
 
@@ -45,7 +46,7 @@ async function deleteLooseFiles(ctx: Context, ids: string[]): Promise<void> {
     .where(inArray(looseFiles.id, ids))
     .returning();
   for (const { id, extensions } of abandoned) {
-    await removeStored(ctx.settings, id, extensions);
+    await removeStored(ctx, id, extensions);
     await ctx.db.delete(looseFiles).where(eq(looseFiles.id, id));
   }
 }

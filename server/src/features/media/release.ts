@@ -74,7 +74,7 @@ export async function deleteExpiredMedia(ctx: Context): Promise<void> {
     .where(sql`${mediaFiles.id} = any(array(${batch}))`)
     .returning({ id: mediaFiles.id });
   for (const { id } of expired) {
-    await removeStored(ctx.settings, id);
+    await removeStored(ctx, id);
     await ctx.db.delete(mediaFiles).where(eq(mediaFiles.id, id));
   }
 }

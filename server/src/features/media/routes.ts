@@ -3,7 +3,7 @@ import { api } from '@bogosa/contract';
 import type { Context } from '../../platform/context';
 import { route, type Route } from '../../platform/http/route';
 import { setAvatar } from './avatars';
-import { multipartReceiver, sendStored } from './transfer';
+import { multipartReceiver } from './transfer';
 import { acceptUpload, findUpload } from './uploads';
 
 export function mediaRoutes(ctx: Context): Route[] {
@@ -12,7 +12,7 @@ export function mediaRoutes(ctx: Context): Route[] {
       acceptUpload(ctx, memberId, multipartReceiver(request, response)),
     ),
     route(api.getMedia, async ({ params, query, response }) =>
-      sendStored(response, await findUpload(ctx, params.id, query.signature)),
+      ctx.store.send(response, await findUpload(ctx, params.id, query.signature)),
     ),
     route(api.setAvatar, ({ memberId, body }) => setAvatar(ctx, memberId, body.imageId)),
   ];

@@ -1,38 +1,17 @@
-import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DAY_MS } from '@bogosa/contract';
 
+import type { Context } from '../../platform/context';
 import type { Settings } from '../../platform/settings';
+import { mediaKey } from '../../platform/store';
 
 /** The expiry that a row is given before its files are deleted, so that no late claim can win. */
 export const GIVEN_UP = new Date(0);
 
-/** Ids end in random digits, which spread the files evenly over 256 folders. */
-export function storedPath(settings: Settings, id: string, extension = ''): string {
-  return path.join(settings.dataDir, 'media', id.slice(-2), id + extension);
-}
-
-async function syncToDisk(fileOrFolder: string): Promise<void> {
-  const handle = await open(fileOrFolder);
-  await handle.sync().finally(() => handle.close());
-}
-
-/** Moves a scratch file into the store. It is on disk by the time this returns. */
-export async function keepFile(scratchFile: string, destination: string): Promise<void> {
-  await syncToDisk(scratchFile);
-  await mkdir(path.dirname(destination), { recursive: true });
-  await rename(scratchFile, destination);
-  await syncToDisk(path.dirname(destination));
-}
-
-export async function removeStored(
-  settings: Settings,
-  id: string,
-  extensions: string[] = [''],
-): Promise<void> {
-  for (const extension of extensions)
-    await rm(storedPath(settings, id, extension), { force: true });
+export async function removeStored(ctx: Context, id: string, extensions = ['']): Promise<void> {
+  for (const extension of extensions) await ctx.store.remove(mediaKey(id, extension));
 }
 
 async function openScratchRoot(settings: Settings): Promise<string> {

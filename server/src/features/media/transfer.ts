@@ -4,9 +4,8 @@ import multer from 'multer';
 import { hasRoom } from '../../platform/disk';
 import { diskFull } from '../../platform/refusal';
 import { unusable } from './problems';
-import type { Receiver, StoredFile } from './uploads';
+import type { Receiver } from './uploads';
 
-const RANGE_NOT_SATISFIABLE = 416;
 /** Room for the multipart boundaries and headers around the file. */
 const ENVELOPE_BYTES = 64 * 1024;
 
@@ -34,22 +33,4 @@ export function multipartReceiver(request: Request, response: Response): Receive
       });
     });
   };
-}
-
-/** Sends a stored file, or the `Range` of it that was asked for. */
-export function sendStored(response: Response, stored: StoredFile): Promise<void> {
-  const headers = {
-    'Content-Type': stored.contentType,
-    // `no-cache` lets a client keep the bytes, but only on our word each time that it still may.
-    'Cache-Control': stored.isCacheable ? 'public, max-age=86400' : 'private, no-cache',
-  };
-  return new Promise((resolve, reject) => {
-    response.sendFile(stored.file, { headers, dotfiles: 'allow' }, (error) => {
-      const { code, status } = (error ?? {}) as { code?: string; status?: number };
-      if (status === RANGE_NOT_SATISFIABLE) response.status(status).end();
-      // Players hang up in the middle of a file all the time.
-      else if (error && code !== 'ECONNABORTED' && !response.headersSent) return reject(error);
-      resolve();
-    });
-  });
 }

@@ -11,20 +11,14 @@ import type { Context } from '../../platform/context';
 import { type Db, lockByName } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal, refusalOf } from '../../platform/refusal';
+import { mediaKey, type StoredFile } from '../../platform/store';
 import { imageUrl, isKept } from './claim';
 import { adoptFiles, placeFiles } from './loose';
 import { convertPhoto, PHOTO_TYPES } from './photo';
 import { probeClip } from './probe';
 import { signedQueryFor, signedViewer } from './signatures';
-import { removeStored, storedPath, withScratchFolder } from './store';
+import { removeStored, withScratchFolder } from './store';
 import { mediaFiles } from './tables';
-
-export interface StoredFile {
-  file: string;
-  contentType: string;
-  /** It will never be withdrawn from one viewer while others keep it. */
-  isCacheable: boolean;
-}
 
 /** Writes at most `maxBytes` into the folder and gives the file's path, or null if there was more. */
 export type Receiver = (folder: string, maxBytes: number) => Promise<string | null>;
@@ -69,7 +63,7 @@ async function keep(ctx: Context, ownerId: string, file: string, media: NewMedia
     });
   } catch (error) {
     // After any other failure the commit may yet have happened, so the file is left to the sweep.
-    if (refusalOf(error)) await removeStored(ctx.settings, id);
+    if (refusalOf(error)) await removeStored(ctx, id);
     throw error;
   }
   return id;
@@ -146,8 +140,8 @@ export async function findUpload(
     media?.kind === 'private_image' ? viewerId !== null : viewerId === media?.ownerId;
   if (!media || !(isPhoto || isAllowed)) throw notFound();
   return {
-    file: storedPath(ctx.settings, id),
+    key: mediaKey(id),
     contentType: media.contentType,
-    isCacheable: isPhoto,
+    reach: isPhoto ? 'public photo' : 'private',
   };
 }

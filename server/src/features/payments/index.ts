@@ -11,7 +11,7 @@ import { expireCheckouts } from './confirming';
 import type { PaymentContext } from './context';
 import { createLocalProvider, sendCallbacks } from './local-provider';
 import { loadOwnersProvider } from './owners-provider';
-import { makeDueRefunds, REFUND_SWEEP } from './refunds';
+import { countStuckRefunds, makeDueRefunds, REFUND_SWEEP } from './refunds';
 import { paymentRoutes } from './routes';
 
 export { eraseAttemptsOf } from './attempts';
@@ -45,6 +45,13 @@ export const payments: Feature = async (platform) => {
 
   return {
     routes: [...buyingRoutes(ctx), ...paymentRoutes(ctx)],
+    readings: [
+      {
+        name: 'refunds_stuck',
+        help: 'Refunds still owed after the provider failed them',
+        read: () => countStuckRefunds(ctx.db),
+      },
+    ],
     sweeps: [
       ...(isLocal ? [localCallbacks] : []),
       ...(ctx.provider.approve ? [approvals] : []),

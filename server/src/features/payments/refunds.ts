@@ -116,12 +116,18 @@ export function makeDueRefunds(ctx: PaymentContext): Promise<void> {
   );
 }
 
+const isStuck = and(isOwed, gt(refunds.failures, 0));
+
+export function countStuckRefunds(db: Db): Promise<number> {
+  return db.$count(refunds, isStuck);
+}
+
 /** Refunds that are still owed after the provider has failed them, newest first. */
 export async function listStuckRefunds(db: Db, cursor?: string): Promise<Page<StuckRefund>> {
   const rows = await db
     .select()
     .from(refunds)
-    .where(and(isOwed, gt(refunds.failures, 0), olderThan(refunds.id, cursor)))
+    .where(and(isStuck, olderThan(refunds.id, cursor)))
     .orderBy(desc(refunds.id))
     .limit(PAGE_LIMIT);
   return pageOf(rows as StuckRefund[]);

@@ -10,12 +10,15 @@ import {
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db';
 import { Refusal } from '../../platform/refusal';
-import { findClips, storedPath } from '../media';
+import { mediaKey } from '../../platform/store';
+import { findClips } from '../media';
 import type { PlannedClip } from './render/plan';
 import { requirePreset, requireRecipe } from './templates';
 
+type StoredClip = Omit<PlannedClip, 'file'> & { mediaId: string };
+
 export interface CheckedEdit {
-  clips: PlannedClip[];
+  clips: StoredClip[];
   look: PresetParams;
   durationMs: number;
 }
@@ -30,18 +33,32 @@ export async function planClips(
   db: Db,
   ownerId: string,
   edit: Edit,
-): Promise<PlannedClip[]> {
+): Promise<StoredClip[]> {
   const factsOf = await findClips(db, { ownerId, ids: clipIdsOf(edit), now: ctx.clock.now() });
   return edit.clips.map(({ mediaId, startMs = 0, endMs = Infinity }, index) => {
     const facts = factsOf(mediaId);
     const trim = { startMs, endMs: Math.min(endMs, facts.durationMs) };
-    if (trim.endMs > trim.startMs)
-      return { ...trim, facts, file: storedPath(ctx.settings, mediaId) };
+    if (trim.endMs > trim.startMs) return { ...trim, facts, mediaId };
     throw new Refusal(400, 'empty_trim', {
       en: `The trim leaves nothing of clip ${index + 1}`,
       ko: `${index + 1}번 클립에 남는 구간이 없어요`,
     });
   });
+}
+
+/** Gives each clip a file that ffmpeg can read, for as long as the scratch folder lasts. */
+export async function fetchClips(
+  ctx: Context,
+  clips: StoredClip[],
+  scratchFolder: string,
+): Promise<PlannedClip[]> {
+  const fetched: (StoredClip & PlannedClip)[] = [];
+  for (const clip of clips) {
+    const same = fetched.find(({ mediaId }) => mediaId === clip.mediaId);
+    const file = same?.file ?? (await ctx.store.localPath(mediaKey(clip.mediaId), scratchFolder));
+    fetched.push({ ...clip, file });
+  }
+  return fetched;
 }
 
 /** Refuses, with the cause, any edit that could not become a video. */

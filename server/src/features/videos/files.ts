@@ -3,14 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { prepared, type Slots } from '../../platform/db';
-import {
-  placeFiles,
-  removeStored,
-  signedQueryFor,
-  signedViewer,
-  type StoredFile,
-  storedPath,
-} from '../media';
+import { mediaKey, type StoredFile } from '../../platform/store';
+import { placeFiles, removeStored, signedQueryFor, signedViewer } from '../media';
 import { OUTPUT, SMALL } from './render/plan';
 import { videos } from './tables';
 import {
@@ -95,8 +89,8 @@ export async function findVideoPart(
     if (viewerId !== OPERATOR) await requireVisibleVideo(ctx.db, viewerId, id);
   }
   const { extension, contentType } = PARTS[part];
-  const file = storedPath(ctx.settings, video.mediaId, extension);
-  return { file, contentType, isCacheable: false };
+  const reach = video.audience === EVERYONE ? 'public video' : 'private';
+  return { key: mediaKey(video.mediaId, extension), contentType, reach };
 }
 
 export async function keepVideoFiles(
@@ -111,13 +105,13 @@ export async function keepVideoFiles(
   await placeFiles(ctx, mediaId, Object.fromEntries(byExtension));
 }
 
-export function videoFileOf(ctx: Context, mediaId: string): string {
-  return storedPath(ctx.settings, mediaId, PARTS.video.extension);
+export function videoFileOf(ctx: Context, mediaId: string, scratchFolder: string): Promise<string> {
+  return ctx.store.localPath(mediaKey(mediaId, PARTS.video.extension), scratchFolder);
 }
 
 export async function deleteVideoFiles(ctx: Context, mediaId: string): Promise<void> {
   const extensions = Object.values(PARTS).map((part) => part.extension);
-  await removeStored(ctx.settings, mediaId, extensions);
+  await removeStored(ctx, mediaId, extensions);
 }
 
 export async function deleteRemovedVideoFiles(ctx: Context): Promise<void> {

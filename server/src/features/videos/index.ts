@@ -1,7 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { videoCounts } from './counts';
 import { deleteRemovedVideoFiles } from './files';
-import { watchForStalledRenders } from './render/queue';
+import { countWaitingRenders, watchForStalledRenders } from './render/queue';
 import { startRenderWorkers } from './render/worker';
 import { videoRoutes } from './routes';
 import { seedTemplates } from './templates';
@@ -47,6 +47,13 @@ export const publishing: Feature = async (ctx) => {
       videoCounts.sweep(ctx),
       { name: 'stalled renders', run: watchForStalledRenders(ctx) },
       { name: 'removed videos', run: () => deleteRemovedVideoFiles(ctx) },
+    ],
+    readings: [
+      {
+        name: 'renders_waiting',
+        help: 'Videos that wait for a worker',
+        read: () => countWaitingRenders(ctx.db),
+      },
     ],
     stop: startRenderWorkers(ctx),
   };

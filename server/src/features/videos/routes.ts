@@ -4,7 +4,6 @@ import type { Context } from '../../platform/context';
 import { languageOf } from '../../platform/http/failures';
 import { route, type Route } from '../../platform/http/route';
 import { requireMayPost } from '../accounts';
-import { sendStored } from '../media';
 import { asOperator } from '../operators';
 import { listMemberVideos, listProductVideos, readVideo } from './cards';
 import { findVideoPart } from './files';
@@ -43,13 +42,13 @@ export function videoRoutes(ctx: Context, transcriber: Transcriber): Route[] {
     route(api.removeVideo, ({ memberId, params }) => removeOwnVideo(ctx, memberId, params.id)),
     route(api.shareVideo, ({ memberId, params }) => recordShare(ctx, memberId, params.id)),
     route(api.getVideoFile, async ({ params, query, response }) =>
-      sendStored(response, await findVideoPart(ctx, params.id, 'video', query.signature)),
+      ctx.store.send(response, await findVideoPart(ctx, params.id, 'video', query.signature)),
     ),
     route(api.getSmallVideoFile, async ({ params, query, response }) =>
-      sendStored(response, await findVideoPart(ctx, params.id, 'small', query.signature)),
+      ctx.store.send(response, await findVideoPart(ctx, params.id, 'small', query.signature)),
     ),
     route(api.getVideoCover, async ({ params, query, response }) =>
-      sendStored(response, await findVideoPart(ctx, params.id, 'cover', query.signature)),
+      ctx.store.send(response, await findVideoPart(ctx, params.id, 'cover', query.signature)),
     ),
     route(api.listMemberVideos, ({ memberId, params, query }) =>
       listMemberVideos(ctx, memberId, params.id, query.cursor),

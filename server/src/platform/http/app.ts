@@ -8,6 +8,7 @@ import helmet from 'helmet';
 import type { Context } from '../context';
 import type { Gate } from '../gate';
 import type { Log } from '../log';
+import type { Metrics } from '../metrics';
 import { paths } from '../paths';
 import { busy, notFound } from '../refusal';
 import { inTime } from '../time-limit';
@@ -40,18 +41,19 @@ function traceRequests(log: Log): RequestHandler {
   };
 }
 
-const securityHeaders = helmet({
-  contentSecurityPolicy: {
-    directives: {
-      // The app shows picked and cached media from blobs, and a phone may reach it over plain HTTP.
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      mediaSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'data:', 'blob:'],
-      upgradeInsecureRequests: null,
+const securityHeaders = (mediaOrigins: string[]): RequestHandler =>
+  helmet({
+    contentSecurityPolicy: {
+      directives: {
+        // The app shows picked and cached media from blobs, and a phone may reach it over plain HTTP.
+        imgSrc: ["'self'", 'data:', 'blob:', ...mediaOrigins],
+        mediaSrc: ["'self'", 'data:', 'blob:', ...mediaOrigins],
+        connectSrc: ["'self'", 'data:', 'blob:', ...mediaOrigins],
+        upgradeInsecureRequests: null,
+      },
     },
-  },
-  crossOriginResourcePolicy: { policy: 'same-site' },
-});
+    crossOriginResourcePolicy: { policy: 'same-site' },
+  });
 
 function healthRoute(ctx: Context): Route {
   return route(api.getHealth, async () => {
@@ -60,13 +62,20 @@ function healthRoute(ctx: Context): Route {
   });
 }
 
-export function createHttpApp(ctx: Context, routes: Route[], gate: Gate): Express {
+export function createHttpApp(
+  ctx: Context,
+  routes: Route[],
+  gate: Gate,
+  metrics?: Metrics,
+): Express {
   const { settings, log } = ctx;
   const app = express();
   app.set('trust proxy', settings.trustedProxies);
   app.set('etag', false);
 
-  app.use(traceRequests(log), securityHeaders);
+  if (metrics) app.use(metrics.measure);
+  const directStore = settings.bucket?.publicEndpoint;
+  app.use(traceRequests(log), securityHeaders(directStore ? [directStore] : []));
   if (settings.corsOrigins.length > 0)
     app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['Date'] }));
   mountRoutes(app, [healthRoute(ctx), ...routes], gate, ctx.admission);

@@ -37,6 +37,7 @@ export function answerFailures(log: Log): ErrorRequestHandler {
     if (response.headersSent) return void response.destroy();
 
     const { status, code, text, details } = refusal ?? (isDatabaseAway(error) ? busy() : BROKEN);
+    response.locals.refusalCode = code;
     if (typeof details.retryAfterMs === 'number') {
       response.set('Retry-After', String(Math.ceil(details.retryAfterMs / 1000)));
     }

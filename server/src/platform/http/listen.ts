@@ -28,13 +28,17 @@ export function createHttpServer(app: Express): Server {
 }
 
 /** Starts listening, and gives the address at which this machine reaches the server. */
-export async function listen(server: Server, { host, port }: Settings): Promise<string> {
+export async function listen(
+  server: Server,
+  { host, port }: Pick<Settings, 'host' | 'port'>,
+  settingPrefix = '',
+): Promise<string> {
   await once(server.listen({ host, port, backlog: 2048 }), 'listening').catch(
     (error: NodeJS.ErrnoException) => {
       throw new StartupError(
         error.code === 'EADDRINUSE'
-          ? `Port ${port} is taken. Stop what is using it, or set PORT to another.`
-          : `Cannot listen on HOST ${host} and PORT ${port}: ${error.message}.`,
+          ? `Port ${port} is taken. Stop what is using it, or set ${settingPrefix}PORT to another.`
+          : `Cannot listen on ${settingPrefix}HOST ${host} and port ${port}: ${error.message}.`,
       );
     },
   );

@@ -5,10 +5,10 @@ import { api, DAY_MS, HOUR_MS, MEGABYTE } from '@bogosa/contract';
 import sharp from 'sharp';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { buy, listProduct, openShop } from '../../../../testing';
+import { buy, listProduct, openShop, storedPath } from '../../../../testing';
 import { ffmpeg, openFixtures } from '../../../../testing/clips';
 import { PHOTO } from '../../../../testing/world';
-import { storedPath, withScratchFolder } from '..';
+import { withScratchFolder } from '..';
 import { clearAbandonedScratch } from '../store';
 
 const [shop, fixtures] = await Promise.all([

@@ -5,7 +5,7 @@ import { api, DAY_MS, MINUTE_MS, NEUTRAL_PRESET } from '@bogosa/contract';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { listProduct, openShop } from '../../../../testing';
+import { listProduct, openShop, storedPath } from '../../../../testing';
 import {
   BLUE,
   colourAt,
@@ -15,7 +15,6 @@ import {
   openFixtures,
   RED,
 } from '../../../../testing/clips';
-import { storedPath } from '../../media';
 import { savePreset, saveRecipe } from '..';
 import { beginAttempt, endAttempt, renewLease, SILENCE_MS } from '../render/queue';
 import { on, ownTime, request } from './helpers';

@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { api } from '@bogosa/contract';
 import { afterAll, expect, test } from 'vitest';
 
-import { openShop } from '../../../../testing';
+import { openShop, storedPath } from '../../../../testing';
 import { openFixtures, programs } from '../../../../testing/clips';
 import { PHOTO } from '../../../../testing/world';
-import { probeClip, storedPath } from '../../media';
+import { probeClip } from '../../media';
 import { addRenderedVideo } from '..';
 import { addSmallRendition } from '../render/backfill';
 import { on } from './helpers';

@@ -3,9 +3,14 @@ import { existsSync } from 'node:fs';
 import { api, DAY_MS, HOUR_MS } from '@bogosa/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { listProduct, openShop, publishVideo, STAND_IN_BYTES } from '../../../../testing';
+import {
+  listProduct,
+  openShop,
+  publishVideo,
+  STAND_IN_BYTES,
+  storedPath,
+} from '../../../../testing';
 import { hideFromMember } from '../../accounts';
-import { storedPath } from '../../media';
 import { eraseVideosOf, loadVideos, operatorVideoUrls, requireVisibleVideo, setPremiere } from '..';
 import { on } from './helpers';
 

@@ -45,7 +45,8 @@ export async function addSmallRendition(ctx: Context, stopping: AbortSignal): Pr
   const { id, mediaId } = video;
   const signal = AbortSignal.any([stopping, AbortSignal.timeout(limits.video.renderMs)]);
   await withScratchFolder(ctx.settings, async (cwd) => {
-    const small = await encodeSmall(ctx.settings, videoFileOf(ctx, mediaId), { cwd, signal });
+    const file = await videoFileOf(ctx, mediaId, cwd);
+    const small = await encodeSmall(ctx.settings, file, { cwd, signal });
     await keepVideoFiles(ctx, mediaId, { small });
   });
   const isKept = await ctx.transaction(async (tx) => {

@@ -29,6 +29,10 @@ export async function queueRender(db: Db, videoId: string, since: Date): Promise
     .where(eq(renders.videoId, videoId));
 }
 
+export function countWaitingRenders(db: Db): Promise<number> {
+  return db.$count(renders, isWaiting);
+}
+
 /** The video whose render has waited longest. */
 export async function findWaitingRender(db: Db): Promise<string | undefined> {
   const [render] = await db

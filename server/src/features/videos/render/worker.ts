@@ -5,8 +5,9 @@ import { limits, MINUTE_MS, SECOND_MS } from '@bogosa/contract';
 
 import type { Context } from '../../../platform/context';
 import { describeError } from '../../../platform/log';
+import { isStoreDown } from '../../../platform/store';
 import { withScratchFolder } from '../../media';
-import { planClips } from '../edits';
+import { fetchClips, planClips } from '../edits';
 import { deleteVideoFiles, keepVideoFiles } from '../files';
 import { addSmallRendition } from './backfill';
 import { encodeVideo, extractCover } from './encode';
@@ -23,6 +24,7 @@ import {
 
 const HEARTBEAT_MS = 3 * SECOND_MS;
 const POLL_MS = 500;
+const STORE_REST_MS = 5 * SECOND_MS;
 /** An edit that takes the server down with it must not do so for ever. */
 const MAX_ATTEMPTS = 5;
 
@@ -32,14 +34,18 @@ async function renderFiles(ctx: Context, attempt: Attempt, signal: AbortSignal):
   const { edit, look, coverMs } = attempt;
   const clips = await planClips(ctx, ctx.db, attempt.creatorId, edit);
   await withScratchFolder(settings, async (cwd) => {
-    const plan = { clips, look, subtitles: edit.subtitles ?? [] };
+    const plan = {
+      clips: await fetchClips(ctx, clips, cwd),
+      look,
+      subtitles: edit.subtitles ?? [],
+    };
     const renditions = await encodeVideo(settings, plan, { cwd, signal });
     const cover = await extractCover(settings, plan, coverMs, { cwd, signal });
     await keepVideoFiles(ctx, attempt.attemptId, { ...renditions, cover });
   });
 }
 
-/** Undefined if the render was called off, which is no fault of the video's. */
+/** Undefined if the render was called off or the store is down, which is no fault of the video's. */
 async function tryRender(
   ctx: Context,
   attempt: Attempt,
@@ -65,6 +71,8 @@ async function tryRender(
     return { mediaId: attempt.attemptId };
   } catch (error) {
     if (stopping.aborted || leaseLost.signal.aborted) return undefined;
+    if (isStoreDown(error))
+      return await sleep(STORE_REST_MS, undefined, { signal }).catch(() => undefined);
     ctx.log.warn('Render failed', { videoId: attempt.videoId, error: describeError(error) });
     return { failure: timeLimit.signal.aborted ? TOO_SLOW : failureOf(error, attempt.edit) };
   } finally {

@@ -14,8 +14,9 @@ import { describeError } from '../../../platform/log';
 import { loadPlugin } from '../../../platform/plugins';
 import { Refusal } from '../../../platform/refusal';
 import type { Settings } from '../../../platform/settings';
+import { isStoreDown } from '../../../platform/store';
 import { withScratchFolder } from '../../media';
-import { checkEdit } from '../edits';
+import { checkEdit, fetchClips } from '../edits';
 import { extractSpeech } from '../render/encode';
 import { toLines } from './lines';
 import { pocketsphinx } from './pocketsphinx';
@@ -54,13 +55,15 @@ export async function draftSubtitles(
   const signal = AbortSignal.any([abandoned, timeLimit]);
   const calledOff = once(signal, 'abort').then(() => []);
   const listen = async (cwd: string): Promise<Subtitle[]> => {
-    const wavFile = await extractSpeech(ctx.settings, clips, { cwd, signal });
+    const fetched = await fetchClips(ctx, clips, cwd);
+    const wavFile = await extractSpeech(ctx.settings, fetched, { cwd, signal });
     // An owner's engine that ignores the signal must not hold up every draft after it.
     const heard = transcriber.transcribe({ wavFile, language, signal });
     return toLines(await Promise.race([heard, calledOff]), look.speed);
   };
   const lines = await oneAtATime(() => withScratchFolder(ctx.settings, listen)).catch(
     (error: unknown) => {
+      if (isStoreDown(error)) throw error;
       ctx.log.info('No subtitles drafted', {
         timedOut: timeLimit.aborted,
         error: describeError(error),
