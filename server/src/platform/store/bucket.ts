@@ -28,6 +28,9 @@ import { CACHE_CONTROL, MEDIA_FOLDER, type MediaKey, type Store, type StoredFile
 /** A direct address lasts the minute for which a cache may outlive a removal. */
 const DIRECT = { lastsS: 60, sameForMs: 10 * SECOND_MS };
 
+/** S3 serves no other kind, and a server may answer any `Range` with the whole file. */
+const ONE_RANGE = /^bytes=(\d{1,15}-\d{0,15}|-\d{1,15})$/;
+
 function connect({ region, accessKey, secretKey }: BucketSettings, endpoint: string): S3Client {
   return new S3Client({
     endpoint,
@@ -42,7 +45,7 @@ function connect({ region, accessKey, secretKey }: BucketSettings, endpoint: str
     maxAttempts: 2,
     requestHandler: {
       connectionTimeout: 3 * SECOND_MS,
-      socketTimeout: 30 * SECOND_MS,
+      socketTimeout: 15 * SECOND_MS,
       // A paused player holds a connection, and must not keep others waiting for one.
       httpAgent: { maxSockets: Infinity },
       httpsAgent: { maxSockets: Infinity },
@@ -73,7 +76,10 @@ export function bucketStore(settings: BucketSettings, log: Log): Store {
 
   async function relay(response: Response, { key, contentType, reach }: StoredFile): Promise<void> {
     const { req: request } = response;
-    const asked = { Range: request.get('Range'), IfNoneMatch: request.get('If-None-Match') };
+    const asked = {
+      Range: ONE_RANGE.exec(request.get('Range') ?? '')?.[0],
+      IfNoneMatch: request.get('If-None-Match'),
+    };
     let object: GetObjectCommandOutput;
     try {
       object = await client.send(new GetObjectCommand({ ...objectAt(key), ...asked }));

@@ -88,6 +88,7 @@ describe.runIf(findProgram('weed') || process.env.CI)('with media in SeaweedFS',
     const again = { headers: { 'If-None-Match': part.headers.get('ETag') } };
     expect((await get(shop, url, again)).status).toBe(304);
     expect((await get(shop, url, { headers: { Range: 'bytes=99999999-' } })).status).toBe(416);
+    expect((await get(shop, url, { headers: { Range: 'pages=1' } })).status).toBe(200);
     for (const folder of [shop.env.DATA_DIR, files.path('second')]) {
       expect(await readdir(folder)).toEqual(['scratch']);
     }
