@@ -68,11 +68,12 @@ function matching({ table, related }: Searchable, terms: Term[]): SQL {
   return sql`(${and(...each)})`;
 }
 
-/** As an array, the candidates are always read first, and from the indexes. */
+/** As arrays the candidates are read first, by index. A union would start parallel workers. */
 function indexed({ table, related }: Searchable, terms: Term[]): SQL {
   const own = sql`select ${table.id} from ${table} where ${mayHold(table.searchText, terms)}`;
   const others = related ? terms.map(related.idsThatMayHold) : [];
-  return sql`${table.id} = any(array(${sql.join([own, ...others], sql` union all `)}))`;
+  const arrays = [own, ...others].map((ids) => sql`array(${ids})`);
+  return sql`${table.id} = any(${sql.join(arrays, sql` || `)})`;
 }
 
 function newest(db: Db, { table, where }: Searchable, condition: SQL | undefined): Promise<Ids> {

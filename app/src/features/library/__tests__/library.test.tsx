@@ -1,5 +1,5 @@
 import { api } from '@bogosa/contract';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   aPage,
   aProduct,
@@ -50,7 +50,7 @@ test('an opened product is noted, and a save shows once it has gone through', as
   fakeServer.on(api.saveProduct, () => void (isSaved = true));
   await press('Save for later', 'checkbox');
   await waitFor(() => expect(bookmark()).toBeChecked());
-  await press(/Tap to see what you saved/);
+  await act(async () => fireEvent.press(screen.getByText('Tap to see what you saved')));
   expect(await arriveAt('Library')).toEqual({ shelf: 'saved' });
   await screen.findByRole('button', { name: /Cup/ });
 });
