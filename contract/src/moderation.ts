@@ -5,6 +5,7 @@ import { productSchema, productSummarySchema } from './catalog';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, id, shown, text } from './fields';
 import { limits } from './limits';
+import { searchPageOf } from './readings';
 import { reportSchema } from './reports';
 import { reasonSchema } from './standing';
 
@@ -67,12 +68,12 @@ export const moderationCalls = {
     access: 'operator',
   }),
   reviewProducts: endpoint({
-    summary: 'List the products on sale, newest first, by words in the title',
+    summary: 'List the products on sale, newest first, by words of their title or shop name',
     method: 'get',
     path: '/admin/api/products',
     access: 'operator',
     query: pageQuery.shape({ q: text(limits.search.query) }),
-    response: page(productSchema),
+    response: searchPageOf(productSchema),
   }),
   takeDownProduct: endpoint({
     summary: 'Hide a product for good',

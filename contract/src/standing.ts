@@ -4,6 +4,7 @@ import { suspensionSchema, userSummarySchema } from './accounts';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, shown, text } from './fields';
 import { limits } from './limits';
+import { searchPageOf } from './readings';
 
 const standingSchema = yup.object({
   suspension: suspensionSchema.nullable(),
@@ -56,7 +57,7 @@ export const standingCalls = {
     path: '/admin/api/members',
     access: 'operator',
     query: pageQuery.shape({ q: text(limits.search.query), filter: choice(MEMBER_FILTERS) }),
-    response: page(reviewedMemberSchema),
+    response: searchPageOf(reviewedMemberSchema),
   }),
   suspendMember: endpoint({
     summary: 'Suspend a member, or change the reason',

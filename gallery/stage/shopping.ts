@@ -43,6 +43,10 @@ export async function stageShopping(shop: Shop, { shopper, seller, video, produc
 
   await placeOrder(await shop.shopper(), products.hoodie, { option: products.hoodie.options[0] });
 
+  for (const params of [mug, cream, products.hoodie]) {
+    await shopper.call(api.saveProduct, { params });
+    await shopper.call(api.noteViewedProduct, { params });
+  }
   for (const text of ['크림', 'camping lantern'])
     await shopper.call(api.saveSearch, { body: { text } });
   return { orders, fromClosedShop, dawdler, unpaid };

@@ -11,7 +11,7 @@ export function Products(): ReactNode {
   return (
     <>
       <SearchBox
-        label={{ en: 'Search by title', ko: '상품명으로 검색' }}
+        label={{ en: 'Search by title or shop', ko: '상품명이나 상점 이름으로 검색' }}
         value={q}
         onChange={setQ}
       />

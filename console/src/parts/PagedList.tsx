@@ -1,4 +1,4 @@
-import type { Localized, Page } from '@bogosa/contract';
+import { describeReinterpretation, type Localized, type SearchPage } from '@bogosa/contract';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -9,7 +9,7 @@ import { Problem } from './Problem';
 
 interface PagedListProps<Item> {
   queryKey: QueryKey;
-  load(cursor: string | undefined): Promise<Page<Item>>;
+  load(cursor: string | undefined): Promise<SearchPage<Item>>;
   empty: Localized;
   /** For a list that the server works through by itself. */
   refreshMs?: number;
@@ -33,6 +33,7 @@ export function PagedList<Item extends { id: string | number }>({
     refetchInterval: refreshMs,
   });
   const items = list.data?.pages.flatMap((page) => page.items) ?? [];
+  const reinterpreted = list.data?.pages[0]?.reinterpreted;
 
   if (list.isPending || (list.isSuccess && items.length === 0)) {
     return (
@@ -49,6 +50,7 @@ export function PagedList<Item extends { id: string | number }>({
           <Button label={common.retry} look="primary" onClick={() => void list.refetch()} />
         </div>
       )}
+      {reinterpreted && <p role="status">{t(describeReinterpretation(reinterpreted))}</p>}
       <ul className="stack">
         {items.map((item) => (
           <li key={item.id} className="card stack">

@@ -1,4 +1,4 @@
-import type { api, Page, QueryOf, ReviewedMember } from '@bogosa/contract';
+import type { api, SearchPage, QueryOf, ReviewedMember } from '@bogosa/contract';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
@@ -21,12 +21,12 @@ import { reports } from './tables';
 export async function reviewMembers(
   db: Db,
   { filter, ...search }: QueryOf<typeof api.reviewMembers>,
-): Promise<Page<ReviewedMember>> {
+): Promise<SearchPage<ReviewedMember>> {
   const isListed = and(
     isNull(users.deletedAt),
     filter === 'suspended' ? isSuspended(users.id) : undefined,
   );
-  const { items, nextCursor } = await searchMembers(db, isListed, search);
+  const { items, ...rest } = await searchMembers(db, isListed, search);
   const ids = items.map(({ id }) => id);
   const rows = await db
     .select({
@@ -46,7 +46,7 @@ export async function reviewMembers(
       createdAt: row.createdAt.toISOString(),
       suspension: presentSuspension(row.suspension),
     })),
-    nextCursor,
+    ...rest,
   };
 }
 
