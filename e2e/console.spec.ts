@@ -1,27 +1,9 @@
 import { api } from '@bogosa/contract';
 
-import { buy, createOperator, publishVideo, ship } from '../server/testing';
+import { buy, publishVideo, ship } from '../server/testing';
 import { setScene } from '../server/testing/earnings';
-import { expect, expectAccessible, type Page, test as base } from './support';
-
-const DESKTOP = { viewport: { width: 1180, height: 800 }, isMobile: false, hasTouch: false };
-
-const test = base.extend<{ admin: Page }>({
-  async admin({ shop, openWindow }, provide) {
-    const { name, password } = await createOperator(shop);
-    const page = await openWindow('/admin', DESKTOP);
-    await page.getByLabel('Name').fill(name);
-    await page.getByLabel('Password').fill(password);
-    await press(page, 'Sign in');
-    await expect(page.getByRole('heading', { name: 'Reports' })).toBeVisible();
-    await provide(page);
-  },
-});
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const confirm = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name }).click();
-const goTo = (page: Page, name: string) => page.getByRole('link', { name }).click();
+import { expect, expectAccessible } from './support';
+import { confirm, goTo, press, test } from './support/console';
 
 test('a report ends in a removed video', async ({ shop, admin }) => {
   const { buyer, creator, seller, product } = await setScene(shop);
@@ -40,6 +22,7 @@ test('a report ends in a removed video', async ({ shop, admin }) => {
   await card.locator('video').evaluate((video: HTMLVideoElement) => video.play());
   await expectAccessible(admin);
   await press(admin, 'Remove video');
+  await admin.getByLabel('Reason').fill('Misleading claims');
   await confirm(admin, 'Remove video');
 
   await expect(admin.getByText('No reports are waiting.')).toBeVisible();

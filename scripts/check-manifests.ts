@@ -26,6 +26,7 @@ try {
     'NSCameraUsageDescription',
     'NSMicrophoneUsageDescription',
   );
+  mustHave('ios/Bogosa/PrivacyInfo.xcprivacy', 'NSPrivacyCollectedDataTypePhoneNumber', 'CA92.1');
   mustHave('ios/Bogosa/AppDelegate.swift', 'ExpoReactNativeFactoryProvider');
   mustHave('android/app/src/main/AndroidManifest.xml', 'RECORD_AUDIO', 'android:scheme="bogosa"');
 } finally {

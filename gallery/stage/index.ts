@@ -3,6 +3,7 @@ import { readSettings } from '../../server/src/platform/settings';
 import { createOperator, payEveryone, verifyAccount, openShop } from '../../server/testing';
 import { stageClaims } from './claims';
 import { stageExtremes } from './extremes';
+import { stageOrder } from './order';
 import { stageShopping } from './shopping';
 import { stageTalk } from './talk';
 import { stageTrouble } from './trouble';
@@ -24,6 +25,7 @@ export async function setStage() {
 
   await verifyAccount(operator, cast.creator);
   await payEveryone(operator, 'KB-0001');
+  const order = await stageOrder(shop, operator, cast);
 
-  return { shop, operator, ...cast, ...shopping, ...talk, ...trouble, extremes, claims };
+  return { shop, operator, ...order, ...cast, ...shopping, ...talk, ...trouble, extremes, claims };
 }

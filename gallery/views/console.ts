@@ -1,9 +1,10 @@
 import type { Stage } from '../stage';
-import { press, type Step, view, type View } from './view';
+import { press, type Step, type, view, type View } from './view';
 
 const PAGES = [
   'reports',
   'orders',
+  'members',
   'products',
   'payouts',
   'refunds',
@@ -11,6 +12,8 @@ const PAGES = [
   'preferences',
   'presets',
   'recipes',
+  'words',
+  'launch',
   'log',
 ];
 
@@ -39,6 +42,13 @@ export function consoleViews({ operator }: Stage): View[] {
           .evaluate((details) => details.scrollIntoView()),
     },
     signedIn('order-refund', 'orders', openFirstOrder, press(/^(Refund units|수량 골라)/)),
+    signedIn(
+      'member-reports',
+      'members',
+      type('watch_deals', 'searchbox'),
+      press(/^(Their reports|신고 내역)/),
+    ),
+    signedIn('policies', 'launch', (page) => page.locator('li button').first().click()),
     signedIn('recipe-form', 'recipes', press(/^(New recipe|새 레시피)/)),
   ];
 }

@@ -7,6 +7,7 @@ import { libraryFeature } from '@/features/library';
 import { notificationsFeature } from '@/features/notifications';
 import { onboardingFeature } from '@/features/onboarding';
 import { ordersFeature } from '@/features/orders';
+import { policiesFeature } from '@/features/policies';
 import { productFeature } from '@/features/product';
 import { profileFeature } from '@/features/profile';
 import { searchFeature } from '@/features/search';
@@ -29,6 +30,7 @@ export const features: Feature[] = [
   libraryFeature,
   chatFeature,
   notificationsFeature,
+  policiesFeature,
 ];
 
 export const screens: Screens = Object.assign({}, ...features.map((feature) => feature.screens));

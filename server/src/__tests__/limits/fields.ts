@@ -57,6 +57,18 @@ export const FIELD_TRIALS = {
     await tryBounds('setUpSeller', { shopName: characters(shopName) });
   },
 
+  async 'Terms; privacy policy; support contact; a refused word'(terms, privacy, support, word) {
+    const operator = await createOperator(shop);
+    const texts = { terms: characters(terms), privacy: characters(privacy) };
+    await tryBounds('publishPolicies', texts, operator);
+    await tryBounds('editMarketplace', { supportContact: characters(support) }, operator);
+    await tryBounds(
+      'addRefusedWord',
+      { word: atMost(word, (count) => 'z'.repeat(count)) },
+      operator,
+    );
+  },
+
   async 'Preference items chosen'(fewest, all) {
     const items = (count) => times(count, (index) => index + 1);
     await tryBounds('savePreferences', { itemIds: atLeast(fewest, items) });

@@ -108,6 +108,16 @@ async function talk(release: Release, video, product) {
   const videoId = video.id;
   const comment = await buyer.call('POST /comments', { videoId, text: '촉촉한가요?' });
   await creator.call('POST /comments', { videoId, text: '네!', parentId: comment.id });
+  for (const text of ['와', '우와', '대박', '최고'])
+    await buyer.call('POST /comments', { videoId, text });
+  const { otherSeller: heckler } = release.members;
+  await heckler.call('POST /reports', {
+    targetType: 'comment',
+    targetId: comment.id,
+    reason: 'Spam',
+  });
+  await heckler.call(`PUT /users/${creator.id}/follow`);
+  await creator.call(`PUT /users/${heckler.id}/block`);
   await buyer.call('POST /events', { events: [{ id: randomUUID(), type: 'like', videoId }] });
   await buyer.call('POST /search/history', { text: '수분크림' });
   return conversation;

@@ -4,6 +4,7 @@ import { ListSkeleton, Notice, QueryPlaceholder, Screen, useIsArmed } from '@/co
 import { useMessages } from '@/context';
 import { BasketFooter, BasketLines, checkLines, EmptyCart, type Basket } from '@/features/cart';
 import { ReturnTerms, useOwnHolds, useUnpaidCheckouts } from '@/features/orders';
+import { SaleDisclosure, SellerOfProduct } from '@/features/policies';
 import { errorMessage, isRefusal } from '@/services/api';
 import { useOnline } from '@/services/online';
 import { useDestination } from '../hooks/useDestination';
@@ -58,6 +59,7 @@ export function CheckoutForm({
       : checkoutsReplacedBy(items, unpaid).flatMap(({ orders }) =>
           orders.flatMap((order) => order.items),
         );
+  const productOfEachSeller = new Map(items.map(({ product }) => [product.sellerId, product.id]));
   const address = <AddressCard key="address" destination={destination} disabled={isBusy} />;
 
   return (
@@ -95,6 +97,11 @@ export function CheckoutForm({
       />
       {!destination.address && address}
       <ReturnTerms />
+      <SaleDisclosure>
+        {[...productOfEachSeller.values()].map((id) => (
+          <SellerOfProduct key={id} id={id} />
+        ))}
+      </SaleDisclosure>
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { space } from '@/constants';
 import { useMessages } from '@/context';
 import { useCartCount } from '@/features/cart';
 import { useNoteViewed } from '@/features/library';
+import { SaleDisclosure, SellerFacts } from '@/features/policies';
 import { openTab, useAppNavigation } from '@/navigation';
 import { useMyId, useSession } from '@/services/session';
 import { usePhotos } from '../hooks/usePhotos';
@@ -89,6 +90,9 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
         {isCreator && purchase.isAvailable && <MakeVideo product={product} />}
         <Description description={product.description} />
         <VideoRail productId={id} />
+        <SaleDisclosure>
+          <SellerFacts seller={seller} />
+        </SaleDisclosure>
       </Column>
       {photos.map((photo, index) => (
         <LongPicture key={photo.uri} photo={photo} label={text.photo(index + 1, photos.length)} />
