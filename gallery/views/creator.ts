@@ -87,6 +87,16 @@ export function creatorViews(stage: Stage): View[] {
     view('editor-style', creator, 'editor', importClips, press(/Style|스타일/, 'tab')),
     view('editor-subtitles', creator, 'editor', ...toSubtitles),
     view('editor-subtitle', creator, 'editor', ...toSubtitles, press(/^(Add subtitle|자막 추가)/)),
+    view(
+      'editor-subtitled',
+      creator,
+      'editor',
+      ...toSubtitles,
+      press(/^(Add subtitle|자막 추가)/),
+      (page) =>
+        page.getByRole('textbox').first().fill('오늘 산 수분 크림, 정말 촉촉하고 끈적임이 없어요'),
+      press(/^(Save|저장)$/),
+    ),
     view('publish', creator, 'editor', ...toPublish),
     { ...view('publish-offline', creator, 'editor', ...toPublish, goOffline), scroll: scrollToEnd },
     view('publish-tags', creator, 'editor', ...toPublish, press(/^(Tag products|상품 태그하기)/)),

@@ -1,7 +1,17 @@
 import { api, DAY_MS } from '@bogosa/contract';
 import { afterAll, expect, test } from 'vitest';
 
-import { buy, openShop, pay, placeOrder, sendEvents, setScene } from '../../../../testing';
+import {
+  approve,
+  buy,
+  claim,
+  openShop,
+  pay,
+  placeOrder,
+  sendEvents,
+  setScene,
+  ship,
+} from '../../../../testing';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -99,4 +109,14 @@ test('a cancelled sale leaves its second, and its tap stays', async () => {
   const { seconds, viaLink } = await read();
   expect(seconds[2]).toMatchObject({ taps: 1, salesKrw: 0, earnedKrw: 0 });
   expect(viaLink).toEqual({ taps: 1, salesKrw: 0 });
+});
+
+test('returned units leave the second that sold them', async () => {
+  const { buyer, seller, product, tapAt, read } = await open();
+  await tapAt(buyer, 3000, true);
+  const order = await ship(seller, await buy(buyer, product, { qty: 3 }));
+  await approve(seller, await claim(buyer, order, 1), false);
+  const { seconds, viaLink } = await read();
+  expect(seconds[3]).toMatchObject({ taps: 1, salesKrw: 20_000, earnedKrw: 1000 });
+  expect(viaLink.salesKrw).toBe(20_000);
 });
