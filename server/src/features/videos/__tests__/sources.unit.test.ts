@@ -94,3 +94,16 @@ test('the cover is the chosen frame, without the subtitle on it', async () => {
     expect(inkOf(cover)).not.toContain(255);
   }
 });
+
+test('where the sound outlasts the picture, a cut or a cover there holds the last frame', async () => {
+  const file = await fixtures.clip('tail.mp4', {
+    seconds: 2,
+    filters: `${flipsAt(0.5)},trim=end=1`,
+  });
+  const plan = await planOf(file, { startMs: 1500 });
+  const { video } = await encodeVideo(programs, plan, await workspace());
+  const cover = sharp(await extractCover(programs, plan, 99_000, await workspace()));
+  for (const frame of [await frameOf(video, 200), await cover.raw().toBuffer()]) {
+    expect(distance(colourAt(frame, 360, 200), BLUE)).toBeLessThan(12);
+  }
+});

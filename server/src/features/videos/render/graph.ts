@@ -22,8 +22,10 @@ export function pictureChain(segment: Segment, input: number, look: PresetParams
   const fitted = `w='2*ceil(min(${width},${height}*dar)/2)':h='2*ceil(min(${height},${width}/dar)/2)'`;
   const filters = [
     `setpts=PTS/${look.speed}`,
-    `fps=${frameRate}:start_time=0`,
+    // The last frame is held before the cut is made, since a cut may begin after the picture ends.
+    `fps=${frameRate}:eof_action=pass`,
     'tpad=stop=-1:stop_mode=clone',
+    `fps=${frameRate}:start_time=0`,
     `trim=end_frame=${segment.frames}`,
     ...(hdrTransfer
       ? [`scale=${fitted}`, ...toneMap(hdrTransfer)]
