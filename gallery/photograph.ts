@@ -40,9 +40,14 @@ async function reach(phone: BrowserContext, view: View): Promise<Page> {
   return page;
 }
 
-/** A row for each size: English light and dark, then Korean. */
-export async function photograph(browser: Browser, { shop }: Stage, view: View): Promise<Shot[]> {
-  const rows = SIZES.map((size) => ({ size, shots: [] as Shot[] }));
+/** A row for each size: English light and dark, then Korean. A quick look has one row. */
+export async function photograph(
+  browser: Browser,
+  { shop }: Stage,
+  view: View,
+  quick: boolean,
+): Promise<Shot[]> {
+  const rows = SIZES.slice(0, quick ? 1 : undefined).map((size) => ({ size, shots: [] as Shot[] }));
   for (const locale of LOCALES) {
     await using phone = await browser.newContext({
       baseURL: `${shop.url}/app/`,
@@ -60,7 +65,8 @@ export async function photograph(browser: Browser, { shop }: Stage, view: View):
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_MS);
         await view.scroll?.(page);
-        shots.push({ picture: await page.screenshot(), faults: await findFaults(page) });
+        const faults = quick && shots.length > 0 ? [] : await findFaults(page);
+        shots.push({ picture: await page.screenshot(), faults });
       }
     }
   }

@@ -15,7 +15,7 @@ import type { View } from './views/view';
 
 const FOLDER = path.join('.cache', 'gallery');
 
-async function run(names: string[]): Promise<void> {
+async function run(names: string[], { quick }: { quick: boolean }): Promise<void> {
   const stage = await setStage();
   const browser = await chromium.launch({
     executablePath: findChromium(),
@@ -29,7 +29,7 @@ async function run(names: string[]): Promise<void> {
   const review = async (view: View): Promise<void> => {
     const faults = new Set<string>();
     try {
-      const shots = await photograph(browser, stage, view);
+      const shots = await photograph(browser, stage, view, quick);
       await saveContactSheet(path.join(FOLDER, `${view.name}.png`), shots);
       for (const fault of shots.flatMap((shot) => shot.faults)) faults.add(fault);
     } catch (error) {
@@ -48,5 +48,6 @@ async function run(names: string[]): Promise<void> {
 await program
   .name('npm run gallery --')
   .argument('[name...]', 'only the views whose names start so')
+  .option('--quick', 'only 390×844, with faults looked for in one picture a view', false)
   .action(run)
   .parseAsync();
