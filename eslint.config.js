@@ -27,6 +27,7 @@ const SERVER_FEATURES = [
   'search',
   'library',
   'studio',
+  'statements',
   'moderation',
   'erasure',
   'audit',

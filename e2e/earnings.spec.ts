@@ -158,6 +158,8 @@ test('a creator adds an account, and sees it verified and paid without a reload'
   await expect(shown(page, 'Verified')).toBeVisible();
 
   await payEveryone(operator, 'T-77');
-  await expect(page.getByRole('article')).toHaveText(/₩999Shinhan \*{8}67891 earning · Ref. T-77/);
+  await expect(page.getByRole('article')).toHaveText(
+    /₩999.*Paid.*Shinhan \*{8}67891 earning · Ref. T-77/,
+  );
   await expectAccessible(page);
 });

@@ -1,4 +1,4 @@
-import type { Earning, Metrics, Studio, StudioVideo } from '@bogosa/contract';
+import type { Earning, Metrics, Outlook, Studio, StudioVideo } from '@bogosa/contract';
 
 export const NO_METRICS: Metrics = {
   views: 0,
@@ -43,6 +43,7 @@ export const anEarning = (overrides: Partial<Earning> = {}): Earning => ({
   id: 'earning-1',
   creatorId: 'creator-1',
   orderId: 'order-1',
+  orderNumber: '10000001',
   videoId: 'video-1',
   videoCaption: 'Morning routine',
   isVideoRemoved: false,
@@ -63,5 +64,13 @@ export const anEarning = (overrides: Partial<Earning> = {}): Earning => ({
   payoutId: null,
   history: [{ step: 'earned', at: SOLD_AT }],
   createdAt: SOLD_AT,
+  ...overrides,
+});
+
+export const anOutlook = (overrides: Partial<Outlook> = {}): Outlook => ({
+  releases: [],
+  heldKrw: 0,
+  nextPayday: null,
+  obstacle: null,
   ...overrides,
 });

@@ -14,6 +14,7 @@ import { Refunds } from './pages/Refunds';
 import { Renders } from './pages/Renders';
 import { Reports } from './pages/Reports';
 import { Words } from './pages/Words';
+import { Takings } from './pages/Takings';
 import { Action } from './parts/Action';
 import { LanguageSwitch } from './parts/LanguageSwitch';
 import { call, forgetSession } from './services/api';
@@ -25,6 +26,7 @@ const PAGES = [
   { hash: '#orders', Page: Orders, title: { en: 'Orders', ko: '주문' } },
   { hash: '#members', Page: Members, title: { en: 'Members', ko: '회원' } },
   { hash: '#products', Page: Products, title: { en: 'Products', ko: '상품' } },
+  { hash: '#takings', Page: Takings, title: { en: 'Takings', ko: '매출' } },
   { hash: '#payouts', Page: Payouts, title: { en: 'Payouts', ko: '정산' } },
   { hash: '#refunds', Page: Refunds, title: { en: 'Stuck refunds', ko: '지연된 환불' } },
   { hash: '#renders', Page: Renders, title: { en: 'Failed renders', ko: '실패한 영상 처리' } },

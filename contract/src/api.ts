@@ -28,6 +28,7 @@ import { reportCalls } from './reports';
 import { searchCalls } from './search';
 import { shippingCalls } from './shipping';
 import { standingCalls } from './standing';
+import { statementCalls } from './statements';
 import { studioCalls } from './studio';
 import { timelineCalls } from './timeline';
 import { videoCalls } from './videos';
@@ -58,6 +59,7 @@ export const api = {
   ...studioCalls,
   ...timelineCalls,
   ...payoutCalls,
+  ...statementCalls,
   ...commentCalls,
   ...chatCalls,
   ...searchCalls,

@@ -41,6 +41,7 @@ export * from './search';
 export * from './shipments';
 export * from './shipping';
 export * from './standing';
+export * from './statements';
 export * from './studio';
 export * from './timeline';
 export * from './videos';

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { endpoint, page, pageQuery } from './endpoint';
+import { endpoint, page, pageQuery, XLSX } from './endpoint';
 import { id, integer, shown, text } from './fields';
 import { limits } from './limits';
 import { payoutSchema } from './payouts';
@@ -61,6 +61,13 @@ export const payoutRunCalls = {
     access: 'operator',
     query: pageQuery,
     response: page(payoutRunSchema),
+  }),
+  downloadBankFile: endpoint({
+    summary: "Download a run's open payouts with their full account numbers, which is logged",
+    method: 'post',
+    path: '/admin/api/payout-runs/:id/bank-file',
+    access: 'operator',
+    produces: XLSX,
   }),
   markRunPaid: endpoint({
     summary: "Mark a run's open payouts paid. 409 `run_changed` if they are not those that you saw",

@@ -5,6 +5,7 @@ import { choice, digitText, shown, text } from './fields';
 import { limits } from './limits';
 
 const { payout } = limits;
+const DAY = /^2\d{3}-\d{2}-\d{2}$/;
 const ACCOUNT_NUMBER = new RegExp(`^\\d{${payout.minAccountDigits},${payout.maxAccountDigits}}$`);
 
 export const payoutAccountInputSchema = yup.object({
@@ -41,6 +42,27 @@ export type PayoutObstacle = (typeof PAYOUT_OBSTACLES)[number];
 
 export const PAYDAY_INTERVALS = ['week', 'fortnight', 'month'] as const;
 export type PaydayInterval = (typeof PAYDAY_INTERVALS)[number];
+
+/** A calendar day, as YYYY-MM-DD. */
+export const dayField = yup
+  .string()
+  .test(
+    'day',
+    { en: 'Give a day as YYYY-MM-DD', ko: '날짜는 YYYY-MM-DD 형식으로 입력해 주세요' },
+    (day) => day === undefined || (DAY.test(day) && new Date(day).toJSON()?.startsWith(day)),
+  );
+
+export const paydayScheduleSchema = yup.object({
+  firstDay: dayField.required(),
+  every: choice(PAYDAY_INTERVALS).required(),
+});
+export type PaydaySchedule = yup.InferType<typeof paydayScheduleSchema>;
+
+const paydaySchema = yup.object({
+  schedule: paydayScheduleSchema.nullable(),
+  nextDay: shown.text.nullable(),
+});
+export type Payday = yup.InferType<typeof paydaySchema>;
 
 export const payoutSchema = yup.object({
   id: shown.id,
@@ -79,11 +101,25 @@ export const payoutCalls = {
     response: payoutAccountSchema,
   }),
   listPayouts: endpoint({
-    summary: 'List the payouts made to you, newest first',
+    summary: 'List your payouts, open, paid and failed, newest first',
     method: 'get',
     path: '/studio/payouts',
     access: 'payee',
     query: pageQuery,
     response: page(payoutSchema),
+  }),
+  getPayday: endpoint({
+    summary: 'Read the payout days that members are told of',
+    method: 'get',
+    path: '/admin/api/payday',
+    access: 'operator',
+    response: paydaySchema,
+  }),
+  setPayday: endpoint({
+    summary: 'Set the payout days that members are told of. Nothing is paid by itself',
+    method: 'put',
+    path: '/admin/api/payday',
+    access: 'operator',
+    body: paydayScheduleSchema,
   }),
 };

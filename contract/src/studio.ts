@@ -59,6 +59,7 @@ export const earningSchema = yup.object({
   id: shown.id,
   creatorId: shown.id,
   orderId: shown.id,
+  orderNumber: shown.text,
   videoId: shown.id,
   videoCaption: shown.text,
   isVideoRemoved: shown.flag,
@@ -133,7 +134,11 @@ const funnelProductSchema = salesSchema.shape({
 });
 export type FunnelProduct = yup.InferType<typeof funnelProductSchema>;
 
-const funnelSchema = studioVideoSchema.shape({ byProduct: shown.list(funnelProductSchema) });
+const funnelSchema = studioVideoSchema.shape({
+  /** Members, each counted once. Each step is part of the one before it. */
+  people: yup.object({ viewed: shown.integer, tapped: shown.integer, bought: shown.integer }),
+  byProduct: shown.list(funnelProductSchema),
+});
 export type Funnel = yup.InferType<typeof funnelSchema>;
 
 const periodQuery = yup.object({

@@ -90,6 +90,10 @@ const formats: Record<Language, Formats> = {
   }),
 };
 
+export function formatsIn(language: Language): Formats {
+  return formats[language];
+}
+
 export function useFormats(): Formats {
-  return formats[useLanguage()];
+  return formatsIn(useLanguage());
 }

@@ -19,6 +19,7 @@ export const FIXED_SURFACES: Partial<Record<RouteName, SurfaceName>> = {
   Statement: 'navy',
   Payouts: 'navy',
   SellerHub: 'navy',
+  SellerBalance: 'navy',
   ShipBySheet: 'navy',
   Feed: 'dark',
   Video: 'dark',

@@ -45,6 +45,7 @@ export const addresses = {
       Claim: 'orders/:orderId/problem',
       SellerSetup: 'seller/setup',
       SellerHub: 'seller',
+      SellerBalance: 'seller/balance',
       ShipBySheet: 'seller/spreadsheet',
       ProductForm: 'seller/product/:id?',
       Studio: { path: 'studio', parse: { days: Number } },

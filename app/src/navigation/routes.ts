@@ -28,6 +28,7 @@ export type StackRoutes = {
 
   SellerSetup: undefined;
   SellerHub: undefined;
+  SellerBalance: undefined;
   ShipBySheet: undefined;
   ProductForm: { id?: string } | undefined;
 

@@ -7,7 +7,7 @@ import {
   type ResponseOf,
 } from '@bogosa/contract';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import axios, { isAxiosError } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 
 import { common } from '../text/common';
 import { useLanguage } from '../text/language';
@@ -29,13 +29,15 @@ export function forgetSession(): void {
   queries.removeQueries();
 }
 
-export async function call<E extends Endpoint>(
+async function send<Data, E extends Endpoint>(
   endpoint: E,
-  ...[input]: ArgumentsOf<E>
-): Promise<ResponseOf<E>> {
+  [input]: ArgumentsOf<E>,
+  options?: AxiosRequestConfig,
+): Promise<AxiosResponse<Data>> {
   const { session } = useSession.getState();
   try {
-    const { data } = await http.request<ResponseOf<E>>({
+    return await http.request<Data>({
+      ...options,
       method: endpoint.method,
       url: pathOf(endpoint, input?.params),
       params: input?.query,
@@ -46,11 +48,31 @@ export async function call<E extends Endpoint>(
         Authorization: session && `Bearer ${session.token}`,
       },
     });
-    return data;
   } catch (error) {
-    if (isAxiosError(error) && error.response?.status === 401) forgetSession();
+    const refusal = isAxiosError(error) ? error.response : undefined;
+    if (refusal?.status === 401) forgetSession();
+    if (refusal?.data instanceof Blob) refusal.data = JSON.parse(await refusal.data.text());
     throw error;
   }
+}
+
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  ...input: ArgumentsOf<E>
+): Promise<ResponseOf<E>> {
+  return (await send<ResponseOf<E>, E>(endpoint, input)).data;
+}
+
+/** Saves the file that a call produces, under the name that the server gives it. */
+export async function download<E extends Endpoint>(
+  endpoint: E,
+  ...input: ArgumentsOf<E>
+): Promise<void> {
+  const { data, headers } = await send<Blob, E>(endpoint, input, { responseType: 'blob' });
+  const href = URL.createObjectURL(data);
+  const name = /filename="(.+?)"/.exec(headers['content-disposition'])?.[1];
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
 }
 
 export function messageOf(error: unknown): Localized | string {

@@ -140,6 +140,19 @@ ul {
   background: var(--field);
 }
 
+.sum,
+.sum dd {
+  margin: 0;
+  font-variant-numeric: tabular-nums;
+}
+
+.sum .total {
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+  font-size: 18px;
+  font-weight: 800;
+}
+
 .state {
   align-items: center;
   padding: 48px 16px;

@@ -21,6 +21,7 @@ import { payingOut } from './payouts';
 import { policies } from './policies';
 import { search } from './search';
 import { shipping } from './shipping';
+import { statements } from './statements';
 import { studio } from './studio';
 import { publishing } from './videos';
 
@@ -48,6 +49,7 @@ export const features: Feature[] = [
   search,
   library,
   studio,
+  statements,
   moderation,
   erasure,
 ];

@@ -1,16 +1,19 @@
 import {
   formatWon,
+  REFUND_REASON_TEXTS,
+  SECOND_MS,
   type EarningStatus,
   type EarningTotals,
   type EarningUpdate,
   type Language,
 } from '@bogosa/contract';
+import { formatsIn } from '@/context';
 import { messages } from './messages';
 
 export interface EarningNews {
   status: EarningStatus;
   title: string;
-  /** The video that it came from, or what else moved. */
+  /** Why, and the video that it came from, or what else moved. */
   detail?: string;
 }
 
@@ -21,10 +24,19 @@ export function describeUpdate({ changes }: EarningUpdate, language: Language): 
   const text = messages[language];
   const amountKrw = changes.reduce((sum, change) => sum + change.amountKrw, 0);
   const caption = first.caption || text.untitled;
+  const { reason, tapSecond } = first;
+  const tap =
+    tapSecond !== undefined &&
+    first.status === 'pending' &&
+    others.length === 0 &&
+    text.tappedAt(formatsIn(language).clock(tapSecond * SECOND_MS));
+  const videos = others.length > 0 ? text.andMore(caption, others.length) : caption;
   return {
     status: first.status,
     title: text.change[first.status](formatWon(amountKrw)),
-    detail: others.length > 0 ? text.andMore(caption, others.length) : caption,
+    detail: [reason && REFUND_REASON_TEXTS[reason][language], tap, videos]
+      .filter(Boolean)
+      .join(' · '),
   };
 }
 

@@ -11,7 +11,7 @@ export function newerOf<Totals extends EarningTotals | undefined>(
   held: EarningTotals | undefined,
   heard: Totals,
 ): EarningTotals | Totals {
-  return held && held.version >= (heard?.version ?? 0) ? held : heard;
+  return held && held.version > (heard?.version ?? -1) ? held : heard;
 }
 
 /** Answers and updates overtake one another, so anything older than what is held is dropped. */

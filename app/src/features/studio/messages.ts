@@ -16,8 +16,6 @@ export const messages = defineMessages({
     paidOutPart: (amount: string) => `${amount} paid out`,
     statement: 'Statement',
     payouts: 'Payouts',
-    needsAccount: (amount: string) => `Add a payout account to receive ${amount}.`,
-    addAccount: 'Add',
     firstSale: 'On the way to your first sale',
     steps: {
       publish: { title: 'Publish a video', hint: 'Show something you really use.' },
@@ -60,9 +58,11 @@ export const messages = defineMessages({
     videoFigures: 'Video figures',
     watch: 'Watch',
     funnel: 'From view to sale',
+    people: { viewed: 'Viewers', tapped: 'Tapped a product', bought: 'Buyers' },
+    peopleHint: 'Each member counts once. A buyer who returned it all is no longer a buyer.',
     rateOf: {
-      productClicks: (rate: string) => `${rate} of views`,
-      orders: (rate: string) => `${rate} of clicks`,
+      viewers: (rate: string) => `${rate} of viewers`,
+      tappers: (rate: string) => `${rate} of those who tapped`,
     },
     byProduct: 'By product',
     editTags: 'Edit tags',
@@ -75,8 +75,9 @@ export const messages = defineMessages({
     change: {
       pending: (amount: string) => `You earned ${amount}`,
       settled: (amount: string) => `${amount} settled`,
-      voided: (amount: string) => `${amount} voided: the order was cancelled`,
+      voided: (amount: string) => `${amount} voided`,
     },
+    tappedAt: (clock: string) => `Tapped at ${clock}`,
     andMore: (caption: string, more: number) => `${caption} and ${more} more`,
   },
   ko: {
@@ -93,8 +94,6 @@ export const messages = defineMessages({
     paidOutPart: (amount) => `${amount} 지급 완료`,
     statement: '수익 내역',
     payouts: '정산',
-    needsAccount: (amount) => `받을 수익이 ${amount} 있어요. 정산 계좌를 등록해 주세요.`,
-    addAccount: '등록',
     firstSale: '첫 판매까지 이렇게 해 보세요',
     steps: {
       publish: { title: '영상 올리기', hint: '직접 써 본 물건을 보여 주세요.' },
@@ -136,7 +135,9 @@ export const messages = defineMessages({
     videoFigures: '영상 성과',
     watch: '영상 보기',
     funnel: '조회에서 판매까지',
-    rateOf: { productClicks: (rate) => `조회 대비 ${rate}`, orders: (rate) => `클릭 대비 ${rate}` },
+    people: { viewed: '시청한 사람', tapped: '상품을 누른 사람', bought: '구매한 사람' },
+    peopleHint: '회원 한 명을 한 번만 세요. 모두 환불받은 사람은 구매한 사람에서 빠져요.',
+    rateOf: { viewers: (rate) => `시청 대비 ${rate}`, tappers: (rate) => `클릭 대비 ${rate}` },
     byProduct: '상품별 성과',
     editTags: '태그 수정',
     tagsSaved: '태그를 저장했어요',
@@ -148,8 +149,9 @@ export const messages = defineMessages({
     change: {
       pending: (amount) => `${amount} 수익이 생겼어요`,
       settled: (amount) => `${amount} 수익이 확정됐어요`,
-      voided: (amount) => `주문이 취소되어 ${amount} 수익이 빠졌어요`,
+      voided: (amount) => `${amount} 수익이 취소됐어요`,
     },
+    tappedAt: (clock) => `${clock}에서 클릭`,
     andMore: (caption, more) => `${caption} 외 ${more}개`,
   },
 });

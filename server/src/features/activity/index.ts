@@ -8,7 +8,7 @@ import { activityRoutes } from './routes';
 export { recordEvents, recordImpliedView } from './events';
 export { eraseActivityOf } from './forgetting';
 export { rollUp } from './roll-ups';
-export { chipDays, lastTaps, NO_SECOND, videoDays, videoSeconds } from './tables';
+export { chipDays, lastTaps, NO_SECOND, videoDays, videoSeconds, viewings } from './tables';
 
 export const activity: Feature = (ctx) => ({
   routes: activityRoutes(ctx),

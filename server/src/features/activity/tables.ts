@@ -46,6 +46,7 @@ export const viewings = pgTable(
     userId: uuid().notNull(),
     videoId: uuid().notNull(),
     seenAt: moment(),
+    tappedAt: moment(),
     /** Oldest first, as far back as an event that was made offline can still reach. */
     countedViews: jsonb().$type<CountedView[]>().notNull().default([]),
     hasEverLiked: boolean().notNull().default(false),
@@ -53,8 +54,9 @@ export const viewings = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.videoId] }),
     index().on(table.userId, table.seenAt),
+    index().on(table.videoId),
     index('viewings_to_forget')
-      .on(table.seenAt)
+      .on(sql`greatest(seen_at, tapped_at)`)
       .where(sql`not has_ever_liked`),
   ],
 );

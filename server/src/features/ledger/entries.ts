@@ -28,8 +28,10 @@ export function addUp(one: Balance, other: Balance, sign: 1 | -1 = 1): Balance {
   return sum;
 }
 
+export type Stake = Pick<Sale, 'unitPriceKrw' | 'keptQty' | 'ratePercent' | 'stage' | 'isPrepaid'>;
+
 /** What a sale adds to the figures of its creator or its seller. */
-export function positionOf(sale: Sale, role: Role): Balance {
+export function positionOf(sale: Stake, role: Role): Balance {
   const shareKrw = sharesOf(sale)[`${role}Krw`];
   if (sale.stage === 'pending') return { ...EMPTY_BALANCE, pendingKrw: shareKrw };
   const isPayable = sale.stage === 'payable' || (role === 'creator' && sale.isPrepaid);

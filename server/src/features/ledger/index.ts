@@ -11,13 +11,14 @@ export {
   releaseDueSales,
 } from './follow-orders';
 export { coverEarnings, lockEarnings, recordPayouts, takeTurnWithPayouts } from './follow-payouts';
-export { balanceOf, balanceSums, proceedsOfOrder, readBalance, unpaidKrwOf } from './reading';
+export { balanceOf, proceedsOfOrder, readBalance, readWaiting, unpaidKrwOf } from './reading';
 export { type Sale, sharesOf } from './sale';
 export {
   balances,
   CHANGES_WHAT_IS_OWED,
   creatorSaleDays,
   ledgerEntries,
+  OWED_KRW,
   sales,
   videoSaleDays,
   videoSaleSeconds,

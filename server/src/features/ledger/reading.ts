@@ -1,10 +1,20 @@
-import { type Balance, type EarningTotals, type Role, unpaidKrw } from '@bogosa/contract';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  type Balance,
+  type EarningTotals,
+  type Outlook,
+  type Role,
+  unpaidKrw,
+  waitingKrw,
+} from '@bogosa/contract';
+import { and, count, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
+import { seoulDayOf } from '../../platform/clock';
 import { type Db, onlyRow, preparedSql } from '../../platform/db';
+import { positionOf } from './entries';
+import { sales } from './tables';
 
 /** The five figures, over rows of `balances`. */
-export const balanceSums: SQL = sql`
+const balanceSums: SQL = sql`
   coalesce(sum(pending_krw), 0)::bigint as "pendingKrw",
   coalesce(sum(settled_krw), 0)::bigint as "settledKrw",
   coalesce(sum(payable_krw), 0)::bigint as "payableKrw",
@@ -31,6 +41,32 @@ export async function readBalance(db: Db, memberId: string, role: Role): Promise
 export async function unpaidKrwOf(db: Db, memberId: string): Promise<number> {
   const creator = await readBalance(db, memberId, 'creator');
   return unpaidKrw(creator) + unpaidKrw(await readBalance(db, memberId, 'seller'));
+}
+
+/** A member's settled money that is not payable yet, by what it waits for. */
+export async function readWaiting(
+  db: Db,
+  memberId: string,
+  role: Role,
+): Promise<Pick<Outlook, 'releases' | 'heldKrw'>> {
+  const { unitPriceKrw, keptQty, ratePercent, stage, isPrepaid, isHeld } = sales;
+  const day = seoulDayOf(sales.payableAt);
+  const alike = { day, unitPriceKrw, keptQty, ratePercent, stage, isPrepaid, isHeld };
+  const groups = await db
+    .select({ ...alike, count: count() })
+    .from(sales)
+    .where(and(eq(sales[`${role}Id`], memberId), sql`stage = 'settled'`))
+    .groupBy(...Object.values(alike))
+    .orderBy(day);
+
+  let heldKrw = 0;
+  const byDay = new Map<string, number>();
+  for (const group of groups) {
+    const amountKrw = group.count * waitingKrw(positionOf(group, role));
+    if (group.isHeld) heldKrw += amountKrw;
+    else if (amountKrw > 0) byDay.set(group.day, (byDay.get(group.day) ?? 0) + amountKrw);
+  }
+  return { releases: [...byDay].map(([date, amountKrw]) => ({ day: date, amountKrw })), heldKrw };
 }
 
 type Proceeds = Record<'grossKrw' | 'commissionKrw' | 'netKrw', number>;

@@ -38,7 +38,10 @@ export type SaleEvent =
   | { kind: 'release'; liftsHold: boolean };
 
 /** How the price of the units kept is split. */
-export function sharesOf(sale: Sale): { creatorKrw: number; sellerKrw: number } {
+export function sharesOf(sale: Pick<Sale, 'unitPriceKrw' | 'keptQty' | 'ratePercent'>): {
+  creatorKrw: number;
+  sellerKrw: number;
+} {
   const { unitPriceKrw, keptQty, ratePercent } = sale;
   const creatorKrw = commissionAtRate({ unitPriceKrw, qty: keptQty }, ratePercent);
   return { creatorKrw, sellerKrw: unitPriceKrw * keptQty - creatorKrw };

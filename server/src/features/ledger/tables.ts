@@ -25,6 +25,8 @@ export type EntryKind =
 
 /** The entries that change what is owed. The rest move it from one figure to another. */
 export const CHANGES_WHAT_IS_OWED: SQL = sql`kind in ('sale', 'refund', 'payout')`;
+/** What an entry adds to what is owed, or a balance's row holds of it. */
+export const OWED_KRW: SQL = sql`(pending_krw + settled_krw - paid_out_krw)`;
 export const AWAITS_RELEASE: SQL = sql`stage = 'settled' and not is_held`;
 export const AWAITS_PAYOUT: SQL = sql`stage = 'payable' and earning_status = 'settled' and payout_id is null`;
 
@@ -72,6 +74,9 @@ export const sales = pgTable(
     index()
       .on(table.creatorId, table.earningStatus, table.earningId)
       .where(sql`earning_id is not null`),
+    index()
+      .on(table.videoId, table.paidAt)
+      .where(sql`video_id is not null`),
     index('sales_awaiting_release').on(table.payableAt).where(AWAITS_RELEASE),
     index('sales_awaiting_payout').on(table.creatorId).where(AWAITS_PAYOUT),
     index('settled_sales_of_creator')

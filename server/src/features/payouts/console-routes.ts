@@ -1,11 +1,14 @@
 import { api } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
+import { languageOf } from '../../platform/http/failures';
 import { route, type Route } from '../../platform/http/route';
 import { asOperator } from '../operators';
+import { sendBankFile } from './bank-file';
 import { endPayout, markRunPaid } from './ending';
 import { openPayoutRun } from './opening';
 import { recordOutsidePayout } from './outside';
+import { readPayday, savePayday } from './paydays';
 import { listPayees } from './payees';
 import { revealPayoutAccount, verifyPayoutAccount } from './payout-accounts';
 import { findPayouts, listRuns } from './reading';
@@ -23,8 +26,15 @@ export function consoleRoutes(ctx: Context): Route[] {
         verifyPayoutAccount(ctx, tx, id, body.revision),
       ),
     ),
+    route(api.getPayday, () => readPayday(ctx)),
+    route(api.setPayday, ({ operatorId, body }) =>
+      asOperator(ctx, { operatorId, action: 'set_payday' }, (tx) => savePayday(tx, body)),
+    ),
     route(api.openPayoutRun, ({ operatorId }) => openPayoutRun(ctx, operatorId)),
     route(api.listPayoutRuns, ({ query }) => listRuns(ctx.db, query.cursor)),
+    route(api.downloadBankFile, ({ operatorId, params, request, response }) =>
+      sendBankFile(ctx, { runId: params.id, operatorId, language: languageOf(request) }, response),
+    ),
     route(api.markRunPaid, ({ operatorId, params, body }) =>
       markRunPaid(ctx, operatorId, params.id, body),
     ),

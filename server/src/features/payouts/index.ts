@@ -3,7 +3,9 @@ import { consoleRoutes } from './console-routes';
 import { payoutRoutes } from './routes';
 
 export { eraseBankDetailsOf } from './erase';
-export { payoutAccounts, payouts } from './tables';
+export { readPayday } from './paydays';
+export { findObstacle } from './standing';
+export { payouts } from './tables';
 
 export const payingOut: Feature = (ctx) => ({
   routes: [...payoutRoutes(ctx), ...consoleRoutes(ctx)],

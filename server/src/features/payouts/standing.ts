@@ -1,10 +1,10 @@
-import type { Balance } from '@bogosa/contract';
+import type { Balance, PayoutObstacle, Role } from '@bogosa/contract';
 import { eq, type SQL, sql } from 'drizzle-orm';
 
-import type { Db } from '../../platform/db';
+import { type Db, onlyRow } from '../../platform/db';
 import { isSuspended, users, userSummaryColumns } from '../accounts';
 import { balanceOf } from '../ledger';
-import type { Standing } from './amounts';
+import { obstacleOf, type Standing } from './amounts';
 import { payoutAccountColumns } from './payout-accounts';
 import { payoutAccounts } from './tables';
 
@@ -30,4 +30,13 @@ type PayeeRow = Record<'creator' | 'seller', Balance> &
 export function standingOf({ creator, seller, account, ...flags }: PayeeRow): Standing {
   const payable = { creatorKrw: creator.payableKrw, sellerKrw: seller.payableKrw };
   return { ...flags, payable, isVerified: account?.verified ?? null };
+}
+
+export async function findObstacle(
+  db: Db,
+  memberId: string,
+  role: Role,
+): Promise<PayoutObstacle | null> {
+  const payee = onlyRow(await selectPayees(db, eq(users.id, memberId)));
+  return obstacleOf(standingOf(payee), role === 'seller');
 }

@@ -7,6 +7,7 @@ import { chipDays } from '../activity';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { videoSaleDays } from '../ledger';
 import { productTags, videoNotFound } from '../videos';
+import { countPeople } from './people';
 import { type Period, salesSums, total, within } from './period';
 import { loadStudioVideos } from './video-figures';
 
@@ -41,6 +42,7 @@ export async function readFunnel(
   const rows = await findProducts(ctx.db, { videoId, ...period });
   return {
     ...video,
+    people: await countPeople(ctx.db, creatorId, videoId, period),
     byProduct: rows.map((row) => ({ ...row, product: summarizeProduct(row.product) })),
   };
 }

@@ -1,6 +1,5 @@
 import { api, type StudioPeriod } from '@bogosa/contract';
 
-import { seoulDay } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { PAGE_LIMIT, pageOf } from '../../platform/db';
 import { languageOf } from '../../platform/http/failures';
@@ -9,7 +8,7 @@ import { readFunnel } from './funnel';
 import { readStudio } from './overview';
 import { type Period, periodUpTo } from './period';
 import { readStatement } from './statement';
-import { writeStatementCsv } from './statement-csv';
+import { sendStatementCsv } from './statement-csv';
 import { readTimeline } from './timeline';
 import { listStudioVideos } from './video-list';
 
@@ -28,10 +27,8 @@ export function studioRoutes(ctx: Context): Route[] {
       pageOf(await readStatement(ctx.db, memberId, query, PAGE_LIMIT)),
     ),
     route(api.exportEarnings, ({ memberId, query, request, response }) => {
-      response.attachment(`earnings-${seoulDay(ctx.clock.now())}.csv`);
-      response.set('Cache-Control', 'no-store');
       const wanted = { creatorId: memberId, status: query.status, language: languageOf(request) };
-      return writeStatementCsv(ctx.db, wanted, response);
+      return sendStatementCsv(ctx, wanted, response);
     }),
   ];
 }

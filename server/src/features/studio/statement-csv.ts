@@ -1,5 +1,3 @@
-import type { Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 
 import {
@@ -11,15 +9,16 @@ import {
   type Localized,
   REFUND_REASON_TEXTS,
 } from '@bogosa/contract';
-import { stringify } from 'csv-stringify';
+import type { Response } from 'express';
 
-import { seoulMinute } from '../../platform/clock';
+import { seoulDay, seoulMinute } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { type Cell, sendCsv } from '../../platform/csv';
 import type { Db } from '../../platform/db';
 import { readStatement } from './statement';
 
 const BATCH = 500;
 
-type Cell = string | number | null;
 type Column = Localized & { cell: (earning: Earning, language: Language) => Cell };
 
 const inSeoul = (time?: string | null): Cell => (time ? seoulMinute(new Date(time)) : null);
@@ -49,7 +48,7 @@ const COLUMNS: Column[] = [
     ko: '취소 사유',
     cell: ({ voidReason }, language) => voidReason && REFUND_REASON_TEXTS[voidReason][language],
   },
-  { en: 'Order ID', ko: '주문 번호', cell: (row) => row.orderId },
+  { en: 'Order number', ko: '주문 번호', cell: (row) => row.orderNumber },
   { en: 'Earning ID', ko: '수익 번호', cell: (row) => row.id },
   { en: 'Units refunded', ko: '환불 수량', cell: (row) => row.qty - row.keptQty },
   { en: 'Payable from', ko: '지급 가능 일시', cell: (row) => inSeoul(row.payableAt) },
@@ -71,16 +70,11 @@ async function* rowsOf(db: Db, { creatorId, status, language }: Export): AsyncGe
   } while (cursor);
 }
 
-/** Streams the whole statement a batch at a time, in the form that Excel reads as UTF-8. */
-export function writeStatementCsv(db: Db, wanted: Export, destination: Writable): Promise<void> {
-  const csv = stringify({
-    bom: true,
-    header: true,
+/** Streams every earning, a batch at a time. */
+export function sendStatementCsv(ctx: Context, wanted: Export, response: Response): Promise<void> {
+  return sendCsv(response, {
+    fileName: `earnings-${seoulDay(ctx.clock.now())}.csv`,
     columns: COLUMNS.map((column) => column[wanted.language]),
-    record_delimiter: 'windows',
-    // Titles and captions are other people's text. Quotes hold where Excel splits on semicolons.
-    escape_formulas: true,
-    quoted_string: true,
+    rows: rowsOf(ctx.db, wanted),
   });
-  return pipeline(rowsOf(db, wanted), csv, destination);
 }

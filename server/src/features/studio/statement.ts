@@ -3,6 +3,7 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { type Db, olderThan } from '../../platform/db';
 import { type Sale, sales, sharesOf } from '../ledger';
+import { orders } from '../orders';
 import { payouts } from '../payouts';
 import { videos } from '../videos';
 
@@ -58,6 +59,7 @@ export async function readStatement(
       videoId: videos.id,
       videoCaption: videos.caption,
       isVideoRemoved: sql<boolean>`${videos.status} = 'removed'`,
+      orderNumber: sql<string>`(select number::text from ${orders} where id = sales.order_id)`,
       sale: sales,
       entries: entriesOfSale,
       paidOutAt: payouts.endedAt,

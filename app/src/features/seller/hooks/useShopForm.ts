@@ -1,36 +1,82 @@
-import { api, type BodyOf } from '@bogosa/contract';
+import {
+  api,
+  businessInputSchema,
+  formatPhone,
+  payoutAccountInputSchema,
+  type BodyOf,
+  type PayoutAccountInput,
+} from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, type Control } from 'react-hook-form';
-import { useDiscardGuard } from '@/components';
+import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import * as yup from 'yup';
+import { useDiscardGuard, useFormSave } from '@/components';
 import { useAppNavigation } from '@/navigation';
-import { useApiMutation } from '@/services/api';
+import { call, invalidate } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { updateMe, useMe } from '@/services/session';
 
+type Shop = BodyOf<typeof api.setUpSeller> & { account?: PayoutAccountInput };
+
+const NO_BUSINESS = {
+  name: '',
+  representative: '',
+  registrationNo: '',
+  mailOrderNo: '',
+  address: '',
+  phone: '',
+};
+const NO_ACCOUNT = { bankName: '', accountNumber: '', holderName: '' };
+
+/** A part of the form that is filled in whole, or left for later. */
+function unlessBlank(schema: yup.AnyObjectSchema): yup.Lazy<unknown> {
+  return yup.lazy((typed: Record<string, string>) =>
+    Object.values(typed).some((value) => value.trim())
+      ? schema
+      : yup.mixed().transform(() => undefined),
+  );
+}
+
 interface ShopForm {
-  control: Control<BodyOf<typeof api.setUpSeller>>;
+  form: UseFormReturn<Shop>;
   submit: () => void;
   isSaving: boolean;
 }
 
 export function useShopForm(): ShopForm {
   const navigation = useAppNavigation();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(api.setUpSeller.body),
-    defaultValues: { shopName: useMe().shopName ?? '' },
+  const { shopName, business } = useMe();
+  const schema = api.setUpSeller.body.shape({
+    business: business ? businessInputSchema : unlessBlank(businessInputSchema),
+    account: unlessBlank(payoutAccountInputSchema),
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const saving = useApiMutation(api.setUpSeller, {
-    invalidates: [api.getProfile, api.getProduct, api.listProducts],
-    onSuccess: (user) => {
-      updateMe(user);
+  const form = useForm<Shop>({
+    resolver: yupResolver(schema) as Resolver<Shop>,
+    defaultValues: {
+      shopName: shopName ?? '',
+      business: business ? { ...business, phone: formatPhone(business.phone) } : NO_BUSINESS,
+      account: NO_ACCOUNT,
+    },
+  });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { dirtyFields } = form.formState;
+  const { save, isSaving } = useFormSave<Shop, void>({
+    send: async ({ values: { account, ...shop } }) => {
+      // Details that were not touched may have been changed on another device.
+      const body = dirtyFields.business ? shop : { shopName: shop.shopName, business: undefined };
+      updateMe(await call(api.setUpSeller, { body }));
+      if (account) await call(api.savePayoutAccount, { body: account });
+    },
+    onSaved: () => {
+      void invalidate(
+        api.getProfile,
+        api.getProduct,
+        api.listProducts,
+        api.getPayoutAccount,
+        api.getOutlook,
+      );
       allowLeaving();
       navigation.popTo('SellerHub');
     },
   });
-  return {
-    control,
-    submit: handleSubmit((body) => saving.mutate({ body }), haptics.error),
-    isSaving: saving.isPending,
-  };
+  return { form, submit: form.handleSubmit(save, haptics.error), isSaving };
 }

@@ -38,7 +38,16 @@ export function SellerHubScreen({ navigation }: ScreenProps<'SellerHub'>): React
       title={text.hub}
       subtitle={shopName}
       scroll={false}
-      actions={<IconButton icon="storefront-outline" label={text.renameShop} onPress={openSetup} />}
+      actions={
+        <>
+          <IconButton
+            icon="wallet-outline"
+            label={text.balance}
+            onPress={() => navigation.navigate('SellerBalance')}
+          />
+          <IconButton icon="storefront-outline" label={text.shopDetails} onPress={openSetup} />
+        </>
+      }
       footer={<Button icon="add" label={text.addProduct} onPress={addProduct} />}
     >
       <UnderlineTabs

@@ -1,21 +1,23 @@
 import { COMMISSION_PERCENT, limits } from '@bogosa/contract';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { Button, Card, Column, FormField, IconDisc, Screen, Text } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import { useOnline } from '@/services/online';
 import { useMe } from '@/services/session';
 import { useShopForm } from '../hooks/useShopForm';
 import { messages } from '../messages';
+import { AccountSection, BusinessSection } from '../parts/PayoutDetails';
 
 export function SellerSetupScreen(): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const isOnline = useOnline();
   const { isSeller } = useMe();
-  const { control, submit, isSaving } = useShopForm();
+  const { form, submit, isSaving } = useShopForm();
   return (
     <Screen
-      title={isSeller ? text.renameShop : text.setup}
+      title={isSeller ? text.shopDetails : text.setup}
       footer={
         <Button
           label={isSeller ? common.save : text.openShop}
@@ -38,7 +40,7 @@ export function SellerSetupScreen(): ReactElement {
       )}
       <Card>
         <FormField
-          control={control}
+          control={form.control}
           name="shopName"
           label={text.shopName}
           hint={text.shopNameHint}
@@ -46,6 +48,10 @@ export function SellerSetupScreen(): ReactElement {
           onSubmitEditing={() => submit()}
         />
       </Card>
+      <FormProvider {...form}>
+        <BusinessSection />
+        <AccountSection onSubmit={submit} />
+      </FormProvider>
     </Screen>
   );
 }

@@ -17,6 +17,10 @@ export function refetchStudio(): Promise<void> {
     api.listEarnings,
     api.listPayouts,
     api.getPayoutAccount,
+    api.getOutlook,
+    api.getMonth,
+    api.listMonthLines,
+    api.getSellerBalance,
   );
 }
 
@@ -29,6 +33,9 @@ export function useEarningUpdates(): void {
 
   useSocketEvent('connect', refetchStudio);
   useSocketEvent('balance:update', () => void refetchSoon());
+  useSocketEvent('order:update', ({ role, move }) => {
+    if (role === 'seller' && move === 'pay') void refetchSoon();
+  });
   useSocketEvent('earning:update', (update) => {
     acceptTotals(update, 'update');
     void refetchSoon();

@@ -1,73 +1,82 @@
-import type { Metrics } from '@bogosa/contract';
+import type { Funnel } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Column, Divider, IconDisc, Row, Text } from '@/components';
 import { radius, space } from '@/constants';
-import { makeStyles, useMessages, useTheme } from '@/context';
-import { useMetricText } from '../hooks/useMetricText';
-import { METRIC_LOOKS, type MetricName } from '../looks';
+import { makeStyles, useFormats, useMessages, useTheme } from '@/context';
+import { METRIC_LOOKS } from '../looks';
 import { messages } from '../messages';
 import { Stats } from './Stats';
+
+type People = Funnel['people'];
+
+const LOOKS = {
+  viewed: METRIC_LOOKS.views,
+  tapped: METRIC_LOOKS.productClicks,
+  bought: METRIC_LOOKS.orders,
+};
 
 const percent = (part: number, whole: number): string =>
   `${Math.round((part / whole) * 1000) / 10}%`;
 
-export function FunnelCard({ metrics }: { metrics: Metrics }): ReactElement {
-  const { rateOf } = useMessages(messages);
-  const { views, productClicks, orders } = metrics;
-  // One viewer may tap several chips, so a later stage can be the widest.
-  const widest = Math.max(1, views, productClicks, orders);
+export function FunnelCard({ funnel }: { funnel: Funnel }): ReactElement {
+  const { rateOf, peopleHint } = useMessages(messages);
+  const { people } = funnel;
+  const { viewed, tapped, bought } = people;
   return (
     <Card style={{ gap: space.lg }}>
-      <Stage metric="views" value={views} widest={widest} />
+      <Stage step="viewed" people={people} />
       <Stage
-        metric="productClicks"
-        value={productClicks}
-        widest={widest}
-        rate={views > 0 && rateOf.productClicks(percent(productClicks, views))}
+        step="tapped"
+        people={people}
+        rate={viewed > 0 && rateOf.viewers(percent(tapped, viewed))}
       />
       <Stage
-        metric="orders"
-        value={orders}
-        widest={widest}
-        rate={productClicks > 0 && rateOf.orders(percent(orders, productClicks))}
+        step="bought"
+        people={people}
+        rate={tapped > 0 && rateOf.tappers(percent(bought, tapped))}
       />
+      <Text variant="caption" tone="muted">
+        {peopleHint}
+      </Text>
       <Divider />
-      <Stats names={['avgWatchMs', 'salesKrw', 'earnedKrw']} of={metrics} />
+      <Stats names={['views', 'productClicks', 'orders']} of={funnel} />
+      <Stats names={['avgWatchMs', 'salesKrw', 'earnedKrw']} of={funnel} />
     </Card>
   );
 }
 
 interface StageProps {
-  metric: MetricName;
-  value: number;
-  widest: number;
+  step: keyof People;
+  people: People;
   rate?: string | false;
 }
 
-function Stage({ metric, value, widest, rate }: StageProps): ReactElement {
+function Stage({ step, people, rate }: StageProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { name, exact } = useMetricText()(metric);
-  const { icon, tone } = METRIC_LOOKS[metric];
-  const width = `${(value / widest) * 100}%` as const;
+  const text = useMessages(messages);
+  const formats = useFormats();
+  const { icon, tone } = LOOKS[step];
+  const count = people[step];
+  const width = `${(count / people.viewed) * 100}%` as const;
   return (
     <Row accessible gap="md">
       <IconDisc name={icon} size={36} tone={tone} />
       <Column grow gap="xs">
         <Row align="baseline">
           <Row grow wrap align="baseline">
-            <Text variant="label">{name}</Text>
+            <Text variant="label">{text.people[step]}</Text>
             <Text variant="caption" tone="muted">
               {rate}
             </Text>
           </Row>
           <Text variant="section" weight="800">
-            {exact(value)}
+            {formats.number(count)}
           </Text>
         </Row>
         <View style={styles.track}>
-          {value > 0 && <View style={[styles.bar, { width, backgroundColor: colors[tone] }]} />}
+          {count > 0 && <View style={[styles.bar, { width, backgroundColor: colors[tone] }]} />}
         </View>
       </Column>
     </Row>

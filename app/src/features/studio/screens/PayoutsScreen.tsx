@@ -1,26 +1,23 @@
 import { api } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Card, PagedList, QueryPlaceholder, Row, SectionTitle } from '@/components';
+import { PagedList, QueryPlaceholder, SectionTitle } from '@/components';
 import { useMessages } from '@/context';
 import { useApiList, useApiQuery } from '@/services/api';
 import { refetchStudio } from '../hooks/useEarningUpdates';
 import { usePolling } from '../hooks/useFreshness';
-import { useStudio } from '../hooks/useStudio';
 import { messages } from '../messages';
-import { moneyMessages } from '../moneyMessages';
-import { AccountCard } from '../parts/AccountCard';
-import { AccountForm } from '../parts/AccountForm';
-import { Amount } from '../parts/Amount';
 import { ListHeader } from '../parts/ListHeader';
-import { PayoutCard } from '../parts/PayoutCard';
 import { StudioFrame } from '../parts/StudioFrame';
+import { AccountCard } from '../payouts/AccountCard';
+import { AccountForm } from '../payouts/AccountForm';
+import { payoutMessages } from '../payouts/messages';
+import { PayoutCard } from '../payouts/PayoutCard';
 
 export function PayoutsScreen(): ReactElement {
-  const text = useMessages(moneyMessages);
+  const text = useMessages(payoutMessages);
   const { payouts: title } = useMessages(messages);
   const [isChanging, setChanging] = useState(false);
   const polling = usePolling();
-  const { totals } = useStudio();
   const saved = useApiQuery(api.getPayoutAccount, {}, polling);
   const payouts = useApiList(api.listPayouts, {}, polling);
 
@@ -38,18 +35,6 @@ export function PayoutsScreen(): ReactElement {
 
   const header = (
     <ListHeader>
-      {totals && (
-        <Card>
-          <Row>
-            <Amount
-              label={text.owed}
-              amountKrw={totals.settledKrw - totals.paidOutKrw}
-              tone="primary"
-            />
-            <Amount label={text.paidOut} amountKrw={totals.paidOutKrw} tone="muted" />
-          </Row>
-        </Card>
-      )}
       <AccountCard account={account} onChange={() => setChanging(true)} />
       <SectionTitle icon="time" tone="info" title={text.history} />
     </ListHeader>

@@ -1,4 +1,4 @@
-import type { Studio, StudioPeriod } from '@bogosa/contract';
+import { type Balance, type Studio, type StudioPeriod, unpaidKrw } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Bone, Button, Column, QueryView, Row, SectionTitle, Skeleton, Text } from '@/components';
 import { space } from '@/constants';
@@ -7,7 +7,6 @@ import { useAppNavigation } from '@/navigation';
 import { useMe } from '@/services/session';
 import { usePeriod, useStudio } from '../hooks/useStudio';
 import { messages } from '../messages';
-import { AccountReminder } from '../parts/AccountReminder';
 import { EarningsCard } from '../parts/EarningsCard';
 import { FirstSteps } from '../parts/FirstSteps';
 import { Invitation } from '../parts/Invitation';
@@ -16,6 +15,8 @@ import { PeriodPicker } from '../parts/PeriodPicker';
 import { PeriodView } from '../parts/PeriodView';
 import { StudioFrame } from '../parts/StudioFrame';
 import { VideoCard } from '../parts/VideoCard';
+import { payoutMessages } from '../payouts/messages';
+import { OutlookCard } from '../payouts/OutlookCard';
 
 const LATEST_VIDEOS = 5;
 
@@ -23,8 +24,14 @@ export function StudioScreen(): ReactElement {
   return useMe().isCreator ? <Dashboard /> : <Invitation />;
 }
 
+/** Figures that version 0.1 saved on the device do not say what is payable. */
+function hasOutlook(totals: Balance): boolean {
+  return 'payableKrw' in totals && (unpaidKrw(totals) !== 0 || totals.payableKrw !== 0);
+}
+
 function Dashboard(): ReactElement {
   const text = useMessages(messages);
+  const { when } = useMessages(payoutMessages);
   const { handle } = useMe();
   const [days, setDays] = usePeriod();
   const { query, totals } = useStudio(days);
@@ -36,7 +43,12 @@ function Dashboard(): ReactElement {
           <EarningsCard totals={totals} todayKrw={query.data?.daily.at(-1)?.earnedKrw}>
             <MoneyLinks />
           </EarningsCard>
-          <AccountReminder totals={totals} />
+          {hasOutlook(totals) && (
+            <>
+              <SectionTitle icon="calendar" tone="gold" title={when} />
+              <OutlookCard role="creator" balance={totals} />
+            </>
+          )}
           {query.data && totals.pendingKrw + totals.settledKrw === 0 && (
             <FirstSteps studio={query.data} />
           )}

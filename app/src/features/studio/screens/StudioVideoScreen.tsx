@@ -52,7 +52,7 @@ export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVide
       <QueryView query={query}>
         {(funnel) => (
           <PeriodView query={query}>
-            <FunnelCard metrics={funnel} />
+            <FunnelCard funnel={funnel} />
             <ByProduct funnel={funnel} onEdit={(replacedId) => setEditing({ replacedId })} />
           </PeriodView>
         )}

@@ -51,7 +51,7 @@ it('forgets old viewings and taps, but not that a like has taught', async () => 
   expect(await kept()).toEqual([1, 1, 1]);
   await shop.pass(7 * DAY_MS);
   expect(await kept()).toEqual([0, 1, 1]);
-  await shop.pass(2 * DAY_MS);
+  await shop.pass(84 * DAY_MS);
   expect(await kept()).toEqual([0, 0, 1]);
 });
 

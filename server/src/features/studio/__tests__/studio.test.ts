@@ -171,6 +171,24 @@ describe('the studio', () => {
       { product: { id: withdrawn.id }, isTagged: false },
     ]);
   });
+
+  test('a funnel counts people, so that no step is wider than the one before it', async () => {
+    const { creator, buyer, product, video, tapChip } = await setScene(shop);
+    const people = async (days = 7) =>
+      (await creator.call(api.getFunnel, { params: video, query: { days } })).people;
+    const [watcher, returner] = [await shop.shopper(), await shop.shopper()];
+    await watch(watcher, video.id, 3000);
+    await tap(creator, video.id, product.id);
+    for (let times = 0; times < 3; times++) await tapChip().then(() => buy(buyer, product));
+    await tap(returner, video.id, product.id);
+    await returner.call(api.cancelOrder, { params: await buy(returner, product) });
+    expect(await people()).toEqual({ viewed: 3, tapped: 2, bought: 1 });
+
+    await shop.pass(8 * DAY_MS);
+    await watch(buyer, video.id, 3000);
+    expect(await people()).toEqual({ viewed: 1, tapped: 0, bought: 0 });
+    expect(await people(30)).toEqual({ viewed: 3, tapped: 2, bought: 1 });
+  });
 });
 
 describe('the statement', () => {

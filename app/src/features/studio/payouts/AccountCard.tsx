@@ -2,7 +2,7 @@ import type { PayoutAccount } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { Button, Card, Column, IconDisc, Row, Tag, Text } from '@/components';
 import { useMessages } from '@/context';
-import { moneyMessages } from '../moneyMessages';
+import { payoutMessages } from './messages';
 
 interface AccountCardProps {
   account: PayoutAccount;
@@ -10,7 +10,7 @@ interface AccountCardProps {
 }
 
 export function AccountCard({ account, onChange }: AccountCardProps): ReactElement {
-  const text = useMessages(moneyMessages);
+  const text = useMessages(payoutMessages);
   return (
     <Card>
       <Row wrap justify="space-between">

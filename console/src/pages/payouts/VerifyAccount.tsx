@@ -2,12 +2,12 @@ import { api, type FullAccount, type Payee } from '@bogosa/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { Confirmation } from '../parts/Action';
-import { Button } from '../parts/Button';
-import { Problem } from '../parts/Problem';
-import { call } from '../services/api';
-import { common } from '../text/common';
-import { useTranslator } from '../text/language';
+import { Confirmation } from '../../parts/Action';
+import { Button } from '../../parts/Button';
+import { Problem } from '../../parts/Problem';
+import { call } from '../../services/api';
+import { common } from '../../text/common';
+import { useTranslator } from '../../text/language';
 
 export const VERIFY_ACCOUNT = { en: 'Verify account', ko: '계좌 확인' };
 

@@ -1,5 +1,0 @@
-export async function saveCsv(name: string, bytes: ArrayBuffer): Promise<void> {
-  const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  URL.revokeObjectURL(href);
-}

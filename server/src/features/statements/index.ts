@@ -1,0 +1,4 @@
+import type { Feature } from '../../platform/feature';
+import { statementRoutes } from './routes';
+
+export const statements: Feature = (ctx) => ({ routes: statementRoutes(ctx) });
