@@ -143,6 +143,17 @@ export const MEDIA_TRIALS = {
     expect((await rendered(world.owner, answer)).status).toBe('published');
   },
 
+  async "A video's moments"(moments) {
+    const { answer, world } = await tryBounds('updateVideo', {});
+    const moment = { productId: answer.products[0].id, startMs: 0, endMs: 1000 };
+    const [most, tooMany] = atMost(moments, (count) => ({
+      params: { id: answer.id },
+      body: { moments: times(count, () => moment) },
+    }));
+    expect(await world.owner.refusal(api.updateVideo, tooMany)).toMatchObject({ status: 400 });
+    expect((await world.owner.call(api.updateVideo, most)).moments).toHaveLength(moments);
+  },
+
   async 'One render; one subtitle draft'(renderMinutes, draftMinutes) {
     const creator = await newCreator();
     const clips = [{ mediaId: (await creator.upload(smallClip)).id }];
