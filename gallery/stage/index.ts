@@ -1,9 +1,10 @@
 import { loadDemoShop } from '../../server/src/demo';
 import { readSettings } from '../../server/src/platform/settings';
-import { createOperator, payEveryone, verifyAccount, openShop } from '../../server/testing';
+import { createOperator, openShop } from '../../server/testing';
 import { stageClaims } from './claims';
 import { stageExtremes } from './extremes';
 import { stageOrder } from './order';
+import { stagePayouts } from './payouts';
 import { stageShopping } from './shopping';
 import { stageTalk } from './talk';
 import { stageTrouble } from './trouble';
@@ -23,8 +24,7 @@ export async function setStage() {
   const extremes = await stageExtremes(shop, cast);
   const trouble = await stageTrouble(shop, cast, shopping.orders.paid);
 
-  await verifyAccount(operator, cast.creator);
-  await payEveryone(operator, 'KB-0001');
+  await stagePayouts(operator, cast);
   const order = await stageOrder(shop, operator, cast);
 
   return { shop, operator, ...order, ...cast, ...shopping, ...talk, ...trouble, extremes, claims };

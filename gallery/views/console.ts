@@ -6,6 +6,7 @@ const PAGES = [
   'orders',
   'members',
   'products',
+  'takings',
   'payouts',
   'refunds',
   'renders',
@@ -49,6 +50,14 @@ export function consoleViews({ operator }: Stage): View[] {
       press(/^(Their reports|신고 내역)/),
     ),
     signedIn('policies', 'launch', (page) => page.locator('li button').first().click()),
+    signedIn('payouts-run', 'payouts', (page) =>
+      page
+        .getByRole('button', { name: /^(Show payouts|내역 보기)/ })
+        .first()
+        .click(),
+    ),
+    signedIn('payouts-paying', 'payouts', press(/^(Mark all paid|모두 지급 완료)/)),
+    signedIn('payouts-owed', 'payouts', press(/^(Owed|지급 대상)/)),
     signedIn('recipe-form', 'recipes', press(/^(New recipe|새 레시피)/)),
   ];
 }

@@ -43,6 +43,10 @@ export function creatorViews(stage: Stage): View[] {
       ...view('studio-table', creator, 'studio', press(/^(Show as a table|표로 보기)/)),
       scroll: showCharts,
     },
+    {
+      ...view('studio-when', creator, 'studio'),
+      scroll: showing(/^(When you get it|언제 받나요)/),
+    },
     view('studio-offline', creator, 'studio', goOffline),
     view('studio-empty', newCreator, 'studio'),
     view('studio-closed', newShopper, 'studio'),
@@ -75,6 +79,7 @@ export function creatorViews(stage: Stage): View[] {
       view('studio-video-longest', extremes.member, `studio/videos/${extremes.video.id}`),
     ),
     view('statement', creator, 'studio/statement'),
+    view('statement-month', creator, 'studio/statement', press(/^(By month|월별)/, 'tab')),
     view('statement-empty', newCreator, 'studio/statement'),
     view('statement-longest', extremes.member, 'studio/statement'),
     view('payouts', creator, 'studio/payouts'),

@@ -6,7 +6,10 @@ const toProducts = press(/^(Products|상품)/, 'tab');
 export function sellerViews(stage: Stage): View[] {
   const { seller, newSeller, newShopper, orders, products, extremes } = stage;
   return [
-    view('seller-setup', newShopper, 'seller/setup'),
+    ...bothEnds(view('seller-setup', newShopper, 'seller/setup')),
+    ...bothEnds(view('seller-details', seller, 'seller/setup')),
+    ...bothEnds(view('seller-balance', seller, 'seller/balance')),
+    view('seller-balance-empty', newSeller, 'seller/balance'),
     view('seller-hub', seller, 'seller'),
     view('seller-hub-empty', newSeller, 'seller'),
     view('seller-hub-longest', extremes.member, 'seller'),
