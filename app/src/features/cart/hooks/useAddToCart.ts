@@ -10,6 +10,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { toast } from '@/components';
 import { useMessages } from '@/context';
+import { useOwnHolds } from '@/features/orders';
 import { openTab } from '@/navigation';
 import { messages } from '../messages';
 import { putInCart, refreshCart, useCartStore } from '../store';
@@ -28,12 +29,17 @@ function roomFor(wanted: OfferedLine, items: CartItem[], inCart: number): number
 /** Adds as many as there is room for, and says so if that is fewer than were asked for. */
 export function useAddToCart(product: Offering): UseMutationResult<void, Error, Addition> {
   const text = useMessages(messages);
+  const withOwnHolds = useOwnHolds();
   const isFocused = useIsFocused();
   const adding = useMutation({
     async mutationFn(addition: Addition) {
       const isItsLine = (item: CartItem): boolean =>
         item.productId === product.id && item.option === addition.option;
-      const itemsNow = (): CartItem[] => useCartStore.getState().items ?? [];
+      const itemsNow = (): CartItem[] =>
+        (useCartStore.getState().items ?? []).map((item) => ({
+          ...item,
+          product: withOwnHolds(item.product),
+        }));
       const toCart = { detail: text.tapToView, onPress: () => openTab('Cart') };
 
       // The server sets a quantity rather than adding to it, so start from what it has now.
