@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { startSession } from '../../src/features/accounts';
 import { ANYONE, members, MEMBERS, NOT_ONESELF, OK, withVisitors } from '../outcomes';
+import { BUSINESS } from '../payouts';
 import { PHOTO } from '../world';
 import { at, type Prepare, type Rows, withBody } from './rows';
 
@@ -25,7 +26,7 @@ export const accountRows = {
     async (w) => ({ body: { imageId: (await w.owner.upload(PHOTO)).id } }),
   ],
   becomeCreator: [MEMBERS],
-  setUpSeller: [MEMBERS, () => ({ body: { shopName: randomUUID() } })],
+  setUpSeller: [MEMBERS, () => ({ body: { shopName: randomUUID(), business: BUSINESS } })],
   deleteAccount: [MEMBERS],
   getProfile: [withVisitors(MEMBERS, OK), (w) => at(w.owner)],
   follow: [NOT_ONESELF, (w) => at(w.owner)],

@@ -18,6 +18,7 @@ import { Summary } from '../../parts/Summary';
 import { Tag } from '../../parts/Tag';
 import { call } from '../../services/api';
 import { useTranslator } from '../../text/language';
+import { memberLabel } from '../../text/members';
 import { REFERENCE } from './PayoutList';
 import { VERIFY_ACCOUNT, VerifyAccount } from './VerifyAccount';
 
@@ -67,7 +68,7 @@ function PayeeCard({ payee }: { payee: Payee }): ReactNode {
   return (
     <>
       <Summary
-        title={`${payee.displayName} @${payee.handle}`}
+        title={memberLabel(payee)}
         detail={
           account
             ? `${account.bankName} ${account.accountMasked} · ${account.holderName}`

@@ -17,6 +17,7 @@ import { Summary } from '../../parts/Summary';
 import { Tag } from '../../parts/Tag';
 import { call } from '../../services/api';
 import { useTranslator } from '../../text/language';
+import { memberLabel } from '../../text/members';
 
 export const REFERENCE = { en: 'Transfer reference', ko: '이체 거래번호' };
 const MARK_PAID = { en: 'Mark paid', ko: '지급 완료' };
@@ -32,7 +33,7 @@ function PayoutRow({ payout }: { payout: MemberPayout }): ReactNode {
   const { t, time } = useTranslator();
   const { status, accountMasked } = payout;
   const params = { id: payout.id };
-  const title = `${formatWon(payout.amountKrw)} · @${payout.handle}`;
+  const title = `${formatWon(payout.amountKrw)} · ${memberLabel(payout)}`;
   const account = accountMasked
     ? `${payout.bankName} ${accountMasked} ${payout.holderName}`
     : t(

@@ -184,6 +184,16 @@ export const FIELD_TRIALS = {
     );
   },
 
+  async 'Why a transfer failed'(note) {
+    await tryBounds('markPayoutFailed', { note: characters(note) }, await createOperator(shop));
+  },
+
+  async "A business's name; representative; mail-order number; address"(...longest) {
+    const fields = ['name', 'representative', 'mailOrderNo', 'address'];
+    const bounds = fields.map((field, place) => [`business.${field}`, characters(longest[place])]);
+    await tryBounds('setUpSeller', Object.fromEntries(bounds));
+  },
+
   async 'A name; a password'(longestName, shortest, longest) {
     const [name, longName] = atMost(longestName, (count) => 'n'.repeat(count));
     const [password, longPassword] = characters(longest);

@@ -58,12 +58,10 @@ export function useShopForm(): ShopForm {
     },
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const { dirtyFields } = form.formState;
   const { save, isSaving } = useFormSave<Shop, void>({
-    send: async ({ values: { account, ...shop } }) => {
-      // Details that were not touched may have been changed on another device.
-      const body = dirtyFields.business ? shop : { shopName: shop.shopName, business: undefined };
-      updateMe(await call(api.setUpSeller, { body }));
+    opened: { business: business ?? undefined },
+    send: async ({ values: { account, ...shop }, changes }) => {
+      updateMe(await call(api.setUpSeller, { body: { ...shop, business: changes.business } }));
       if (account) await call(api.savePayoutAccount, { body: account });
     },
     onSaved: () => {
