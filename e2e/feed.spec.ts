@@ -284,7 +284,7 @@ test.describe('a feed of real clips', () => {
     await expect(caption(page)).toHaveText('Clip 3');
   });
 
-  test('a shared link opens after sign-in, for followers only', async ({ shop, openApp }) => {
+  test('a followers-only link plays once its creator is followed', async ({ shop, openApp }) => {
     const product = await listProduct(await shop.seller(), { title: 'Cream' });
     const { creator, videos } = await publishClips(shop, 1, {
       demoClip,
@@ -304,16 +304,18 @@ test.describe('a feed of real clips', () => {
 
     const friend = await shop.shopper();
     const page = await openApp(null, path);
-    await button(page, 'Get started').click();
+    await button(page, 'Go to @hana').click();
+    await expect(page.locator('video')).toHaveCount(0);
+    await button(page, 'Follow').click();
     await field(page, 'Phone or e-mail').fill(friend.contact);
     await button(page, 'Send code').click();
     await expect(field(page, 'Code')).toBeVisible();
     await field(page, 'Code').fill(await shop.codeSentTo(friend.contact));
-    await expect(shown(page, "This video isn't available")).toBeVisible();
-    await expect(page.locator('video')).toHaveCount(0);
+    await expect
+      .poll(() => friend.call(api.getProfile, { params: { id: creator.id } }))
+      .toMatchObject({ isFollowed: true });
 
-    await friend.call(api.follow, { params: { id: creator.id } });
-    await page.reload();
+    await button(page, 'Back').click();
     await expectMoving(page);
     await expect(button(page, 'Cream, ₩19,990')).toBeVisible();
     await button(page, 'More').click();

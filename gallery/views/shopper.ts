@@ -31,6 +31,18 @@ export function shopperViews(stage: Stage): View[] {
     view('video-why', shopper, video, more, press(/^(Why this video|이 영상이 추천된 이유)/)),
     view('video-report', shopper, video, more, press(/^(Report|신고)/)),
     view('video-gone', shopper, `videos/${products.cream.id}`),
+    view('visitor-video', null, video),
+    view('visitor-comments', null, video, comments),
+    view('visitor-product', null, lipstick),
+    view('visitor-creator', null, `members/${stage.video.creatorId}`),
+    {
+      ...view('visitor-followers-only', null, video),
+      before: (page) =>
+        page.route(
+          ({ pathname }) => pathname === `/${video}`,
+          (route) => route.fulfill({ status: 404 }),
+        ),
+    },
     view('comments', shopper, video, comments),
     view('comments-longest', shopper, longVideo, comments),
 

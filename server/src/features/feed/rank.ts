@@ -4,7 +4,7 @@ import { EVERYONE, FOLLOWERS } from '../videos';
 import { recencyOf, scoreOf } from './score';
 import { Shortlist } from './shortlist';
 import { MASK_PARTS } from './taste';
-import type { VideoIndex } from './video-index';
+import { BLOCK_SLOTS, type VideoIndex } from './video-index';
 import type { Viewer } from './viewer';
 
 export interface RankRequest {
@@ -17,6 +17,8 @@ export interface RankRequest {
 }
 
 const BEYOND_REACH = EVERYONE + 1;
+/** Rounding can take a perfect match a hair past 1. */
+const BEST_COSINE = 1 + 1e-9;
 
 /** For each creator: whether they are followed, and how open their video must be to be in this feed. */
 function standingWithCreators(index: VideoIndex, viewer: Viewer, tab: FeedTab) {
@@ -40,27 +42,38 @@ function standingWithCreators(index: VideoIndex, viewer: Viewer, tab: FeedTab) {
 /** The ids of the best videos of the whole catalogue: unseen before seen, then by score, then by id. */
 export function rank(index: VideoIndex, request: RankRequest): string[] {
   const { viewer, tab, nowMs, count, served = [] } = request;
-  const { audiences, creators, itemMasks, publishedAtMs, engagements } = index;
+  const { audiences, creators, itemMasks, publishedAtMs, engagements, blocks } = index;
   const { needed, followed } = standingWithCreators(index, viewer, tab);
   const { taste, seenSlots } = viewer;
   const leftOut = new Set([...viewer.hiddenSlots, ...served]);
   const unseen = new Shortlist(count, index.compareIds);
   const seen = new Shortlist(count, index.compareIds);
 
-  // Newest first, which raises the floor soonest.
-  for (let slot = index.size - 1; slot >= 0; slot--) {
-    const creator = creators[slot] ?? 0;
-    if ((audiences[slot] ?? 0) < (needed[creator] ?? BEYOND_REACH)) continue;
+  function consider(slot: number, isFollowed: boolean, bestRecency: number): void {
     const cosine = taste.cosine(itemMasks, slot * MASK_PARTS);
     const engagement = engagements[slot] ?? 0;
-    const isFollowed = followed[creator] === 1;
-    // Most videos would miss the list even if they were brand new, and need no exponential.
-    if (scoreOf(cosine, 1, engagement, isFollowed) < unseen.floor) continue;
-
+    // Most videos miss the list even at their best, and need no exponential.
+    if (scoreOf(cosine, bestRecency, engagement, isFollowed) < unseen.floor) return;
+    if ((audiences[slot] ?? 0) < (needed[creators[slot] ?? 0] ?? BEYOND_REACH)) return;
     const recency = recencyOf(nowMs - (publishedAtMs[slot] ?? 0));
     const score = scoreOf(cosine, recency, engagement, isFollowed);
-    if (score < unseen.floor || leftOut.has(slot)) continue;
+    if (score < unseen.floor || leftOut.has(slot)) return;
     (seenSlots.has(slot) ? seen : unseen).offer(slot, score);
+  }
+
+  // Followed creators first and then the newest, which raises the floor soonest.
+  followed.forEach((isFollowed, creator) => {
+    if (isFollowed) index.slotsOfCreators[creator]?.forEach((slot) => consider(slot, true, 1));
+  });
+  for (let number = tab === 'following' ? -1 : blocks.length - 1; number >= 0; number--) {
+    const block = blocks[number];
+    if (!block) continue;
+    const bestRecency = recencyOf(nowMs - block.publishedAtMs);
+    if (scoreOf(BEST_COSINE, bestRecency, block.engagement, false) < unseen.floor) continue;
+    const end = Math.min((number + 1) * BLOCK_SLOTS, index.size);
+    for (let slot = number * BLOCK_SLOTS; slot < end; slot++) {
+      if (!followed[creators[slot] ?? 0]) consider(slot, false, bestRecency);
+    }
   }
   return [...unseen.bestFirst(), ...seen.bestFirst()]
     .slice(0, count)

@@ -15,6 +15,8 @@ export interface IndexRow {
 }
 
 const ID_BYTES = 16;
+/** Slots are given out in order of time, so the videos of one block are about the same age. */
+export const BLOCK_SLOTS = 64;
 
 function copiedInto<Column extends { set(values: Column): void }>(
   larger: Column,
@@ -24,7 +26,7 @@ function copiedInto<Column extends { set(values: Column): void }>(
   return larger;
 }
 
-/** The whole catalogue as columns of numbers, 43 bytes a video, each at its slot. */
+/** The whole catalogue as columns of numbers, about 50 bytes a video, each at its slot. */
 export class VideoIndex {
   /** One past the highest slot in use. */
   size = 0;
@@ -33,6 +35,10 @@ export class VideoIndex {
   itemMasks = new Uint16Array();
   publishedAtMs = new Float64Array();
   engagements = new Float64Array();
+  /** No video of a block is newer or more engaging than this. */
+  readonly blocks: { publishedAtMs: number; engagement: number }[] = [];
+  /** By the creator's number. */
+  readonly slotsOfCreators: number[][] = [];
   private ids = Buffer.alloc(0);
   /** Creators are numbered as they are met. */
   readonly creatorNumbers = new Map<string, number>();
@@ -44,12 +50,15 @@ export class VideoIndex {
     const creator = this.creatorNumbers.get(creatorId) ?? this.creatorNumbers.size;
     this.creatorNumbers.set(creatorId, creator);
 
+    const isNew = this.publishedAtMs[slot] === 0;
+    if (isNew) (this.slotsOfCreators[creator] ??= []).push(slot);
     this.audiences[slot] = row.audience;
     this.creators[slot] = creator;
     this.itemMasks.set(splitMask(row.itemMask), slot * MASK_PARTS);
     this.publishedAtMs[slot] = row.publishedAtMs;
     this.engagements[slot] = engagementOf(row.reactions, row.views);
     this.ids.write(row.id.replaceAll('-', ''), slot * ID_BYTES, 'hex');
+    this.summarizeBlock(slot, isNew);
   }
 
   idAt(slot: number): string {
@@ -65,6 +74,16 @@ export class VideoIndex {
     }
     return 0;
   };
+
+  private summarizeBlock(slot: number, isNew: boolean): void {
+    const number = Math.floor(slot / BLOCK_SLOTS);
+    const block = (this.blocks[number] ??= { publishedAtMs: 0, engagement: 0 });
+    block.publishedAtMs = Math.max(block.publishedAtMs, this.publishedAtMs[slot] ?? 0);
+    // A video that changed may have been the block's best, and be so no longer.
+    block.engagement = isNew
+      ? Math.max(block.engagement, this.engagements[slot] ?? 0)
+      : Math.max(...this.engagements.subarray(number * BLOCK_SLOTS, (number + 1) * BLOCK_SLOTS));
+  }
 
   private reserve(slots: number): void {
     this.audiences = copiedInto(new Uint8Array(slots), this.audiences);

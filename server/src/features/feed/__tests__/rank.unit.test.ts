@@ -63,15 +63,20 @@ function plainRanking({ videos, weights, inactiveIds, followedIds, hiddenCreator
 
 function indexRanking({ videos, weights, inactiveIds, followedIds, hiddenCreatorIds, tab, count }) {
   const index = new VideoIndex();
-  videos.forEach((one, slot) =>
-    index.put({
-      ...one,
-      slot,
-      itemMask: one.itemIds.reduce((mask, id) => mask + 2 ** (id - 1), 0),
-      publishedAtMs: NOW_MS - one.ageHours * HOUR_MS,
-    }),
-  );
-  const slotsOf = (state) => videos.flatMap((one, slot) => (one.state === state ? [slot] : []));
+  // Spread over several blocks, and each put twice, as after a change.
+  const slotAt = (place) => place * 9;
+  for (const stale of [{ reactions: 9, ageHours: 900 }, {}]) {
+    videos.forEach((current, place) => {
+      const one = { ...current, ...stale };
+      index.put({
+        ...one,
+        slot: slotAt(place),
+        itemMask: one.itemIds.reduce((mask, id) => mask + 2 ** (id - 1), 0),
+        publishedAtMs: NOW_MS - one.ageHours * HOUR_MS,
+      });
+    });
+  }
+  const slotsOf = (state) => videos.flatMap((one, at) => (one.state === state ? [slotAt(at)] : []));
   const active = weights
     .map((weight, place) => [place + 1, weight])
     .filter(([id]) => !inactiveIds.includes(id));
