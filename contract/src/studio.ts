@@ -166,6 +166,18 @@ export const studioCalls = {
     query: pageQuery.concat(periodQuery).shape({ sort: choice(VIDEO_SORTS) }),
     response: page(studioVideoSchema),
   }),
+  listDeadTags: endpoint({
+    summary: 'List your videos that tag a sold-out or withdrawn product, and count those tags',
+    method: 'get',
+    path: '/studio/dead-tags',
+    access: 'creator',
+    query: pageQuery,
+    response: yup.object({
+      items: shown.list(studioVideoSchema),
+      nextCursor: shown.text.nullable(),
+      tagCount: shown.integer,
+    }),
+  }),
   getFunnel: endpoint({
     summary: "Read one of your videos' figures, product by product",
     method: 'get',

@@ -1,5 +1,5 @@
 import type { Stage } from '../stage';
-import { type, view, type View } from './view';
+import { press, type, view, type View } from './view';
 
 export function findingViews({ shopper, newShopper, creator, products }: Stage): View[] {
   return [
@@ -10,6 +10,8 @@ export function findingViews({ shopper, newShopper, creator, products }: Stage):
     view('library-saved', shopper, 'library?shelf=saved'),
     view('library-viewed', shopper, 'library?shelf=viewed'),
     view('library-empty', newShopper, 'library?shelf=saved'),
+    view('dead-tags-notice', creator, 'studio'),
+    view('dead-tags', creator, 'studio', press(/^(Review|확인)$/)),
     view('follows', shopper, `members/${creator.id}/follows`),
     {
       ...view('product-for-creator', creator, `products/${products.cream.id}`),

@@ -12,6 +12,7 @@ const openPayout = async (w: World): Promise<{ id: string } | undefined> =>
 export const earningRows = {
   getStudio: [MEMBERS, withQuery({ days: 7 })],
   listStudioVideos: [MEMBERS],
+  listDeadTags: [MEMBERS],
   getFunnel: [OWNER, (w) => at(w.video())],
   getTimeline: [OWNER, (w) => at(w.video())],
   listEarnings: [MEMBERS],

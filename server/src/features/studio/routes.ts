@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context';
 import { PAGE_LIMIT, pageOf } from '../../platform/db';
 import { languageOf } from '../../platform/http/failures';
 import { route, type Route } from '../../platform/http/route';
+import { listDeadTags } from './dead-tags';
 import { readFunnel } from './funnel';
 import { readStudio } from './overview';
 import { type Period, periodUpTo } from './period';
@@ -18,6 +19,9 @@ export function studioRoutes(ctx: Context): Route[] {
     route(api.getStudio, ({ memberId, query }) => readStudio(ctx, memberId, periodOf(query))),
     route(api.listStudioVideos, ({ memberId, query }) =>
       listStudioVideos(ctx, memberId, periodOf(query), query),
+    ),
+    route(api.listDeadTags, ({ memberId, query }) =>
+      listDeadTags(ctx, memberId, periodOf({}), query.cursor),
     ),
     route(api.getFunnel, ({ memberId, params, query }) =>
       readFunnel(ctx, memberId, params.id, periodOf(query)),

@@ -237,13 +237,13 @@ describe('the studio', () => {
     await screen.findByText('By views in 90');
   });
 
-  test('a sold-out tag is flagged and can be replaced', async () => {
+  test('a sold-out tag is flagged, and its successor takes its place', async () => {
     const [kept, dead, successor] = [
       aProduct(),
       aProduct({ title: 'Toner', status: 'soldout' }),
       aProduct({ title: 'Serum' }),
     ];
-    const video = aStudioVideo({ products: [kept, dead], views: 200, productClicks: 25 });
+    const video = aStudioVideo({ products: [dead, kept], views: 200, productClicks: 25 });
     const byProduct = video.products.map((product) => ({ ...NO_METRICS, product, isTagged: true }));
     fakeServer.on(api.getFunnel, {
       ...video,
@@ -262,7 +262,7 @@ describe('the studio', () => {
     await press('Save');
     await screen.findByText('Tags saved');
     expect(fakeServer.calls(api.updateVideo)[0]?.body).toEqual({
-      productIds: [kept.id, successor.id],
+      productIds: [successor.id, kept.id],
     });
   });
 });

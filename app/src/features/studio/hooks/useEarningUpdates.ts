@@ -12,6 +12,7 @@ export function refetchStudio(): Promise<void> {
   return invalidate(
     api.getStudio,
     api.listStudioVideos,
+    api.listDeadTags,
     api.getFunnel,
     api.getTimeline,
     api.listEarnings,

@@ -1,4 +1,4 @@
-import { api, type StudioVideo } from '@bogosa/contract';
+import { api, type ProductSummary, type StudioVideo } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Row, toast, useDiscardGuard } from '@/components';
 import { commonMessages, useMessages } from '@/context';
@@ -20,6 +20,14 @@ export function TagEditor({ video, replacedId, onDone }: TagEditorProps): ReactE
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const [tags, setTags] = useState(() => video.products.filter(({ id }) => id !== replacedId));
+  // The first new tag moves up into the place of the one that it replaces.
+  const change = (changed: ProductSummary[]): void => {
+    const place = video.products.findIndex(({ id }) => id === replacedId);
+    const isNew = ({ id }: ProductSummary): boolean => video.products.every((old) => old.id !== id);
+    const successor = place < 0 ? undefined : changed.find(isNew);
+    const others = changed.filter((product) => product !== successor);
+    setTags(successor ? [...others.slice(0, place), successor, ...others.slice(place)] : changed);
+  };
   const productIds = tags.map(({ id }) => id);
   const isChanged = productIds.join() !== video.products.map(({ id }) => id).join();
   useDiscardGuard(isChanged);
@@ -52,7 +60,7 @@ export function TagEditor({ video, replacedId, onDone }: TagEditorProps): ReactE
       <Card>
         <TagPicker
           value={tags}
-          onChange={setTags}
+          onChange={change}
           startsSearching={replacedId !== undefined || tags.length === 0}
         />
       </Card>

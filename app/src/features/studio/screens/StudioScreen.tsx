@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/navigation';
 import { useMe } from '@/services/session';
 import { usePeriod, useStudio } from '../hooks/useStudio';
 import { messages } from '../messages';
+import { DeadTags } from '../parts/DeadTags';
 import { EarningsCard } from '../parts/EarningsCard';
 import { FirstSteps } from '../parts/FirstSteps';
 import { Invitation } from '../parts/Invitation';
@@ -43,6 +44,7 @@ function Dashboard(): ReactElement {
           <EarningsCard totals={totals} todayKrw={query.data?.daily.at(-1)?.earnedKrw}>
             <MoneyLinks />
           </EarningsCard>
+          <DeadTags />
           {hasOutlook(totals) && (
             <>
               <SectionTitle icon="calendar" tone="gold" title={when} />

@@ -19,9 +19,11 @@ import { VideoTimeline } from '../timeline/VideoTimeline';
 
 export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVideo'>): ReactElement {
   const text = useMessages(messages);
-  const { id } = route.params;
+  const { id, replace } = route.params;
   const [days, setDays] = usePeriod();
-  const [editing, setEditing] = useState<{ replacedId?: string }>();
+  const [editing, setEditing] = useState<{ replacedId?: string } | undefined>(
+    replace ? { replacedId: replace } : undefined,
+  );
   const query = useApiQuery(
     api.getFunnel,
     { params: { id }, query: { days } },
@@ -29,7 +31,11 @@ export function StudioVideoScreen({ route, navigation }: ScreenProps<'StudioVide
   );
 
   if (editing && query.data) {
-    return <TagEditor video={query.data} {...editing} onDone={() => setEditing(undefined)} />;
+    const finish = (): void => {
+      setEditing(undefined);
+      navigation.setParams({ replace: undefined });
+    };
+    return <TagEditor video={query.data} {...editing} onDone={finish} />;
   }
 
   const watch = (
