@@ -2,6 +2,7 @@ import type { Earning, Metrics, Outlook, Studio, StudioVideo } from '@bogosa/con
 
 export const NO_METRICS: Metrics = {
   views: 0,
+  visitorViews: 0,
   avgWatchMs: 0,
   productClicks: 0,
   orders: 0,

@@ -101,7 +101,12 @@ const salesSchema = yup.object({
   earnedKrw: shown.integer,
 });
 
-const metricsSchema = salesSchema.shape({ views: shown.integer, avgWatchMs: shown.integer });
+const metricsSchema = salesSchema.shape({
+  views: shown.integer,
+  /** By people who were not signed in. No other figure includes them. */
+  visitorViews: shown.integer,
+  avgWatchMs: shown.integer,
+});
 export type Metrics = yup.InferType<typeof metricsSchema>;
 
 const studioDaySchema = metricsSchema.shape({ date: shown.text });

@@ -1,23 +1,20 @@
+import { deferred } from '@/components/deferred';
 import { navigationRef, type Feature } from '@/navigation';
 import { EarningsListener } from './parts/EarningsListener';
-import { PayoutsScreen } from './screens/PayoutsScreen';
-import { SellerBalanceScreen } from './screens/SellerBalanceScreen';
-import { StatementScreen } from './screens/StatementScreen';
-import { StudioScreen } from './screens/StudioScreen';
-import { StudioVideoScreen } from './screens/StudioVideoScreen';
-import { StudioVideosScreen } from './screens/StudioVideosScreen';
 
 export { describeUpdate } from './describeUpdate';
 export { AccountFields } from './payouts/AccountFields';
 
+const later = deferred('studio', () => import('./studioScreens'));
+
 export const studioFeature: Feature = {
   screens: {
-    Studio: StudioScreen,
-    StudioVideos: StudioVideosScreen,
-    StudioVideo: StudioVideoScreen,
-    Statement: StatementScreen,
-    Payouts: PayoutsScreen,
-    SellerBalance: SellerBalanceScreen,
+    Studio: later('StudioScreen'),
+    StudioVideos: later('StudioVideosScreen'),
+    StudioVideo: later('StudioVideoScreen'),
+    Statement: later('StatementScreen'),
+    Payouts: later('PayoutsScreen'),
+    SellerBalance: later('SellerBalanceScreen'),
   },
   Background: EarningsListener,
 };

@@ -2,7 +2,7 @@ import type { EarningStatus, Metrics } from '@bogosa/contract';
 import type { IconName } from '@/components';
 import type { Tone } from '@/constants';
 
-export type MetricName = keyof Metrics;
+export type MetricName = Exclude<keyof Metrics, 'visitorViews'>;
 
 interface Look {
   icon: IconName;

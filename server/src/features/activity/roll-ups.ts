@@ -12,6 +12,7 @@ export interface Tally {
   creatorId: string;
   at: Date;
   views?: number;
+  visitorViews?: number;
   watchMs?: number;
   /** Set for a tap on that product's chip. */
   productId?: string;
@@ -27,7 +28,7 @@ export const videoTallies = hotRows<Omit<Tally, 'at'> & { day: string }>(
     with ${steps}, tally as (
       select tally.* from ready, jsonb_to_record(change)
         as tally("videoId" uuid, "creatorId" uuid, day date, views int, "watchMs" int, "productId" uuid,
-          "tapSecond" smallint, "viaLink" boolean, watching jsonb)
+          "tapSecond" smallint, "viaLink" boolean, watching jsonb, "visitorViews" int)
     ), seconds as (
       insert into video_seconds (video_id, second, watching_change, taps, link_taps)
       select "videoId", second, sum("watchingChange"), sum(taps), sum(link_taps) from (
@@ -49,11 +50,13 @@ export const videoTallies = hotRows<Omit<Tally, 'at'> & { day: string }>(
       on conflict (video_id, day, product_id) do update
         set product_clicks = chip_days.product_clicks + excluded.product_clicks
     )
-    insert into video_days (video_id, day, creator_id, views, watch_ms, product_clicks)
-    select "videoId", day, "creatorId", coalesce(sum(views), 0), coalesce(sum("watchMs"), 0), count("productId")
+    insert into video_days (video_id, day, creator_id, views, watch_ms, product_clicks, visitor_views)
+    select "videoId", day, "creatorId", coalesce(sum(views), 0), coalesce(sum("watchMs"), 0), count("productId"),
+      coalesce(sum("visitorViews"), 0)
     from tally group by 1, 2, 3
     on conflict (video_id, day) do update set
       views = video_days.views + excluded.views,
+      visitor_views = video_days.visitor_views + excluded.visitor_views,
       watch_ms = video_days.watch_ms + excluded.watch_ms,
       product_clicks = video_days.product_clicks + excluded.product_clicks`,
 );

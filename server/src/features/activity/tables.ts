@@ -93,6 +93,7 @@ export const videoDays = pgTable(
     views: integer().notNull(),
     watchMs: bigint({ mode: 'number' }).notNull(),
     productClicks: integer().notNull(),
+    visitorViews: integer().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.videoId, table.day] }),

@@ -23,7 +23,7 @@ type DaysWanted = Period & { creatorId: string; lastClosedDay: string };
 const findDays = preparedSql<DaysWanted, Sums & { date: string }>(
   ({ creatorId, firstDay, lastDay, lastClosedDay }) => sql`
     with known as (
-      select day, views, watch_ms as "watchMs", product_clicks as "productClicks"
+      select day, views, watch_ms as "watchMs", product_clicks as "productClicks", visitor_views as "visitorViews"
       from ${closedDays} where creator_id = ${creatorId} and ${within({ firstDay, lastDay })}
     ), unknown (date) as (
       select ${firstDay}::date + generate_series(0, ${lastDay}::date - ${firstDay}::date)
@@ -33,11 +33,11 @@ const findDays = preparedSql<DaysWanted, Sums & { date: string }>(
         select ${viewingSums} from ${videoDays} where creator_id = ${creatorId} and day = date
       ) as viewing
     ), closing as (
-      insert into ${closedDays} (creator_id, day, views, watch_ms, product_clicks)
+      insert into ${closedDays} (creator_id, day, views, watch_ms, product_clicks, visitor_views)
       select ${creatorId}::uuid, * from added_up where date <= ${lastClosedDay}::date order by date
       on conflict do nothing
     )
-    select to_char(date, 'YYYY-MM-DD') as date, views, "watchMs", "productClicks", sales.*
+    select to_char(date, 'YYYY-MM-DD') as date, views, "watchMs", "productClicks", "visitorViews", sales.*
     from (table added_up union all table known) as viewing, lateral (
       select ${salesSums} from ${creatorSaleDays} where creator_id = ${creatorId} and day = date
     ) as sales

@@ -29,7 +29,7 @@ export function total(column: string): SQL {
 
 export const viewingSums: SQL = sql`
   ${total('views')} as views, ${total('watch_ms')} as "watchMs",
-  ${total('product_clicks')} as "productClicks"`;
+  ${total('product_clicks')} as "productClicks", ${total('visitor_views')} as "visitorViews"`;
 
 export const salesSums: SQL = sql`
   ${total('orders')} as orders, ${total('sales_krw')} as "salesKrw",
@@ -40,6 +40,7 @@ export function metricsOf(...parts: Sums[]): Metrics {
   const views = sumOf('views');
   return {
     views,
+    visitorViews: sumOf('visitorViews'),
     avgWatchMs: views > 0 ? Math.round(sumOf('watchMs') / views) : 0,
     productClicks: sumOf('productClicks'),
     orders: sumOf('orders'),

@@ -9,6 +9,7 @@ export const closedDays = pgTable(
     views: integer().notNull(),
     watchMs: bigint({ mode: 'number' }).notNull(),
     productClicks: integer().notNull(),
+    visitorViews: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.creatorId, table.day] })],
 );

@@ -6,7 +6,7 @@ import { preparedSql } from '../../platform/db';
 import { videoDays } from '../activity';
 import { productSummaryJson, type ProductSummaryRow, products, summarizeProduct } from '../catalog';
 import { videoSaleDays } from '../ledger';
-import { productTags, type VideoRow, videos, videoUrls } from '../videos';
+import { type Audience, audience, productTags, type VideoRow, videos, videoUrls } from '../videos';
 import { metricsOf, type Period, salesSums, type Sums, viewingSums, within } from './period';
 
 /** The end of a subquery over one roll-up's rows for the outer query's video. */
@@ -16,13 +16,14 @@ export function daysOfVideo(rollUp: SQLWrapper, period: Period<string | SQLWrapp
 
 type FiguresRow = Sums &
   Pick<VideoRow, 'id' | 'caption' | 'status' | 'visibility'> & {
+    audience: Audience;
     createdAtMs: number;
     tagged: ProductSummaryRow[] | null;
   };
 
 const findFigures = preparedSql<Period & { creatorId: string; ids: string[] }, FiguresRow>(
   (given) => sql`
-    select id, caption, status, visibility, viewing.*, sales.*,
+    select id, caption, status, visibility, ${audience} as audience, viewing.*, sales.*,
       (extract(epoch from created_at) * 1000)::bigint as "createdAtMs",
       (select json_agg(${productSummaryJson} order by position)
         from ${productTags} join ${products} on ${products.id} = product_id

@@ -11,7 +11,6 @@ import {
   type Audience,
   audience,
   EVERYONE,
-  NOBODY,
   requireVisibleVideo,
   videoNotFound,
   type VideoRow,
@@ -44,14 +43,12 @@ function urlsOf(id: string, query: string): VideoUrls {
 export function videoUrls(
   ctx: Context,
   viewerId: string,
-  video: Pick<VideoRow, 'id' | 'status' | 'visibility'> & { audience?: Audience },
+  video: Pick<VideoRow, 'id' | 'status'> & { audience: Audience },
 ): VideoUrls | { url: null; coverUrl: null } {
   if (video.status !== 'published') return { url: null, coverUrl: null };
   return urlsOf(
     video.id,
-    video.visibility === 'public' && video.audience !== NOBODY
-      ? ''
-      : signedQueryFor(ctx, video.id, viewerId),
+    video.audience === EVERYONE ? '' : signedQueryFor(ctx, video.id, viewerId),
   );
 }
 

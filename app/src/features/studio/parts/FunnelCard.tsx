@@ -7,6 +7,7 @@ import { makeStyles, useFormats, useMessages, useTheme } from '@/context';
 import { METRIC_LOOKS } from '../looks';
 import { messages } from '../messages';
 import { Stats } from './Stats';
+import { VisitorViews } from './VisitorViews';
 
 type People = Funnel['people'];
 
@@ -42,6 +43,7 @@ export function FunnelCard({ funnel }: { funnel: Funnel }): ReactElement {
       <Divider />
       <Stats names={['views', 'productClicks', 'orders']} of={funnel} />
       <Stats names={['avgWatchMs', 'salesKrw', 'earnedKrw']} of={funnel} />
+      <VisitorViews count={funnel.visitorViews} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { METRIC_LOOKS } from '../looks';
 import { messages } from '../messages';
 import { CHARTS, DailyChart, type ChartedMetric } from './DailyChart';
 import { Figure } from './Figure';
+import { VisitorViews } from './VisitorViews';
 
 const METRICS = Object.keys(CHARTS) as ChartedMetric[];
 
@@ -30,6 +31,7 @@ export function Performance({ studio }: { studio: Studio }): ReactElement {
           />
         ))}
       </Row>
+      <VisitorViews count={studio.summary.visitorViews} />
       <DailyChart metric={charted} daily={studio.daily} />
     </Column>
   );

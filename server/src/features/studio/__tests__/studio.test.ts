@@ -60,6 +60,7 @@ describe('the studio', () => {
       expect(dates).toHaveLength(days);
       expect(studio.daily[0]).toMatchObject({
         views: 0,
+        visitorViews: 0,
         avgWatchMs: 0,
         productClicks: 0,
         salesKrw: 0,
