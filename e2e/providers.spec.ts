@@ -5,7 +5,7 @@ import { ADDRESS, listProduct, openShop, publishVideo, type Shop } from '../serv
 import { balanceOf, type StandIn, startGateway, startWallet } from '../server/testing/providers';
 import { expect, test as base } from './support';
 import { pendingEarnings, typeAddress } from './support/buying';
-import { button, heading, shown } from './support/locators';
+import { button, field, heading, shown } from './support/locators';
 
 function through(start: typeof startWallet) {
   return base.extend<{ provider: StandIn }>({
@@ -161,4 +161,55 @@ test("the bank's app may return to a browser that is not signed in", async ({
   await expect(elsewhere.locator('body')).not.toContainText(/Cream|19,990|김보고/);
   await page.goto('/app/');
   await expect(heading(page, 'Payment complete')).toBeVisible();
+});
+
+test('a Korean shopper who taps everything twice, on a link that is slow and loses replies, pays once', async ({
+  shop,
+  provider,
+  openApp,
+}) => {
+  const { buyer, checkout } = await stock(shop);
+  const page = await openApp(buyer, checkout, { locale: 'ko-KR' });
+  const lost = new Set<string>();
+  await page.route(/\/(me\/addresses|orders|payments)$/, async (route) => {
+    const request = route.request();
+    if (request.method() !== 'POST') return route.continue();
+    const response = await route.fetch();
+    await page.waitForTimeout(100);
+    if (lost.has(request.url())) return route.fulfill({ response });
+    lost.add(request.url());
+    await route.abort();
+  });
+  const tapTwice = (name: string | RegExp) => button(page, name).dblclick({ delay: 120 });
+
+  await button(page, '배송지 변경').click();
+  await button(page, '새 배송지').click();
+  await field(page, '받는 사람').fill('박엄마');
+  await field(page, '연락처').fill('０１０ ９８７６ ５４３２');
+  await field(page, '우편번호').fill('48094');
+  await field(page, '주소').fill('부산 해운대구 해운대로 1');
+  await button(page, '저장하고 이곳으로 받기').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await tapTwice('저장하고 이곳으로 받기');
+  await expect(shown(page, '박엄마 · 010-9876-5432')).toBeVisible();
+  await expect(button(page, '₩19,990 결제하기')).toBeEnabled();
+  expect((await buyer.call(api.listOrders)).items).toEqual([]);
+
+  await button(page, '₩19,990 결제하기').click();
+  await expect(page.getByRole('alert')).toContainText('두 번 주문되지 않아요');
+  await tapTwice('₩19,990 결제하기');
+  await expect(heading(page, '결제를 기다리고 있어요')).toBeVisible();
+  await tapTwice('이어서 결제하기');
+  await button(page, 'Authenticate').click();
+  await expect(heading(page, '결제가 완료됐어요')).toBeVisible();
+
+  await page.goBack();
+  await button(page, 'Authenticate').click();
+  await expect(heading(page, '결제가 완료됐어요')).toBeVisible();
+  expect((await buyer.call(api.listOrders)).items).toMatchObject([
+    { status: 'paid', address: { recipient: '박엄마' } },
+  ]);
+  expect([(await buyer.call(api.listAddresses)).items.length, keptKrw(provider)]).toEqual([
+    2, 19_990,
+  ]);
 });

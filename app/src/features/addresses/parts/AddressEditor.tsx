@@ -8,6 +8,7 @@ import {
   confirm,
   Notice,
   Sheet,
+  useDiscardGuard,
   useFormSave,
 } from '@/components';
 import { commonMessages, useMessages } from '@/context';
@@ -33,6 +34,7 @@ export function AddressEditor({ saved, onPick, onClose }: AddressEditorProps): R
   const isOnline = useOnline();
   const form = useAddressForm(saved?.address);
   const { isDirty } = form.formState;
+  useDiscardGuard(isDirty);
   const [makeDefault, setMakeDefault] = useState(false);
   const [failure, setFailure] = useState<string>();
 

@@ -1,19 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text } from '@/components';
 import { useMessages } from '@/context';
-import { AddressFields, AddressSheet, AddressText, ShipToCard } from '@/features/addresses';
+import { AddressFields, AddressText, ShipToCard } from '@/features/addresses';
 import type { Destination } from '../hooks/useDestination';
 import { messages } from '../messages';
 
 interface AddressCardProps {
   destination: Destination;
   disabled: boolean;
+  onChange: () => void;
 }
 
-export function AddressCard({ destination, disabled }: AddressCardProps): ReactElement {
+export function AddressCard({ destination, disabled, onChange }: AddressCardProps): ReactElement {
   const text = useMessages(messages);
-  const [isChoosing, setChoosing] = useState(false);
-  const { address, form, pick } = destination;
+  const { address, form } = destination;
   if (!address) {
     return (
       <ShipToCard>
@@ -25,14 +25,8 @@ export function AddressCard({ destination, disabled }: AddressCardProps): ReactE
     );
   }
   return (
-    <ShipToCard onChange={() => setChoosing(true)} disabled={disabled}>
+    <ShipToCard onChange={onChange} disabled={disabled}>
       <AddressText address={address} />
-      {isChoosing && (
-        <AddressSheet
-          choice={{ current: address, onPick: pick }}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </ShipToCard>
   );
 }

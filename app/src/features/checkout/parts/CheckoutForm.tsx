@@ -1,11 +1,12 @@
 import { checkoutsReplacedBy, formatWon, totalKrw, type Address } from '@bogosa/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ListSkeleton, Notice, QueryPlaceholder, Screen, useIsArmed } from '@/components';
 import { useMessages } from '@/context';
+import { AddressSheet } from '@/features/addresses';
 import { BasketFooter, BasketLines, checkLines, EmptyCart, type Basket } from '@/features/cart';
 import { ReturnTerms, useOwnHolds, useUnpaidCheckouts } from '@/features/orders';
 import { SaleDisclosure, SellerOfProduct } from '@/features/policies';
-import { errorMessage, isRefusal } from '@/services/api';
+import { ApiError, errorMessage, isRefusal } from '@/services/api';
 import { useOnline } from '@/services/online';
 import { useDestination } from '../hooks/useDestination';
 import { usePay } from '../hooks/usePay';
@@ -19,6 +20,10 @@ interface CheckoutFormProps {
   earlierAddress: Address | null | undefined;
 }
 
+/** The server ordered nothing and says why, which may be that an earlier payment is in question. */
+const isExplained = (error: Error): boolean =>
+  isRefusal(error) || (error instanceof ApiError && error.code === 'provider_unavailable');
+
 export function CheckoutForm({
   basket,
   fromCart,
@@ -30,7 +35,9 @@ export function CheckoutForm({
   const withOwnHolds = useOwnHolds();
   const destination = useDestination(earlierAddress);
   const { pay, isBusy, error } = usePay(basket, destination, fromCart);
-  const isArmed = useIsArmed();
+  const [isChoosing, setChoosing] = useState(false);
+  // The address sheet's Save lies right over Pay.
+  const isArmed = useIsArmed(!isChoosing);
 
   const items = basket.query.data;
   if (!items || !destination.book.data || items.length === 0) {
@@ -54,13 +61,20 @@ export function CheckoutForm({
   );
   // After Pay, even one whose reply was lost, the unpaid checkout may be this very one.
   const [replaced, ...alsoReplaced] =
-    isBusy || (error && !isRefusal(error))
+    isBusy || (error && !isExplained(error))
       ? []
       : checkoutsReplacedBy(items, unpaid).flatMap(({ orders }) =>
           orders.flatMap((order) => order.items),
         );
   const productOfEachSeller = new Map(items.map(({ product }) => [product.sellerId, product.id]));
-  const address = <AddressCard key="address" destination={destination} disabled={isBusy} />;
+  const address = (
+    <AddressCard
+      key="address"
+      destination={destination}
+      disabled={isBusy}
+      onChange={() => setChoosing(true)}
+    />
+  );
 
   return (
     <Screen
@@ -71,7 +85,7 @@ export function CheckoutForm({
             <Notice
               tone="danger"
               message={
-                isRefusal(error) ? error.message : `${errorMessage(error)}\n${text.safeToRetry}`
+                isExplained(error) ? error.message : `${errorMessage(error)}\n${text.safeToRetry}`
               }
             />
           )}
@@ -102,6 +116,12 @@ export function CheckoutForm({
           <SellerOfProduct key={id} id={id} />
         ))}
       </SaleDisclosure>
+      {isChoosing && destination.address && (
+        <AddressSheet
+          choice={{ current: destination.address, onPick: destination.pick }}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Screen>
   );
 }
