@@ -64,11 +64,14 @@ export async function savePreferences(
   });
 }
 
+// Full weights are left out first, since even an upsert that changes nothing locks its row.
 const addLessons = preparedSql<{ memberId: string; itemIds: number[]; now: Date }>(
   ({ memberId, itemIds, now }) => sql`
     insert into user_preferences as known (user_id, item_id, hundredths, chosen, updated_at)
     select ${memberId}, item_id, least(${FULL_WEIGHT}, ${LESSON} * count(*)), false, ${now}
     from unnest(${itemIds}::smallint[]) item_id
+    where item_id <> all (array(
+      select item_id from user_preferences where user_id = ${memberId} and hundredths = ${FULL_WEIGHT}))
     group by item_id order by item_id
     on conflict (user_id, item_id) do update
       set hundredths = least(${FULL_WEIGHT}, known.hundredths + excluded.hundredths),

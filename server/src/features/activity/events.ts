@@ -14,6 +14,7 @@ async function applyEvents(
   memberId: string,
   events: AcceptedEvent[],
   now: Date,
+  send: typeof together = together,
 ): Promise<void> {
   const taps = events.filter((event) => event.type === 'product_click');
   const others = events.filter((event) => event.type !== 'product_click');
@@ -22,7 +23,7 @@ async function applyEvents(
   const { tallies, firstLikes } = await recordWatching(tx, memberId, others);
   const newlyLikedIds = await addLikes(tx, memberId, likedIds);
   const lessons = [...taps, ...firstLikes].flatMap((event) => event.itemIds);
-  await together(
+  await send(
     recordTaps(tx, memberId, taps),
     learnFrom(tx, memberId, lessons, now),
     changeCounts(tx, memberId, [
@@ -40,7 +41,7 @@ export async function recordEvents(ctx: Context, memberId: string, sent: unknown
   const events = readEvents(sent, now);
   if (events.length === 0) return;
   await ctx.transaction(async (tx) =>
-    applyEvents(tx, memberId, await acceptEvents(tx, memberId, events), now),
+    applyEvents(tx, memberId, await acceptEvents(tx, memberId, events), now, tx.finishWith),
   );
 }
 

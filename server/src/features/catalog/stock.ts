@@ -1,6 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import { preparedSql, together, type Tx } from '../../platform/db';
+import { leavesNull, preparedSql, together, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 
@@ -19,7 +19,8 @@ function inLockOrder<Each extends Units>(all: Each[]): Each[] {
   return all.toSorted((one, other) => (one.skuId < other.skuId ? -1 : 1));
 }
 
-const takeUnits = preparedSql<Reservation & { id: string; at: Date }, { id: string }>(
+// With no SKU to take from, the move lacks one and is refused, so the commit need not wait to see.
+const takeUnits = preparedSql<Reservation & { id: string; at: Date }>(
   ({ id, orderId, skuId, qty, revision, at }) => sql`
     with sku as (
       update skus set stock = stock - ${qty}, taken = taken + ${qty}
@@ -30,8 +31,7 @@ const takeUnits = preparedSql<Reservation & { id: string; at: Date }, { id: stri
       on conflict (order_id, sku_id) do update set units = stock_holds.units + excluded.units
     )
     insert into stock_moves (id, sku_id, units, reason, order_id, at)
-    select ${id}, sku.id, -${qty}::integer, 'reserved', ${orderId}, ${at} from sku
-    returning id`,
+    values (${id}, (select id from sku), -${qty}::integer, 'reserved', ${orderId}, ${at})`,
 );
 
 /** A product was edited, or ran short, after it was read. Thrown, it rolls back what was reserved. */
@@ -45,10 +45,11 @@ export class ProductChanged extends Refusal {
 }
 
 export async function reserveStock(tx: Tx, reservations: Reservation[], at: Date): Promise<void> {
-  const taken = await together(
+  await together(
     ...inLockOrder(reservations).map((each) => takeUnits(tx, { ...each, id: newId(), at })),
-  );
-  if (taken.some((moves) => moves.length === 0)) throw new ProductChanged();
+  ).catch((error: unknown) => {
+    throw leavesNull(error, 'sku_id') ? new ProductChanged() : error;
+  });
 }
 
 const endHolds = preparedSql<{ orderId: string }>(

@@ -84,7 +84,7 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
 
   const lines = requireLines(items, offers);
   const draft = draftCheckout({ buyerId, address, lines, now });
-  const [orders] = await together(
+  const [orders] = await tx.finishWith(
     saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart }),
     hasSavedAddress || storeAddress(tx, buyerId, address),
     // Last, because other buyers of these products wait from here until the commit.

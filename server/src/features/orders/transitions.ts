@@ -102,17 +102,17 @@ export async function moveOrder(
   return described.at;
 }
 
-/** Unpaid orders move together. The caller has just taken their checkout out of `pending`. */
+/** Unpaid orders move together. The caller first takes their checkout out of `pending`, unless another has. */
 export async function moveOrdersOf(
   ctx: Context,
   tx: Tx,
   checkoutId: string,
   move: 'pay' | 'fail_payment' | 'give_up' | 'expire',
 ): Promise<OrderRecord[]> {
-  const [, orders] = await together(
+  const [moved, orders] = await together(
     moveAll(tx, describeMove(checkoutId, move, ctx.clock.now())),
     findOrdersOf(tx, checkoutId),
   );
-  announceOrders(ctx, tx, orders, move);
+  if (moved.length > 0) announceOrders(ctx, tx, orders, move);
   return orders;
 }

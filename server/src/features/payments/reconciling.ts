@@ -17,22 +17,21 @@ import { oweRefundsFor, oweStrayPayments } from './refunds';
 import { unwind } from './unwinding';
 import { judge, type ProviderAnswer, type Verdict } from './verdict';
 
-async function markPaid(
+async function sell(
   ctx: PaymentContext,
   tx: Tx,
   checkout: CheckoutState,
-): Promise<OrderRecord[]> {
-  const orders = await moveOrdersOf(ctx, tx, checkout.id, 'pay');
+  orders: OrderRecord[],
+): Promise<void> {
   const lines = orders.flatMap((order) => order.lines);
   const itemIds = lines.flatMap((line) => line.preferenceItemIds);
   if (checkout.fromCart) await removePaidLines(ctx, tx, checkout.buyerId, lines);
-  await together(
+  await tx.finishWith(
     sellHeldStock(tx, orders),
     learnFrom(tx, checkout.buyerId, itemIds, ctx.clock.now()),
     // Last, because a popular creator's balance is a row that many purchases wait for.
     recordSales(ctx, tx, orders),
   );
-  return orders;
 }
 
 /** Gives the orders as the verdict leaves them, or nothing if another process got there first. */
@@ -43,18 +42,16 @@ async function carryOut(
   { move, payment, strays }: Verdict,
 ): Promise<OrderRecord[] | undefined> {
   const { id } = checkout;
-  const to = move === 'pay' ? 'paid' : 'cancelled';
-  if (!(await endCheckout(tx, checkout, to, payment?.paymentRef ?? null))) return undefined;
+  const [hasEnded, orders] = await together(
+    endCheckout(tx, checkout, move === 'pay' ? 'paid' : 'cancelled', payment?.paymentRef ?? null),
+    move ? moveOrdersOf(ctx, tx, id, move) : findOrdersOf(tx, id),
+  );
+  if (!hasEnded) return undefined;
   await oweStrayPayments(ctx, tx, id, strays);
-  if (move === 'pay') return markPaid(ctx, tx, checkout);
-  if (move) {
-    const cancelled = await moveOrdersOf(ctx, tx, id, move);
-    await unwind(ctx, tx, cancelled);
-    return cancelled;
-  }
+  if (move === 'pay') await sell(ctx, tx, checkout, orders);
+  else if (move) await unwind(ctx, tx, orders);
   // Money for orders that were cancelled earlier.
-  const orders = await findOrdersOf(tx, id);
-  await oweRefundsFor(ctx, tx, orders);
+  else await oweRefundsFor(ctx, tx, orders);
   return orders;
 }
 

@@ -7,6 +7,8 @@ const CHECKS_PER_TIMEOUT = 10;
 export class PooledClient extends pg.Client {
   /** Set while it has statements that are not yet answered. */
   waitingSince: number | undefined;
+  /** Set once a commit or rollback has been sent. A statement sent then would stand alone. */
+  isEnding = false;
 
   constructor(config?: pg.ClientConfig) {
     super(config);
@@ -15,6 +17,7 @@ export class PooledClient extends pg.Client {
 
   /** Sends the statements of one tick in one write. A write costs more than a small statement does. */
   override query(...given: unknown[]): never {
+    if (this.isEnding) throw new Error('A statement came after its transaction had ended');
     this.waitingSince ??= performance.now();
     corkForThisTick(this.connection.stream);
     return Reflect.apply(pg.Client.prototype.query, this, given) as never;

@@ -2,6 +2,7 @@ import { describeError, type Log } from '../log';
 import type { Settings } from '../settings';
 import { isDeadlock } from './errors';
 import { openPostgres } from './postgres';
+import { together } from './together';
 import type { Driver, Tx } from './types';
 
 export interface Database extends Omit<Driver, 'transact'> {
@@ -37,7 +38,13 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
     const afterCommit = (effect: () => void): void => void effects.push(effect);
     let result: T;
     try {
-      result = await driver.transact((session) => work(Object.assign(session, { afterCommit })));
+      result = await driver.transact((session, commitThisTick) => {
+        const finishWith: Tx['finishWith'] = (...steps) => {
+          commitThisTick?.();
+          return together<typeof steps>(...steps);
+        };
+        return work(Object.assign(session, { afterCommit, finishWith }));
+      });
     } catch (error) {
       // Delete account writes to nearly every table, so no one order of locks can suit it.
       if (!isDeadlock(error) || retriesLeft === 0) throw error;

@@ -3,6 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 interface DatabaseError {
   code?: string;
   constraint?: string;
+  column?: string;
   message?: string;
 }
 
@@ -12,6 +13,11 @@ function unwrap(error: unknown): DatabaseError {
 
 export function violates(error: unknown, constraint: string): boolean {
   return unwrap(error).constraint === constraint;
+}
+
+export function leavesNull(error: unknown, column: string): boolean {
+  const cause = unwrap(error);
+  return cause.code === '23502' && cause.column === column;
 }
 
 /** The database is down, restarting or out of connections; the same request may work soon. */

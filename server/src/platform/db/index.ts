@@ -1,6 +1,6 @@
 export { deleteInBatches } from './batches';
 export { changeMark, entryNumber, moment, THIS_TRANSACTION, won } from './columns';
-export { violates } from './errors';
+export { leavesNull, violates } from './errors';
 export { holdsText } from './holds-text';
 export { lockByName } from './locks';
 export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';

@@ -6,7 +6,7 @@ import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 import { dropSilentClients, PooledClient } from './connections';
-import { together } from './together';
+import { transactOn } from './postgres-transaction';
 import { type Driver, DRIZZLE_OPTIONS, type Session } from './types';
 
 const START_UP_LOCK = 1;
@@ -68,17 +68,9 @@ export async function openPostgres(url: string, settings: Settings, log: Log): P
       const client = await pool.connect();
       const session = sessions.get(client) ?? sessionOver(client);
       sessions.set(client, session);
-      let broken: Error | undefined;
-      try {
-        const [, result] = await together(client.query('begin'), work(session));
-        await client.query('commit');
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch((failure: Error) => (broken = failure));
-        throw error;
-      } finally {
-        client.release(broken);
-      }
+      return transactOn(client as pg.PoolClient & PooledClient, (commitThisTick) =>
+        work(session, commitThisTick),
+      );
     },
     async exclusively(work) {
       const client = await pool.connect();

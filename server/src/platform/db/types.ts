@@ -1,6 +1,8 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
 
+import type { together } from './together';
+
 interface Result<Row> {
   rows: Row[];
 }
@@ -23,6 +25,12 @@ export type Session = Db & TextRunner;
 export type Tx = Session & {
   /** Runs once the transaction has committed, and never if it rolls back. */
   afterCommit(effect: () => void): void;
+  /**
+   * `together` for the last statements, with the commit in the same round trip, which also frees
+   * their locks sooner. Each step must send all of its statements at once, and only a statement's
+   * own error can still undo the transaction.
+   */
+  finishWith: typeof together;
 };
 
 /** What differs between the embedded database and a PostgreSQL server. */
@@ -32,7 +40,7 @@ export interface Driver {
   pool?: Pool;
   /** The share of the connections that are in use or asked for. */
   poolUse: () => number;
-  transact<T>(work: (session: Session) => Promise<T>): Promise<T>;
+  transact<T>(work: (session: Session, commitThisTick?: () => void) => Promise<T>): Promise<T>;
   /** Runs start-up work while no other process does. */
   exclusively<T>(work: () => Promise<T>): Promise<T>;
   migrate(migrationsFolder: string): Promise<void>;
