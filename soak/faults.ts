@@ -19,6 +19,7 @@ export interface Plan {
   videos: number;
   databaseRestarts: number;
   providerOutages: number;
+  /** One is of a week, past which parcels count as delivered and claims go to the operator. */
   clockJumps: number;
 }
 
@@ -53,7 +54,8 @@ export async function injectFaults(
     [plan.videos, publishThenKill],
     [plan.databaseRestarts, () => cluster?.restart()],
     [plan.providerOutages, providerOutage],
-    [plan.clockJumps, () => clock.jump(PAST_EXPIRY_MS)],
+    [1, () => clock.jump(limits.claim.answerMs)],
+    [plan.clockJumps - 1, () => clock.jump(PAST_EXPIRY_MS)],
   ];
   const faults = counts.flatMap(([count, fault]) => Array.from({ length: count }, () => fault));
   const gap = plan.purchases / (faults.length + 1);

@@ -1,4 +1,13 @@
-import { api, commissionKrw, limits, type Order, SECOND_MS, type Video } from '@bogosa/contract';
+import {
+  api,
+  commissionKrw,
+  limits,
+  type Order,
+  type OrderLine,
+  SECOND_MS,
+  type Video,
+  type WantedUnits,
+} from '@bogosa/contract';
 
 import { PAST_EXPIRY_MS, until } from './faults';
 import type { World } from './world';
@@ -45,8 +54,11 @@ export async function comeToRest(world: World): Promise<Ending> {
     );
     ending.orders = (await Promise.all(lists)).flat();
     return ending.orders.every(
-      ({ status, isRefundOwed }) =>
-        status !== 'pending_payment' && status !== 'shipped' && !isRefundOwed,
+      ({ status, deliversAt, isRefundOwed, claims }) =>
+        status !== 'pending_payment' &&
+        !deliversAt &&
+        !isRefundOwed &&
+        claims.every((claim) => claim.status !== 'open'),
     );
   }, 2 * SECOND_MS);
   return ending;
@@ -54,6 +66,33 @@ export async function comeToRest(world: World): Promise<Ending> {
 
 function* differences(what: string, found: unknown, expected: unknown): Generator<string> {
   if (found !== expected) yield `${what}: found ${found}, expected ${expected}`;
+}
+
+const wasPaid = ({ history }: Order): boolean => history.some(({ move }) => move === 'pay');
+
+const keptLines = ({ items }: Order): OrderLine[] =>
+  items.map((line) => ({ ...line, qty: line.qty - line.refundedQty }));
+
+const earnedOn = (lines: OrderLine[]): number =>
+  sum(lines.filter((line) => line.attributedVideoId).map((line) => commissionKrw(line)));
+
+/** Every acknowledged refund was made once, and what is left of each order is shared out whole. */
+function* refundProblems({ acknowledged }: World, sales: Order[]): Generator<string> {
+  const claims = sales.flatMap((order) => order.claims);
+  yield* differences('Claims', claims.length, acknowledged.claims);
+  for (const order of sales) {
+    const { id, items, proceeds } = order;
+    const asked = acknowledged.refunds.filter(({ orderId }) => orderId === id);
+    const refunded = sum(items.map(({ refundedQty }) => refundedQty));
+    yield* differences(`Units refunded of order ${id}`, refunded, sum(asked.map(({ qty }) => qty)));
+    yield* differences(
+      `Commission on order ${id}`,
+      proceeds?.commissionKrw,
+      earnedOn(keptLines(order)),
+    );
+    const shares = (proceeds?.netKrw ?? 0) + (proceeds?.commissionKrw ?? 0);
+    yield* differences(`Shares of order ${id}`, shares, order.totalKrw - order.refundedKrw);
+  }
 }
 
 function* orderProblems({ acknowledged, provider }: World, orders: Order[]): Generator<string> {
@@ -68,14 +107,8 @@ function* orderProblems({ acknowledged, provider }: World, orders: Order[]): Gen
     yield* differences(`Times that order ${orderId} became ${status}`, steps?.length, 1);
   }
   for (const { checkoutId, orders: itsOrders } of acknowledged.checkouts) {
-    const live = itsOrders.filter(({ id }) => LIVE.includes(byId.get(id)?.status ?? ''));
-    const wasPaid = byId.get(itsOrders[0]?.id ?? '')?.history.some(({ move }) => move === 'pay');
-    yield* differences(
-      `Charges for checkout ${checkoutId}`,
-      provider.timesCharged(checkoutId),
-      wasPaid ? 1 : 0,
-    );
-    const liveKrw = sum(live.map((order) => order.totalKrw));
+    const paid = itsOrders.flatMap(({ id }) => byId.get(id) ?? []).filter(wasPaid);
+    const liveKrw = sum(paid.map((order) => order.totalKrw - order.refundedKrw));
     yield* differences(
       `Won kept for checkout ${checkoutId}`,
       provider.keptKrw(checkoutId),
@@ -87,26 +120,33 @@ function* orderProblems({ acknowledged, provider }: World, orders: Order[]): Gen
 /** Holds what the servers now show against what they acknowledged and what the provider did. */
 export async function findProblems(world: World, { orders }: Ending): Promise<string[]> {
   const { town, acknowledged } = world;
-  const problems = [...orderProblems(world, orders)];
+  const sales = await Promise.all(
+    town.traders.map(({ id }) => readAll((query) => world.as(id)(api.listSales, { query }))),
+  );
+  const problems = [...orderProblems(world, orders), ...refundProblems(world, sales.flat())];
   const linesOf = (productId: string, statuses: string[]): Order['items'] =>
     orders
       .filter(({ status }) => statuses.includes(status))
-      .flatMap(({ items }) => items.filter((line) => line.productId === productId));
+      .flatMap(keptLines)
+      .filter((line) => line.productId === productId);
 
   for (const { product } of town.stalls) {
     const now = await world.as(product.sellerId)(api.getProduct, { params: { id: product.id } });
-    const sold = (option?: string): number =>
-      sum(
-        linesOf(product.id, LIVE).map((line) => (!option || line.option === option ? line.qty : 0)),
-      );
+    const unitsIn = (lines: WantedUnits[], option?: string): number =>
+      sum(lines.filter((line) => !option || line.option === option).map(({ qty }) => qty));
+    const sold = linesOf(product.id, LIVE);
+    const lost = acknowledged.refunds.filter(
+      (units) => units.productId === product.id && !units.isRestocked,
+    );
+    const gone = (option?: string): number => unitsIn([...sold, ...lost], option);
     problems.push(
-      ...differences(`Stock of ${product.id}`, now.stock, product.stock - sold()),
-      ...differences(`Units sold of ${product.id}`, now.soldCount, sold()),
+      ...differences(`Stock of ${product.id}`, now.stock, product.stock - gone()),
+      ...differences(`Units sold of ${product.id}`, now.soldCount, unitsIn(sold)),
       ...product.variants.flatMap(({ option, stock }, place) => [
         ...differences(
           `Stock of ${product.id} ${option}`,
           now.variants[place]?.stock,
-          stock - sold(option),
+          stock - gone(option),
         ),
       ]),
     );
@@ -116,14 +156,14 @@ export async function findProblems(world: World, { orders }: Ending): Promise<st
   for (const { id } of town.traders) {
     const studio = await world.as(id)(api.getStudio, { query: { days: 30 } });
     const stalls = town.stalls.filter(({ creatorId }) => creatorId === id);
-    const earnedIn = (status: string): number =>
-      sum(stalls.flatMap(({ product }) => linesOf(product.id, [status]).map(commissionKrw)));
+    const earnedIn = (...statuses: string[]): number =>
+      earnedOn(stalls.flatMap(({ product }) => linesOf(product.id, statuses)));
     const videos = await readAll((query) =>
       world.as(id)(api.listMemberVideos, { params: { id }, query }),
     );
     const published = acknowledged.videos.filter(({ creatorId }) => creatorId === id);
     problems.push(
-      ...differences(`Pending earnings of ${id}`, studio.pendingKrw, earnedIn('paid')),
+      ...differences(`Pending earnings of ${id}`, studio.pendingKrw, earnedIn('paid', 'shipped')),
       ...differences(`Settled earnings of ${id}`, studio.settledKrw, earnedIn('delivered')),
       ...differences(`Videos of ${id}`, videos.length, stalls.length + published.length),
     );

@@ -37,10 +37,14 @@ function figuresOf(
     'retried requests': hardships.retries,
     'failed provider calls': world.provider.failedCalls,
     'orders shipped': count('ship'),
-    'orders cancelled': count('cancel'),
+    'orders cancelled': count('cancel') + count('seller_cancel'),
     'orders given up': count('give_up'),
     'orders expired': count('expire'),
     'orders refunded': count('refund'),
+    claims: world.acknowledged.claims,
+    'orders refunded in part': orders.filter(
+      ({ refundedKrw, totalKrw }) => refundedKrw > 0 && refundedKrw < totalKrw,
+    ).length,
     'videos published': videos.filter(({ status }) => status === 'published').length,
     'videos failed': videos.filter(({ status }) => status === 'failed').length,
   };
@@ -75,9 +79,18 @@ export async function runRound(
     town,
     clock,
     provider,
-    acknowledged: { taps: 0, checkouts: [], statuses: [], videos: [], purchases: 0 },
+    acknowledged: {
+      taps: 0,
+      checkouts: [],
+      statuses: [],
+      claims: 0,
+      refunds: [],
+      videos: [],
+      purchases: 0,
+    },
     as: (memberId) => callers.get(memberId) as Caller,
     urls: fleet.urls,
+    operator: createCaller(fleet.urls, town.operatorToken, diceOf('operator'), hardships),
     openTabs: [],
   };
 

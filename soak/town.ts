@@ -2,7 +2,14 @@ import { api, DAY_MS, type Product } from '@bogosa/contract';
 
 import { readSettings } from '../server/src/platform/settings';
 import { startServer } from '../server/src/server';
-import { listProduct, listSizes, publishVideo, type TestMember } from '../server/testing';
+import {
+  createClient,
+  createOperator,
+  listProduct,
+  listSizes,
+  publishVideo,
+  type TestMember,
+} from '../server/testing';
 import { createMember } from '../server/testing/members';
 import type { Storage } from '../server/testing/storage';
 
@@ -27,6 +34,7 @@ export interface Town {
   /** Each sells some products, and tags those of the next. */
   traders: Member[];
   stalls: Stall[];
+  operatorToken: string;
 }
 
 /** Sets up members, products and videos through a server that nothing disturbs. */
@@ -59,7 +67,14 @@ export async function foundTown(storage: Storage, buyerCount: number): Promise<T
     stalls.push({ product, videoId: video.id, creatorId: creator.id });
   }
 
-  const town = { buyers: buyers.map(signIn), traders: traders.map(signIn), stalls };
+  const { context } = server;
+  const { sessionId } = await createOperator({
+    url: server.url,
+    context,
+    nobody: createClient(host.url),
+  });
+  const operatorToken = context.tokens.issue('operator', sessionId, TOKEN_MS);
+  const town = { buyers: buyers.map(signIn), traders: traders.map(signIn), stalls, operatorToken };
   await server.stop();
   return town;
 }

@@ -5,7 +5,8 @@ import path from 'node:path';
 import { api, type Checkout, limits, type Order } from '@bogosa/contract';
 
 import { paths } from '../server/src/platform/paths';
-import { lineOf, orderInput, SHIPMENT } from '../server/testing';
+import { lineOf, orderInput } from '../server/testing';
+import { followUp, note } from './after-sales';
 import { unlessRefused } from './caller';
 import type { Dice } from './dice';
 import { pay, returnTo, visitPage } from './paying';
@@ -13,10 +14,6 @@ import type { World } from './world';
 
 const CLIP = path.join(paths.demoMedia, 'videos', 'daily-look.mp4');
 const FAIR_REFUSALS = ['out_of_stock', 'too_many_pending', 'already_paid', 'still_confirming'];
-
-function note({ acknowledged }: World, ...orders: Order[]): void {
-  for (const { id, status } of orders) acknowledged.statuses.push({ orderId: id, status });
-}
 
 async function tapAndOrder(
   world: World,
@@ -42,16 +39,6 @@ async function tapAndOrder(
   const checkout = await unlessRefused(FAIR_REFUSALS, call(api.placeOrder, input));
   if (checkout) world.acknowledged.checkouts.push(checkout);
   return checkout;
-}
-
-async function followUp(world: World, { id, buyerId, sellerId }: Order, dice: Dice): Promise<void> {
-  const params = { id };
-  const fate = dice.pick(['waits', 'cancelled', 'shipped', 'received']);
-  if (fate === 'waits') return;
-  if (fate === 'cancelled')
-    return note(world, await world.as(buyerId)(api.cancelOrder, { params }));
-  note(world, await world.as(sellerId)(api.shipOrder, { params, body: SHIPMENT }));
-  if (fate === 'received') note(world, await world.as(buyerId)(api.receiveOrder, { params }));
 }
 
 /** One buyer's trading. Some pages are left open, and come back after their checkout has ended. */

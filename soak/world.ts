@@ -1,4 +1,4 @@
-import type { Checkout, OrderStatus } from '@bogosa/contract';
+import type { Checkout, OrderStatus, WantedUnits } from '@bogosa/contract';
 
 import type { Caller } from './caller';
 import type { SharedClock } from '../server/testing/shared-clock';
@@ -10,6 +10,9 @@ interface Acknowledged {
   taps: number;
   checkouts: Checkout[];
   statuses: { orderId: string; status: OrderStatus }[];
+  claims: number;
+  /** Of paid orders. */
+  refunds: (WantedUnits & { orderId: string; isRestocked: boolean })[];
   videos: { id: string; creatorId: string }[];
   /** Checkouts that their buyers saw paid. */
   purchases: number;
@@ -22,6 +25,7 @@ export interface World {
   provider: OutsideProvider;
   acknowledged: Acknowledged;
   as(memberId: string): Caller;
+  operator: Caller;
   urls: string[];
   /** Payments that their buyers may have stopped waiting for. */
   openTabs: Promise<unknown>[];

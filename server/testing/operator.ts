@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { api } from '@bogosa/contract';
+import jwt from 'jsonwebtoken';
 
 import { addOperator } from '../src/features/operators';
 import { type Client, createClient } from '../src/platform/http/client';
@@ -11,6 +12,8 @@ export interface TestOperator extends Client {
   password: string;
   /** Good for twelve hours of the test clock. */
   token: string;
+  /** For minting a token that outlasts the clock's jumps. */
+  sessionId: string;
 }
 
 /** Makes an operator as the command does, and signs them in. */
@@ -27,5 +30,6 @@ export async function createOperator(
     ),
     ...body,
     token,
+    sessionId: String(jwt.decode(token)?.sub),
   };
 }

@@ -39,8 +39,8 @@ export const messages = defineMessages({
       rejected: 'Request rejected by the operator',
       withdrawn: 'Request withdrawn',
       granted: {
-        claim: (amount: string) => `The seller refunded ${amount}`,
-        operator: (amount: string) => `The operator refunded ${amount}`,
+        claim: (amount: string) => `The seller approved a refund of ${amount}`,
+        operator: (amount: string) => `The operator granted a refund of ${amount}`,
       },
       moneyBack: (amount: string) => `${amount} is back with the buyer`,
     },

@@ -1,6 +1,7 @@
 import { limits, plainText } from '@bogosa/contract';
 
 import { type Cell, readSpreadsheet, type SheetRow } from '../../platform/spreadsheet';
+import { parseOrderNumber } from '../orders';
 import { type ColumnName, isTitleOf, UNCHANGED } from './columns';
 import { columnsMissing, columnTwice, severalSheets, tooManyRows } from './refusals';
 
@@ -63,7 +64,7 @@ function rowsUnderHeader(sheet: SheetRow[], usualCarrier: string): ShippingRow[]
       trackingNo: trackingNoOf(cells[places.trackingNo]),
       checkCode: textOf(cells[places.checkCode]).toUpperCase() || UNCHANGED,
     }))
-    .filter(({ number, trackingNo }) => number || trackingNo);
+    .filter(({ number, trackingNo }) => trackingNo || parseOrderNumber(number));
 }
 
 export async function readShippingRows(bytes: Buffer, usualCarrier = ''): Promise<ShippingRow[]> {

@@ -66,9 +66,9 @@ function ClaimFormView({ order, leave }: { order: Order; leave: () => void }): R
             }
           >
             <Text variant="caption" tone="muted">
-              {[line.option, formatWon(line.unitPriceKrw), text.upTo(line.claimableQty)]
+              {[line.option, `${formatWon(line.unitPriceKrw)} · ${text.upTo(line.claimableQty)}`]
                 .filter(Boolean)
-                .join(' · ')}
+                .join('\n')}
             </Text>
           </ProductLine>
         ))}

@@ -29,25 +29,19 @@ export function OrderCard({ order, kind }: OrderCardProps): ReactElement {
   return (
     <Card>
       <Touchable onPress={() => navigation.push('Order', { id: order.id })} style={styles.summary}>
-        <Row>
-          <StatusTag status={order.status} />
-          <Column grow>
-            <Text variant="caption" tone="muted" align="right" numberOfLines={1}>
-              {[order.number, formats.day(order.createdAt), party].filter(Boolean).join(' · ')}
-            </Text>
-          </Column>
-          <Icon name="chevron-forward" size={16} tone="muted" />
-        </Row>
-        {order.isLate && (
+        <Column gap="xs">
           <Row>
-            <Tag label={text.late} tone="danger" icon="alarm" />
+            <Row grow wrap gap="xs">
+              <StatusTag status={order.status} />
+              {order.isLate && <Tag label={text.late} tone="danger" icon="alarm" />}
+              {claim && <ClaimTag claim={claim} />}
+            </Row>
+            <Icon name="chevron-forward" size={16} tone="muted" />
           </Row>
-        )}
-        {claim && (
-          <Row>
-            <ClaimTag claim={claim} />
-          </Row>
-        )}
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {[order.number, formats.day(order.createdAt), party].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
         {firstLine && (
           <LineSummary
             line={firstLine}

@@ -3,7 +3,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { openURL } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Column, Icon, IconButton, Row, Text, toast, Touchable } from '@/components';
+import { TOUCH_TARGET } from '@/constants';
 import { commonMessages, useMessages } from '@/context';
 import { useApiMutation } from '@/services/api';
 import { useMe } from '@/services/session';
@@ -70,6 +72,7 @@ export function Tracking({
         {url ? (
           <Touchable
             role="link"
+            style={styles.link}
             aria-label={text.track(trackingNo)}
             onPress={() => openURL(url).catch(() => toast.error(unexpected))}
           >
@@ -95,3 +98,5 @@ export function Tracking({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ link: { minHeight: TOUCH_TARGET } });

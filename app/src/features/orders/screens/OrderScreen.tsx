@@ -40,8 +40,8 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
       <OrderHeading order={order} />
       {claimCards(order.claims.filter(isUndecided))}
       <ProgressSection order={order} />
-      <ItemsSection order={order} />
       <ReturnWindow order={order} />
+      <ItemsSection order={order} />
       {claimCards(order.claims.filter((claim) => !isUndecided(claim)))}
       <AddressSection order={order} />
     </Screen>

@@ -176,11 +176,13 @@ describe('the import', () => {
       [601_235_000_000, null, three],
       [6_891_234_567_890_120, null, four],
       [689_100_000_001, null, moved],
+      [null, null, '합계'],
     ];
     const read = await preview(rows, { carrier: '한진택배' });
     expect(read.ready).toMatchObject(
       [4, 6].map((row) => ({ row, carrier: '한진택배', trackingNo: '689123456789' })),
     );
+    expect(read.blankCount).toBe(0);
     expect(codesOf(read)).toEqual([
       [7, 'invalid_input'],
       [8, 'invalid_input'],
