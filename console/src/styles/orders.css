@@ -40,7 +40,7 @@
 
 .facts > div {
   display: grid;
-  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  grid-template-columns: minmax(168px, 2fr) minmax(0, 3fr);
   gap: 12px;
   padding: 4px 0;
   border-top: 1px solid var(--border);

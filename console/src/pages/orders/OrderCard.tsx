@@ -181,12 +181,12 @@ function Details({ order }: { order: ReviewedOrder }): ReactNode {
 
 export function OrderCard({ order }: { order: ReviewedOrder }): ReactNode {
   const { t, time } = useTranslator();
-  const seller = [order.shopName, t(memberLabel(order.seller))].filter(Boolean).join(' ');
+  const seller = memberLabel({ ...order.seller, displayName: order.shopName });
   return (
     <>
       <Summary
         title={`${order.number} · ${formatWon(order.totalKrw)}`}
-        detail={`${t(words.buyer)} ${t(memberLabel(order.buyer))} · ${t(words.seller)} ${seller} · ${time(order.createdAt)}`}
+        detail={`${t(words.buyer)} ${memberLabel(order.buyer)} · ${t(words.seller)} ${seller} · ${time(order.createdAt)}`}
       >
         {order.isLate && <Tag label={STATES.late} tone="bad" />}
         <Tag label={STATES[order.status]} />

@@ -1,16 +1,10 @@
-import {
-  api,
-  limits,
-  type Localized,
-  ORDER_STATES,
-  type OrderState,
-  tidyText,
-} from '@bogosa/contract';
+import { api, type Localized, ORDER_STATES, type OrderState, tidyText } from '@bogosa/contract';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useId, useState } from 'react';
 
 import { Button } from '../../parts/Button';
 import { PagedList } from '../../parts/PagedList';
+import { SearchBox } from '../../parts/SearchBox';
 import { call } from '../../services/api';
 import { useTranslator } from '../../text/language';
 import { OrderCard } from './OrderCard';
@@ -66,23 +60,16 @@ export function Orders(): ReactNode {
   const queries = useQueryClient();
   const [typed, setTyped] = useState('');
   const [state, setState] = useState<OrderState>();
-  const [searchId, stateId] = [useId(), useId()];
+  const stateId = useId();
   const q = tidyText(typed);
   return (
     <>
+      <SearchBox
+        label={{ en: 'Order number, buyer or seller', ko: '주문번호, 구매자, 판매자' }}
+        value={typed}
+        onChange={setTyped}
+      />
       <div className="row bottom">
-        <div className="field grow">
-          <label htmlFor={searchId}>
-            {t({ en: 'Order number, buyer or seller', ko: '주문번호, 구매자, 판매자' })}
-          </label>
-          <input
-            id={searchId}
-            type="search"
-            maxLength={limits.search.query}
-            value={typed}
-            onChange={(event) => setTyped(event.target.value)}
-          />
-        </div>
         <div className="field">
           <label htmlFor={stateId}>{t({ en: 'State', ko: '상태' })}</label>
           <select

@@ -1,11 +1,12 @@
 import { promisify } from 'node:util';
 
 import { api, limits, MINUTE_MS } from '@bogosa/contract';
-import express, { type Request, type Response } from 'express';
+import type { Request, Response } from 'express';
 import { rateLimit } from 'express-rate-limit';
 
 import { languageOf } from '../../platform/http/failures';
 import { publicUrlOf } from '../../platform/http/public-url';
+import { rawBodyReader } from '../../platform/http/raw-body';
 import { type Call, route, type Route } from '../../platform/http/route';
 import { tooFast } from '../../platform/refusal';
 import { LOCAL } from '../../platform/settings';
@@ -17,14 +18,10 @@ import type { Callback } from './provider';
 
 type Return = typeof api.returnFromPayment | typeof api.returnFromPaymentByForm;
 
-const readRawBody = promisify(express.raw({ type: () => true, limit: limits.request.bodyBytes }));
+const readRawBody = rawBodyReader(limits.request.bodyBytes);
 
 export async function readAsSent(request: Request, response: Response): Promise<Callback> {
-  await readRawBody(request, response);
-  return {
-    body: (request.body as Buffer | undefined) ?? Buffer.alloc(0),
-    headers: request.headers,
-  };
+  return { body: await readRawBody(request, response), headers: request.headers };
 }
 
 /** The query and the form of a browser that is back from the provider. */

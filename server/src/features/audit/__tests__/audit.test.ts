@@ -73,6 +73,18 @@ test.each([
   ['paid order', `update checkouts set status = 'cancelled' where id = '${paid.checkoutId}'`],
   ['refund', 'update refunds set amount_krw = amount_krw - 1'],
   ['refund', 'delete from refunds'],
+  [
+    'refunded units',
+    `insert into order_refunds (id, order_id, cause, units, amount_krw, created_at)
+    select gen_random_uuid(), order_id, cause, units, amount_krw, created_at from order_refunds`,
+  ],
+  ['refund amount', 'update order_refunds set amount_krw = 1'],
+  ['whole refund', `update orders set status = 'refunded' where id = '${paid.id}'`],
+  [
+    'claimed units',
+    `insert into claims (id, order_id, seller_id, idempotency_key, request_hash, status, reason, units, photo_ids, created_at)
+    select id, order_id, id, '', '', 'open', 'changed_mind', jsonb_build_array((units -> 0) || '{"refundedQty": 0}'), '{}', created_at from order_refunds`,
+  ],
   ['test payment', 'update local_payments set amount_krw = 1, due_at = null'],
   ['test refund', 'delete from local_refunds'],
   ['sale of line', 'update sales set qty = 9'],
