@@ -3,9 +3,11 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import {
   buy,
+  lineOf,
   listProduct,
   listSizes,
   openShop,
+  orderInput,
   placeOrder,
   publishVideo,
 } from '../../../../testing';
@@ -208,6 +210,30 @@ describe('creators and shops', () => {
     await potter.call(api.setUpSeller, { body: { shopName: '흙손' } });
     expect(await find('products', '옹기')).toEqual([]);
     expect(await find('products', '흙손')).toMatchObject([{ id }]);
+  });
+
+  test('shops that shared a name before the rule can each save it again', async () => {
+    const twins = [await shop.seller(), await shop.seller()];
+    await shop.context.database.db.executeSql(
+      `update users set shop_name = '쌍둥이', shop_key = '쌍둥이' where id = any($1)`,
+      [twins.map(({ id }) => id)],
+    );
+    const body = { shopName: '쌍둥이' };
+    for (const twin of twins)
+      expect(await twin.call(api.setUpSeller, { body })).toMatchObject(body);
+  });
+
+  test("a suspended seller's shop and products are neither found nor sold, until that is lifted", async () => {
+    const [spammer, operator] = [await shop.seller('도배 상점'), await shop.operator()];
+    const product = await listProduct(spammer);
+    const params = { id: spammer.id };
+    await operator.call(api.suspendMember, { params, body: { reason: 'Spam' } });
+    for (const type of ['products', 'creators']) expect(await find(type, '도배')).toEqual([]);
+    expect(await shopper.refusal(api.placeOrder, orderInput([lineOf(product)]))).toMatchObject({
+      code: 'product_withdrawn',
+    });
+    await operator.call(api.liftSuspension, { params });
+    expect(await find('products', '도배')).toMatchObject([{ id: product.id, status: 'active' }]);
   });
 
   test('of shops that ask for one name at once, however they spell it, one gets it', async () => {
