@@ -3,6 +3,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import {
   buy,
+  ,
   lineOf,
   listProduct,
   listSizes,
@@ -224,7 +225,7 @@ describe('creators and shops', () => {
   });
 
   test("a suspended seller's shop and products are neither found nor sold, until that is lifted", async () => {
-    const [spammer, operator] = [await shop.seller('도배 상점'), await shop.operator()];
+    const [spammer, operator] = [await shop.seller('도배 상점'), await (shop)];
     const product = await listProduct(spammer);
     const params = { id: spammer.id };
     await operator.call(api.suspendMember, { params, body: { reason: 'Spam' } });
