@@ -3,7 +3,6 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import {
   buy,
-  ,
   lineOf,
   listProduct,
   listSizes,
@@ -11,6 +10,7 @@ import {
   orderInput,
   placeOrder,
   publishVideo,
+  createOperator,
 } from '../../../../testing';
 import { searchKey } from '../../../platform/db';
 import { newId } from '../../../platform/ids';
@@ -225,7 +225,7 @@ describe('creators and shops', () => {
   });
 
   test("a suspended seller's shop and products are neither found nor sold, until that is lifted", async () => {
-    const [spammer, operator] = [await shop.seller('도배 상점'), await (shop)];
+    const [spammer, operator] = [await shop.seller('도배 상점'), await createOperator(shop)];
     const product = await listProduct(spammer);
     const params = { id: spammer.id };
     await operator.call(api.suspendMember, { params, body: { reason: 'Spam' } });
