@@ -8,7 +8,7 @@ test('tags that cannot sell are counted, and each leads to its replacement', asy
   const video = aStudioVideo({ products: [aProduct({ title: 'Cream' }), dead] });
   fakeServer.on(api.listDeadTags, { ...aPage([video]), tagCount: 7 });
   await renderScreen(DeadTags);
-  await screen.findByText('7 tagged products are sold out or withdrawn');
+  await screen.findByText("7 tags on your videos can't sell");
   await press('Review');
   await screen.findByText('Toner');
   expect(screen.queryByText('Cream')).toBeNull();

@@ -12,15 +12,13 @@ import { VideoIdentity } from './VideoIdentity';
 const ownMessages = defineMessages({
   en: {
     warning: (count: number) =>
-      count === 1
-        ? '1 tagged product is sold out or withdrawn'
-        : `${count} tagged products are sold out or withdrawn`,
+      `${count} ${count === 1 ? 'tag' : 'tags'} on your videos can't sell`,
     review: 'Review',
     title: 'Tags to replace',
     none: 'Every tag can sell',
   },
   ko: {
-    warning: (count) => `태그한 상품 ${count}개가 품절되거나 판매 중지됐어요`,
+    warning: (count) => `내 영상에 살 수 없는 태그가 ${count}개 있어요`,
     review: '확인',
     title: '교체할 태그',
     none: '모든 태그가 판매 중이에요',
