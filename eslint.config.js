@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 /** A server feature may import only those before it, and only through their entry file. */
-const SERVER_FEATURES = [
+export const SERVER_FEATURES = [
   'policies',
   'accounts',
   'operators',
