@@ -45,7 +45,7 @@ test("a suspended spammer's comments, videos and products go, and come back", as
   await expect(admin.getByRole('listitem')).toContainText('Repeated advertising');
   await expectAccessible(admin);
   await expect(shown(own, /Reason: Repeated advertising/)).toBeVisible();
-  await expectToSee('No comments yet', /isn't available/, /available|on sale/);
+  await expectToSee('No comments yet', /isn't available/, /no longer on sale/);
 
   await press(admin, 'Lift suspension');
   await expect(shown(own, /Reason: Repeated advertising/)).toBeHidden();

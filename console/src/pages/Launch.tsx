@@ -1,4 +1,4 @@
-import { api, LAUNCH_STEPS, type LaunchStep, type Localized } from '@bogosa/contract';
+import { api, LAUNCH_STEPS, type LaunchStep, type Localized, type Page } from '@bogosa/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -95,7 +95,7 @@ async function readWritten(): Promise<Written> {
   return { marketplace, policies };
 }
 
-async function readSteps() {
+async function readSteps(): Promise<Page<Step & { id: LaunchStep; isMissing: boolean }>> {
   const { missing } = await call(api.checkLaunch);
   const items = LAUNCH_STEPS.map((id) => ({ ...STEPS[id], id, isMissing: missing.includes(id) }));
   return { items, nextCursor: null };

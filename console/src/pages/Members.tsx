@@ -60,7 +60,7 @@ function MemberCard({ member }: { member: ReviewedMember }): ReactNode {
         )}
         {reportCount > 0 && (
           <Button
-            label={{ en: 'Their reports', ko: '신고 내역' }}
+            label={{ en: 'Show reports', ko: '신고 내역' }}
             look="plain"
             aria-expanded={showsReports}
             onClick={() => setShowsReports(!showsReports)}

@@ -72,11 +72,11 @@ it('takes a newcomer through three picks to the feed', async () => {
 });
 
 it('opens a link after signing up that was followed before', async () => {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('bogosa://members/abc');
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('bogosa://orders/abc');
   await signUp();
   await press('Coffee', 'checkbox');
   await press('Save');
-  expect(await arriveAt('Member')).toEqual({ id: 'abc' });
+  expect(await arriveAt('Order')).toEqual({ id: 'abc' });
 });
 
 it('names an unreadable contact without asking the server', async () => {

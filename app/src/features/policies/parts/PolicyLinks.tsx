@@ -1,6 +1,6 @@
 import { api, NOT_PUBLISHED, POLICY_TITLES, type PolicyKind } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Button, QueryView, Row, Sheet, Text } from '@/components';
+import { Button, Column, QueryView, Row, Sheet, Text } from '@/components';
 import { useLocalize } from '@/context';
 import { useApiQuery } from '@/services/api';
 
@@ -35,9 +35,12 @@ function PolicyText({ kind }: { kind: PolicyKind }): ReactElement {
   return (
     <QueryView query={useApiQuery(api.getPolicies)}>
       {(policies) => (
-        <Text selectable variant="secondary">
-          {policies[kind] || localize(NOT_PUBLISHED)}
-        </Text>
+        // Focusable, so that a keyboard can scroll it.
+        <Column tabIndex={0}>
+          <Text selectable variant="secondary">
+            {policies[kind] || localize(NOT_PUBLISHED)}
+          </Text>
+        </Column>
       )}
     </QueryView>
   );
