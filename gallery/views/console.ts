@@ -47,7 +47,7 @@ export function consoleViews({ operator }: Stage): View[] {
       'member-reports',
       'members',
       type('watch_deals', 'searchbox'),
-      press(/^(Their reports|신고 내역)/),
+      press(/^(Show reports|신고 내역)/),
     ),
     signedIn('policies', 'launch', (page) => page.locator('li button').first().click()),
     signedIn('payouts-run', 'payouts', (page) =>

@@ -13,8 +13,6 @@ export function memberViews(stage: Stage): View[] {
     view('welcome', null, 'welcome'),
     view('sign-in', null, 'sign-in', type('010-12'), sendCode),
     view('sign-in-terms', null, 'sign-in', press(/^(Terms of service|이용약관)/)),
-    view('legal-support', null, '/legal/support'),
-    view('legal-delete-account', null, '/legal/delete-account'),
     view('sign-in-code', null, 'sign-in', typeNewContact, sendCode, type('000000')),
     view('preferences-first', newcomer, ''),
     view('preferences', shopper, 'preferences'),
