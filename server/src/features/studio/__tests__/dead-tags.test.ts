@@ -18,7 +18,7 @@ test('tags that cannot sell are counted on every video, and listed page by page'
   ];
   const oldest = await publishVideo(shop, creator, { productIds: [knit.id, cup.id] });
   const removed = await publishVideo(shop, creator, { productIds: [cup.id] });
-  await creator.call(api.deleteVideo, { params: removed });
+  await creator.call(api.removeVideo, { params: removed });
   await publishVideo(shop, await shop.creator(), { productIds: [cup.id] });
   for (let more = 0; more < 20; more++) await publishVideo(shop, creator, { productIds: [cup.id] });
   const list = (cursor?: string) => creator.call(api.listDeadTags, { query: { cursor } });
