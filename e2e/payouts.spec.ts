@@ -101,7 +101,9 @@ test('150 orders ship by spreadsheet and are paid in one run, and a later refund
 
   await goTo(desk, 'Orders');
   await desk.getByRole('searchbox').fill(first.number);
-  await expect(button(desk, 'Refund units')).toHaveCount(1);
+  const details = desk.getByText('Money, history and actions');
+  await expect(details).toHaveCount(1);
+  await details.click();
   await button(desk, 'Refund units').click();
   await desk.getByRole('spinbutton').fill('1');
   await desk.getByLabel(/^Reason/).fill('It leaked');
