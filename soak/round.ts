@@ -8,6 +8,7 @@ import { createSharedClock } from '../server/testing/shared-clock';
 import { createDice } from './dice';
 import { injectFaults, type Plan } from './faults';
 import { startFleet } from './fleet';
+import { type Bank, findPayoutProblems, payOutUntil } from './payouts';
 import { startProvider } from './provider';
 import { comeToRest, type Ending, findProblems } from './reckoning';
 import { foundTown } from './town';
@@ -94,16 +95,21 @@ export async function runRound(
     openTabs: [],
   };
 
+  const bank: Bank = new Map();
   let isOver = false;
   await Promise.all([
     injectFaults(world, plan, diceOf('faults'), { fleet, cluster }).then(() => (isOver = true)),
     ...town.buyers.map(({ id }, place) =>
       shopUntil(world, id, diceOf(`buyer ${place}`), () => isOver),
     ),
+    ...['one', 'other'].map((name) =>
+      payOutUntil(world, bank, diceOf(`${name} payer`), () => isOver),
+    ),
   ]);
   console.log('  The faults are over. Waiting for renders, expiries, deliveries and refunds…');
   const ending = await comeToRest(world);
   const problems = await findProblems(world, ending);
+  problems.push(...(await findPayoutProblems(world, bank)));
 
   const log = await fleet.stop();
   provider.standIn.close();
@@ -113,5 +119,8 @@ export async function runRound(
     problems.push(`The audit is not clean:\n${audit.stdout}${audit.stderr}`);
   await storage.remove();
   const seconds = Math.round((performance.now() - startedAt) / SECOND_MS);
-  return { figures: { ...figuresOf(world, plan, hardships, ending), seconds }, problems };
+  return {
+    figures: { ...figuresOf(world, plan, hardships, ending), payouts: bank.size, seconds },
+    problems,
+  };
 }
