@@ -146,6 +146,10 @@ ul {
   font-variant-numeric: tabular-nums;
 }
 
+.sum dd {
+  margin-left: auto;
+}
+
 .sum .total {
   padding-top: 12px;
   border-top: 1px solid var(--border);

@@ -170,7 +170,7 @@ describe('when a creator gets it', () => {
 
     await screen.findByText('Next payout day: Mar 6');
     expect(screen.getByLabelText('Payable now ₩1,000')).toBeVisible();
-    expect(screen.getByLabelText('Delivered, returns still open ₩2,000')).toBeVisible();
+    expect(screen.getByLabelText('In the return window ₩2,000')).toBeVisible();
     expect(screen.getByText(/₩1,999 payable on Mar 9\s₩1 waits for a claim/)).toBeVisible();
     await press('Add');
     await arriveAt('Payouts');

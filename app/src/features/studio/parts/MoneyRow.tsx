@@ -22,7 +22,7 @@ export function MoneyRow({
   isTotal,
 }: MoneyRowProps): ReactElement {
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       {leading}
       <Column grow gap="none">
         <Row

@@ -21,7 +21,7 @@ export const payoutMessages = defineMessages({
       seller: (amount: string) =>
         `You were paid ${amount} ahead, or for orders that were later refunded. It comes out of your next payouts, so there is nothing to send.`,
     },
-    waiting: 'Delivered, returns still open',
+    waiting: 'In the return window',
     waitingHint: `Payable ${RETURN_DAYS} days after delivery`,
     payableOn: (amount: string, day: string) => `${amount} payable on ${day}`,
     held: (amount: string) => `${amount} waits for a claim to be decided`,
