@@ -29,7 +29,7 @@ const NO_ACCOUNT = { bankName: '', accountNumber: '', holderName: '' };
 
 /** A part of the form that is filled in whole, or left for later. */
 function unlessBlank(schema: yup.AnyObjectSchema): yup.Lazy<unknown> {
-  return yup.lazy((typed: Record<string, string>) =>
+  return yup.lazy((typed: Record<string, string> = {}) =>
     Object.values(typed).some((value) => value.trim())
       ? schema
       : yup.mixed().transform(() => undefined),
