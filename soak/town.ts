@@ -7,6 +7,7 @@ import {
   createOperator,
   listProduct,
   listSizes,
+  makePayee,
   publishVideo,
   type TestMember,
 } from '../server/testing';
@@ -68,12 +69,13 @@ export async function foundTown(storage: Storage, buyerCount: number): Promise<T
   }
 
   const { context } = server;
-  const { sessionId } = await createOperator({
+  const operator = await createOperator({
     url: server.url,
     context,
     nobody: createClient(host.url),
   });
-  const operatorToken = context.tokens.issue('operator', sessionId, TOKEN_MS);
+  for (const trader of traders) await makePayee(operator, trader);
+  const operatorToken = context.tokens.issue('operator', operator.sessionId, TOKEN_MS);
   const town = { buyers: buyers.map(signIn), traders: traders.map(signIn), stalls, operatorToken };
   await server.stop();
   return town;
