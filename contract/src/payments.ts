@@ -17,6 +17,7 @@ const stuckRefundSchema = yup.object({
   id: shown.id,
   /** Null for a stray payment that belongs to no order. */
   orderId: shown.id.nullable(),
+  orderNumber: shown.text.nullable(),
   paymentRef: shown.text,
   amountKrw: shown.integer,
   failures: shown.integer,

@@ -25,10 +25,10 @@ export function Refunds(): ReactNode {
         refreshMs={2 * SECOND_MS}
         empty={{ en: 'No refund is stuck.', ko: '지연된 환불이 없어요.' }}
       >
-        {({ id, amountKrw, paymentRef, failures, nextTryAt, lastError }) => (
+        {({ id, orderNumber, amountKrw, paymentRef, failures, nextTryAt, lastError }) => (
           <>
             <Summary
-              title={`${formatWon(amountKrw)} · ${paymentRef}`}
+              title={[orderNumber, formatWon(amountKrw), paymentRef].filter(Boolean).join(' · ')}
               detail={{
                 en: `Failed tries: ${failures} · Next: ${time(nextTryAt)}`,
                 ko: `${failures}번 실패 · 다음 시도: ${time(nextTryAt)}`,

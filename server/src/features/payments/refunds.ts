@@ -1,11 +1,18 @@
 import { limits, type Page } from '@bogosa/contract';
-import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { type Db, olderThan, PAGE_LIMIT, pageOf, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
-import { addRefund, finishRefund, keptUnits, type NewRefund, type OrderRecord } from '../orders';
+import {
+  addRefund,
+  finishRefund,
+  keptUnits,
+  type NewRefund,
+  type OrderRecord,
+  orders,
+} from '../orders';
 import type { PaymentContext } from './context';
 import { actOnEach, claimDue, inBatches } from '../../platform/deadlines';
 import { refundNotOwed } from './refusals';
@@ -15,7 +22,8 @@ import type { Payment } from './provider';
 type Refund = typeof refunds.$inferSelect;
 type Debt = Pick<Refund, 'id' | 'checkoutId' | 'orderId' | 'paymentRef' | 'amountKrw'>;
 type DueRefund = Debt & Pick<Refund, 'failures'>;
-export type StuckRefund = DueRefund & Pick<Refund, 'lastError' | 'createdAt'> & { dueAt: Date };
+export type StuckRefund = DueRefund &
+  Pick<Refund, 'lastError' | 'createdAt'> & { dueAt: Date; orderNumber: string | null };
 
 export const REFUND_SWEEP = 'refunds';
 const ERROR_CHARACTERS = 500;
@@ -125,8 +133,12 @@ export function countStuckRefunds(db: Db): Promise<number> {
 /** Refunds that are still owed after the provider has failed them, newest first. */
 export async function listStuckRefunds(db: Db, cursor?: string): Promise<Page<StuckRefund>> {
   const rows = await db
-    .select()
+    .select({
+      ...getTableColumns(refunds),
+      orderNumber: sql<string | null>`${orders.number}::text`,
+    })
     .from(refunds)
+    .leftJoin(orders, eq(orders.id, refunds.orderId))
     .where(and(isStuck, olderThan(refunds.id, cursor)))
     .orderBy(desc(refunds.id))
     .limit(PAGE_LIMIT);

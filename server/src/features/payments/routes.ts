@@ -25,9 +25,10 @@ export function paymentRoutes(ctx: PaymentContext): Route[] {
     route(api.listStuckRefunds, async ({ query }) => {
       const page = await listStuckRefunds(ctx.db, query.cursor);
       const items = page.items.map((refund) => {
-        const { id, orderId, paymentRef, amountKrw, failures, lastError, dueAt } = refund;
+        const { id, orderId, orderNumber, paymentRef, amountKrw, failures, lastError, dueAt } =
+          refund;
         const nextTryAt = dueAt.toISOString();
-        return { id, orderId, paymentRef, amountKrw, failures, lastError, nextTryAt };
+        return { id, orderId, orderNumber, paymentRef, amountKrw, failures, lastError, nextTryAt };
       });
       return { ...page, items };
     }),
