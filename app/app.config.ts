@@ -5,16 +5,17 @@ const SHARED_PATHS = ['/app/videos/', '/app/products/', '/app/members/'];
 
 /** Adds the owner's identifiers to app.json. With an HTTPS server, the app then opens its links. */
 export default function withOwnersLinks({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { EXPO_PUBLIC_API_URL = '', IOS_APP_ID, ANDROID_PACKAGE } = process.env;
-  const host = EXPO_PUBLIC_API_URL.startsWith('https://') && new URL(EXPO_PUBLIC_API_URL).hostname;
-  const [appleTeamId, ...bundleId] = IOS_APP_ID?.split('.') ?? [];
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  const packageName = process.env.ANDROID_PACKAGE;
+  const host = serverUrl.startsWith('https://') && new URL(serverUrl).hostname;
+  const [appleTeamId, ...bundleId] = process.env.IOS_APP_ID?.split('.') ?? [];
   const ios = appleTeamId && {
     appleTeamId,
     bundleIdentifier: bundleId.join('.'),
     ...(host && { associatedDomains: [`applinks:${host}`] }),
   };
-  const android = ANDROID_PACKAGE && {
-    package: ANDROID_PACKAGE,
+  const android = packageName && {
+    package: packageName,
     ...(host && {
       intentFilters: [
         {

@@ -14,7 +14,7 @@ export class FakePlayer extends Emitter {
   loop = false;
   currentTime = 0;
   duration = 0;
-  bufferedPosition = 0;
+  bufferedPosition = 8;
   playbackRate = 1;
   status = 'readyToPlay';
 

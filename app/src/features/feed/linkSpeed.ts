@@ -2,7 +2,7 @@ import type { Video } from '@bogosa/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { isOnline } from '@/services/online';
+import { isOnline, useOnline } from '@/services/online';
 import { openingVideo } from '@/services/openingVideo';
 import { onSignOut } from '@/services/session';
 import { isSlow, SAMPLES_KEPT, smallUrlOf } from './logic/renditions';
@@ -37,6 +37,11 @@ export function noteLoaded(videoId: string, isSmall: boolean): void {
       -IDS_KEPT,
     ),
   }));
+}
+
+export function useIsSlowLink(): boolean {
+  const online = useOnline();
+  return loading(({ speeds }) => online && isSlow(speeds));
 }
 
 function wantsSmall(videoId: string): boolean {

@@ -26,6 +26,9 @@ const FONT_FILE = createRequire(import.meta.url).resolve(
 /** The font has none of these, and would draw boxes. */
 const EMOJI = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f/gu;
 
+/** Pango would break a Korean word at any syllable that no word joiner follows. */
+const WITHIN_WORD = /(?<=[가-힣])(?=[가-힣])/g;
+
 interface Paragraph {
   text: string | undefined;
   size: number;
@@ -48,7 +51,10 @@ async function typeset({ text = '', size, color, lines }: Paragraph, width: numb
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   if (!/[\p{L}\p{N}]/u.test(plain)) return [];
-  const markup = escapeHtml(shortened(plain, lines * (width / size - 2)));
+  const markup = escapeHtml(shortened(plain, lines * (width / size - 2))).replace(
+    WITHIN_WORD,
+    '\u2060',
+  );
   const { data, info } = await sharp({
     text: {
       text: `<span foreground="${color}">${markup}</span>`,

@@ -3,9 +3,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Button } from 'react-native';
-import { aPage, aUser, aVideo, fakeServer, press, refuse, renderScreen } from '@testing';
+import {
+  aPage,
+  aProduct,
+  aUser,
+  aVideo,
+  fakeServer,
+  press,
+  refuse,
+  renderScreen,
+  setOnline,
+} from '@testing';
 import { useFollow } from '@/features/profile';
-import { invalidate } from '@/services/api';
+import { invalidate, keyOf } from '@/services/api';
 import { clips, drag, Feed, openFeed, playing, serve } from '../../../../testing/feed';
 
 const hana = aUser({ handle: 'hana' });
@@ -57,7 +67,7 @@ it('adds a creator who is followed while Following is open', async () => {
   await openWithFollows([hana.id]);
   await press('Following', 'tab');
   await screen.findByRole('button', { name: 'Unfollow @hana' });
-  await press('Follow from elsewhere');
+  await press(/Follow from elsewhere/i);
   await drag(-600);
   await screen.findByText('@jun', { includeHiddenElements: true });
   await drag(-600);
@@ -122,4 +132,21 @@ it('walks on through later pages, and ranks anew when the cursor has expired', a
   expect(playing()).toEqual(['v1']);
   const cursors = fakeServer.calls(api.getFeed).map(({ query }) => query.cursor);
   expect(cursors).toEqual([undefined, 'second', 'third', undefined]);
+});
+
+it('plays, offline, a feed that version 0.1 saved', async () => {
+  const card = aVideo({ id: 'old', products: [aProduct({ title: 'Cream' })] });
+  const { moments: _moments, renditions: _renditions, durationMs: _durationMs, ...saved } = card;
+  const queryKey = keyOf(api.getFeed, 'list', { query: { tab: 'for_you' } });
+  const data = { id: 'ranking', rankedAt: 0, pages: [aPage([saved])] };
+  const state = { data, dataUpdatedAt: 1, status: 'success', fetchStatus: 'idle' };
+  const queries = [
+    { queryKey, queryHash: JSON.stringify(queryKey), state, meta: { persist: true } },
+  ];
+  const client = { buster: '', timestamp: Date.now(), clientState: { mutations: [], queries } };
+  await AsyncStorage.setItem('server-cache', JSON.stringify(client));
+  await setOnline(false);
+  await renderScreen(Feed);
+  await waitFor(() => expect(playing()).toEqual(['old']));
+  expect(screen.getByRole('button', { name: /^Cream/ })).toBeOnTheScreen();
 });

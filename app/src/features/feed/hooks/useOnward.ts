@@ -1,5 +1,5 @@
-import { api, type Video } from '@bogosa/contract';
-import { useEffect } from 'react';
+import { api, limits, type Video } from '@bogosa/contract';
+import { useEffect, useState } from 'react';
 import { useApiList } from '@/services/api';
 import { CARDS_AHEAD } from './useFeed';
 import { usePlace, type Cards } from './usePlace';
@@ -19,6 +19,13 @@ export function useOnward(first: Video): Cards & { ranking: Ranking | null } {
   const { hasNextPage, fetchNextPage, isError, isPending, isPaused } = others;
   const reachesFeed = leadsOn && (isError || isPaused || (!isPending && !hasNextPage));
   const ranking = useRanking('for_you', reachesFeed);
+  // A ranking saved on the device may be days old.
+  const [openedAt] = useState(Date.now);
+  const { data, refetch } = ranking.start;
+  const isOld =
+    reachesFeed && data !== undefined && data.rankedAt < openedAt - limits.feed.cursorMs;
+  useEffect(() => void (isOld && refetch({ cancelRefetch: false })), [isOld, refetch]);
+
   const byCreator = leadsOn ? (others.data?.filter(isListed) ?? []) : [];
   const cards = usePlace([first, ...byCreator, ...(reachesFeed ? ranking.videos : [])]);
 

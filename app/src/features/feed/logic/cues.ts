@@ -8,6 +8,8 @@ export interface Scene {
   /** One of its videos has shown. A screen that was covered from the start loads none. */
   hasStarted: boolean;
   preloads: boolean;
+  /** The video that was swiped away would go on loading, at the next one's cost. */
+  isSlowLink: boolean;
   leaning: Step;
 }
 
@@ -22,13 +24,13 @@ export interface Cue {
 /** What the card `offset` places after the current one should do. */
 export function cueFor(
   offset: number,
-  { isFocused, isForeground, hasStarted, preloads, leaning }: Scene,
+  { isFocused, isForeground, hasStarted, preloads, isSlowLink, leaning }: Scene,
 ): Cue {
   const isCurrent = offset === 0;
   if (!isFocused)
     return { need: isCurrent && hasStarted ? 'covered' : null, isCurrent, isLive: false };
 
-  const isPreloaded = preloads && Math.abs(offset) === 1;
+  const isPreloaded = preloads && (offset === 1 || (offset === -1 && !isSlowLink));
   const neighbourNeed = isPreloaded ? 'neighbour' : null;
   return {
     need: isCurrent ? 'showing' : neighbourNeed,

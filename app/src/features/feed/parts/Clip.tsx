@@ -8,6 +8,8 @@ import { openingVideo } from '@/services/openingVideo';
 import { useClipPlayer } from '../hooks/useClipPlayer';
 import { useOpenClip, type ChosenClip, type Playable } from '../hooks/useOpenClip';
 import type { Playback } from '../hooks/usePlayback';
+import { useIsSlowLink } from '../linkSpeed';
+import { smallUrlOf } from '../logic/renditions';
 
 interface ClipProps {
   video: Playable;
@@ -21,7 +23,9 @@ const SPINNER_AFTER_MS = 500;
 export function Clip({ onFirstFrame, ...props }: ClipProps): ReactElement {
   const styles = useStyles();
   // A signed address changes with each read, and loading the cover again would blink.
-  const [cover] = useState(props.video.coverUrl);
+  // On a slow link it would also take longer than the small rendition's first second.
+  const skipsCover = useIsSlowLink() && smallUrlOf(props.video) !== undefined;
+  const [cover] = useState(skipsCover ? null : props.video.coverUrl);
   const [hasFrame, setHasFrame] = useState(false);
   const { hasPlayer } = props.playback;
   if (hasFrame && !hasPlayer) setHasFrame(false);
@@ -37,7 +41,9 @@ export function Clip({ onFirstFrame, ...props }: ClipProps): ReactElement {
   return (
     <View style={styles.clip}>
       {hasPlayer && <Source {...props} onFirstFrame={showFrame} onLoadingChange={setLoading} />}
-      <Picture uri={cover} fit="contain" style={[styles.cover, hasFrame && styles.lifted]} />
+      {cover && (
+        <Picture uri={cover} fit="contain" style={[styles.cover, hasFrame && styles.lifted]} />
+      )}
       {showsSpinner && <Spinner />}
     </View>
   );

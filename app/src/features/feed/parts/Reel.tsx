@@ -12,6 +12,7 @@ import { OUT_OF_REACH } from '../device/viewProps';
 import { useFreshVideo } from '../hooks/useFreshVideo';
 import { usePager } from '../hooks/usePager';
 import type { Heading } from '../hooks/usePlayback';
+import { useIsSlowLink } from '../linkSpeed';
 import { cueFor } from '../logic/cues';
 import { useOpening } from '../opening';
 import { usePlaybackSettings } from '../playbackSettings';
@@ -67,6 +68,7 @@ export function Reel({
     isForeground: useForeground(),
     hasStarted,
     preloads: hasStarted && !savesData,
+    isSlowLink: useIsSlowLink(),
     leaning: pager.leaning,
   };
 

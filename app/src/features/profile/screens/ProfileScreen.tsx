@@ -1,6 +1,6 @@
 import { api } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Button, IconButton, Screen } from '@/components';
+import { Button, IconButton, Screen, ShareButton } from '@/components';
 import { useMessages } from '@/context';
 import { InboxButton } from '@/features/chat';
 import { useAppNavigation } from '@/navigation';
@@ -31,6 +31,7 @@ export function ProfileScreen(): ReactElement {
       scroll={false}
       actions={
         <>
+          {(me.isCreator || me.isSeller) && <ShareButton kind="members" id={me.id} />}
           <InboxButton />
           <IconButton
             icon="settings-outline"
