@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 
-import { api, type Checkout, limits, type Order } from '@bogosa/contract';
+import { api, type Checkout, limits } from '@bogosa/contract';
 
 import { paths } from '../server/src/platform/paths';
 import { lineOf, orderInput } from '../server/testing';
