@@ -64,11 +64,11 @@ export const addressCalls = {
     response: addressBookSchema,
   }),
   updateAddress: endpoint({
-    summary: 'Change a saved address, or make it the default. No order changes with it',
-    method: 'put',
+    summary: 'Change fields of a saved address, or make it the default. No order changes with it',
+    method: 'patch',
     path: '/me/addresses/:id',
     access: 'member',
-    body: entrySchema,
+    body: entrySchema.shape({ address: addressSchema.partial() }),
     response: addressBookSchema,
   }),
   removeAddress: endpoint({

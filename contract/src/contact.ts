@@ -43,7 +43,11 @@ function normalized(
       typeof typed === 'string' && typed.length <= max ? (normalize(typed) ?? typed) : typed,
     )
     .required(message)
-    .test('readable', message, (value) => value?.length <= max && normalize(value) === value)
+    .test(
+      'readable',
+      message,
+      (value) => !value || (value.length <= max && normalize(value) === value),
+    )
     .test(
       'whole',
       { en: 'A 010 number has 11 digits', ko: '010 번호는 11자리예요' },

@@ -77,10 +77,12 @@ export function updateAddress(
   ctx: Context,
   memberId: string,
   id: string,
-  { address, makeDefault }: Entry,
+  { address: changes, makeDefault }: BodyOf<typeof api.updateAddress>,
 ): Promise<SavedAddress[]> {
   return editBook(ctx, memberId, async (tx, book) => {
-    if (!book.some((saved) => saved.id === id)) throw addressNotFound();
+    const saved = book.find((each) => each.id === id);
+    if (!saved) throw addressNotFound();
+    const address = { ...saved.address, ...changes };
     await tx.update(savedAddresses).set({ address }).where(eq(savedAddresses.id, id));
     if (makeDefault) await choose(tx, memberId, id);
   });

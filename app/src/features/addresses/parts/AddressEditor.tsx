@@ -39,13 +39,18 @@ export function AddressEditor({ saved, onPick, onClose }: AddressEditorProps): R
   const [failure, setFailure] = useState<string>();
 
   const { save, isSaving } = useFormSave<Address, SavedAddress | undefined>({
-    async send({ values: address }) {
-      const body = { address, makeDefault };
+    opened: saved && { line2: '', note: '', ...saved.address },
+    async send({ values: address, changes }) {
       const book = await (saved
-        ? call(api.updateAddress, { params: { id: saved.id }, body })
-        : call(api.addAddress, { body }));
+        ? call(api.updateAddress, {
+            params: { id: saved.id },
+            body: { address: changes, makeDefault },
+          })
+        : call(api.addAddress, { body: { address, makeDefault } }));
       rememberAddresses(book);
-      return book.items.find((each) => isSameAddress(each.address, address));
+      return book.items.find((each) =>
+        saved ? each.id === saved.id : isSameAddress(each.address, address),
+      );
     },
     onSaved: (stored) => (stored && onPick ? onPick(stored) : onClose()),
     onError: (error) => setFailure(errorMessage(error)),

@@ -81,6 +81,17 @@ test('an address is saved once, and the default can be chosen and deleted', asyn
   expect(await bookOf(buyer)).toEqual([['김보고', true]]);
 });
 
+test('two devices that edit different fields of an address keep both changes', async () => {
+  const buyer = await shop.shopper();
+  const [{ id, address }] = (await add(buyer, MOTHER)).items;
+  const edit = (changes) => ({ params: { id }, body: { address: changes } });
+  await buyer.call(api.updateAddress, edit({ phone: '010-2222-3333' }));
+  const { items } = await buyer.call(api.updateAddress, edit({ note: '' }));
+  expect(items[0].address).toEqual({ ...address, phone: '+821022223333', note: '' });
+  for (const wrong of [{ phone: '' }, { recipient: ' ' }, { postcode: '12' }])
+    expect(await buyer.refusal(api.updateAddress, edit(wrong))).toMatchObject({ status: 400 });
+});
+
 test('a full book takes no new address, and Delete account empties it', async () => {
   const buyer = await shop.shopper();
   for (let flat = 0; flat < limits.address.saved; flat++)
