@@ -1,5 +1,5 @@
 import { api, type CartItem, type Product } from '@bogosa/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   aCartItem,
   aPage,
@@ -42,6 +42,23 @@ test('an option is asked for, and adding counts what the cart already has', asyn
   await press('Add to cart · ₩19,990');
   await screen.findByText('Added to your cart');
   expect(fakeServer.calls(api.putCartItem)).toMatchObject([{ body: { option: '100ml', qty: 3 } }]);
+});
+
+test('adding again after a lost reply adds once, and adding after that adds more', async () => {
+  let isLost = true;
+  fakeServer.on(api.putCartItem, ({ body }) => {
+    cart = [aCartItem(product, body)];
+    return isLost ? loseReply() : { items: cart };
+  });
+  await act(async () => navigationRef.navigate('Product', { id: product.id }));
+  await press('Add to cart');
+  await screen.findByText(/Couldn't reach the server/);
+  isLost = false;
+  await press('Add to cart');
+  await screen.findByText('Added to your cart');
+  expect(cart).toMatchObject([{ qty: 1 }]);
+  await press('Add to cart');
+  await waitFor(() => expect(cart).toMatchObject([{ qty: 2 }]));
 });
 
 test.each([

@@ -7,7 +7,7 @@ import {
 } from '@bogosa/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { toast } from '@/components';
 import { useMessages } from '@/context';
 import { useOwnHolds } from '@/features/orders';
@@ -31,6 +31,8 @@ export function useAddToCart(product: Offering): UseMutationResult<void, Error, 
   const text = useMessages(messages);
   const withOwnHolds = useOwnHolds();
   const isFocused = useIsFocused();
+  // The last change that was sent and never confirmed. It may have been made all the same.
+  const unconfirmed = useRef<{ option: Addition['option']; from: number; to: number }>(undefined);
   const adding = useMutation({
     async mutationFn(addition: Addition) {
       const isItsLine = (item: CartItem): boolean =>
@@ -46,11 +48,19 @@ export function useAddToCart(product: Offering): UseMutationResult<void, Error, 
       await refreshCart();
       const { loadError } = useCartStore.getState();
       if (loadError) throw loadError;
-      const inCart = itemsNow().find(isItsLine)?.qty ?? 0;
-      const qty = Math.min(addition.qty, roomFor({ ...addition, product }, itemsNow(), inCart));
+      const lost = unconfirmed.current;
+      const before = itemsNow().map((item) =>
+        isItsLine(item) && lost?.option === item.option && lost.to === item.qty
+          ? { ...item, qty: lost.from }
+          : item,
+      );
+      const inCart = before.find(isItsLine)?.qty ?? 0;
+      const qty = Math.min(addition.qty, roomFor({ ...addition, product }, before, inCart));
       if (qty === 0) return toast.info(text.alreadyAll, toCart);
 
+      unconfirmed.current = { option: addition.option, from: inCart, to: inCart + qty };
       await putInCart({ ...addition, productId: product.id, qty: inCart + qty });
+      unconfirmed.current = undefined;
       const { problem } = checkLines(itemsNow()).find(({ line }) => isItsLine(line)) ?? {};
       if (problem) toast.info(text.addedButChanged, toCart);
       else if (qty < addition.qty) toast.info(text.addedSome(qty, addition.qty), toCart);
