@@ -125,9 +125,13 @@ test('a shopper completes their profile, becomes a creator and signs out', async
 
   await button(page, 'Back').click();
   await expectAccessible(page);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/app/orders');
+  await expect(otherTab.getByRole('heading', { name: 'Orders', exact: true })).toBeVisible();
   await button(page, 'Sign out').click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(button(page, 'Get started')).toBeVisible();
+  for (const each of [page, otherTab]) await expect(button(each, 'Get started')).toBeVisible();
+  await otherTab.close();
   await page.reload();
   await expect(button(page, 'Get started')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);

@@ -12,4 +12,6 @@ export const secrets = {
   read: (key: string): Promise<string | null> => getItemAsync(key),
   write: (key: string, value: string): Promise<void> => setItemAsync(key, value, KEEPING),
   erase: (key: string): Promise<void> => deleteItemAsync(key),
+  /** A phone runs one copy of the app. */
+  onErasedElsewhere: (_key: string, _listener: () => void): void => undefined,
 };

@@ -36,12 +36,22 @@ export async function keepTokens({ accessToken, refreshToken }: Tokens): Promise
   await secrets.write(REFRESH_TOKEN, refreshToken);
 }
 
-/** Ends the session on this device only. */
-export async function forgetSession(): Promise<void> {
+function dropSession(): Promise<void> {
   generation += 1;
   renewal = undefined;
-  await Promise.all([secrets.erase(REFRESH_TOKEN), clearSession()]);
+  return clearSession();
 }
+
+/** Ends the session on this device only. */
+export async function forgetSession(): Promise<void> {
+  await Promise.all([secrets.erase(REFRESH_TOKEN), dropSession()]);
+}
+
+// Left signed in, another tab would go on showing, and saving, the member's orders and addresses.
+secrets.onErasedElsewhere(
+  REFRESH_TOKEN,
+  () => void (useSession.getState().member && dropSession()),
+);
 
 async function exchangeRefreshToken(): Promise<Tokens | null> {
   const refreshToken = await readRefreshToken();
