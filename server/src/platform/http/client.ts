@@ -1,5 +1,6 @@
 import { openAsBlob } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   api,
@@ -47,6 +48,8 @@ async function checked<E extends Endpoint>(endpoint: E, reply: Response): Promis
   return answer as ResponseOf<E>;
 }
 
+const OVERLOAD_RETRIES = 5;
+
 export function createClient(url: () => string, token?: () => string): Client {
   const send: Client['send'] = (
     endpoint,
@@ -69,10 +72,20 @@ export function createClient(url: () => string, token?: () => string): Client {
     });
   };
 
+  /** An overloaded server has done nothing of the request, and asks for it to be sent again. */
+  const sendPatiently: Client['send'] = async (endpoint, input) => {
+    for (let retries = 0; ; retries++) {
+      const reply = await send(endpoint, input);
+      const refusal = reply.status === 503 && ((await reply.clone().json()) as Refused);
+      if (!refusal || refusal.code !== 'overloaded' || retries === OVERLOAD_RETRIES) return reply;
+      await sleep(Number(refusal.retryAfterMs));
+    }
+  };
+
   return {
     send,
     call: async (endpoint, ...[input]) =>
-      checked(endpoint, await send(endpoint, input as RawInput)),
+      checked(endpoint, await sendPatiently(endpoint, input as RawInput)),
     async refusal(endpoint, input) {
       const reply = await send(endpoint, input);
       if (reply.ok) throw new Error(`${endpoint.path} was not refused: ${await reply.text()}`);
@@ -81,7 +94,7 @@ export function createClient(url: () => string, token?: () => string): Client {
     async upload(file) {
       const body = new FormData();
       body.set('file', await openAsBlob(file), path.basename(file));
-      return checked(api.uploadMedia, await send(api.uploadMedia, { body }));
+      return checked(api.uploadMedia, await sendPatiently(api.uploadMedia, { body }));
     },
   };
 }

@@ -213,14 +213,17 @@ describe('files that no row names yet', () => {
     const before = await storedFiles();
     const { id } = await member.call(api.createVideo, { body: await clipEdit(member) });
     const holds = [await holdRows(sql`videos where id = ${id}`), await holdUploads(member)];
+    // Or the process would also make the other videos' small renditions.
+    await rowsOf(shop, `update videos set has_small_rendition = true where status = 'published'`);
     const doomed = await startServerProcess({ ...shop.env, RENDER_WORKERS: '1' });
     onTestFinished(() => doomed.kill());
     const uploading = member.at(doomed.url).upload(PHOTO);
     const rendering = new Promise(() => {});
+    // The clip, the photo, and the two renditions with their cover.
+    await expect.poll(storedFiles, { timeout: 90_000 }).toHaveLength(before.length + 5);
     await stalled(uploading, rendering);
     await doomed.kill();
     for (const goOn of holds) await goOn();
-    // The clip, the photo, and the two renditions with their cover.
     expect(await storedFiles()).toHaveLength(before.length + 5);
 
     await member.call(api.deleteAccount);
