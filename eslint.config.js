@@ -33,6 +33,18 @@ export const SERVER_FEATURES = [
   'audit',
 ];
 
+/** The app's stores that outlive a sign-out, and the module that makes all the others. */
+const STORES_OF_THE_DEVICE = [
+  'components/confirm.tsx',
+  'context/deviceSettings.ts',
+  'features/editor/drafts/store.ts',
+  'features/feed/playbackSettings.ts',
+  'features/onboarding/sentCode.ts',
+  'navigation/signIn.ts',
+  'services/latest/states.ts',
+  'services/session/{store,memberState}.ts',
+].map((path) => `app/src/${path}`);
+
 const TESTS = ['**/__tests__/**', 'e2e/**/*.spec.ts'];
 
 function forbid(files, patterns, ignores = []) {
@@ -120,6 +132,19 @@ export default defineConfig(
       { regex: '^@/features/[^/]+/', message: 'Import a feature through its entry file.' },
     ],
   ),
+  {
+    files: ['app/src/**'],
+    ignores: STORES_OF_THE_DEVICE,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='zustand'] > [imported.name='create']",
+          message: 'Use createMemberStore, so that the state ends at sign-out.',
+        },
+      ],
+    },
+  },
   forbid(
     ['server/src/platform/**'],
     [{ regex: '/features(/|$)', message: 'The platform knows no feature.' }],

@@ -1,10 +1,7 @@
 import { api, type Cart, type CartItem, type WantedLine } from '@bogosa/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { toast } from '@/components';
 import { call, errorMessage, isRefusal } from '@/services/api';
-import { onSignOut } from '@/services/session';
+import { createMemberStore, createMemberValue } from '@/services/session';
 import { toWantedLine } from './lines';
 
 /** A line as the shopper wants it, shown until the server answers. Quantity 0 removes it. */
@@ -17,12 +14,11 @@ interface CartState {
   loadError: Error | null;
 }
 
-export const useCartStore = create<CartState>()(
-  persist((): CartState => ({ items: null, wishes: [], loadError: null }), {
-    name: 'cart',
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ items }) => ({ items }),
-  }),
+export const useCartStore = createMemberStore<CartState>(
+  () => ({ items: null, wishes: [], loadError: null }),
+  {
+    saved: { name: 'cart', partialize: ({ items }) => ({ items }) },
+  },
 );
 
 export function withWishes({ items, wishes }: Pick<CartState, 'items' | 'wishes'>): CartItem[] {
@@ -32,36 +28,33 @@ export function withWishes({ items, wishes }: Pick<CartState, 'items' | 'wishes'
     .filter(({ qty }) => qty > 0);
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-let waitingRefresh: Promise<void> | undefined;
-let signOuts = 0;
+interface CallQueue {
+  lastTurn: Promise<unknown>;
+  waitingRefresh?: Promise<void>;
+}
 
-onSignOut(() => {
-  signOuts += 1;
-  lastTurn = Promise.resolve();
-  waitingRefresh = undefined;
-  useCartStore.setState(useCartStore.getInitialState());
-});
+const membersQueue = createMemberValue<CallQueue>(() => ({ lastTurn: Promise.resolve() }));
 
 /** Calls take turns, so that an older answer never overwrites a newer one. */
 function inTurn(ask: () => Promise<Cart | undefined>): Promise<void> {
-  const signOutsBefore = signOuts;
-  const isSameMember = (): boolean => signOuts === signOutsBefore;
-  const turn = lastTurn.then(async () => {
+  const queue = membersQueue();
+  const isSameMember = (): boolean => membersQueue() === queue;
+  const turn = queue.lastTurn.then(async () => {
     const cart = isSameMember() && (await ask());
     if (cart && isSameMember()) useCartStore.setState({ items: cart.items, loadError: null });
   });
-  lastTurn = turn.catch(() => undefined);
+  queue.lastTurn = turn.catch(() => undefined);
   return turn;
 }
 
 export function refreshCart(): Promise<void> {
-  waitingRefresh ??= inTurn(() => {
-    waitingRefresh = undefined;
+  const queue = membersQueue();
+  queue.waitingRefresh ??= inTurn(() => {
+    queue.waitingRefresh = undefined;
     useCartStore.setState({ loadError: null });
     return call(api.getCart);
   }).catch((loadError: Error) => void useCartStore.setState({ loadError }));
-  return waitingRefresh;
+  return queue.waitingRefresh;
 }
 
 export function putInCart(body: WantedLine): Promise<void> {

@@ -1,18 +1,16 @@
 import { api, type Checkout } from '@bogosa/contract';
-import { create } from 'zustand';
 import { toast } from '@/components';
 import { refreshOrders } from '@/features/orders';
 import { navigationRef } from '@/navigation';
 import { call, errorMessage, isRefusal, serverNow, setCached } from '@/services/api';
 import { startPayment } from '@/services/payment';
-import { onSignOut } from '@/services/session';
+import { createMemberStore } from '@/services/session';
 import { whilePaying } from './interrupted';
 
 /** `unsettled`: the provider gave an answer, but the server could not yet act on it. */
 export type PaymentPhase = 'paying' | 'unsettled';
 
-const usePhases = create<Partial<Record<string, PaymentPhase>>>(() => ({}));
-onSignOut(() => usePhases.setState({}, true));
+const usePhases = createMemberStore<Partial<Record<string, PaymentPhase>>>(() => ({}));
 
 /** How far this device has got with paying a checkout. Only the server says how it ended. */
 export function usePaymentPhase(checkoutId: string): PaymentPhase | undefined {

@@ -1,9 +1,8 @@
 import { api, type BodyOf, type Checkout } from '@bogosa/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { call } from '@/services/api';
 import { flushTaps } from '@/services/events';
-import { onSignOut } from '@/services/session';
+import { createMemberItem } from '@/services/session';
 import { isPayable } from './paying';
 
 export type OrderRequest = BodyOf<typeof api.placeOrder>;
@@ -13,20 +12,17 @@ interface Attempt {
   body: OrderRequest;
 }
 
-const LAST_ATTEMPT = 'last-order-attempt';
-
-onSignOut(() => AsyncStorage.removeItem(LAST_ATTEMPT));
+const lastAttempt = createMemberItem<Attempt>('last-order-attempt');
 
 async function findAttempt(body: OrderRequest): Promise<Attempt | undefined> {
-  const saved = await AsyncStorage.getItem(LAST_ATTEMPT);
-  const attempt: Attempt | undefined = saved ? JSON.parse(saved) : undefined;
+  const attempt = await lastAttempt.read();
   return JSON.stringify(attempt?.body) === JSON.stringify(body) ? attempt : undefined;
 }
 
 /** Saved before it is sent, so that its key outlives a lost reply and a restart. */
 async function saveAttempt(body: OrderRequest): Promise<Attempt> {
   const attempt = { idempotencyKey: randomUUID(), body };
-  await AsyncStorage.setItem(LAST_ATTEMPT, JSON.stringify(attempt));
+  await lastAttempt.write(attempt);
   return attempt;
 }
 

@@ -1,11 +1,12 @@
 import type { EarningTotals } from '@bogosa/contract';
-import { create } from 'zustand';
-import { onSignOut } from '@/services/session';
+import { createMemberStore } from '@/services/session';
 
 type Source = 'update' | 'answer';
 
 /** The newest totals heard of, whether in the socket's update or in a request's answer. */
-export const useLiveTotals = create<{ totals?: EarningTotals; source?: Source }>(() => ({}));
+export const useLiveTotals = createMemberStore<{ totals?: EarningTotals; source?: Source }>(
+  () => ({}),
+);
 
 export function newerOf<Totals extends EarningTotals | undefined>(
   held: EarningTotals | undefined,
@@ -18,5 +19,3 @@ export function newerOf<Totals extends EarningTotals | undefined>(
 export function acceptTotals(heard: EarningTotals, source: Source): void {
   useLiveTotals.setState(({ totals }) => ({ totals: newerOf(totals, heard), source }));
 }
-
-onSignOut(() => useLiveTotals.setState({ totals: undefined }));

@@ -5,34 +5,30 @@ import { call } from '@/services/api';
 import { backoffMs } from '@/services/backoff';
 import { useForeground } from '@/services/foreground';
 import { useOnline } from '@/services/online';
-import { onSignOut, useSession } from '@/services/session';
+import { createMemberValue, useSession } from '@/services/session';
 import { EventQueue, hasTap, type Happening } from './EventQueue';
 import { eventStoreOf } from './eventStore';
 import { recordVisitorEvent, withVisitorsTaps } from './visitor';
 
 const DELIVERY_INTERVAL_MS = 2 * SECOND_MS;
 
-let queue: EventQueue | undefined;
+const delivery = createMemberValue<{ queue?: EventQueue }>(
+  () => ({}),
+  ({ queue }) => queue?.discard(),
+);
 
 function membersQueue(): EventQueue | undefined {
   const { member } = useSession.getState();
   if (!member) return undefined;
-  queue ??= new EventQueue({
+  return (delivery().queue ??= new EventQueue({
     store: withVisitorsTaps(eventStoreOf(member.id)),
     // Without a tap they can wait for the next round, and must not hold up one that comes meanwhile.
     send: (events) =>
       call(api.sendEvents, { body: { events } }, hasTap(events) ? {} : { retries: 0 }),
     now: Date.now,
     newId: randomUUID,
-  });
-  return queue;
+  }));
 }
-
-onSignOut(() => {
-  const leaving = queue;
-  queue = undefined;
-  return leaving?.discard();
-});
 
 /** Resolves once the server has stored every event recorded so far; rejects with an `ApiError`. */
 export async function flushEvents(): Promise<void> {

@@ -1,16 +1,15 @@
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { onSignOut, useSession } from '@/services/session';
+import { createMemberStore, useSession, type MemberStore } from '@/services/session';
 import { shelfOf, type Shelf } from './shelf';
 
 export interface KeptValues<Value> {
-  useValues: UseBoundStore<StoreApi<Record<string, Value>>>;
+  useValues: MemberStore<Record<string, Value>>;
   put: (key: string, value: Value) => void;
   remove: (key: string) => void;
 }
 
 /** The signed-in member's values of one kind. They outlive the app, but not a sign-out. */
 export function createKeptValues<Value>(kind: string): KeptValues<Value> {
-  const useValues = create<Record<string, Value>>(() => ({}));
+  const useValues = createMemberStore<Record<string, Value>>(() => ({}), { release: erase });
   let shelf: Shelf<Value> | undefined;
   let storing: Promise<unknown> = Promise.resolve();
 
@@ -30,16 +29,16 @@ export function createKeptValues<Value>(kind: string): KeptValues<Value> {
     });
   }
 
+  function erase(): Promise<unknown> {
+    const erasing = withShelf(async (own) => own.remove(Object.keys(await own.read())));
+    shelf = undefined;
+    return erasing;
+  }
+
   const signedIn = useSession.getState().member;
   if (signedIn) loadFor(signedIn.id);
   useSession.subscribe(({ member }, before) => {
     if (member && member.id !== before.member?.id) loadFor(member.id);
-  });
-  onSignOut(() => {
-    const wiping = withShelf(async (own) => own.remove(Object.keys(await own.read())));
-    shelf = undefined;
-    useValues.setState({}, true);
-    return wiping;
   });
 
   return {

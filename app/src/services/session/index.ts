@@ -1,4 +1,5 @@
 export * from './lifecycle';
+export * from './memberState';
 export {
   eraseDeviceDataOf,
   onAccountDeleted,

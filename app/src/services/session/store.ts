@@ -45,7 +45,7 @@ export function updateMe(changes: Partial<Me>): void {
 type Cleanup = () => unknown;
 const cleanups = new Set<Cleanup>();
 
-/** Registers, at module level, how to wipe something that belongs to the signed-in member. */
+/** For a member's data that a library or the system holds. The app's own goes in `memberState.ts`. */
 export function onSignOut(cleanup: Cleanup): void {
   cleanups.add(cleanup);
 }

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createMemberStore } from '@/services/session';
 
 interface Playhead {
   positionMs: number;
@@ -8,7 +8,7 @@ interface Playhead {
 }
 
 /** Outside the screen's state, so that playing redraws the preview alone. */
-export const usePlayhead = create<Playhead>(() => ({
+export const usePlayhead = createMemberStore<Playhead>(() => ({
   positionMs: 0,
   cue: { ms: 0 },
   isPlaying: false,

@@ -1,9 +1,9 @@
 import { api, type Video } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
 import { confirm } from '@/components';
 import { currentLanguage } from '@/context';
 import { call, errorMessage, invalidate, isNotFound, isRefusal } from '@/services/api';
+import { createMemberStore } from '@/services/session';
 import { messages } from '../messages';
 import { isUnderway, toEdit, type Draft } from './draft';
 import { changeDraft, deleteDraft, findDraft } from './store';
@@ -11,7 +11,7 @@ import { detailsOf, withEditsOf } from './syncing';
 import { Cancelled, latest, withUploadedClips } from './uploading';
 
 /** The video that each finished draft became, for a Publish screen that is still open. */
-export const usePublished = create<Record<string, Video | undefined>>(() => ({}));
+export const usePublished = createMemberStore<Record<string, Video | undefined>>(() => ({}));
 
 /** Takes in what was edited on the server since an earlier try, so that this one does not undo it. */
 async function catchUp({ id, requestKey: key }: Draft): Promise<void> {

@@ -1,7 +1,7 @@
 import { api, limits, type Subtitle, type Trim } from '@bogosa/contract';
-import { create } from 'zustand';
 import { currentLanguage } from '@/context';
 import { call } from '@/services/api';
+import { createMemberStore } from '@/services/session';
 import { toEdit } from './draft';
 import { followFootage, inOrder } from './following';
 import { changeDraft, findDraft } from './store';
@@ -10,7 +10,7 @@ import { Cancelled, withUploadedClips } from './uploading';
 export type DraftingState = 'drafting' | 'drafted' | 'failed';
 
 /** Outside the screen's state, since the work goes on when the member leaves the step. */
-const useStates = create<Record<string, DraftingState | undefined>>(() => ({}));
+const useStates = createMemberStore<Record<string, DraftingState | undefined>>(() => ({}));
 
 export function useDraftingState(draftId: string): DraftingState | undefined {
   return useStates((all) => all[draftId]);

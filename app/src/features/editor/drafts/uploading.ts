@@ -1,7 +1,6 @@
-import { create } from 'zustand';
 import { currentLanguage } from '@/context';
 import { ApiError, isRefusal } from '@/services/api';
-import { onSignOut } from '@/services/session';
+import { createMemberStore, createMemberValue } from '@/services/session';
 import { uploadMedia } from '@/services/upload';
 import { clipUri } from '../device/clipStore';
 import { messages } from '../messages';
@@ -9,19 +8,20 @@ import { withClip, type Draft, type DraftClip } from './draft';
 import { changeDraft, findDraft } from './store';
 
 /** The share of each draft's bytes that the server has, while its clips go up. */
-const useProgress = create<Record<string, number | undefined>>(() => ({}));
+const useProgress = createMemberStore<Record<string, number | undefined>>(() => ({}));
 
 export function useUploadProgress(draftId: string): number {
   return useProgress((all) => all[draftId] ?? 0);
 }
 
-const underway = new Map<string, AbortController>();
+const underway = createMemberValue(
+  () => new Map<string, AbortController>(),
+  (uploads) => uploads.forEach((upload) => upload.abort()),
+);
 
 export function cancelUpload(draftId: string): void {
-  underway.get(draftId)?.abort();
+  underway().get(draftId)?.abort();
 }
-
-onSignOut(() => underway.forEach((upload) => upload.abort()));
 
 export class Cancelled extends Error {}
 
@@ -73,7 +73,7 @@ export async function withUploadedClips<Answer>(
 ): Promise<Answer> {
   cancelUpload(draftId);
   const upload = new AbortController();
-  underway.set(draftId, upload);
+  underway().set(draftId, upload);
   const { signal } = upload;
   const attempt = async (): Promise<Answer> => send(await uploadClips(draftId, signal), signal);
 
