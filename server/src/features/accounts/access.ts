@@ -3,13 +3,13 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../../platform/context';
-import { prepared, type Slots } from '../../platform/db';
+import { prepared, type Placeholders } from '../../platform/db';
 import type { AccessCheck, MemberAccess } from '../../platform/gate';
 import { users } from './tables';
 
 type Roles = Record<MemberAccess, boolean>;
 
-const readRoles = prepared((db, { memberId }: Slots<{ memberId: string }>) =>
+const readRoles = prepared((db, { memberId }: Placeholders<{ memberId: string }>) =>
   db
     .select({
       member: sql<boolean>`true`,

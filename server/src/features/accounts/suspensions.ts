@@ -1,7 +1,7 @@
 import { SUSPENDED, type Suspension } from '@bogosa/contract';
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { type Db, prepared, type Slots } from '../../platform/db';
+import { type Db, prepared, type Placeholders } from '../../platform/db';
 import { Refusal } from '../../platform/refusal';
 import { refuseListedWords } from '../policies';
 import { suspensions } from './tables';
@@ -14,7 +14,7 @@ export function presentSuspension(row?: typeof suspensions.$inferSelect | null):
   return row ? { reason: row.reason, since: row.createdAt.toISOString() } : null;
 }
 
-const findSuspension = prepared((db, { memberId }: Slots<{ memberId: string }>) =>
+const findSuspension = prepared((db, { memberId }: Placeholders<{ memberId: string }>) =>
   db.select().from(suspensions).where(eq(suspensions.memberId, memberId)),
 );
 

@@ -1,10 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { prepared, type Slots, type Tx } from '../../platform/db';
+import { prepared, type Placeholders, type Tx } from '../../platform/db';
 import { notSignedIn } from '../../platform/refusal';
 import { users } from '../accounts';
 
-const lockMember = prepared((db, { id }: Slots<{ id: string }>) =>
+const lockMember = prepared((db, { id }: Placeholders<{ id: string }>) =>
   db
     .select({ id: users.id })
     .from(users)

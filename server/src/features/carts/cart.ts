@@ -2,7 +2,7 @@ import { type Cart, limits, type WantedLine } from '@bogosa/contract';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, prepared, preparedSql, type Slots, type Tx } from '../../platform/db';
+import { type Db, prepared, preparedSql, type Placeholders, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { memberRoom } from '../../platform/realtime';
 import { users } from '../accounts';
@@ -12,7 +12,7 @@ import { findOffers, requireLines } from './offers';
 import { cartFull } from './refusals';
 import { cartItems } from './tables';
 
-const findCart = prepared((db, { buyerId }: Slots<{ buyerId: string }>) =>
+const findCart = prepared((db, { buyerId }: Placeholders<{ buyerId: string }>) =>
   db
     .select({
       id: cartItems.id,

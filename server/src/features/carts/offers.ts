@@ -3,7 +3,7 @@ import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { earlier } from '../../platform/clock';
-import { type Db, prepared, type Slots } from '../../platform/db';
+import { type Db, prepared, type Placeholders } from '../../platform/db';
 import { users } from '../accounts';
 import { lastTaps } from '../activity';
 import {
@@ -19,7 +19,7 @@ import { lineRefusal } from './refusals';
 const creators = alias(users, 'creators');
 
 const selectOffers = prepared(
-  (db, given: Slots<{ buyerId: string; productIds: string[]; tappedSince: Date }>) =>
+  (db, given: Placeholders<{ buyerId: string; productIds: string[]; tappedSince: Date }>) =>
     db
       .select({
         ...offeringColumns,

@@ -1,7 +1,7 @@
 import type { Product } from '@bogosa/contract';
 import { and, eq, or, sql } from 'drizzle-orm';
 
-import { type Db, inOrderOf, prepared, type Slots } from '../../platform/db';
+import { type Db, inOrderOf, prepared, type Placeholders } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
 import { users, userSummaryColumns } from '../accounts';
 import { imageUrl } from '../media';
@@ -57,8 +57,11 @@ function presentProduct(row: ProductRow, viewerId: string): Product {
   };
 }
 
-const findProduct = prepared((db, { id, viewerId }: Slots<{ id: string; viewerId: string }>) =>
-  selectProducts(db).where(and(eq(products.id, id), or(isOnSale, eq(products.sellerId, viewerId)))),
+const findProduct = prepared(
+  (db, { id, viewerId }: Placeholders<{ id: string; viewerId: string }>) =>
+    selectProducts(db).where(
+      and(eq(products.id, id), or(isOnSale, eq(products.sellerId, viewerId))),
+    ),
 );
 
 /** A withdrawn product is there for its seller alone. */
@@ -68,7 +71,7 @@ export async function readProduct(db: Db, viewerId: string, id: string): Promise
   return presentProduct(row, viewerId);
 }
 
-const findProducts = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+const findProducts = prepared((db, { ids }: Placeholders<{ ids: string[] }>) =>
   selectProducts(db).where(sql`${products.id} = any((select ${ids}::uuid[])::uuid[])`),
 );
 

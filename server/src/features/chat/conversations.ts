@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, not, or, type SQL, sql, type SQLWrapper } f
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Context } from '../../platform/context';
-import { type Db, onlyRow, prepared, type Slots } from '../../platform/db';
+import { type Db, onlyRow, prepared, type Placeholders } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
 import {
@@ -86,7 +86,7 @@ export function presentConversation(viewerId: string, row: ConversationRow): Con
 }
 
 const selectOne = prepared(
-  (db, { viewerId, id, now }: Slots<{ viewerId: string; id: string; now: string }>) =>
+  (db, { viewerId, id, now }: Placeholders<{ viewerId: string; id: string; now: string }>) =>
     selectConversations(db, viewerId, now, eq(conversations.id, id)),
 );
 

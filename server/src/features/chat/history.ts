@@ -2,7 +2,14 @@ import type { Message, Page } from '@bogosa/contract';
 import { and, desc, eq, isNull, lt, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import {
+  type Db,
+  fixedLimit,
+  PAGE_LIMIT,
+  pageOf,
+  prepared,
+  type Placeholders,
+} from '../../platform/db';
 import { notFound, Refusal } from '../../platform/refusal';
 import { isHiddenFrom, isShownTo, users, userSummaryColumns } from '../accounts';
 import { isOnSale, products, productSummaryColumns, summarizeProduct } from '../catalog';
@@ -55,7 +62,7 @@ function present({ removedAt: _removedAt, ...row }: MessageRow): Message {
   return { ...row, product, createdAt: row.createdAt.toISOString() };
 }
 
-const findByIds = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+const findByIds = prepared((db, { ids }: Placeholders<{ ids: string[] }>) =>
   selectMessages(db).where(sql`${messages.id} = any(${ids}::uuid[])`),
 );
 
@@ -65,7 +72,7 @@ export async function loadMessages(db: Db, ids: string[]): Promise<Message[]> {
 
 type Sent = Pick<Message, 'conversationId' | 'senderId' | 'clientId'>;
 
-const findSent = prepared((db, { conversationId, senderId, clientId }: Slots<Sent>) =>
+const findSent = prepared((db, { conversationId, senderId, clientId }: Placeholders<Sent>) =>
   selectMessages(db).where(
     and(
       eq(messages.senderId, senderId),
@@ -83,7 +90,7 @@ export async function loadSent(db: Db, sent: Sent): Promise<Message[]> {
 }
 
 const findBefore = prepared(
-  (db, { viewerId, id, before }: Slots<{ viewerId: string; id: string; before: number }>) =>
+  (db, { viewerId, id, before }: Placeholders<{ viewerId: string; id: string; before: number }>) =>
     selectMessages(db)
       .where(
         and(

@@ -2,7 +2,7 @@ import { limits, type Message } from '@bogosa/contract';
 import { and, eq, not, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { prepared, type Slots } from '../../platform/db';
+import { prepared, type Placeholders } from '../../platform/db';
 import { describeError } from '../../platform/log';
 import type { MemberSocket } from '../../platform/realtime';
 import { corkForThisTick } from '../../platform/streams';
@@ -25,17 +25,19 @@ interface Round {
 }
 
 /** Of these listeners, those who are no longer let in or have reported a sender. */
-const findExcluded = prepared((db, { memberIds, conversationId, senderIds }: Slots<Round>) => {
-  const isLetIn = sql<boolean>`(${users.deletedAt} is null and ${isLetIntoLiveChat(users.id)})`;
-  const reports = sql`select ${hiddenItems.targetId}::text from ${hiddenItems}
+const findExcluded = prepared(
+  (db, { memberIds, conversationId, senderIds }: Placeholders<Round>) => {
+    const isLetIn = sql<boolean>`(${users.deletedAt} is null and ${isLetIntoLiveChat(users.id)})`;
+    const reports = sql`select ${hiddenItems.targetId}::text from ${hiddenItems}
     where ${hiddenItems.userId} = ${users.id} and ${hiddenItems.targetId} = any(${senderIds}::uuid[])`;
-  return db
-    .select({ memberId: users.id, isLetIn, reportedIds: sql<string[]>`array(${reports})` })
-    .from(conversations)
-    .innerJoin(videos, eq(videos.id, conversations.videoId))
-    .innerJoin(users, sql`${users.id} = any(${memberIds}::uuid[])`)
-    .where(and(eq(conversations.id, conversationId), or(not(isLetIn), sql`exists (${reports})`)));
-});
+    return db
+      .select({ memberId: users.id, isLetIn, reportedIds: sql<string[]>`array(${reports})` })
+      .from(conversations)
+      .innerJoin(videos, eq(videos.id, conversations.videoId))
+      .innerJoin(users, sql`${users.id} = any(${memberIds}::uuid[])`)
+      .where(and(eq(conversations.id, conversationId), or(not(isLetIn), sql`exists (${reports})`)));
+  },
+);
 
 function listenersOf(ctx: Context, room: string): MemberSocket[] {
   const { adapter, sockets } = ctx.realtime.io.of('/');

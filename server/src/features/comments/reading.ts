@@ -17,7 +17,14 @@ import {
 import { alias } from 'drizzle-orm/pg-core';
 import { MAX, NIL } from 'uuid';
 
-import { type Db, fixedLimit, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import {
+  type Db,
+  fixedLimit,
+  PAGE_LIMIT,
+  pageOf,
+  prepared,
+  type Placeholders,
+} from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
 import { hiddenItems, isShownTo, users, userSummaryColumns } from '../accounts';
 import { requireVisibleVideo, videos, visibleTo } from '../videos';
@@ -93,7 +100,7 @@ const selectThreads = (db: Db, viewerId: Id) =>
 
 type ThreadRow = Awaited<ReturnType<typeof selectThreads>>[number];
 
-const findThreads = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
+const findThreads = prepared((db, { viewerId, id, cursor }: Placeholders<PageAfter>) =>
   selectThreads(db, viewerId)
     .where(
       and(
@@ -111,7 +118,7 @@ const findThreads = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
     .limit(fixedLimit(PAGE_LIMIT)),
 );
 
-const findByIds = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+const findByIds = prepared((db, { ids }: Placeholders<{ ids: string[] }>) =>
   selectComments(db)
     .where(sql`${comments.id} = any(${ids}::uuid[])`)
     .orderBy(asc(comments.id)),
@@ -142,7 +149,7 @@ export async function listComments(
 
 type One = { viewerId: string; id: string };
 
-const findThread = prepared((db, { viewerId, id }: Slots<One>) =>
+const findThread = prepared((db, { viewerId, id }: Placeholders<One>) =>
   selectThreads(db, viewerId).where(and(eq(comments.id, id), not(comments.deleted))),
 );
 
@@ -152,7 +159,7 @@ export async function readComment(db: Db, viewerId: string, id: string): Promise
   return comment;
 }
 
-const findOnVisibleVideo = prepared((db, { viewerId, id }: Slots<One>) =>
+const findOnVisibleVideo = prepared((db, { viewerId, id }: Placeholders<One>) =>
   db
     .select({
       id: comments.id,
@@ -176,7 +183,7 @@ export async function requireVisibleComment(
   return comment;
 }
 
-const findReplies = prepared((db, { viewerId, id, cursor }: Slots<PageAfter>) =>
+const findReplies = prepared((db, { viewerId, id, cursor }: Placeholders<PageAfter>) =>
   selectComments(db)
     .where(and(eq(comments.parentId, id), gt(comments.id, cursor), shownTo(viewerId, comments)))
     .orderBy(asc(comments.id))

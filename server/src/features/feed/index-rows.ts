@@ -11,13 +11,13 @@ export interface Bookmark {
   run: string;
 }
 
-export type Changes = Bookmark & { slots: number[] };
+export type Changes = Bookmark & { ordinals: number[] };
 
 const BOOKMARK = sql`pg_current_snapshot()::text as snapshot, pg_postmaster_start_time()::text as run`;
 
 const selectAll = preparedSql<object, Changes>(
   () =>
-    sql`select ${BOOKMARK}, to_json(array(select slot from video_stats order by slot)) as slots`,
+    sql`select ${BOOKMARK}, to_json(array(select slot from video_stats order by slot)) as ordinals`,
 );
 
 const selectChanged = preparedSql<{ snapshot: string }, Changes>(({ snapshot }) => {
@@ -32,18 +32,18 @@ const selectChanged = preparedSql<{ snapshot: string }, Changes>(({ snapshot }) 
       select unnest(array(
         select slot from product_tags join video_stats using (video_id) where product_id = products.id))
       from products where ${isUnseen(sql`products.changed_in`)}
-    )) as slots`;
+    )) as ordinals`;
 });
 
-/** The slots whose rank may have changed since the bookmark; with no usable one, all of them. */
+/** The ordinals whose rank may have changed since the bookmark; with no usable one, all of them. */
 export async function readChanges(db: Db, since: Bookmark | undefined): Promise<Changes> {
   const changes = since && onlyRow(await selectChanged(db, since));
   return changes && changes.run === since.run ? changes : onlyRow(await selectAll(db, {}));
 }
 
-export const readIndexRows = preparedSql<{ slots: number[] }, IndexRow>(
-  ({ slots }) => sql`
-    select slot, videos.id, creator_id as "creatorId", views, reactions,
+export const readIndexRows = preparedSql<{ ordinals: number[] }, IndexRow>(
+  ({ ordinals }) => sql`
+    select slot as ordinal, videos.id, creator_id as "creatorId", views, reactions,
       ${audience} as audience,
       (extract(epoch from coalesce(published_at, videos.created_at)) * 1000)::bigint as "publishedAtMs",
       (
@@ -54,9 +54,10 @@ export const readIndexRows = preparedSql<{ slots: number[] }, IndexRow>(
         where product_tags.video_id = videos.id
       ) as "itemMask"
     from video_stats join videos on videos.id = video_id
-    where slot = any(${slots}::int[])`,
+    where slot = any(${ordinals}::int[])`,
 );
 
-export const readSlots = preparedSql<{ videoIds: string[] }, { slot: number }>(
-  ({ videoIds }) => sql`select slot from video_stats where video_id = any(${videoIds}::uuid[])`,
+export const readOrdinals = preparedSql<{ videoIds: string[] }, { ordinal: number }>(
+  ({ videoIds }) =>
+    sql`select slot as ordinal from video_stats where video_id = any(${videoIds}::uuid[])`,
 );

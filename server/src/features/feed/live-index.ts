@@ -14,10 +14,10 @@ export function createLiveIndex(db: Db): LiveIndex {
   let bookmark: Bookmark | undefined;
 
   async function catchUp(): Promise<VideoIndex> {
-    const { slots, ...reached } = await readChanges(db, bookmark);
-    for (let start = 0; start < slots.length; start += BATCH) {
+    const { ordinals, ...reached } = await readChanges(db, bookmark);
+    for (let start = 0; start < ordinals.length; start += BATCH) {
       if (start > 0) await yieldToOthers();
-      const rows = await readIndexRows(db, { slots: slots.slice(start, start + BATCH) });
+      const rows = await readIndexRows(db, { ordinals: ordinals.slice(start, start + BATCH) });
       for (const row of rows) index.put(row);
     }
     bookmark = reached;

@@ -15,7 +15,7 @@ import type { Context } from '../../platform/context';
 import { VISITOR } from '../../platform/gate';
 import { newId } from '../../platform/ids';
 import { loadVideos } from '../videos';
-import { readSlots } from './index-rows';
+import { readOrdinals } from './index-rows';
 import type { LiveIndex } from './live-index';
 import { rank } from './rank';
 import { loadViewer } from './viewer';
@@ -88,9 +88,9 @@ export class FeedPages {
     const [index, viewer, servedRows] = await Promise.all([
       this.liveIndex(),
       loadViewer(db, userId, now),
-      servedIds.length > 0 ? readSlots(db, { videoIds: servedIds }) : [],
+      servedIds.length > 0 ? readOrdinals(db, { videoIds: servedIds }) : [],
     ]);
-    const served = servedRows.map((row) => row.slot);
+    const served = servedRows.map((row) => row.ordinal);
     // One more than is kept, which tells whether any are left.
     const best = rank(index, { viewer, tab, nowMs: now.getTime(), count: frozenIds + 1, served });
     return { videoIds: best.slice(0, frozenIds), isComplete: best.length <= frozenIds };

@@ -4,7 +4,7 @@ import { EVERYONE, FOLLOWERS } from '../videos';
 import { recencyOf, scoreOf } from './score';
 import { Shortlist } from './shortlist';
 import { MASK_PARTS } from './taste';
-import { BLOCK_SLOTS, type VideoIndex } from './video-index';
+import { BLOCK_SIZE, type VideoIndex } from './video-index';
 import type { Viewer } from './viewer';
 
 export interface RankRequest {
@@ -12,7 +12,7 @@ export interface RankRequest {
   tab: FeedTab;
   nowMs: number;
   count: number;
-  /** The slots that this walk has been given already. */
+  /** The ordinals that this walk has been given already. */
   served?: readonly number[];
 }
 
@@ -44,38 +44,39 @@ export function rank(index: VideoIndex, request: RankRequest): string[] {
   const { viewer, tab, nowMs, count, served = [] } = request;
   const { audiences, creators, itemMasks, publishedAtMs, engagements, blocks } = index;
   const { needed, followed } = standingWithCreators(index, viewer, tab);
-  const { taste, seenSlots } = viewer;
-  const leftOut = new Set([...viewer.hiddenSlots, ...served]);
+  const { taste, seenOrdinals } = viewer;
+  const leftOut = new Set([...viewer.hiddenOrdinals, ...served]);
   const unseen = new Shortlist(count, index.compareIds);
   const seen = new Shortlist(count, index.compareIds);
 
-  function consider(slot: number, isFollowed: boolean, bestRecency: number): void {
-    const cosine = taste.cosine(itemMasks, slot * MASK_PARTS);
-    const engagement = engagements[slot] ?? 0;
+  function consider(ordinal: number, isFollowed: boolean, bestRecency: number): void {
+    const cosine = taste.cosine(itemMasks, ordinal * MASK_PARTS);
+    const engagement = engagements[ordinal] ?? 0;
     // Most videos miss the list even at their best, and need no exponential.
     if (scoreOf(cosine, bestRecency, engagement, isFollowed) < unseen.floor) return;
-    if ((audiences[slot] ?? 0) < (needed[creators[slot] ?? 0] ?? BEYOND_REACH)) return;
-    const recency = recencyOf(nowMs - (publishedAtMs[slot] ?? 0));
+    if ((audiences[ordinal] ?? 0) < (needed[creators[ordinal] ?? 0] ?? BEYOND_REACH)) return;
+    const recency = recencyOf(nowMs - (publishedAtMs[ordinal] ?? 0));
     const score = scoreOf(cosine, recency, engagement, isFollowed);
-    if (score < unseen.floor || leftOut.has(slot)) return;
-    (seenSlots.has(slot) ? seen : unseen).offer(slot, score);
+    if (score < unseen.floor || leftOut.has(ordinal)) return;
+    (seenOrdinals.has(ordinal) ? seen : unseen).offer(ordinal, score);
   }
 
   // Followed creators first and then the newest, which raises the floor soonest.
   followed.forEach((isFollowed, creator) => {
-    if (isFollowed) index.slotsOfCreators[creator]?.forEach((slot) => consider(slot, true, 1));
+    if (isFollowed)
+      index.ordinalsOfCreators[creator]?.forEach((ordinal) => consider(ordinal, true, 1));
   });
   for (let number = tab === 'following' ? -1 : blocks.length - 1; number >= 0; number--) {
     const block = blocks[number];
     if (!block) continue;
     const bestRecency = recencyOf(nowMs - block.publishedAtMs);
     if (scoreOf(BEST_COSINE, bestRecency, block.engagement, false) < unseen.floor) continue;
-    const end = Math.min((number + 1) * BLOCK_SLOTS, index.size);
-    for (let slot = number * BLOCK_SLOTS; slot < end; slot++) {
-      if (!followed[creators[slot] ?? 0]) consider(slot, false, bestRecency);
+    const end = Math.min((number + 1) * BLOCK_SIZE, index.size);
+    for (let ordinal = number * BLOCK_SIZE; ordinal < end; ordinal++) {
+      if (!followed[creators[ordinal] ?? 0]) consider(ordinal, false, bestRecency);
     }
   }
   return [...unseen.bestFirst(), ...seen.bestFirst()]
     .slice(0, count)
-    .map((slot) => index.idAt(slot));
+    .map((ordinal) => index.idAt(ordinal));
 }

@@ -1,9 +1,9 @@
 interface Entry {
-  slot: number;
+  ordinal: number;
   score: number;
 }
 
-/** The best few of a stream of scored slots: a binary heap with the worst of them on top. */
+/** The best few of a stream of scored ordinals: a binary heap with the worst of them on top. */
 export class Shortlist {
   private readonly heap: Entry[] = [];
   /** Anything that scores less has no chance. */
@@ -11,13 +11,13 @@ export class Shortlist {
 
   constructor(
     private readonly size: number,
-    /** Negative when the first slot wins a tie. */
-    private readonly breakTie: (slot: number, other: number) => number,
+    /** Negative when the first ordinal wins a tie. */
+    private readonly breakTie: (ordinal: number, other: number) => number,
   ) {}
 
-  offer(slot: number, score: number): void {
+  offer(ordinal: number, score: number): void {
     const { heap, size } = this;
-    const entry = { slot, score };
+    const entry = { ordinal, score };
     if (heap.length < size) {
       // A list sorted worst first is a heap already.
       if (heap.push(entry) < size) return;
@@ -29,11 +29,11 @@ export class Shortlist {
   }
 
   bestFirst(): number[] {
-    return this.heap.toSorted((a, b) => this.compare(a, b)).map((entry) => entry.slot);
+    return this.heap.toSorted((a, b) => this.compare(a, b)).map((entry) => entry.ordinal);
   }
 
   private compare(a: Entry, b: Entry): number {
-    return b.score - a.score || this.breakTie(a.slot, b.slot);
+    return b.score - a.score || this.breakTie(a.ordinal, b.ordinal);
   }
 
   private replaceWorst(entry: Entry): void {

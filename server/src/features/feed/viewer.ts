@@ -10,15 +10,15 @@ export interface Viewer {
   id: string;
   taste: Taste;
   followedIds: string[];
-  seenSlots: ReadonlySet<number>;
+  seenOrdinals: ReadonlySet<number>;
   /** The creators and the videos that the member reported. */
   hiddenCreatorIds: string[];
-  hiddenSlots: number[];
+  hiddenOrdinals: number[];
 }
 
-interface ViewerRow extends Pick<Viewer, 'followedIds' | 'hiddenCreatorIds' | 'hiddenSlots'> {
+interface ViewerRow extends Pick<Viewer, 'followedIds' | 'hiddenCreatorIds' | 'hiddenOrdinals'> {
   weights: [itemId: number, hundredths: number][];
-  seenSlots: number[];
+  seenOrdinals: number[];
 }
 
 // One row of JSON, since the driver parses that far faster than it does arrays.
@@ -30,12 +30,12 @@ const selectViewer = preparedSql<{ id: string; seenSince: Date }, { viewer: View
         left join user_preferences on item_id = items.id and user_id = ${id}
         where items.active order by items.id),
       'followedIds', array(select followee_id from follows where follower_id = ${id}),
-      'seenSlots', array(
+      'seenOrdinals', array(
         select (select slot from video_stats where video_id = viewings.video_id) from viewings
         where user_id = ${id} and seen_at > ${seenSince}),
       'hiddenCreatorIds', array(
         select target_id from hidden_items where user_id = ${id} and target_type = 'user'),
-      'hiddenSlots', array(
+      'hiddenOrdinals', array(
         select (select slot from video_stats where video_id = target_id) from hidden_items
         where user_id = ${id} and target_type = 'video')
     ) as viewer`,
@@ -43,6 +43,8 @@ const selectViewer = preparedSql<{ id: string; seenSince: Date }, { viewer: View
 
 export async function loadViewer(db: Db, id: string, now: Date): Promise<Viewer> {
   const seenSince = earlier(now, limits.events.seenForMs);
-  const { weights, seenSlots, ...rest } = onlyRow(await selectViewer(db, { id, seenSince })).viewer;
-  return { ...rest, id, taste: new Taste(new Map(weights)), seenSlots: new Set(seenSlots) };
+  const { weights, seenOrdinals, ...rest } = onlyRow(
+    await selectViewer(db, { id, seenSince }),
+  ).viewer;
+  return { ...rest, id, taste: new Taste(new Map(weights)), seenOrdinals: new Set(seenOrdinals) };
 }

@@ -2,7 +2,7 @@ import { isId } from '@bogosa/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, deleteInBatches, prepared, type Slots } from '../../platform/db';
+import { type Db, deleteInBatches, prepared, type Placeholders } from '../../platform/db';
 import { Refusal } from '../../platform/refusal';
 import { feedOrders } from './tables';
 
@@ -25,12 +25,12 @@ export function readCursor(cursor: string): { walkId: string; position: number }
 }
 
 export const saveWalk = prepared(
-  (db, { id, userId, tab, videoIds, isComplete, expiresAt }: Slots<Walk>) =>
+  (db, { id, userId, tab, videoIds, isComplete, expiresAt }: Placeholders<Walk>) =>
     db.insert(feedOrders).values({ id, userId, tab, videoIds, isComplete, expiresAt }),
 );
 
 const findWalk = prepared(
-  (db, { id, userId, now }: Slots<{ id: string; userId: string; now: Date }>) =>
+  (db, { id, userId, now }: Placeholders<{ id: string; userId: string; now: Date }>) =>
     db
       .select()
       .from(feedOrders)

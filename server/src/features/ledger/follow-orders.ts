@@ -8,7 +8,7 @@ import {
   jsonOfRows,
   prepared,
   preparedSql,
-  type Slots,
+  type Placeholders,
   together,
   type Tx,
 } from '../../platform/db';
@@ -86,7 +86,7 @@ export function recordSales(ctx: Context, tx: Tx, orders: PaidOrder[]): Promise<
 const lockSales = (db: Db, which: SQL) =>
   db.select().from(sales).where(which).orderBy(sales.orderId, sales.lineId).for('no key update');
 
-const lockSalesOf = prepared((db, { orderId }: Slots<{ orderId: string }>) =>
+const lockSalesOf = prepared((db, { orderId }: Placeholders<{ orderId: string }>) =>
   lockSales(db, eq(sales.orderId, orderId)),
 );
 

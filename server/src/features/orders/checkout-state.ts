@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { type Db, prepared, preparedSql, type Slots, type Tx } from '../../platform/db';
+import { type Db, prepared, preparedSql, type Placeholders, type Tx } from '../../platform/db';
 import { claimDue } from '../../platform/deadlines';
 import { checkoutNotFound } from './refusals';
 import { checkouts } from './tables';
@@ -10,7 +10,7 @@ export type CheckoutState = Pick<
   'id' | 'buyerId' | 'status' | 'totalKrw' | 'paymentRef' | 'expiresAt' | 'fromCart'
 >;
 
-const byId = prepared((db, given: Slots<{ id: string }>) => {
+const byId = prepared((db, given: Placeholders<{ id: string }>) => {
   const { id, buyerId, status, totalKrw, paymentRef, expiresAt, fromCart } = checkouts;
   return db
     .select({ id, buyerId, status, totalKrw, paymentRef, expiresAt, fromCart })

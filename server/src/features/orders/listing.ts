@@ -9,17 +9,18 @@ import {
   PAGE_LIMIT,
   pageOf,
   prepared,
-  type Slots,
+  type Placeholders,
 } from '../../platform/db';
 import { selectOrders } from './order-records';
 import { presentOrder } from './presenting';
 import { hasClaim } from './standing';
 import { orders } from './tables';
 
-const bought = prepared((db, { buyerId, cursor }: Slots<{ buyerId: string; cursor: string }>) =>
-  selectOrders(db, and(lt(orders.id, cursor), eq(orders.buyerId, buyerId)))
-    .orderBy(desc(orders.id))
-    .limit(fixedLimit(PAGE_LIMIT)),
+const bought = prepared(
+  (db, { buyerId, cursor }: Placeholders<{ buyerId: string; cursor: string }>) =>
+    selectOrders(db, and(lt(orders.id, cursor), eq(orders.buyerId, buyerId)))
+      .orderBy(desc(orders.id))
+      .limit(fixedLimit(PAGE_LIMIT)),
 );
 
 export async function listPurchases(

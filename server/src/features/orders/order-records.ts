@@ -1,7 +1,14 @@
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-import { type Db, prepared, preparedSql, type Slots, together, type Tx } from '../../platform/db';
+import {
+  type Db,
+  prepared,
+  preparedSql,
+  type Placeholders,
+  together,
+  type Tx,
+} from '../../platform/db';
 import { proceedsOfOrder } from '../ledger';
 import { checkouts, claims, orderHistory, orderLines, orderRefunds, orders } from './tables';
 
@@ -61,7 +68,9 @@ export const selectOrders = (db: Db, which: SQL | undefined) =>
 /** Everything stored about an order, including what its parties are not shown. */
 export type OrderRecord = Awaited<ReturnType<typeof selectOrders>>[number];
 
-const byId = prepared((db, { id }: Slots<{ id: string }>) => selectOrders(db, eq(orders.id, id)));
+const byId = prepared((db, { id }: Placeholders<{ id: string }>) =>
+  selectOrders(db, eq(orders.id, id)),
+);
 
 export async function findOrder(db: Db, id: string): Promise<OrderRecord | undefined> {
   return (await byId(db, { id }))[0];
@@ -80,7 +89,7 @@ export async function lockOrder(tx: Tx, id: string): Promise<OrderRecord | undef
   return order;
 }
 
-const byCheckout = prepared((db, { checkoutId }: Slots<{ checkoutId: string }>) =>
+const byCheckout = prepared((db, { checkoutId }: Placeholders<{ checkoutId: string }>) =>
   selectOrders(db, eq(orders.checkoutId, checkoutId)).orderBy(orders.id),
 );
 

@@ -1,6 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 
-import { type Db, prepared, type Slots, type Tx } from '../../platform/db';
+import { type Db, prepared, type Placeholders, type Tx } from '../../platform/db';
 import { checkouts, type CheckoutState, lockCheckout } from '../orders';
 import type { PaymentContext } from './context';
 import type { OpenedAttempt } from './provider';
@@ -8,7 +8,7 @@ import { paymentAttempts } from './tables';
 
 export type Attempt = typeof paymentAttempts.$inferSelect;
 
-const byCheckout = prepared((db, { checkoutId }: Slots<{ checkoutId: string }>) =>
+const byCheckout = prepared((db, { checkoutId }: Placeholders<{ checkoutId: string }>) =>
   db
     .select()
     .from(paymentAttempts)

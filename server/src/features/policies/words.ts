@@ -9,7 +9,7 @@ import {
   pageOf,
   prepared,
   searchKey,
-  type Slots,
+  type Placeholders,
 } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
@@ -31,7 +31,7 @@ function holds(words: string[], key: string): boolean {
   );
 }
 
-const findCandidates = prepared((db, { folded }: Slots<{ folded: string }>) =>
+const findCandidates = prepared((db, { folded }: Placeholders<{ folded: string }>) =>
   db
     .select()
     .from(refusedWords)

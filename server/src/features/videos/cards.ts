@@ -2,7 +2,7 @@ import { type Page, SECOND_MS, type Video } from '@bogosa/contract';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { olderThan, PAGE_LIMIT, pageOf, prepared, type Slots } from '../../platform/db';
+import { olderThan, PAGE_LIMIT, pageOf, prepared, type Placeholders } from '../../platform/db';
 import { isFollowing, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { renditionsOf, videoUrls } from './files';
@@ -14,37 +14,38 @@ const taggedProducts = sql<ProductSummaryRow[] | null>`(
   from ${productTags} join ${products} on ${products.id} = ${productTags.productId}
   where ${productTags.videoId} = ${videos.id})`;
 
-const findCards = prepared((db, { ids, viewerId }: Slots<{ ids: string[]; viewerId: string }>) =>
-  db
-    .select({
-      id: videos.id,
-      mediaId: videos.mediaId,
-      caption: videos.caption,
-      visibility: videos.visibility,
-      status: videos.status,
-      audience,
-      failure: videos.failure,
-      presetId: videos.presetId,
-      recipeId: videos.recipeId,
-      durationMs: videos.durationMs,
-      hasSmallRendition: videos.hasSmallRendition,
-      moments: videos.moments,
-      premiereId: videos.premiereId,
-      premiereEndsAt: videos.premiereEndsAt,
-      createdAt: videos.createdAt,
-      creator: userSummaryColumns,
-      tagged: taggedProducts,
-      viewCount: videoStats.views,
-      likeCount: videoStats.likes,
-      commentCount: videoStats.comments,
-      shareCount: videoStats.shares,
-      isLiked: sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewerId} and ${likes.videoId} = ${videos.id})`,
-      isFollowed: isFollowing(viewerId, videos.creatorId),
-    })
-    .from(videos)
-    .innerJoin(users, eq(users.id, videos.creatorId))
-    .innerJoin(videoStats, eq(videoStats.videoId, videos.id))
-    .where(and(sql`${videos.id} = any(${ids}::uuid[])`, visibleTo(viewerId))),
+const findCards = prepared(
+  (db, { ids, viewerId }: Placeholders<{ ids: string[]; viewerId: string }>) =>
+    db
+      .select({
+        id: videos.id,
+        mediaId: videos.mediaId,
+        caption: videos.caption,
+        visibility: videos.visibility,
+        status: videos.status,
+        audience,
+        failure: videos.failure,
+        presetId: videos.presetId,
+        recipeId: videos.recipeId,
+        durationMs: videos.durationMs,
+        hasSmallRendition: videos.hasSmallRendition,
+        moments: videos.moments,
+        premiereId: videos.premiereId,
+        premiereEndsAt: videos.premiereEndsAt,
+        createdAt: videos.createdAt,
+        creator: userSummaryColumns,
+        tagged: taggedProducts,
+        viewCount: videoStats.views,
+        likeCount: videoStats.likes,
+        commentCount: videoStats.comments,
+        shareCount: videoStats.shares,
+        isLiked: sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewerId} and ${likes.videoId} = ${videos.id})`,
+        isFollowed: isFollowing(viewerId, videos.creatorId),
+      })
+      .from(videos)
+      .innerJoin(users, eq(users.id, videos.creatorId))
+      .innerJoin(videoStats, eq(videoStats.videoId, videos.id))
+      .where(and(sql`${videos.id} = any(${ids}::uuid[])`, visibleTo(viewerId))),
 );
 
 type CardRow = Awaited<ReturnType<typeof findCards>>[number];

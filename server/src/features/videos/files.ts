@@ -2,7 +2,7 @@ import { api, pathOf, type Video } from '@bogosa/contract';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { prepared, type Slots } from '../../platform/db';
+import { prepared, type Placeholders } from '../../platform/db';
 import { mediaKey, type StoredFile } from '../../platform/store';
 import { placeFiles, removeStored, signedQueryFor, signedViewer } from '../media';
 import { OUTPUT, SMALL } from './render/plan';
@@ -64,7 +64,7 @@ export function operatorVideoUrls(ctx: Context, videoId: string): VideoUrls {
   return urlsOf(videoId, signedQueryFor(ctx, videoId, OPERATOR));
 }
 
-const findState = prepared((db, { id }: Slots<{ id: string }>) =>
+const findState = prepared((db, { id }: Placeholders<{ id: string }>) =>
   db
     .select({ status: videos.status, audience, mediaId: videos.mediaId })
     .from(videos)

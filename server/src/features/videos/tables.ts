@@ -131,7 +131,7 @@ export const videoStats = pgTable(
   {
     videoId: video().primaryKey(),
     /** The video's place in each process's feed index. */
-    slot: integer().notNull().generatedByDefaultAsIdentity(),
+    ordinal: integer('slot').notNull().generatedByDefaultAsIdentity(),
     views: integer().notNull().default(0),
     likes: integer().notNull().default(0),
     comments: integer().notNull().default(0),
@@ -141,7 +141,7 @@ export const videoStats = pgTable(
     /** Moves with these counts, and with the video's status, visibility and tags. */
     changedIn: changeMark(),
   },
-  (table) => [index().on(table.changedIn), index().on(table.slot)],
+  (table) => [index().on(table.changedIn), index().on(table.ordinal)],
 );
 
 /** Something that a member does to a video at most once. */

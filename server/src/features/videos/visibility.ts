@@ -1,7 +1,7 @@
 import type { UserSummary } from '@bogosa/contract';
 import { and, eq, gt, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { type Db, prepared, type Slots, type Tx } from '../../platform/db';
+import { type Db, prepared, type Placeholders, type Tx } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
 import { isFollowing, isHiddenFrom, isSuspended, users, userSummaryColumns } from '../accounts';
 import { videos } from './tables';
@@ -57,11 +57,12 @@ export function videoNotFound(): Refusal {
   return notFound({ en: "This video isn't available", ko: '볼 수 없는 영상이에요' });
 }
 
-const findVisible = prepared((db, { id, viewerId }: Slots<{ id: string; viewerId: string }>) =>
-  db
-    .select()
-    .from(videos)
-    .where(and(eq(videos.id, id), visibleTo(viewerId))),
+const findVisible = prepared(
+  (db, { id, viewerId }: Placeholders<{ id: string; viewerId: string }>) =>
+    db
+      .select()
+      .from(videos)
+      .where(and(eq(videos.id, id), visibleTo(viewerId))),
 );
 
 export async function requireVisibleVideo(db: Db, viewerId: string, id: string): Promise<VideoRow> {

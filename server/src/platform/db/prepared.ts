@@ -4,13 +4,15 @@ import { PgDialect } from 'drizzle-orm/pg-core';
 import { type Db, DRIZZLE_OPTIONS } from './types';
 
 /** Stand-ins for a statement's values, which it is given when it runs. */
-export type Slots<Values> = { [Name in keyof Values]-?: Placeholder<Name & string, Values[Name]> };
+export type Placeholders<Values> = {
+  [Name in keyof Values]-?: Placeholder<Name & string, Values[Name]>;
+};
 
 interface Runnable<Result> {
   execute(values?: Record<string, unknown>): Promise<Result>;
 }
 
-const slots = new Proxy({}, { get: (_target, name: string) => sql.placeholder(name) });
+const placeholders = new Proxy({}, { get: (_target, name: string) => sql.placeholder(name) });
 const dialect = new PgDialect(DRIZZLE_OPTIONS);
 let statementCount = 0;
 
@@ -19,12 +21,15 @@ let statementCount = 0;
  * and lets PostgreSQL keep its plan.
  */
 export function prepared<Values extends object, Result>(
-  build: (db: Db, slots: Slots<Values>) => { prepare(name: string): Runnable<Result> },
+  build: (
+    db: Db,
+    placeholders: Placeholders<Values>,
+  ) => { prepare(name: string): Runnable<Result> },
 ): (db: Db, values: Values) => Promise<Result> {
   const name = `statement_${++statementCount}`;
   const built = new WeakMap<Db, Runnable<Result>>();
   return (db, values) => {
-    const runnable = built.get(db) ?? build(db, slots as Slots<Values>).prepare(name);
+    const runnable = built.get(db) ?? build(db, placeholders as Placeholders<Values>).prepare(name);
     built.set(db, runnable);
     return runnable.execute(values as Record<string, unknown>);
   };
@@ -32,9 +37,9 @@ export function prepared<Values extends object, Result>(
 
 /** The same for SQL written out. Rows come as the database names them, with times as text. */
 export function preparedSql<Values extends object, Row = never>(
-  write: (slots: Slots<Values>) => SQL,
+  write: (placeholders: Placeholders<Values>) => SQL,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  const run = prepared((db, given: Slots<Values>) => ({
+  const run = prepared((db, given: Placeholders<Values>) => ({
     prepare: (name) =>
       db._.session.prepareQuery(
         dialect.sqlToQuery(write(given)),

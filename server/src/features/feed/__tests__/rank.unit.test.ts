@@ -64,19 +64,20 @@ function plainRanking({ videos, weights, inactiveIds, followedIds, hiddenCreator
 function indexRanking({ videos, weights, inactiveIds, followedIds, hiddenCreatorIds, tab, count }) {
   const index = new VideoIndex();
   // Spread over several blocks, and each put twice, as after a change.
-  const slotAt = (place) => place * 9;
+  const ordinalAt = (place) => place * 9;
   for (const stale of [{ reactions: 9, ageHours: 900 }, {}]) {
     videos.forEach((current, place) => {
       const one = { ...current, ...stale };
       index.put({
         ...one,
-        slot: slotAt(place),
+        ordinal: ordinalAt(place),
         itemMask: one.itemIds.reduce((mask, id) => mask + 2 ** (id - 1), 0),
         publishedAtMs: NOW_MS - one.ageHours * HOUR_MS,
       });
     });
   }
-  const slotsOf = (state) => videos.flatMap((one, at) => (one.state === state ? [slotAt(at)] : []));
+  const ordinalsOf = (state) =>
+    videos.flatMap((one, at) => (one.state === state ? [ordinalAt(at)] : []));
   const active = weights
     .map((weight, place) => [place + 1, weight])
     .filter(([id]) => !inactiveIds.includes(id));
@@ -85,10 +86,10 @@ function indexRanking({ videos, weights, inactiveIds, followedIds, hiddenCreator
     taste: new Taste(new Map(active)),
     followedIds,
     hiddenCreatorIds,
-    seenSlots: new Set(slotsOf('seen')),
-    hiddenSlots: slotsOf('reported'),
+    seenOrdinals: new Set(ordinalsOf('seen')),
+    hiddenOrdinals: ordinalsOf('reported'),
   };
-  return rank(index, { viewer, tab, nowMs: NOW_MS, count, served: slotsOf('served') });
+  return rank(index, { viewer, tab, nowMs: NOW_MS, count, served: ordinalsOf('served') });
 }
 
 test('the index ranks as a plain reading of the formula does', () => {
