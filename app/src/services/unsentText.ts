@@ -1,7 +1,7 @@
-import { createKeptValues } from '@/services/kept';
+import { createPersistedMap } from '@/services/storage';
 
 /** What is typed in each composer, so that leaving a screen or closing the app loses nothing. */
-const unsentTexts = createKeptValues<string>('unsent-text');
+const unsentTexts = createPersistedMap<string>('unsent-text');
 
 export function useUnsentText(key: string): string {
   return unsentTexts.useValues((texts) => texts[key] ?? '');

@@ -8,7 +8,7 @@ import type { Settings } from './settings';
 
 type Delivery = [room: string, event: keyof ServerEvents, ...payload: unknown[]];
 
-interface Diversion {
+interface Interceptor {
   roomPrefix: string;
   event: keyof ServerEvents;
   take(room: string, ...payload: unknown[]): void;
@@ -34,7 +34,7 @@ export interface Realtime {
     ...payload: Parameters<ServerEvents[Event]>
   ): void;
   /** Hands that event, for rooms named with the prefix, to `take` on each process to send itself. */
-  divert<Event extends keyof ServerEvents>(
+  intercept<Event extends keyof ServerEvents>(
     roomPrefix: string,
     event: Event,
     take: (room: string, ...payload: Parameters<ServerEvents[Event]>) => void,
@@ -78,12 +78,12 @@ export function createRealtime(pool: Pool | undefined, settings: Settings, log: 
     maxHttpBufferSize: limits.request.packetBytes,
     cors: { origin: settings.corsOrigins },
   });
-  const diversions: Diversion[] = [];
+  const interceptors: Interceptor[] = [];
   const deliver = ([room, event, ...payload]: Delivery): void => {
-    const diversion = diversions.find(
+    const interceptor = interceptors.find(
       (each) => each.event === event && room.startsWith(each.roomPrefix),
     );
-    if (diversion) diversion.take(room, ...payload);
+    if (interceptor) interceptor.take(room, ...payload);
     else io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
   };
 
@@ -93,7 +93,7 @@ export function createRealtime(pool: Pool | undefined, settings: Settings, log: 
 
   return {
     io,
-    divert: (roomPrefix, event, take) => void diversions.push({ roomPrefix, event, take }),
+    intercept: (roomPrefix, event, take) => void interceptors.push({ roomPrefix, event, take }),
     emit(...delivery) {
       deliver(delivery);
       relay?.add(delivery);

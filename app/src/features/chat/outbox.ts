@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { toast } from '@/components';
 import { currentLanguage } from '@/context';
 import { invalidate } from '@/services/api';
-import { createKeptValues } from '@/services/kept';
+import { createPersistedMap } from '@/services/storage';
 import { socket } from '@/services/socket';
 import { restoreUnsentText } from '@/services/unsentText';
 import { addToThread } from './chatCache';
@@ -17,7 +17,7 @@ export interface Unsent {
 }
 
 /** Messages without a receipt, by the `clientId` that makes sending one again safe. */
-const outbox = createKeptValues<Unsent>('outbox');
+const outbox = createPersistedMap<Unsent>('outbox');
 let isFlushing = false;
 
 // Covers both a message just typed and those read back when the app opens.

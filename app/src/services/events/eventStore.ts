@@ -1,8 +1,8 @@
-import { shelfOf } from '@/services/kept';
+import { namespaceOf } from '@/services/storage';
 import type { EventStore, QueuedEvent } from './EventQueue';
 
 export function eventStoreOf(memberId: string): EventStore {
-  const { read, put, remove } = shelfOf<QueuedEvent>('event', memberId);
+  const { read, put, remove } = namespaceOf<QueuedEvent>('event', memberId);
   return {
     readAll: async () => Object.values(await read()),
     add: (event) => put(event.id, event),

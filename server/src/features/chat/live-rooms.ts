@@ -80,7 +80,7 @@ export function screenLiveRooms(ctx: Context): void {
       ctx.log.error('Live messages not delivered', { error: describeError(error) }),
     ),
   );
-  ctx.realtime.divert(LIVE_ROOM, 'message:new', inNextRound);
+  ctx.realtime.intercept(LIVE_ROOM, 'message:new', inNextRound);
 }
 
 /** Sends a socket the packets of one tick in one write. Writes are most of a large room's cost. */

@@ -4,9 +4,9 @@ import type { Feature } from '../../platform/feature';
 import { createLiveIndex } from './live-index';
 import { FeedPages } from './pages';
 import { feedRoutes } from './routes';
-import { forgetExpiredWalks } from './walks';
+import { forgetExpiredFeedOrders } from './feed-orders';
 
-export { eraseFeedOf } from './walks';
+export { eraseFeedOf } from './feed-orders';
 
 export const feed: Feature = async (ctx) => {
   const liveIndex = createLiveIndex(ctx.db);
@@ -16,7 +16,7 @@ export const feed: Feature = async (ctx) => {
     sweeps: [
       // Every ranking catches up first; this only keeps that short after a quiet spell.
       { name: 'feed index', run: liveIndex },
-      { name: 'expired feed orders', everyMs: MINUTE_MS, run: () => forgetExpiredWalks(ctx) },
+      { name: 'expired feed orders', everyMs: MINUTE_MS, run: () => forgetExpiredFeedOrders(ctx) },
     ],
   };
 };

@@ -15,34 +15,34 @@ import type { Context } from '../../platform/context';
 import { VISITOR } from '../../platform/gate';
 import { newId } from '../../platform/ids';
 import { loadVideos } from '../videos';
+import {
+  cursorAt,
+  extendFeedOrder,
+  type Ranked,
+  readCursor,
+  requireFeedOrder,
+  saveFeedOrder,
+  type FeedOrder,
+} from './feed-orders';
 import { readOrdinals } from './index-rows';
 import type { LiveIndex } from './live-index';
 import { rank } from './rank';
 import { loadViewer } from './viewer';
-import {
-  cursorAt,
-  extendWalk,
-  type Ranked,
-  readCursor,
-  requireWalk,
-  saveWalk,
-  type Walk,
-} from './walks';
 
 const { frozenIds, cursorMs } = limits.feed;
 const { pageSize } = limits.request;
 
 export class FeedPages {
-  /** Visitors all rank alike, so they share a walk, which is stored again only when it changes. */
-  private readonly visitorsWalk = new LRUCache<FeedTab, Walk>({
+  /** Visitors all rank alike, so they share an order, which is stored again only when it changes. */
+  private readonly visitorsOrder = new LRUCache<FeedTab, FeedOrder>({
     max: 1,
     ttl: SECOND_MS,
     fetchMethod: async (tab, last) => {
-      const walk = await this.startWalk(VISITOR, tab);
-      const isRecent = last && later(last.expiresAt, MINUTE_MS) > walk.expiresAt;
-      if (isRecent && isDeepStrictEqual(last.videoIds, walk.videoIds)) return last;
-      await this.keep(walk);
-      return walk;
+      const order = await this.newOrder(VISITOR, tab);
+      const isRecent = last && later(last.expiresAt, MINUTE_MS) > order.expiresAt;
+      if (isRecent && isDeepStrictEqual(last.videoIds, order.videoIds)) return last;
+      await this.keep(order);
+      return order;
     },
   });
 
@@ -54,32 +54,36 @@ export class FeedPages {
   /** Ranks anew. */
   async first(userId: string, tab: FeedTab): Promise<Page<Video>> {
     if (userId === VISITOR) {
-      const shared = await this.visitorsWalk.forceFetch(tab);
+      const shared = await this.visitorsOrder.forceFetch(tab);
       return this.skipIfEmpty(userId, await this.pageAt(shared, 0));
     }
-    const walk = await this.startWalk(userId, tab);
-    const [page] = await Promise.all([this.pageAt(walk, 0), this.keep(walk)]);
+    const order = await this.newOrder(userId, tab);
+    const [page] = await Promise.all([this.pageAt(order, 0), this.keep(order)]);
     return this.skipIfEmpty(userId, page);
   }
 
   async next(userId: string, cursor: string): Promise<Page<Video>> {
-    const { walkId, position } = readCursor(cursor);
-    let walk = await requireWalk(this.ctx, userId, walkId);
-    if (position === walk.videoIds.length && !walk.isComplete) {
-      await extendWalk(this.ctx.db, walk, await this.rankNext(userId, walk.tab, walk.videoIds));
-      walk = await requireWalk(this.ctx, userId, walkId);
+    const { orderId, position } = readCursor(cursor);
+    let order = await requireFeedOrder(this.ctx, userId, orderId);
+    if (position === order.videoIds.length && !order.isComplete) {
+      await extendFeedOrder(
+        this.ctx.db,
+        order,
+        await this.rankNext(userId, order.tab, order.videoIds),
+      );
+      order = await requireFeedOrder(this.ctx, userId, orderId);
     }
-    return this.skipIfEmpty(userId, await this.pageAt(walk, position));
+    return this.skipIfEmpty(userId, await this.pageAt(order, position));
   }
 
-  private async startWalk(userId: string, tab: FeedTab): Promise<Walk> {
+  private async newOrder(userId: string, tab: FeedTab): Promise<FeedOrder> {
     const expiresAt = later(this.ctx.clock.now(), cursorMs);
     return { id: newId(), userId, tab, expiresAt, ...(await this.rankNext(userId, tab, [])) };
   }
 
-  /** A walk of one page gives no cursor. */
-  private async keep(walk: Walk): Promise<void> {
-    if (walk.videoIds.length > pageSize) await saveWalk(this.ctx.db, walk);
+  /** An order of one page gives no cursor. */
+  private async keep(order: FeedOrder): Promise<void> {
+    if (order.videoIds.length > pageSize) await saveFeedOrder(this.ctx.db, order);
   }
 
   private async rankNext(userId: string, tab: FeedTab, servedIds: string[]): Promise<Ranked> {
@@ -97,14 +101,14 @@ export class FeedPages {
   }
 
   /** The order is frozen, but visibility, prices and stock are today's. */
-  private async pageAt(walk: Walk, position: number): Promise<Page<Video>> {
-    const ids = walk.videoIds.slice(position, position + pageSize);
+  private async pageAt(order: FeedOrder, position: number): Promise<Page<Video>> {
+    const ids = order.videoIds.slice(position, position + pageSize);
     const end = position + ids.length;
-    const hasMore = ids.length > 0 && (end < walk.videoIds.length || !walk.isComplete);
-    const videos = await loadVideos(this.ctx, walk.userId, ids);
+    const hasMore = ids.length > 0 && (end < order.videoIds.length || !order.isComplete);
+    const videos = await loadVideos(this.ctx, order.userId, ids);
     return {
       items: videos.filter((video) => video.visibility !== 'draft'),
-      nextCursor: hasMore ? cursorAt(walk, end) : null,
+      nextCursor: hasMore ? cursorAt(order, end) : null,
     };
   }
 

@@ -12,7 +12,7 @@ export interface RankRequest {
   tab: FeedTab;
   nowMs: number;
   count: number;
-  /** The ordinals that this walk has been given already. */
+  /** The ordinals that the feed order holds already. */
   served?: readonly number[];
 }
 

@@ -3,7 +3,7 @@ import type { FeedTab } from '@bogosa/contract';
 
 import { moment } from '../../platform/db';
 
-/** The order that one walk through a feed is frozen in. Any process can carry on from it. */
+/** The frozen order of a feed that is being paged through. Any process can carry on from it. */
 export const feedOrders = pgTable(
   'feed_orders',
   {

@@ -1,14 +1,14 @@
 import { HOUR_MS, MINUTE_MS } from '@bogosa/contract';
 
 import type { Feature } from '../../platform/feature';
-import { watchLooseFiles } from './loose';
+import { watchOrphanFiles } from './orphans';
 import { deleteExpiredMedia } from './release';
 import { mediaRoutes } from './routes';
 import { clearAbandonedScratch } from './store';
 
 export { isAvatar } from './avatars';
 export { claimMedia, findClips, imageUrl, keepPrivatePhotos, releaseClips } from './claim';
-export { adoptFiles, placeFiles } from './loose';
+export { adoptFiles, placeFiles } from './orphans';
 export { type ClipFacts, probeClip } from './probe';
 export {
   isProgramFailure,
@@ -26,7 +26,7 @@ export const media: Feature = (ctx) => ({
   routes: mediaRoutes(ctx),
   sweeps: [
     { name: 'expired uploads', run: () => deleteExpiredMedia(ctx) },
-    { name: 'loose files', everyMs: MINUTE_MS, run: watchLooseFiles(ctx) },
+    { name: 'loose files', everyMs: MINUTE_MS, run: watchOrphanFiles(ctx) },
     { name: 'abandoned scratch', everyMs: HOUR_MS, run: () => clearAbandonedScratch(ctx.settings) },
   ],
 });

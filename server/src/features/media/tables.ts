@@ -35,7 +35,7 @@ export const mediaFiles = pgTable(
 );
 
 /** Files that are entering the store, and that no upload's or video's row names yet. */
-export const looseFiles = pgTable('loose_files', {
+export const orphanFiles = pgTable('loose_files', {
   id: uuid().primaryKey(),
   extensions: text().array().notNull(),
   expiresAt: moment().notNull(),

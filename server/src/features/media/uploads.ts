@@ -13,7 +13,7 @@ import { newId } from '../../platform/ids';
 import { notFound, Refusal, refusalOf } from '../../platform/refusal';
 import { mediaKey, type StoredFile } from '../../platform/store';
 import { imageUrl, isKept } from './claim';
-import { adoptFiles, placeFiles } from './loose';
+import { adoptFiles, placeFiles } from './orphans';
 import { convertPhoto, PHOTO_TYPES } from './photo';
 import { probeClip } from './probe';
 import { signedQueryFor, signedViewer } from './signatures';

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { toast } from '@/components';
 import { nameOf, useMessages } from '@/context';
 import { errorMessage, useApiMutation } from '@/services/api';
-import { createKeptValues } from '@/services/kept';
+import { createPersistedMap } from '@/services/storage';
 import { restoreUnsentText } from '@/services/unsentText';
 import { addToCache } from '../commentCache';
 import { messages } from '../messages';
@@ -23,8 +23,8 @@ export interface CommentDraft {
 }
 
 // By video, and kept for as long as the text that they belong to.
-const replyTargets = createKeptValues<ReplyTarget>('reply-target');
-const lastTries = createKeptValues<{ text: string; idempotencyKey: string }>('comment-try');
+const replyTargets = createPersistedMap<ReplyTarget>('reply-target');
+const lastTries = createPersistedMap<{ text: string; idempotencyKey: string }>('comment-try');
 
 export function useCommentDraft(
   videoId: string,

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export interface Shelf<Value> {
+export interface Namespace<Value> {
   read: () => Promise<Record<string, Value>>;
   put: (key: string, value: Value) => Promise<void>;
   remove: (keys: string[]) => Promise<void>;
 }
 
 /** A member's values of one kind, an entry each, so that two browser tabs never undo each other. */
-export function shelfOf<Value>(kind: string, memberId: string): Shelf<Value> {
+export function namespaceOf<Value>(kind: string, memberId: string): Namespace<Value> {
   const prefix = `${kind}:${memberId}:`;
   return {
     read: async () => {

@@ -1,37 +1,37 @@
 import { createMemberStore, useSession, type MemberStore } from '@/services/session';
-import { shelfOf, type Shelf } from './shelf';
+import { namespaceOf, type Namespace } from './namespace';
 
-export interface KeptValues<Value> {
+export interface PersistedMap<Value> {
   useValues: MemberStore<Record<string, Value>>;
   put: (key: string, value: Value) => void;
   remove: (key: string) => void;
 }
 
 /** The signed-in member's values of one kind. They outlive the app, but not a sign-out. */
-export function createKeptValues<Value>(kind: string): KeptValues<Value> {
+export function createPersistedMap<Value>(kind: string): PersistedMap<Value> {
   const useValues = createMemberStore<Record<string, Value>>(() => ({}), { release: erase });
-  let shelf: Shelf<Value> | undefined;
+  let namespace: Namespace<Value> | undefined;
   let storing: Promise<unknown> = Promise.resolve();
 
   /** Runs in turn. A full disk costs the stored copy only. */
-  function withShelf(work: (shelf: Shelf<Value>) => Promise<void>): Promise<unknown> {
-    const own = shelf;
+  function withNamespace(work: (namespace: Namespace<Value>) => Promise<void>): Promise<unknown> {
+    const own = namespace;
     storing = storing.then(() => own && work(own)).catch(() => undefined);
     return storing;
   }
 
   function loadFor(memberId: string): void {
-    shelf = shelfOf(kind, memberId);
+    namespace = namespaceOf(kind, memberId);
     useValues.setState({}, true);
-    void withShelf(async (own) => {
+    void withNamespace(async (own) => {
       const stored = await own.read();
-      if (own === shelf) useValues.setState((newer) => ({ ...stored, ...newer }));
+      if (own === namespace) useValues.setState((newer) => ({ ...stored, ...newer }));
     });
   }
 
   function erase(): Promise<unknown> {
-    const erasing = withShelf(async (own) => own.remove(Object.keys(await own.read())));
-    shelf = undefined;
+    const erasing = withNamespace(async (own) => own.remove(Object.keys(await own.read())));
+    namespace = undefined;
     return erasing;
   }
 
@@ -45,13 +45,13 @@ export function createKeptValues<Value>(kind: string): KeptValues<Value> {
     useValues,
     put(key, value) {
       // A refusal that comes after the sign-out would put the member's text back.
-      if (!shelf) return;
+      if (!namespace) return;
       useValues.setState({ [key]: value });
-      void withShelf((own) => own.put(key, value));
+      void withNamespace((own) => own.put(key, value));
     },
     remove(key) {
       useValues.setState(({ [key]: _removed, ...rest }) => rest, true);
-      void withShelf((own) => own.remove([key]));
+      void withNamespace((own) => own.remove([key]));
     },
   };
 }

@@ -9,7 +9,7 @@ import type { Tx } from '../../platform/db';
 import { Refusal } from '../../platform/refusal';
 import { mediaKey } from '../../platform/store';
 import { GIVEN_UP, removeStored } from './store';
-import { looseFiles } from './tables';
+import { orphanFiles } from './tables';
 
 const ADOPT_WITHIN_MS = 10 * MINUTE_MS;
 
@@ -20,7 +20,7 @@ export async function placeFiles(
   scratchFiles: Record<string, string>,
 ): Promise<void> {
   const expiresAt = later(ctx.clock.now(), ADOPT_WITHIN_MS);
-  await ctx.db.insert(looseFiles).values({ id, extensions: Object.keys(scratchFiles), expiresAt });
+  await ctx.db.insert(orphanFiles).values({ id, extensions: Object.keys(scratchFiles), expiresAt });
   for (const [extension, file] of Object.entries(scratchFiles)) {
     await ctx.store.put(mediaKey(id, extension), file);
   }
@@ -29,9 +29,9 @@ export async function placeFiles(
 /** Call it in the transaction that writes the files' row. It refuses once the sweep has them. */
 export async function adoptFiles(tx: Tx, id: string): Promise<void> {
   const adopted = await tx
-    .delete(looseFiles)
-    .where(and(eq(looseFiles.id, id), gt(looseFiles.expiresAt, GIVEN_UP)))
-    .returning({ id: looseFiles.id });
+    .delete(orphanFiles)
+    .where(and(eq(orphanFiles.id, id), gt(orphanFiles.expiresAt, GIVEN_UP)))
+    .returning({ id: orphanFiles.id });
   if (adopted.length > 0) return;
   throw new Refusal(503, 'unavailable', {
     en: 'Saving the file took too long. Try again',
@@ -39,27 +39,27 @@ export async function adoptFiles(tx: Tx, id: string): Promise<void> {
   });
 }
 
-async function deleteLooseFiles(ctx: Context, ids: string[]): Promise<void> {
+async function deleteOrphanFiles(ctx: Context, ids: string[]): Promise<void> {
   const abandoned = await ctx.db
-    .update(looseFiles)
+    .update(orphanFiles)
     .set({ expiresAt: GIVEN_UP })
-    .where(inArray(looseFiles.id, ids))
+    .where(inArray(orphanFiles.id, ids))
     .returning();
   for (const { id, extensions } of abandoned) {
     await removeStored(ctx, id, extensions);
-    await ctx.db.delete(looseFiles).where(eq(looseFiles.id, id));
+    await ctx.db.delete(orphanFiles).where(eq(orphanFiles.id, id));
   }
 }
 
 /** Gives the sweep. A jump of the clock makes every note overdue, so one gets until the next run. */
-export function watchLooseFiles(ctx: Context): () => Promise<void> {
+export function watchOrphanFiles(ctx: Context): () => Promise<void> {
   let overdueIds: string[] = [];
   return async () => {
-    if (overdueIds.length > 0) await deleteLooseFiles(ctx, overdueIds);
+    if (overdueIds.length > 0) await deleteOrphanFiles(ctx, overdueIds);
     const overdue = await ctx.db
-      .select({ id: looseFiles.id })
-      .from(looseFiles)
-      .where(lte(looseFiles.expiresAt, ctx.clock.now()));
+      .select({ id: orphanFiles.id })
+      .from(orphanFiles)
+      .where(lte(orphanFiles.expiresAt, ctx.clock.now()));
     overdueIds = overdue.map(({ id }) => id);
   };
 }

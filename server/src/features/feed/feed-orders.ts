@@ -6,30 +6,30 @@ import { type Db, deleteInBatches, prepared, type Placeholders } from '../../pla
 import { Refusal } from '../../platform/refusal';
 import { feedOrders } from './tables';
 
-/** One member's walk through one tab, in its frozen order. */
-export type Walk = typeof feedOrders.$inferSelect;
+/** The order in which one member is shown one tab, frozen at the first page. */
+export type FeedOrder = typeof feedOrders.$inferSelect;
 
-export type Ranked = Pick<Walk, 'videoIds' | 'isComplete'>;
+export type Ranked = Pick<FeedOrder, 'videoIds' | 'isComplete'>;
 
-export function cursorAt(walk: Walk, position: number): string {
-  return `${walk.id}.${position}`;
+export function cursorAt(order: FeedOrder, position: number): string {
+  return `${order.id}.${position}`;
 }
 
-export function readCursor(cursor: string): { walkId: string; position: number } {
-  const [, walkId, position] = /^(.+)\.(\d{1,9})$/.exec(cursor) ?? [];
-  if (isId(walkId)) return { walkId, position: Number(position) };
+export function readCursor(cursor: string): { orderId: string; position: number } {
+  const [, orderId, position] = /^(.+)\.(\d{1,9})$/.exec(cursor) ?? [];
+  if (isId(orderId)) return { orderId, position: Number(position) };
   throw new Refusal(400, 'invalid_cursor', {
     en: "That isn't a place in your feed",
     ko: '피드에 없는 위치예요',
   });
 }
 
-export const saveWalk = prepared(
-  (db, { id, userId, tab, videoIds, isComplete, expiresAt }: Placeholders<Walk>) =>
+export const saveFeedOrder = prepared(
+  (db, { id, userId, tab, videoIds, isComplete, expiresAt }: Placeholders<FeedOrder>) =>
     db.insert(feedOrders).values({ id, userId, tab, videoIds, isComplete, expiresAt }),
 );
 
-const findWalk = prepared(
+const findFeedOrder = prepared(
   (db, { id, userId, now }: Placeholders<{ id: string; userId: string; now: Date }>) =>
     db
       .select()
@@ -39,33 +39,37 @@ const findWalk = prepared(
       ),
 );
 
-export async function requireWalk(ctx: Context, userId: string, id: string): Promise<Walk> {
-  const [walk] = await findWalk(ctx.db, { id, userId, now: ctx.clock.now() });
-  if (walk) return walk;
+export async function requireFeedOrder(
+  ctx: Context,
+  userId: string,
+  id: string,
+): Promise<FeedOrder> {
+  const [order] = await findFeedOrder(ctx.db, { id, userId, now: ctx.clock.now() });
+  if (order) return order;
   throw new Refusal(409, 'cursor_expired', {
     en: 'Your feed has moved on. Refresh to see what is new',
     ko: '피드가 업데이트됐어요. 새로고침해 주세요',
   });
 }
 
-/** Where two requests extend a walk at once, the first one's order stands. */
-export async function extendWalk(
+/** Where two requests extend an order at once, the first one's ranking stands. */
+export async function extendFeedOrder(
   db: Db,
-  walk: Walk,
+  order: FeedOrder,
   { videoIds, isComplete }: Ranked,
 ): Promise<void> {
   await db
     .update(feedOrders)
-    .set({ videoIds: [...walk.videoIds, ...videoIds], isComplete })
+    .set({ videoIds: [...order.videoIds, ...videoIds], isComplete })
     .where(
       and(
-        eq(feedOrders.id, walk.id),
-        eq(sql`cardinality(${feedOrders.videoIds})`, walk.videoIds.length),
+        eq(feedOrders.id, order.id),
+        eq(sql`cardinality(${feedOrders.videoIds})`, order.videoIds.length),
       ),
     );
 }
 
-export function forgetExpiredWalks(ctx: Context): Promise<void> {
+export function forgetExpiredFeedOrders(ctx: Context): Promise<void> {
   return deleteInBatches(ctx.db, feedOrders, lt(feedOrders.expiresAt, ctx.clock.now()));
 }
 

@@ -1,2 +1,0 @@
-export { createKeptValues } from './keptValues';
-export { shelfOf } from './shelf';

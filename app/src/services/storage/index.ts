@@ -1,0 +1,2 @@
+export { createPersistedMap } from './persistedMap';
+export { namespaceOf } from './namespace';
