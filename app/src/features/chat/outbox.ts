@@ -35,7 +35,7 @@ export function useUnsent(conversationId: string): Unsent[] {
   );
 }
 
-function settle(unsent: Unsent, receipt: Receipt<Message>): void {
+function takeReceipt(unsent: Unsent, receipt: Receipt<Message>): void {
   const { clientId } = unsent.message;
   if (!(clientId in outbox.useValues.getState())) return;
   outbox.remove(clientId);
@@ -59,7 +59,7 @@ export async function flushOutbox(): Promise<void> {
       .timeout(RECEIPT_WAIT_MS)
       .emitWithAck('message:send', next.message)
       .catch(() => null);
-    if (receipt) settle(next, receipt);
+    if (receipt) takeReceipt(next, receipt);
   }
   isFlushing = false;
 }

@@ -29,7 +29,7 @@ export const messages = defineMessages({
         title: 'Waiting for your payment',
         detail: "If you've already paid, this updates by itself. You won't be charged twice.",
       },
-      unsettled: {
+      confirming: {
         title: 'Still confirming your payment',
         detail:
           "This updates by itself once the payment provider answers. You won't be charged twice.",
@@ -87,7 +87,7 @@ export const messages = defineMessages({
         title: '결제를 기다리고 있어요',
         detail: '이미 결제했다면 곧 자동으로 반영돼요. 두 번 결제되지 않아요.',
       },
-      unsettled: {
+      confirming: {
         title: '결제를 확인하고 있어요',
         detail: '결제사에서 답이 오면 자동으로 반영돼요. 두 번 결제되지 않아요.',
       },

@@ -7,8 +7,8 @@ import { startPayment } from '@/services/payment';
 import { createMemberStore } from '@/services/session';
 import { whilePaying } from './interrupted';
 
-/** `unsettled`: the provider gave an answer, but the server could not yet act on it. */
-export type PaymentPhase = 'paying' | 'unsettled';
+/** `confirming`: the provider gave an answer, but the server could not yet act on it. */
+export type PaymentPhase = 'paying' | 'confirming';
 
 const usePhases = createMemberStore<Partial<Record<string, PaymentPhase>>>(() => ({}));
 
@@ -48,11 +48,11 @@ async function handOff(checkout: Checkout): Promise<PaymentPhase | undefined> {
   const answer = await whilePaying(checkout, () => startPayment(checkout));
   // Until it is read again, a checkout that was paid on the provider's page looks unpaid.
   if (answer.status === 'returned') await refreshOrders();
-  if (answer.paymentRef === null) return answer.status === 'timeout' ? 'unsettled' : undefined;
+  if (answer.paymentRef === null) return answer.status === 'timeout' ? 'confirming' : undefined;
   // A browser's Back may have closed the result while the provider's screen was open.
   navigationRef.navigate('OrderResult', { checkoutId: checkout.checkoutId });
   await confirmPayment(checkout, answer.paymentRef);
-  return 'unsettled';
+  return 'confirming';
 }
 
 async function attempt(

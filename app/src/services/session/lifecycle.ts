@@ -44,9 +44,9 @@ export async function signOut(): Promise<void> {
 export async function revokeLeftoverToken(): Promise<void> {
   const refreshToken = await secrets.read(UNREVOKED_TOKEN);
   if (!refreshToken) return;
-  const isSettled = await send(api.signOut, { body: { refreshToken } }).then(
+  const isAnswered = await send(api.signOut, { body: { refreshToken } }).then(
     () => true,
     (error: unknown) => isRefusal(error) && error.status !== 429,
   );
-  if (isSettled) await secrets.erase(UNREVOKED_TOKEN);
+  if (isAnswered) await secrets.erase(UNREVOKED_TOKEN);
 }

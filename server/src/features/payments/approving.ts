@@ -118,7 +118,7 @@ export async function approve(
 }
 
 /** Every approval that was given has an outcome, or has had none for as long as a checkout lasts. */
-function isSettled({ inDoubtUntil }: Attempt, answer: ProviderAnswer): boolean {
+function isResolved({ inDoubtUntil }: Attempt, answer: ProviderAnswer): boolean {
   const { payments, attempts, askedAt } = answer;
   const count = (wanted: string): number =>
     payments.filter(({ status }) => status === wanted).length;
@@ -145,7 +145,7 @@ export async function followUp(
     if (attempt.dueAt) {
       const now = ctx.clock.now();
       const quietMs = answer ? now.getTime() - (attempt.inDoubtUntil ?? now).getTime() : 0;
-      const isDone = answer && !attempt.approvingSince && isSettled(attempt, answer);
+      const isDone = answer && !attempt.approvingSince && isResolved(attempt, answer);
       const dueAt = isDone ? null : later(now, Math.max(quietMs, LOOK_EVERY_MS));
       await update(ctx.db, attempt, { dueAt });
     }
@@ -154,7 +154,7 @@ export async function followUp(
 
 const claimDueAttempts = claimDue<{ id: string }>(paymentAttempts, sql`id`, sql`id`);
 
-/** Settles the approvals whose answer was lost, or whose process died. */
+/** Resolves the approvals whose answer was lost, or whose process died. */
 export function followUpApprovals(ctx: PaymentContext): Promise<void> {
   const look = async ({ id }: { id: string }): Promise<void> => {
     const attempt = await findAttemptBy(ctx.db, 'id', id);

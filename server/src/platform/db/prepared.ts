@@ -14,7 +14,7 @@ interface Runnable<Result> {
 
 const placeholders = new Proxy({}, { get: (_target, name: string) => sql.placeholder(name) });
 const dialect = new PgDialect(DRIZZLE_OPTIONS);
-let statementCount = 0;
+let queryCount = 0;
 
 /**
  * For hot paths: building a query costs more than running it, so this builds it once per session
@@ -26,7 +26,7 @@ export function prepared<Values extends object, Result>(
     placeholders: Placeholders<Values>,
   ) => { prepare(name: string): Runnable<Result> },
 ): (db: Db, values: Values) => Promise<Result> {
-  const name = `statement_${++statementCount}`;
+  const name = `statement_${++queryCount}`;
   const built = new WeakMap<Db, Runnable<Result>>();
   return (db, values) => {
     const runnable = built.get(db) ?? build(db, placeholders as Placeholders<Values>).prepare(name);

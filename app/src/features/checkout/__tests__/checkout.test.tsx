@@ -231,7 +231,7 @@ describe('checkout', () => {
     [{ status: 'cancelled', isRefundOwed: true }, 'refunding'],
     [{ status: 'refunded' }, 'refunded'],
   ])('an order that is %j reads as %s, whatever the device believes', (order, outcome) => {
-    expect(outcomeOf(moveOrder(order), 'unsettled')).toBe(outcome);
+    expect(outcomeOf(moveOrder(order), 'confirming')).toBe(outcome);
   });
 });
 

@@ -21,7 +21,7 @@ export function useOutcome(
         state.data && awaitsPayment(state.data) ? RECHECK_MS : false,
     },
   );
-  const phase = usePaymentPhase(id) ?? (isConfirming ? 'unsettled' : undefined);
+  const phase = usePaymentPhase(id) ?? (isConfirming ? 'confirming' : undefined);
   const outcome = query.data && outcomeOf(query.data, phase);
   useEffect(() => {
     if (outcome === 'paid') haptics.success();

@@ -16,7 +16,7 @@ import { ResumePayment } from './ResumePayment';
 const LOOKS: Record<Outcome, { name: IconName; tone: Tone }> = {
   paying: { name: 'card-outline', tone: 'info' },
   unpaid: { name: 'time-outline', tone: 'warning' },
-  unsettled: { name: 'hourglass-outline', tone: 'warning' },
+  confirming: { name: 'hourglass-outline', tone: 'warning' },
   paid: { name: 'checkmark', tone: 'primary' },
   failed: { name: 'close', tone: 'danger' },
   givenUp: { name: 'close', tone: 'muted' },

@@ -73,7 +73,7 @@ export async function publishDraft(draftId: string): Promise<void> {
 }
 
 /** Only a published video frees the device of its clips: a failed one may need them again. */
-export async function settleDraft(draft: Draft, video: Video): Promise<void> {
+export async function finishDraft(draft: Draft, video: Video): Promise<void> {
   void invalidate(api.listMemberVideos);
   if (video.status === 'failed') {
     return changeDraft(draft.id, { stage: 'failed', failure: video.failure ?? undefined });

@@ -6,7 +6,7 @@ import { navigationRef } from '@/navigation';
 import { invalidate, isNotFound, useApiQuery } from '@/services/api';
 import { useSocketEvent } from '@/services/socket';
 import type { Draft } from '../drafts/draft';
-import { detachDraft, settleDraft } from '../drafts/publishing';
+import { detachDraft, finishDraft } from '../drafts/publishing';
 import { changeDraft, useDrafts } from '../drafts/store';
 import { hasArrived, withEditsOf } from '../drafts/syncing';
 import { messages } from '../messages';
@@ -51,7 +51,7 @@ function Watch({ draft }: { draft: Draft }): null {
     }
     changeDraft(draft.id, { ...edits, stage: 'processing' });
     if (video.status === 'processing') return;
-    void settleDraft(draft, video);
+    void finishDraft(draft, video);
     if (navigationRef.getCurrentRoute()?.name === 'Publish') return;
     if (video.failure)
       toast.error(localize(video.failure), { onPress: () => navigationRef.navigate('Drafts') });
