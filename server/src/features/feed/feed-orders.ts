@@ -15,9 +15,9 @@ export function cursorAt(order: FeedOrder, position: number): string {
   return `${order.id}.${position}`;
 }
 
-export function readCursor(cursor: string): { orderId: string; position: number } {
-  const [, orderId, position] = /^(.+)\.(\d{1,9})$/.exec(cursor) ?? [];
-  if (isId(orderId)) return { orderId, position: Number(position) };
+export function readCursor(cursor: string): { feedOrderId: string; position: number } {
+  const [, feedOrderId, position] = /^(.+)\.(\d{1,9})$/.exec(cursor) ?? [];
+  if (isId(feedOrderId)) return { feedOrderId, position: Number(position) };
   throw new Refusal(400, 'invalid_cursor', {
     en: "That isn't a place in your feed",
     ko: '피드에 없는 위치예요',

@@ -63,15 +63,12 @@ export class FeedPages {
   }
 
   async next(userId: string, cursor: string): Promise<Page<Video>> {
-    const { orderId, position } = readCursor(cursor);
-    let order = await requireFeedOrder(this.ctx, userId, orderId);
+    const { feedOrderId, position } = readCursor(cursor);
+    let order = await requireFeedOrder(this.ctx, userId, feedOrderId);
     if (position === order.videoIds.length && !order.isComplete) {
-      await extendFeedOrder(
-        this.ctx.db,
-        order,
-        await this.rankNext(userId, order.tab, order.videoIds),
-      );
-      order = await requireFeedOrder(this.ctx, userId, orderId);
+      const ranked = await this.rankNext(userId, order.tab, order.videoIds);
+      await extendFeedOrder(this.ctx.db, order, ranked);
+      order = await requireFeedOrder(this.ctx, userId, feedOrderId);
     }
     return this.skipIfEmpty(userId, await this.pageAt(order, position));
   }

@@ -63,8 +63,8 @@ export function rank(index: VideoIndex, request: RankRequest): string[] {
 
   // Followed creators first and then the newest, which raises the floor soonest.
   followed.forEach((isFollowed, creator) => {
-    if (isFollowed)
-      index.ordinalsOfCreators[creator]?.forEach((ordinal) => consider(ordinal, true, 1));
+    if (!isFollowed) return;
+    index.ordinalsOfCreators[creator]?.forEach((ordinal) => consider(ordinal, true, 1));
   });
   for (let number = tab === 'following' ? -1 : blocks.length - 1; number >= 0; number--) {
     const block = blocks[number];
