@@ -1,10 +1,7 @@
 import type { Video } from '@bogosa/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { isOnline, useOnline } from '@/services/online';
 import { openingVideo } from '@/services/openingVideo';
-import { onSignOut } from '@/services/session';
+import { createMemberStore } from '@/services/session';
 import { isSlow, SAMPLES_KEPT, smallUrlOf } from './logic/renditions';
 import { usePlaybackSettings } from './playbackSettings';
 
@@ -17,15 +14,9 @@ interface Loading {
 
 const IDS_KEPT = 200;
 
-const loading = create<Loading>()(
-  persist((): Loading => ({ speeds: [], smallIds: [] }), {
-    name: 'small-videos',
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ smallIds }) => ({ smallIds }),
-  }),
-);
-
-onSignOut(() => loading.setState(loading.getInitialState()));
+const loading = createMemberStore<Loading>(() => ({ speeds: [], smallIds: [] }), {
+  saved: { name: 'small-videos', partialize: ({ smallIds }) => ({ smallIds }) },
+});
 
 export function noteSpeed(speed: number): void {
   loading.setState(({ speeds }) => ({ speeds: [...speeds, speed].slice(-SAMPLES_KEPT) }));
