@@ -81,7 +81,7 @@ export function Reel({
     const video = videos[at];
     if (at < 0 || at >= count) return null;
     return (
-      <Slot
+      <PageFrame
         key={video?.id ?? 'ending'}
         page={pager.firstPage + at}
         position={pager.position}
@@ -100,7 +100,7 @@ export function Reel({
         ) : (
           ending
         )}
-      </Slot>
+      </PageFrame>
     );
   };
 
@@ -138,7 +138,7 @@ function Reread({ id }: { id: string }): null {
   return null;
 }
 
-interface SlotProps {
+interface PageFrameProps {
   page: number;
   position: SharedValue<number>;
   height: number;
@@ -146,7 +146,7 @@ interface SlotProps {
   children: ReactNode;
 }
 
-function Slot({ page, position, height, isCurrent, children }: SlotProps): ReactElement {
+function PageFrame({ page, position, height, isCurrent, children }: PageFrameProps): ReactElement {
   const place = useAnimatedStyle(() => ({
     transform: [{ translateY: (page - position.get()) * height }],
   }));
@@ -154,7 +154,7 @@ function Slot({ page, position, height, isCurrent, children }: SlotProps): React
     <Animated.View
       testID={isCurrent ? 'current-card' : 'card'}
       {...(!isCurrent && OUT_OF_REACH)}
-      style={[styles.slot, place]}
+      style={[styles.page, place]}
     >
       {children}
     </Animated.View>
@@ -163,5 +163,5 @@ function Slot({ page, position, height, isCurrent, children }: SlotProps): React
 
 const styles = StyleSheet.create({
   reel: { flex: 1, overflow: 'hidden' },
-  slot: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  page: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
 });
