@@ -60,6 +60,7 @@ export const addressCalls = {
     method: 'post',
     path: '/me/addresses',
     access: 'member',
+    idempotencyKey: 'optional',
     body: entrySchema,
     response: addressBookSchema,
   }),

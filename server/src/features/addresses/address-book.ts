@@ -12,6 +12,7 @@ import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { notFound, Refusal } from '../../platform/refusal';
+import { idForCreate } from '../../platform/request-keys';
 import { lockBuyer } from '../carts';
 import { savedAddresses } from './tables';
 
@@ -41,9 +42,16 @@ export async function listAddresses(db: Db, memberId: string): Promise<SavedAddr
 }
 
 /** The caller holds the buyer's lock. */
-export async function storeAddress(tx: Tx, memberId: string, address: Address): Promise<string> {
-  const id = newId();
-  await tx.insert(savedAddresses).values({ id, memberId, address });
+export async function storeAddress(
+  tx: Tx,
+  memberId: string,
+  address: Address,
+  id = newId(),
+): Promise<string> {
+  await tx
+    .insert(savedAddresses)
+    .values({ id, memberId, address })
+    .onConflictDoUpdate({ target: savedAddresses.id, set: { address } });
   return id;
 }
 
@@ -64,11 +72,19 @@ function editBook(
   });
 }
 
-export function addAddress(ctx: Context, memberId: string, entry: Entry): Promise<SavedAddress[]> {
+export function addAddress(
+  ctx: Context,
+  memberId: string,
+  entry: Entry,
+  idempotencyKey?: string,
+): Promise<SavedAddress[]> {
   return editBook(ctx, memberId, async (tx, book) => {
     const known = book.find(({ address }) => isSameAddress(address, entry.address));
-    if (!known && book.length >= limits.address.saved) throw addressBookFull();
-    const id = known?.id ?? (await storeAddress(tx, memberId, entry.address));
+    const request = { scope: ['address', memberId], idempotencyKey, now: ctx.clock.now() };
+    const { id } = known ?? (await idForCreate(tx, request));
+    if (book.filter((other) => other.id !== id).length >= limits.address.saved)
+      throw addressBookFull();
+    await storeAddress(tx, memberId, entry.address, id);
     if (entry.makeDefault) await choose(tx, memberId, id);
   });
 }

@@ -8,7 +8,9 @@ import { addAddress, listAddresses, removeAddress, updateAddress } from './addre
 export function addressRoutes(ctx: Context): Route[] {
   return [
     route(api.listAddresses, ({ memberId }) => listAddresses(ctx.db, memberId).then(wholeList)),
-    route(api.addAddress, ({ memberId, body }) => addAddress(ctx, memberId, body).then(wholeList)),
+    route(api.addAddress, ({ memberId, body, idempotencyKey }) =>
+      addAddress(ctx, memberId, body, idempotencyKey).then(wholeList),
+    ),
     route(api.updateAddress, ({ memberId, params, body }) =>
       updateAddress(ctx, memberId, params.id, body).then(wholeList),
     ),

@@ -40,13 +40,13 @@ export function AddressEditor({ saved, onPick, onClose }: AddressEditorProps): R
 
   const { save, isSaving } = useFormSave<Address, SavedAddress | undefined>({
     opened: saved && { line2: '', note: '', ...saved.address },
-    async send({ values: address, changes }) {
+    async send({ values: address, changes, idempotencyKey }) {
       const book = await (saved
         ? call(api.updateAddress, {
             params: { id: saved.id },
             body: { address: changes, makeDefault },
           })
-        : call(api.addAddress, { body: { address, makeDefault } }));
+        : call(api.addAddress, { body: { address, makeDefault }, idempotencyKey }));
       rememberAddresses(book);
       return book.items.find((each) =>
         saved ? each.id === saved.id : isSameAddress(each.address, address),

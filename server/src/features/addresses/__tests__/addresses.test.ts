@@ -92,6 +92,15 @@ test('two devices that edit different fields of an address keep both changes', a
     expect(await buyer.refusal(api.updateAddress, edit(wrong))).toMatchObject({ status: 400 });
 });
 
+test('an address that is corrected after a lost reply is saved once', async () => {
+  const buyer = await shop.shopper();
+  const send = (address) =>
+    buyer.call(api.addAddress, { body: { address }, idempotencyKey: 'the-same-form' });
+  await send(MOTHER);
+  const { items } = await send({ ...MOTHER, line2: '909호' });
+  expect(items).toMatchObject([{ address: { line2: '909호' } }]);
+});
+
 test('a full book takes no new address, and Delete account empties it', async () => {
   const buyer = await shop.shopper();
   for (let flat = 0; flat < limits.address.saved; flat++)
