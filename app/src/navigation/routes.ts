@@ -19,7 +19,9 @@ export type StackRoutes = {
   Video: { id: string; startMs?: number };
   Product: { id: string };
   /** Without a product it checks out the cart. `again` names a failed checkout, for its address and price. */
-  Checkout: { productId?: string; option?: string; qty?: number; again?: string } | undefined;
+  Checkout:
+    | { productId?: string; option?: string; qty?: number; again?: string; addressId?: string }
+    | undefined;
   /** The server sets `confirming` when it sends a buyer back before it knows how their payment ended. */
   OrderResult: { checkoutId: string; confirming?: string };
   Orders: undefined;

@@ -1,8 +1,9 @@
 import { addressSchema, isSameAddress, type Address, type SavedAddress } from '@bogosa/contract';
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useDiscardGuard } from '@/components';
 import { useAddresses, useAddressForm } from '@/features/addresses';
+import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { haptics } from '@/services/haptics';
 
 /** Where an order will go. */
@@ -20,7 +21,9 @@ export interface Destination {
 export function useDestination(earlier: Address | null | undefined): Destination {
   const book = useAddresses();
   const saved = book.data?.items ?? [];
-  const [pickedId, setPickedId] = useState<string>();
+  // Kept in the route, or a reload would send a gift to the default address.
+  const navigation = useAppNavigation();
+  const pickedId = useRoute<ScreenProps<'Checkout'>['route']>().params?.addressId;
   const form = useAddressForm();
   const { isDirty } = form.formState;
   const typed = addressSchema.cast(useWatch({ control: form.control }), {
@@ -37,7 +40,7 @@ export function useDestination(earlier: Address | null | undefined): Destination
     book,
     address,
     form,
-    pick: ({ id }) => setPickedId(id),
+    pick: ({ id }) => navigation.setParams({ addressId: id }),
     submit: (send) => (address ? send(address) : void form.handleSubmit(send, haptics.error)()),
     allowLeaving,
   };
