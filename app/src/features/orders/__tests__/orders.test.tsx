@@ -140,9 +140,10 @@ describe('the buyer', () => {
     given(SHIPPED);
     jest.mocked(pickPhotos).mockResolvedValue([{ uri: 'file:///lid.jpg' }]);
     jest.mocked(uploadMedia).mockResolvedValue({ id: 'photo', kind: 'image', url: '/media/photo' });
-    fakeServer.on(api.openClaim, () =>
-      bodies(api.openClaim).length === 1 ? loseReply() : aClaim(),
-    );
+    fakeServer.on(api.openClaim, () => {
+      given({ ...SHIPPED, claims: [aClaim()] }, { claimableQty: 1 });
+      return bodies(api.openClaim).length === 1 ? loseReply() : aClaim();
+    });
     await openClaimForm();
     await press('Increase units of Cream');
     await press('Ask for ₩39,980 back');

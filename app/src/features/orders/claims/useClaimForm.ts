@@ -40,6 +40,9 @@ export function useClaimForm(order: Order, leave: () => void): ClaimForm {
   const [reason, setReason] = useState<ClaimReason>();
   const [hasTried, setHasTried] = useState(false);
   const [failure, setFailure] = useState<string>();
+  // A request takes its units off the order, so the form keeps them until it knows how that went.
+  const [linesSent, setLinesSent] = useState<OrderLine[]>();
+  const lines = linesSent ?? order.items;
   const photos = usePhotos(limits.claim.photos);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(noteSchema),
@@ -48,8 +51,8 @@ export function useClaimForm(order: Order, leave: () => void): ClaimForm {
   const release = useDiscardGuard(formState.isDirty || photos.isChanged);
 
   // With one line there is little to choose, so it starts at one unit.
-  const firstQty = order.items.length === 1 ? 1 : 0;
-  const choices = order.items
+  const firstQty = lines.length === 1 ? 1 : 0;
+  const choices = lines
     .map((line, place) => ({
       line,
       qty: Math.min(chosen[place] ?? firstQty, line.claimableQty),
@@ -76,6 +79,7 @@ export function useClaimForm(order: Order, leave: () => void): ClaimForm {
       ),
     onSaved: () => finish(text.sent),
     onError: (error) => {
+      if (isRefusal(error)) setLinesSent(undefined);
       // The form was edited after a try whose reply was lost.
       if (isRefusal(error) && error.code === 'idempotency_key_reused') finish(text.sentEarlier);
       else setFailure(errorMessage(error));
@@ -99,6 +103,7 @@ export function useClaimForm(order: Order, leave: () => void): ClaimForm {
       setFailure(undefined);
       if (unfinished || !reason || !photos.imageIds) return haptics.error();
       const items = wanted.map(({ productId, option, qty }) => ({ productId, option, qty }));
+      setLinesSent(lines);
       save({ reason, items, note, photoIds: photos.imageIds });
     }, haptics.error),
     isSaving,
