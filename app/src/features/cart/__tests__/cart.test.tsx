@@ -61,6 +61,15 @@ test('adding again after a lost reply adds once, and adding after that adds more
   await waitFor(() => expect(cart).toMatchObject([{ qty: 2 }]));
 });
 
+test('a product found to be sold out on adding says so on its page', async () => {
+  await act(async () => navigationRef.navigate('Product', { id: product.id }));
+  await screen.findByText('Only 3 left');
+  product = { ...product, stock: 0, status: 'soldout' };
+  fakeServer.on(api.putCartItem, ({ body }) => ({ items: [aCartItem(product, body)] }));
+  await press('Add to cart');
+  await screen.findByRole('button', { name: 'Buy now', disabled: true });
+});
+
 test.each([
   [1, 'Added 2 of 3, the most you can buy', [{ option: 'M', qty: 2 }]],
   [3, 'Your cart already has the most you can buy', []],
@@ -94,9 +103,11 @@ test("options share their product's stock, and a line that is gone blocks checko
   await openCart();
   await screen.findByText("This option isn't on sale");
   await press('Remove');
+  await screen.findByText('Tap to undo');
   expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
   await press('Take 1');
   await press('Check out');
+  expect(screen.queryByText('Tap to undo')).toBeNull();
   await screen.findByRole('button', { name: 'Pay ₩59,970', disabled: false });
 });
 

@@ -1,4 +1,5 @@
 import {
+  api,
   checkLines,
   limits,
   type CartItem,
@@ -12,6 +13,7 @@ import { toast } from '@/components';
 import { useMessages } from '@/context';
 import { useOwnHolds } from '@/features/orders';
 import { openTab } from '@/navigation';
+import { invalidate } from '@/services/api';
 import { messages } from '../messages';
 import { putInCart, refreshCart, useCartStore } from '../store';
 
@@ -62,6 +64,8 @@ export function useAddToCart(product: Offering): UseMutationResult<void, Error, 
       await putInCart({ ...addition, productId: product.id, qty: inCart + qty });
       unconfirmed.current = undefined;
       const { problem } = checkLines(itemsNow()).find(({ line }) => isItsLine(line)) ?? {};
+      // The product's page still shows the price and stock from before.
+      if (problem || qty < addition.qty) void invalidate(api.getProduct);
       if (problem) toast.info(text.addedButChanged, toCart);
       else if (qty < addition.qty) toast.info(text.addedSome(qty, addition.qty), toCart);
       else toast.success(text.added, toCart);

@@ -1,7 +1,7 @@
 import type { CartItem } from '@bogosa/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import type { FetchStatus } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { toast } from '@/components';
 import { useMessages } from '@/context';
 import { errorMessage } from '@/services/api';
@@ -32,6 +32,17 @@ export function useCart(): Basket {
   const cart = useCartStore();
   const isOnline = useOnline();
   useFocusEffect(useCallback(() => void refreshCart(), []));
+  // Left on screen, Undo would cover the top of the checkout, and put a line into it.
+  const hasOfferedUndo = useRef(false);
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (hasOfferedUndo.current) toast.dismiss();
+        hasOfferedUndo.current = false;
+      },
+      [],
+    ),
+  );
 
   const restore = (item: CartItem): Promise<void> =>
     putInCart(toWantedLine(item)).catch((error: unknown) => toast.error(errorMessage(error)));
@@ -47,6 +58,7 @@ export function useCart(): Basket {
     async remove(item) {
       if (!(await changeCartItem({ ...item, qty: 0 }))) return;
       const undo = { detail: text.tapToUndo, onPress: () => restore(item) };
+      hasOfferedUndo.current = true;
       toast.info(text.removed, item.product.status === 'hidden' ? {} : undo);
     },
   };
