@@ -25,6 +25,7 @@ test('a double tap on Buy now orders nothing, and Back during the payment still 
 
   await page.clock.install();
   await expect(button(page, 'Buy now')).toBeEnabled();
+  await page.waitForLoadState('networkidle');
   await page.clock.pauseAt(Date.now() + 60_000);
   await button(page, 'Buy now').dispatchEvent('click');
   await expect(button(page, /^Pay ₩/)).toBeDisabled();

@@ -1,5 +1,5 @@
 import { api, type Claim, DAY_MS, type Order } from '@bogosa/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import {
   aCheckout,
@@ -118,7 +118,8 @@ describe('the buyer', () => {
     await press('Cancel order');
     await screen.findByText(/₩39,980 back/);
     expect(bodies(api.cancelOrder)).toHaveLength(0);
-    fireEvent.press(screen.getAllByRole('button', { name: 'Cancel order' }).at(-1));
+    const dialog = screen.UNSAFE_getByProps({ role: 'alertdialog' });
+    fireEvent.press(within(dialog).getByRole('button', { name: 'Cancel order' }));
     expect(await screen.findByText('Refund on its way')).toBeOnTheScreen();
   });
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Bone, QueryPlaceholder, Screen, Skeleton } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
+import { useAddresses } from '@/features/addresses';
 import { useOwnHolds } from '@/features/orders';
 import type { ScreenProps } from '@/navigation';
 import { isNotFound, useApiQuery } from '@/services/api';
@@ -21,6 +22,8 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   const text = useMessages(messages);
   const query = useApiQuery(api.getProduct, { params: { id: route.params.id } });
   const withOwnHolds = useOwnHolds();
+  // Read ahead, so that Buy now opens Checkout with nothing to wait for.
+  useAddresses();
   // A cached copy must not go on selling what has since been withdrawn.
   if (query.data && !isNotFound(query.error)) {
     return (
