@@ -176,14 +176,15 @@ it("offers the creator's page for a followers-only link, which can be shared", a
 it("claims the server's links in the app's config once the owner's identifiers are set", () => {
   const context = { config: { ios: { supportsTablet: true } } } as never;
   expect(withOwnersLinks(context)).toEqual({ ios: { supportsTablet: true }, android: {} });
-  const env = jest.replaceProperty(process, 'env', {
-    ...process.env,
+  const settings = {
     EXPO_PUBLIC_API_URL: 'https://shop.example',
     IOS_APP_ID: 'ABCDE12345.kr.shop.app',
     ANDROID_PACKAGE: 'kr.shop.app',
-  });
+  };
+  // Expo's Babel preset reads EXPO_PUBLIC_ settings from the object that it met first.
+  Object.assign(process.env, settings);
   const { ios, android } = withOwnersLinks(context);
-  env.restore();
+  for (const name of Object.keys(settings)) Reflect.deleteProperty(process.env, name);
   expect(ios).toMatchObject({
     appleTeamId: 'ABCDE12345',
     bundleIdentifier: 'kr.shop.app',

@@ -1,7 +1,7 @@
 import { api, DAY_MS, EMPTY_BALANCE, MINUTE_MS } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import {
   ACCOUNT,
@@ -26,6 +26,8 @@ import {
   type TestOperator,
   verifyAccount,
 } from '../../../../testing';
+import { startServerProcess } from '../../../../testing/process';
+import { createSharedClock } from '../../../../testing/shared-clock';
 import { rowsIn } from '../../../../testing/spreadsheets';
 import { runAudit } from '../../audit';
 
@@ -235,7 +237,7 @@ test('money paid to a seller outside is recorded once, and never beyond what is 
   });
 });
 
-describe.runIf(isPostgres)('on two servers', () => {
+describe.runIf(isPostgres)('across two processes', () => {
   const ROUNDS = 5;
   const operatorAt = (url: string) =>
     createClient(
@@ -243,10 +245,15 @@ describe.runIf(isPostgres)('on two servers', () => {
       () => operator.token,
     );
   async function race(rival: (order, url: string) => Promise<unknown>, check) {
-    const { url } = await shop.addServer();
+    const clock = createSharedClock(shop.env.DATA_DIR);
+    const catchUp = () => clock.jump(shop.clock.now().getTime() - clock.now().getTime());
+    catchUp();
+    const { url, stop } = await startServerProcess({ ...shop.env, ...clock.env });
+    onTestFinished(async () => void (await stop()));
     for (let round = 1; round <= ROUNDS; round++) {
       const order = await sellAndDeliver(scene, 3);
       await pass();
+      catchUp();
       const [reply, other] = await Promise.all([
         operator.send(api.openPayoutRun),
         rival(order, url),
