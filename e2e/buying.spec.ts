@@ -194,7 +194,7 @@ test('a seller opens a shop, lists a product with a photo and ships it, and the 
 }) => {
   const [seller, buyer] = [await shop.shopper(), await shop.shopper()];
   const hub = await openApp(seller, 'seller/setup');
-  await field(hub, 'Shop name').fill('Slow Kitchen');
+  await field(hub, 'Shop name').fill('Clay House');
   await button(hub, 'Open shop').click();
   await button(hub, 'Add product').click();
 
