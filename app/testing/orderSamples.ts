@@ -5,7 +5,7 @@ import {
   type Checkout,
   type Order,
   type Product,
-  Workload,
+  type Workload,
 } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
 import { fakeServer } from './fakeServer';
