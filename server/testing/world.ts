@@ -32,9 +32,10 @@ export { ACCOUNT };
 /** Holds every role, so that a refusal is about whose the thing is. */
 async function person(shop: WorldShop): Promise<TestMember> {
   const member = await shop.member();
+  const shopName = `Shop ${member.id.slice(-12)}`;
   await shop.context.db
     .update(users)
-    .set({ isCreator: true, shopName: 'Shop', hasChosenHandle: true, displayName: 'Name' })
+    .set({ isCreator: true, shopName, hasChosenHandle: true, displayName: 'Name' })
     .where(eq(users.id, member.id));
   return member;
 }
