@@ -6,6 +6,7 @@ import { api, limits, MEGABYTE, MINUTE_MS } from '@bogosa/contract';
 import sharp from 'sharp';
 import { expect, onTestFinished } from 'vitest';
 
+import { storedPath } from '../../../testing/videos';
 import { readSettings } from '../../platform/settings';
 import { atLeast, atMost, characters, firstOf, tryBounds } from './fields';
 import { tryRate } from './rates';
