@@ -3,7 +3,7 @@ import type { FeedTab } from '@bogosa/contract';
 import { EVERYONE, FOLLOWERS } from '../videos';
 import { recencyOf, scoreOf } from './score';
 import { Shortlist } from './shortlist';
-import { MASK_PARTS } from './taste';
+import { MASK_PARTS, type Taste } from './taste';
 import { BLOCK_SIZE, type VideoIndex } from './video-index';
 import type { Viewer } from './viewer';
 
@@ -39,6 +39,25 @@ function standingWithCreators(index: VideoIndex, viewer: Viewer, tab: FeedTab) {
   return { needed, followed: mark(new Uint8Array(creatorNumbers.size), viewer.followedIds, 1) };
 }
 
+/**
+ * The first video before `end` that could reach the floor at that recency, or else `end`. Nearly
+ * all of a ranking's time is spent here, so it stands alone, where it compiles to a tight loop.
+ */
+function nextContender(
+  { itemMasks, engagements }: VideoIndex,
+  taste: Taste,
+  from: number,
+  end: number,
+  recency: number,
+  floor: number,
+): number {
+  for (let ordinal = from; ordinal < end; ordinal++) {
+    const cosine = taste.cosine(itemMasks, ordinal * MASK_PARTS);
+    if (scoreOf(cosine, recency, engagements[ordinal] ?? 0, false) >= floor) return ordinal;
+  }
+  return end;
+}
+
 /** The ids of the best videos of the whole catalogue: unseen before seen, then by score, then by id. */
 export function rank(index: VideoIndex, request: RankRequest): string[] {
   const { viewer, tab, nowMs, count, served = [] } = request;
@@ -49,12 +68,10 @@ export function rank(index: VideoIndex, request: RankRequest): string[] {
   const unseen = new Shortlist(count, index.compareIds);
   const seen = new Shortlist(count, index.compareIds);
 
-  function consider(ordinal: number, isFollowed: boolean, bestRecency: number): void {
+  function consider(ordinal: number, isFollowed: boolean): void {
+    if ((audiences[ordinal] ?? 0) < (needed[creators[ordinal] ?? 0] ?? BEYOND_REACH)) return;
     const cosine = taste.cosine(itemMasks, ordinal * MASK_PARTS);
     const engagement = engagements[ordinal] ?? 0;
-    // Most videos miss the list even at their best, and need no exponential.
-    if (scoreOf(cosine, bestRecency, engagement, isFollowed) < unseen.floor) return;
-    if ((audiences[ordinal] ?? 0) < (needed[creators[ordinal] ?? 0] ?? BEYOND_REACH)) return;
     const recency = recencyOf(nowMs - (publishedAtMs[ordinal] ?? 0));
     const score = scoreOf(cosine, recency, engagement, isFollowed);
     if (score < unseen.floor || leftOut.has(ordinal)) return;
@@ -64,7 +81,7 @@ export function rank(index: VideoIndex, request: RankRequest): string[] {
   // Followed creators first and then the newest, which raises the floor soonest.
   followed.forEach((isFollowed, creator) => {
     if (!isFollowed) return;
-    index.ordinalsOfCreators[creator]?.forEach((ordinal) => consider(ordinal, true, 1));
+    index.ordinalsOfCreators[creator]?.forEach((ordinal) => consider(ordinal, true));
   });
   for (let number = tab === 'following' ? -1 : blocks.length - 1; number >= 0; number--) {
     const block = blocks[number];
@@ -72,8 +89,11 @@ export function rank(index: VideoIndex, request: RankRequest): string[] {
     const bestRecency = recencyOf(nowMs - block.publishedAtMs);
     if (scoreOf(BEST_COSINE, bestRecency, block.engagement, false) < unseen.floor) continue;
     const end = Math.min((number + 1) * BLOCK_SIZE, index.size);
-    for (let ordinal = number * BLOCK_SIZE; ordinal < end; ordinal++) {
-      if (!followed[creators[ordinal] ?? 0]) consider(ordinal, false, bestRecency);
+    let ordinal = number * BLOCK_SIZE - 1;
+    while (
+      (ordinal = nextContender(index, taste, ordinal + 1, end, bestRecency, unseen.floor)) < end
+    ) {
+      if (!followed[creators[ordinal] ?? 0]) consider(ordinal, false);
     }
   }
   return [...unseen.bestFirst(), ...seen.bestFirst()]
