@@ -9,6 +9,7 @@ import { ADDRESS_TRIALS } from './limits/addresses';
 import { FIELD_TRIALS } from './limits/fields';
 import { MEDIA_TRIALS } from './limits/media';
 import { ORDER_TRIALS } from './limits/orders';
+import { PAYMENT_TRIALS } from './limits/payments';
 import { RATE_TRIALS } from './limits/rates';
 import { closeRig, server } from './limits/rig';
 
@@ -21,6 +22,7 @@ const TRIALS = {
   ...RATE_TRIALS,
   ...MEDIA_TRIALS,
   ...ORDER_TRIALS,
+  ...PAYMENT_TRIALS,
 };
 
 const CAP_MB = 384;

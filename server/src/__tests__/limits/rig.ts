@@ -26,10 +26,15 @@ pass(0);
 const stuckEngine = fixtures.path('stuck-engine.mjs');
 await writeFile(stuckEngine, 'export default { transcribe: () => new Promise(() => {}) };');
 
-export const server = await startServerProcess({
-  ...shop.env,
-  ...clock.env,
-  NODE_OPTIONS: `${clock.env.NODE_OPTIONS} --max-old-space-size=128`,
+export const startCappedServer = (env) =>
+  startServerProcess({
+    ...shop.env,
+    ...clock.env,
+    NODE_OPTIONS: `${clock.env.NODE_OPTIONS} --max-old-space-size=128`,
+    ...env,
+  });
+
+export const server = await startCappedServer({
   RENDER_WORKERS: '1',
   MAX_UPLOAD_MB: String(CLIP_MB),
   MEMBER_QUOTA_MB: String(QUOTA_MB),
