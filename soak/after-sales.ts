@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { api, CANCEL_REASONS, CLAIM_REASONS, type Order, type WantedUnits } from '@bogosa/contract';
 
 import { SHIPMENT } from '../server/testing';
+import { PHOTO } from '../server/testing/world';
 import { unlessRefused } from './caller';
 import type { Dice } from './dice';
+import { upload } from './media';
 import type { World } from './world';
 
 export function note({ acknowledged }: World, ...orders: Order[]): void {
@@ -43,11 +45,15 @@ async function goWrong(world: World, { id, buyerId, sellerId }: Order, dice: Dic
     await operator(api.refundOrder, { ...request, body: { ...body, items } });
     return noteRefund(world, order, items, false);
   }
-  const input = { ...request, body: { items, reason: dice.pick(CLAIM_REASONS) } };
-  // The clock may have jumped past the window since the order was received.
-  const claim = await unlessRefused(['window_closed'], buyer(api.openClaim, input));
+  const photoIds = dice.chance(0.2) ? [await upload(buyer, PHOTO)] : [];
+  const input = { ...request, body: { items, reason: dice.pick(CLAIM_REASONS), photoIds } };
+  // The clock may have jumped past the window, or past the life of an unused upload.
+  const claim = await unlessRefused(
+    ['window_closed', 'media_missing'],
+    buyer(api.openClaim, input),
+  );
   if (!claim) return;
-  world.acknowledged.claims += 1;
+  world.acknowledged.claims.push({ id: claim.id, buyerId, photoCount: photoIds.length });
   const params = { id: claim.id };
   const fate = dice.pick(['approved', 'approved', 'withdrawn', 'ignored', 'upheld', 'rejected']);
   if (fate === 'withdrawn') await buyer(api.withdrawClaim, { params });

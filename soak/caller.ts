@@ -35,7 +35,33 @@ export function unlessRefused<T>(fair: string[], call: Promise<T>): Promise<T | 
 /** Resolves once a server has acknowledged the request. */
 export type Caller = <E extends Endpoint>(endpoint: E, input?: RawInput) => Promise<ResponseOf<E>>;
 
-/** Repeats a request at any server until it hears an answer, and sometimes fails to hear one. */
+/** Repeats a request until it hears an answer, and sometimes fails to hear one. */
+async function insist(
+  send: () => Promise<Response>,
+  dice: Dice,
+  hardships: Hardships,
+): Promise<string> {
+  const attempt = async () => {
+    const reply = await send();
+    return { url: reply.url, status: reply.status, text: await reply.text() };
+  };
+  for (;;) {
+    const reply = await attempt().catch(() => undefined);
+    if (!reply || reply.status >= 500 || reply.status === 429) {
+      hardships.retries += 1;
+      await pause(RETRY_MS);
+    } else if (dice.chance(DROPPED_SHARE)) {
+      hardships.droppedReplies += 1;
+    } else if (reply.status >= 400) {
+      const { code } = JSON.parse(reply.text) as RefusalBody;
+      throw new Refused(code, `${reply.url} answered ${reply.text}`);
+    } else {
+      return reply.text;
+    }
+  }
+}
+
+/** Each try goes to any of the servers. */
 export function createCaller(
   urls: string[],
   token: string,
@@ -46,25 +72,13 @@ export function createCaller(
     () => dice.pick(urls),
     () => token,
   );
-  const attempt = async (endpoint: Endpoint, input?: RawInput) => {
-    const reply = await client.send(endpoint, input);
-    return { status: reply.status, text: await reply.text() };
-  };
+  return async (endpoint, input) =>
+    JSON.parse((await insist(() => client.send(endpoint, input), dice, hardships)) || 'null');
+}
 
-  return async (endpoint, input) => {
-    for (;;) {
-      const reply = await attempt(endpoint, input).catch(() => undefined);
-      if (!reply || reply.status >= 500 || reply.status === 429) {
-        hardships.retries += 1;
-        await pause(RETRY_MS);
-      } else if (dice.chance(DROPPED_SHARE)) {
-        hardships.droppedReplies += 1;
-      } else if (reply.status >= 400) {
-        const { code } = JSON.parse(reply.text) as RefusalBody;
-        throw new Refused(code, `${endpoint.method} ${endpoint.path} answered ${reply.text}`);
-      } else {
-        return JSON.parse(reply.text || 'null');
-      }
-    }
-  };
+/** Gives a file's content, from any of the servers or from one of those named. */
+export type Downloader = (address: string, from?: string[]) => Promise<string>;
+
+export function createDownloader(urls: string[], dice: Dice, hardships: Hardships): Downloader {
+  return (address, from = urls) => insist(() => fetch(dice.pick(from) + address), dice, hardships);
 }

@@ -1,14 +1,15 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { limits, MINUTE_MS, SECOND_MS } from '@bogosa/contract';
+import { DAY_MS, SECOND_MS } from '@bogosa/contract';
 
+import type { Link } from '../server/testing/link';
 import type { PostgresCluster } from '../server/testing/postgres';
 import type { Dice } from './dice';
 import type { Fleet } from './fleet';
-import { publish } from './trading';
+import { publish } from './media';
+import type { Progress } from './progress';
 import type { World } from './world';
 
-export const PAST_EXPIRY_MS = limits.checkout.paymentMs + MINUTE_MS;
 const USUAL_FAILURE_SHARE = 0.02;
 
 /** How much of each thing a run has. */
@@ -19,8 +20,16 @@ export interface Plan {
   videos: number;
   databaseRestarts: number;
   providerOutages: number;
-  /** One is of a week, past which parcels count as delivered and claims go to the operator. */
+  storeOutages: number;
+  /** How far the clock moves in all. After 7, money is payable; after 22, the studio forgets taps. */
+  days: number;
   clockJumps: number;
+}
+
+interface Targets {
+  fleet: Fleet;
+  cluster?: PostgresCluster;
+  storeLink?: Link;
 }
 
 export async function until(
@@ -35,7 +44,8 @@ export async function injectFaults(
   world: World,
   plan: Plan,
   dice: Dice,
-  { fleet, cluster }: { fleet: Fleet; cluster?: PostgresCluster },
+  { fleet, cluster, storeLink }: Targets,
+  progress: Progress,
 ): Promise<void> {
   const { provider, acknowledged, town, clock } = world;
   const kill = (): Promise<void> => fleet.crash(dice.below(fleet.urls.length));
@@ -49,13 +59,18 @@ export async function injectFaults(
     await pause(SECOND_MS);
     provider.failureShare = USUAL_FAILURE_SHARE;
   };
+  const storeOutage = async (): Promise<void> => {
+    storeLink?.cut();
+    await pause(SECOND_MS);
+    storeLink?.mend();
+  };
   const counts: [number, () => unknown][] = [
     [plan.kills - plan.videos, kill],
     [plan.videos, publishThenKill],
     [plan.databaseRestarts, () => cluster?.restart()],
     [plan.providerOutages, providerOutage],
-    [1, () => clock.jump(limits.claim.answerMs)],
-    [plan.clockJumps - 1, () => clock.jump(PAST_EXPIRY_MS)],
+    [plan.storeOutages, storeOutage],
+    [plan.clockJumps, () => clock.jump((plan.days * DAY_MS) / plan.clockJumps)],
   ];
   const faults = counts.flatMap(([count, fault]) => Array.from({ length: count }, () => fault));
   const gap = plan.purchases / (faults.length + 1);
@@ -67,6 +82,7 @@ export async function injectFaults(
     await until(() => acknowledged.purchases >= due, 10);
     const [strike] = faults.splice(dice.below(faults.length), 1);
     await strike?.();
+    progress.reach(`${acknowledged.purchases} purchases made, ${faults.length} faults to go`);
   }
   await until(() => acknowledged.purchases >= plan.purchases, 10);
   provider.failureShare = 0;

@@ -2,6 +2,7 @@ import {
   api,
   commissionKrw,
   limits,
+  MINUTE_MS,
   type Order,
   type OrderLine,
   SECOND_MS,
@@ -9,9 +10,10 @@ import {
   type WantedUnits,
 } from '@bogosa/contract';
 
-import { PAST_EXPIRY_MS, until } from './faults';
+import { until } from './faults';
 import type { World } from './world';
 
+const PAST_EXPIRY_MS = limits.checkout.paymentMs + MINUTE_MS;
 const LIVE = ['paid', 'shipped', 'delivered'];
 
 export interface Ending {
@@ -79,7 +81,7 @@ const earnedOn = (lines: OrderLine[]): number =>
 /** Every acknowledged refund was made once, and what is left of each order is shared out whole. */
 function* refundProblems({ acknowledged }: World, sales: Order[]): Generator<string> {
   const claims = sales.flatMap((order) => order.claims);
-  yield* differences('Claims', claims.length, acknowledged.claims);
+  yield* differences('Claims', claims.length, acknowledged.claims.length);
   for (const order of sales) {
     const { id, items, proceeds } = order;
     const asked = acknowledged.refunds.filter(({ orderId }) => orderId === id);

@@ -1,14 +1,15 @@
 import { api, SECOND_MS } from '@bogosa/contract';
 
-import type { PostgresCluster } from '../server/testing/postgres';
 import { runCommand } from '../server/testing/process';
-import { createStorage } from '../server/testing/storage';
-import { type Caller, createCaller, type Hardships } from './caller';
 import { createSharedClock } from '../server/testing/shared-clock';
+import { type Caller, createCaller, createDownloader, type Hardships } from './caller';
 import { createDice } from './dice';
 import { injectFaults, type Plan } from './faults';
 import { startFleet } from './fleet';
+import { findMediaProblems, findStrayFiles } from './media';
 import { type Bank, findPayoutProblems, payOutUntil } from './payouts';
+import { openPremises, type Services } from './premises';
+import { watchProgress } from './progress';
 import { startProvider } from './provider';
 import { comeToRest, type Ending, findProblems } from './reckoning';
 import { foundTown } from './town';
@@ -28,12 +29,14 @@ function figuresOf(
   hardships: Hardships,
   { orders, videos }: Ending,
 ): Findings['figures'] {
+  const { purchases, claims } = world.acknowledged;
   const count = (move: string): number =>
     orders.filter(({ history }) => history.some((step) => step.move === move)).length;
   return {
-    purchases: world.acknowledged.purchases,
+    purchases,
     kills: plan.kills,
     'database restarts': plan.databaseRestarts,
+    'store outages': plan.storeOutages,
     'dropped replies': hardships.droppedReplies,
     'retried requests': hardships.retries,
     'failed provider calls': world.provider.failedCalls,
@@ -42,7 +45,8 @@ function figuresOf(
     'orders given up': count('give_up'),
     'orders expired': count('expire'),
     'orders refunded': count('refund'),
-    claims: world.acknowledged.claims,
+    claims: claims.length,
+    'claims with a photo': claims.filter(({ photoCount }) => photoCount > 0).length,
     'orders refunded in part': orders.filter(
       ({ refundedKrw, totalKrw }) => refundedKrw > 0 && refundedKrw < totalKrw,
     ).length,
@@ -53,18 +57,26 @@ function figuresOf(
 
 /** Trades under faults: two processes on the cluster, or with none, one on the embedded database. */
 export async function runRound(
+  name: string,
   plan: Plan,
   seed: string,
-  cluster?: PostgresCluster,
+  services: Services,
 ): Promise<Findings> {
   const startedAt = performance.now();
   const diceOf = (actor: string) => createDice(`${seed} ${actor}`);
-  const storage = await createStorage(cluster?.url);
-  const town = await foundTown(storage, BUYERS);
-  const clock = createSharedClock(storage.env.DATA_DIR);
+  const progress = watchProgress(name);
+  const { cluster } = services;
+  const { folder, storeLink, nextEnv, remove } = await openPremises(services);
+  const town = await foundTown(nextEnv(), BUYERS);
+  const clock = createSharedClock(folder);
   const provider = await startProvider(clock, diceOf('provider'));
-  const env = { ...storage.env, ...clock.env, ...provider.standIn.env, LOG_LEVEL: 'warn' };
-  const fleet = await startFleet(cluster ? 2 : 1, env);
+  const serverEnv = () => ({
+    ...nextEnv(),
+    ...clock.env,
+    ...provider.standIn.env,
+    LOG_LEVEL: 'warn',
+  });
+  const fleet = await startFleet(cluster ? 2 : 1, serverEnv);
   const webhookDice = diceOf('webhooks');
   provider.standIn.webhookUrl = () =>
     webhookDice.pick(fleet.urls) + api.receivePaymentCallback.path;
@@ -84,7 +96,7 @@ export async function runRound(
       taps: 0,
       checkouts: [],
       statuses: [],
-      claims: 0,
+      claims: [],
       refunds: [],
       videos: [],
       purchases: 0,
@@ -92,35 +104,47 @@ export async function runRound(
     as: (memberId) => callers.get(memberId) as Caller,
     urls: fleet.urls,
     operator: createCaller(fleet.urls, town.operatorToken, diceOf('operator'), hardships),
+    download: createDownloader(fleet.urls, diceOf('downloads'), hardships),
     openTabs: [],
   };
 
   const bank: Bank = new Map();
   let isOver = false;
   await Promise.all([
-    injectFaults(world, plan, diceOf('faults'), { fleet, cluster }).then(() => (isOver = true)),
+    injectFaults(world, plan, diceOf('faults'), { fleet, cluster, storeLink }, progress).then(
+      () => (isOver = true),
+    ),
     ...town.buyers.map(({ id }, place) =>
       shopUntil(world, id, diceOf(`buyer ${place}`), () => isOver),
     ),
-    ...['one', 'other'].map((name) =>
-      payOutUntil(world, bank, diceOf(`${name} payer`), () => isOver),
+    ...['one', 'other'].map((payer) =>
+      payOutUntil(world, bank, diceOf(`${payer} payer`), () => isOver),
     ),
   ]);
-  console.log('  The faults are over. Waiting for renders, expiries, deliveries and refunds…');
+  progress.reach('waiting for renders, expiries, deliveries and refunds');
   const ending = await comeToRest(world);
+  progress.reach('checking');
   const problems = await findProblems(world, ending);
+  problems.push(...(await findMediaProblems(world, ending.videos)));
   problems.push(...(await findPayoutProblems(world, bank)));
 
   const log = await fleet.stop();
+  problems.push(...(await findStrayFiles(world, ending.videos, serverEnv())));
   provider.standIn.close();
   problems.push(...log.split('\n').filter((line) => line.includes('deadlock detected')));
-  const audit = await runCommand(['audit'], storage.env);
+  const audit = await runCommand(['audit'], nextEnv());
   if (audit.exitCode !== 0)
     problems.push(`The audit is not clean:\n${audit.stdout}${audit.stderr}`);
-  await storage.remove();
+  await remove();
+  progress.end();
   const seconds = Math.round((performance.now() - startedAt) / SECOND_MS);
   return {
-    figures: { ...figuresOf(world, plan, hardships, ending), payouts: bank.size, seconds },
+    figures: {
+      ...figuresOf(world, plan, hardships, ending),
+      payouts: bank.size,
+      'payouts bounced': [...bank.values()].filter((sent) => !sent).length,
+      seconds,
+    },
     problems,
   };
 }

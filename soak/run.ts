@@ -1,53 +1,65 @@
-// `npm run soak -- [--quick] [--seed N]` trades while servers, database and provider fail, and
-// then checks that nothing acknowledged was lost and nothing was done twice. Loopback only.
-import { MINUTE_MS } from '@bogosa/contract';
+// `npm run soak -- [--quick] [--seed N]` trades while servers, database, store and provider fail,
+// and then checks that nothing acknowledged was lost and nothing was done twice. Loopback only.
 import { program } from 'commander';
 
+import { startObjectStore, USES_OBJECT_STORE } from '../server/testing/object-store';
 import { startPostgres } from '../server/testing/postgres';
 import type { Plan } from './faults';
 import { type Findings, runRound } from './round';
 
-const FULL: Record<'postgres' | 'embedded', Plan> = {
+type Plans = Record<'postgres' | 'embedded', Plan>;
+
+const FULL: Plans = {
   postgres: {
-    purchases: 4500,
-    kills: 42,
-    videos: 10,
-    databaseRestarts: 5,
-    providerOutages: 6,
-    clockJumps: 8,
+    purchases: 4000,
+    kills: 300,
+    videos: 20,
+    databaseRestarts: 10,
+    providerOutages: 10,
+    storeOutages: 10,
+    days: 20,
+    clockJumps: 40,
   },
   embedded: {
-    purchases: 600,
-    kills: 10,
-    videos: 3,
+    purchases: 800,
+    kills: 40,
+    videos: 5,
     databaseRestarts: 0,
-    providerOutages: 2,
-    clockJumps: 3,
+    providerOutages: 3,
+    storeOutages: 0,
+    days: 20,
+    clockJumps: 20,
   },
 };
-const QUICK: typeof FULL = {
+const QUICK: Plans = {
   postgres: {
-    purchases: 120,
+    purchases: 100,
     kills: 2,
     videos: 1,
     databaseRestarts: 1,
     providerOutages: 1,
+    storeOutages: 1,
+    days: 7,
     clockJumps: 1,
   },
   embedded: {
-    purchases: 40,
+    purchases: 30,
     kills: 1,
-    videos: 0,
+    videos: 1,
     databaseRestarts: 0,
     providerOutages: 0,
+    storeOutages: 0,
+    days: 7,
     clockJumps: 1,
   },
 };
 const PROBLEMS_SHOWN = 20;
 
-function report({ figures, problems }: Findings): void {
-  for (const [name, value] of Object.entries(figures))
-    console.log(`  ${name}: ${value.toLocaleString('en')}`);
+function report(title: string, { figures, problems }: Findings): void {
+  const counts = Object.entries(figures).map(
+    ([name, value]) => `${name} ${value.toLocaleString('en')}`,
+  );
+  console.log(`${title}\n  ${counts.join('; ')}`);
   for (const problem of problems.slice(0, PROBLEMS_SHOWN)) console.error(`  ${problem}`);
   console.log(
     problems.length === 0
@@ -57,22 +69,37 @@ function report({ figures, problems }: Findings): void {
   if (problems.length > 0) process.exitCode = 1;
 }
 
+async function runOnServices(plan: Plan, seed: string): Promise<void> {
+  const [cluster, objectStore] = await Promise.all([
+    startPostgres({ durable: true }),
+    USES_OBJECT_STORE ? startObjectStore() : undefined,
+  ]);
+  const media = objectStore ? 'SeaweedFS' : 'one folder (SeaweedFS is not installed)';
+  try {
+    const storeOutages = objectStore ? plan.storeOutages : 0;
+    const findings = await runRound('PostgreSQL', { ...plan, storeOutages }, seed, {
+      cluster,
+      objectStore,
+    });
+    report(`Two processes on PostgreSQL and ${media}, seed ${seed}`, findings);
+  } finally {
+    await Promise.all([cluster.stop(), objectStore?.stop()]);
+  }
+}
+
+async function runEmbedded(plan: Plan, seed: string): Promise<void> {
+  const findings = await runRound('Embedded', plan, seed, {});
+  report(`One process on the embedded database, seed ${seed}`, findings);
+}
+
 await program
   .name('npm run soak --')
-  .option('--quick', 'a few faults and a few hundred purchases', false)
+  .option('--quick', 'a few faults and about 150 purchases', false)
   .option('--seed <seed>', 'fixes the choices of buyers and the order of faults', '1')
   .action(async ({ quick, seed }: { quick: boolean; seed: string }) => {
-    const [plans, limitMinutes] = quick ? [QUICK, 5] : [FULL, 20];
-    setTimeout(() => {
-      console.error(`The soak did not end in ${limitMinutes} minutes: something is stuck.`);
-      process.exit(1);
-    }, limitMinutes * MINUTE_MS);
-
-    console.log(`Two processes on PostgreSQL, seed ${seed}`);
-    const cluster = await startPostgres({ durable: true });
-    report(await runRound(plans.postgres, seed, cluster).finally(() => cluster.stop()));
-    console.log(`One process on the embedded database, seed ${seed}`);
-    report(await runRound(plans.embedded, seed));
+    const plans = quick ? QUICK : FULL;
+    // Side by side, since each spends much of its time waiting for a restart or a deadline.
+    await Promise.all([runOnServices(plans.postgres, seed), runEmbedded(plans.embedded, seed)]);
   })
   .parseAsync();
 process.exit();

@@ -12,7 +12,7 @@ import {
   type TestMember,
 } from '../server/testing';
 import { createMember } from '../server/testing/members';
-import type { Storage } from '../server/testing/storage';
+import type { ServerEnvironment } from '../server/testing/process';
 
 /** Longer than all the clock's jumps together. */
 const TOKEN_MS = 60 * DAY_MS;
@@ -39,8 +39,8 @@ export interface Town {
 }
 
 /** Sets up members, products and videos through a server that nothing disturbs. */
-export async function foundTown(storage: Storage, buyerCount: number): Promise<Town> {
-  const server = await startServer(readSettings({ ...storage.env, PORT: '0', LOG_LEVEL: 'error' }));
+export async function foundTown(env: ServerEnvironment, buyerCount: number): Promise<Town> {
+  const server = await startServer(readSettings({ ...env, PORT: '0', LOG_LEVEL: 'error' }));
   const host = { url: () => server.url, context: () => server.context, sockets: [] };
   const members = (count: number): Promise<TestMember[]> =>
     Promise.all(Array.from({ length: count }, () => createMember(host)));

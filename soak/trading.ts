@@ -1,18 +1,15 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { openAsBlob } from 'node:fs';
-import path from 'node:path';
 
-import { api, type Checkout, limits } from '@bogosa/contract';
+import { api, type Checkout, pathOf } from '@bogosa/contract';
 
-import { paths } from '../server/src/platform/paths';
-import { lineOf, orderInput } from '../server/testing';
+import { lineOf, orderInput, STAND_IN_BYTES } from '../server/testing';
 import { followUp, note } from './after-sales';
 import { unlessRefused } from './caller';
 import type { Dice } from './dice';
 import { pay, returnTo, visitPage } from './paying';
 import type { World } from './world';
 
-const CLIP = path.join(paths.demoMedia, 'videos', 'daily-look.mp4');
 const FAIR_REFUSALS = ['out_of_stock', 'too_many_pending', 'already_paid', 'still_confirming'];
 
 async function tapAndOrder(
@@ -22,6 +19,10 @@ async function tapAndOrder(
 ): Promise<Checkout | undefined> {
   const call = world.as(buyerId);
   const stalls = Array.from({ length: 1 + dice.below(3) }, () => dice.pick(world.town.stalls));
+  if (dice.chance(0.2)) {
+    const address = pathOf(api.getVideoFile, { id: dice.pick(stalls).videoId });
+    assert.equal(await world.download(address), STAND_IN_BYTES);
+  }
   const events = stalls.map(({ videoId, product }) => ({
     id: randomUUID(),
     type: 'product_click',
@@ -68,18 +69,4 @@ export async function shopUntil(
     if (paid.length > 0) world.acknowledged.purchases += 1;
     for (const order of paid) await followUp(world, order, dice);
   }
-}
-
-/** Resolves once the video is accepted, while its render has yet to be done. */
-export async function publish(world: World, creatorId: string): Promise<void> {
-  const call = world.as(creatorId);
-  const upload = new FormData();
-  upload.set('file', await openAsBlob(CLIP), path.basename(CLIP));
-  const clip = await call(api.uploadMedia, { body: upload });
-  const edit = { clips: [{ mediaId: clip.id, startMs: 0, endMs: limits.video.minMs }] };
-  const { id } = await call(api.createVideo, {
-    idempotencyKey: randomUUID(),
-    body: { caption: 'Made under fire', visibility: 'public', productIds: [], edit },
-  });
-  world.acknowledged.videos.push({ id, creatorId });
 }

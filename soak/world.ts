@@ -1,6 +1,6 @@
 import type { Checkout, OrderStatus, WantedUnits } from '@bogosa/contract';
 
-import type { Caller } from './caller';
+import type { Caller, Downloader } from './caller';
 import type { SharedClock } from '../server/testing/shared-clock';
 import type { OutsideProvider } from './provider';
 import type { Town } from './town';
@@ -10,7 +10,7 @@ interface Acknowledged {
   taps: number;
   checkouts: Checkout[];
   statuses: { orderId: string; status: OrderStatus }[];
-  claims: number;
+  claims: { id: string; buyerId: string; photoCount: number }[];
   /** Of paid orders. */
   refunds: (WantedUnits & { orderId: string; isRestocked: boolean })[];
   videos: { id: string; creatorId: string }[];
@@ -26,6 +26,7 @@ export interface World {
   acknowledged: Acknowledged;
   as(memberId: string): Caller;
   operator: Caller;
+  download: Downloader;
   urls: string[];
   /** Payments that their buyers may have stopped waiting for. */
   openTabs: Promise<unknown>[];

@@ -17,6 +17,9 @@ export interface ObjectStore {
   stop(): Promise<void>;
 }
 
+/** In CI a missing SeaweedFS is a failure. Elsewhere, what needs it is left out. */
+export const USES_OBJECT_STORE = Boolean(findProgram('weed') || process.env.CI);
+
 const BUCKET = 'shop';
 const READY_TRIES = 120;
 
