@@ -70,13 +70,11 @@ const adapter: AxiosAdapter = async (config) => {
     if (error instanceof LostReply)
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (!(error instanceof Refusal)) throw error;
-    throw new AxiosError(
-      'Refused',
-      undefined,
-      config,
-      undefined,
-      response(error.status, error.data),
-    );
+    const data =
+      config.responseType === 'arraybuffer'
+        ? new TextEncoder().encode(JSON.stringify(error.data)).buffer
+        : error.data;
+    throw new AxiosError('Refused', undefined, config, undefined, response(error.status, data));
   }
 };
 

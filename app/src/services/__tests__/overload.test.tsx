@@ -1,7 +1,7 @@
 import { api } from '@bogosa/contract';
 import { act, renderHook, screen } from '@testing-library/react-native';
 import { aPage, aUser, fakeServer, fakeSocket, refuse, signIn } from '@testing';
-import { call, queryClient } from '@/services/api';
+import { call, download, queryClient } from '@/services/api';
 import { backoffMs } from '@/services/backoff';
 import { flushTaps, recordEvent } from '@/services/events';
 import { useSocketConnection } from '@/services/socket';
@@ -29,6 +29,16 @@ it('sends a write again that was turned away unread, but not one that may have b
   fakeServer.on(api.savePreferences, () => refuse(503, 'unavailable', 'Busy'));
   await expect(save()).rejects.toMatchObject({ code: 'unavailable' });
   expect(tries()).toBe(4);
+});
+
+it('understands the refusal of a download, which comes as bytes', async () => {
+  await signIn(aUser());
+  const tries = () => fakeServer.calls(api.exportToShip).length;
+  fakeServer.on(api.exportToShip, () =>
+    tries() < 2 ? shed() : refuse(403, 'not_seller', '판매자'),
+  );
+  await expect(download(api.exportToShip)).rejects.toMatchObject({ message: '판매자' });
+  expect(tries()).toBe(2);
 });
 
 it('keeps the feed playing when a new ranking is turned away, and then stops asking', async () => {

@@ -27,6 +27,15 @@ export function headersFor(accessToken?: string): Record<string, string> {
   };
 }
 
+/** The refusal of a download comes as bytes, as the file would have. A proxy's is not JSON. */
+function jsonIn(bytes: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return undefined;
+  }
+}
+
 async function sendOnce<E extends Endpoint>(
   endpoint: E,
   { params, query, body, idempotencyKey, ...transport }: Request,
@@ -45,8 +54,12 @@ async function sendOnce<E extends Endpoint>(
     return response.data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
-    if (error.response) throw ApiError.fromAnswer(error.response.status, error.response.data);
-    throw isCancel(error) ? error : ApiError.unanswered();
+    if (!error.response) throw isCancel(error) ? error : ApiError.unanswered();
+    const { status, data } = error.response;
+    throw ApiError.fromAnswer(
+      status,
+      transport.responseType === 'arraybuffer' ? jsonIn(data) : data,
+    );
   }
 }
 
