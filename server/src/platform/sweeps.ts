@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@bogosa/contract';
+import pLimit from 'p-limit';
 
 import type { Context } from './context';
 import { describeError } from './log';
@@ -24,14 +25,14 @@ function repeat(
   sweep: Sweep,
   { log, sweepCalls }: Context,
 ): { runNow(): Promise<void>; stop(): Promise<void> } {
-  let latest = Promise.resolve();
+  const oneAtATime = pLimit(1);
+  let waitingRun: Promise<void> | undefined;
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;
-  let isQueued = false;
   let lastCause: string | undefined;
 
   const runOnce = async (): Promise<void> => {
-    isQueued = false;
+    waitingRun = undefined;
     if (isStopped) return;
     try {
       await sweep.run();
@@ -46,11 +47,7 @@ function repeat(
     if (!isStopped) timer = setTimeout(runNow, sweep.everyMs ?? DEFAULT_EVERY_MS);
   };
   // A run that has yet to begin serves everyone who asks before it does.
-  const runNow = (): Promise<void> => {
-    if (!isQueued) latest = latest.then(runOnce);
-    isQueued = true;
-    return latest;
-  };
+  const runNow = (): Promise<void> => (waitingRun ??= oneAtATime(runOnce));
 
   sweepCalls.on(sweep.name, () => void runNow());
   void runNow();
@@ -59,7 +56,8 @@ function repeat(
     stop() {
       isStopped = true;
       clearTimeout(timer);
-      return latest;
+      // Does nothing now, but only after the run under way.
+      return runNow();
     },
   };
 }

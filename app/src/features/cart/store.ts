@@ -1,4 +1,5 @@
 import { api, type Cart, type CartItem, type WantedLine } from '@bogosa/contract';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { toast } from '@/components';
 import { call, errorMessage, isRefusal } from '@/services/api';
 import { createMemberStore, createMemberValue } from '@/services/session';
@@ -29,22 +30,20 @@ export function withWishes({ items, wishes }: Pick<CartState, 'items' | 'wishes'
 }
 
 interface CallQueue {
-  lastTurn: Promise<unknown>;
+  oneAtATime: LimitFunction;
   waitingRefresh?: Promise<void>;
 }
 
-const membersQueue = createMemberValue<CallQueue>(() => ({ lastTurn: Promise.resolve() }));
+const membersQueue = createMemberValue<CallQueue>(() => ({ oneAtATime: pLimit(1) }));
 
 /** Calls take turns, so that an older answer never overwrites a newer one. */
 function inTurn(ask: () => Promise<Cart | undefined>): Promise<void> {
   const queue = membersQueue();
   const isSameMember = (): boolean => membersQueue() === queue;
-  const turn = queue.lastTurn.then(async () => {
+  return queue.oneAtATime(async () => {
     const cart = isSameMember() && (await ask());
     if (cart && isSameMember()) useCartStore.setState({ items: cart.items, loadError: null });
   });
-  queue.lastTurn = turn.catch(() => undefined);
-  return turn;
 }
 
 export function refreshCart(): Promise<void> {

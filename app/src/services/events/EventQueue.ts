@@ -1,4 +1,5 @@
 import { limits, type EventType, type VideoEvent } from '@bogosa/contract';
+import pLimit from 'p-limit';
 
 /** Likes are never queued: a like that failed is taken back on screen. */
 export interface Happening extends Omit<VideoEvent, 'id' | 'type' | 'ageMs'> {
@@ -30,12 +31,13 @@ interface Surroundings {
  */
 export class EventQueue {
   private waiting: QueuedEvent[] = [];
-  private storing: Promise<unknown> = Promise.resolve();
-  private sending: Promise<unknown>;
+  private readonly storing = pLimit(1);
+  private readonly sending = pLimit(1);
+  private readonly restored: Promise<unknown>;
   private isDiscarded = false;
 
   constructor(private readonly world: Surroundings) {
-    this.sending = this.withStore(async (store) => {
+    this.restored = this.withStore(async (store) => {
       const leftOver = await store.readAll();
       this.waiting.unshift(...leftOver.sort((first, second) => first.at - second.at));
     });
@@ -49,16 +51,14 @@ export class EventQueue {
 
   /** Resolves once the server has everything added so far, and rejects if it could not be told. */
   flush(): Promise<void> {
-    const flushed = this.sending.then(() => this.drain());
-    this.sending = flushed.catch(() => undefined);
-    return flushed;
+    return this.sending(() => this.drain());
   }
 
   /** A flush that is waited for only if it holds a tap: a busy server puts the rest off. */
   async flushTaps(): Promise<void> {
-    const flushed = this.flush();
-    await this.storing;
-    if (hasTap(this.waiting)) await flushed;
+    await this.restored;
+    if (hasTap(this.waiting)) await this.flush();
+    else this.flush().catch(() => undefined);
   }
 
   async discard(): Promise<void> {
@@ -67,6 +67,7 @@ export class EventQueue {
   }
 
   private async drain(): Promise<void> {
+    await this.restored;
     while (this.waiting.length > 0 && !this.isDiscarded) {
       const batch = this.waiting.slice(0, limits.events.batch);
       const now = this.world.now();
@@ -80,8 +81,7 @@ export class EventQueue {
 
   /** Runs in turn. A full disk costs the stored copy only: the event is still sent from memory. */
   private withStore(work: (store: EventStore) => Promise<void>): Promise<unknown> {
-    this.storing = this.storing.then(() => work(this.world.store)).catch(() => undefined);
-    return this.storing;
+    return this.storing(work, this.world.store).catch(() => undefined);
   }
 }
 

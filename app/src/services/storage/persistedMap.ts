@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createMemberStore, useSession, type MemberStore } from '@/services/session';
 import { namespaceOf, type Namespace } from './namespace';
 
@@ -11,13 +12,12 @@ export interface PersistedMap<Value> {
 export function createPersistedMap<Value>(kind: string): PersistedMap<Value> {
   const useValues = createMemberStore<Record<string, Value>>(() => ({}), { release: erase });
   let namespace: Namespace<Value> | undefined;
-  let storing: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   /** Runs in turn. A full disk costs the stored copy only. */
   function withNamespace(work: (namespace: Namespace<Value>) => Promise<void>): Promise<unknown> {
     const own = namespace;
-    storing = storing.then(() => own && work(own)).catch(() => undefined);
-    return storing;
+    return inTurn(() => own && work(own)).catch(() => undefined);
   }
 
   function loadFor(memberId: string): void {
