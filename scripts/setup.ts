@@ -1,4 +1,4 @@
-// Installs the system programs that the tests, the benchmarks and the soak need.
+// Installs the system programs that the tests, the benchmarks, the soak and the gallery need.
 import { fail } from './support/failure';
 import {
   missingFrom,

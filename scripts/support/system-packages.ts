@@ -25,6 +25,9 @@ const SPEECH_FILES = [
   '/usr/share/pocketsphinx/test/data',
 ];
 
+const hasFontFor = (language: string): boolean =>
+  Boolean(spawnSync('fc-list', [`:lang=${language}`], { encoding: 'utf8' }).stdout);
+
 export const TEST_PACKAGES: SystemPackage[] = [
   FFMPEG,
   {
@@ -44,6 +47,13 @@ export const TEST_PACKAGES: SystemPackage[] = [
     isInstalled: () => Boolean(findChromium()),
     apt: ['chromium'],
     brew: ['google-chrome'],
+  },
+  {
+    // The browser draws the app with the system's fonts, and macOS comes with both.
+    name: 'fonts for Korean and emoji',
+    isInstalled: () => process.platform === 'darwin' || ['ko', 'und-zsye'].every(hasFontFor),
+    apt: ['fontconfig', 'fonts-noto-cjk', 'fonts-noto-color-emoji'],
+    brew: [],
   },
 ];
 
