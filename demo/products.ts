@@ -38,6 +38,7 @@ export const products: DemoProduct[] = [
     priceKrw: 18000,
     stock: 300,
     options: ['로즈 Rose', '코랄 Coral', '브릭 Brick'],
+    optionLabels: ['색상'],
     preferenceItemIds: [2],
   },
   {
@@ -82,6 +83,7 @@ export const products: DemoProduct[] = [
     priceKrw: 28000,
     stock: 130,
     options: ['21호 Ivory', '23호 Beige', '25호 Sand'],
+    optionLabels: ['호수'],
     preferenceItemIds: [2],
   },
   {
@@ -93,6 +95,7 @@ export const products: DemoProduct[] = [
     priceKrw: 14500,
     stock: 200,
     options: ['홀빈 Whole bean', '핸드드립 Filter grind'],
+    optionLabels: ['분쇄'],
     preferenceItemIds: [13],
   },
   {
@@ -198,6 +201,7 @@ export const products: DemoProduct[] = [
       { option: '기모 / L', priceKrw: 49000, stock: 30 },
       { option: '기모 / XL', priceKrw: 51000, stock: 15 },
     ],
+    optionLabels: ['원단', '사이즈'],
     preferenceItemIds: [6, 7],
   },
   {
@@ -209,6 +213,7 @@ export const products: DemoProduct[] = [
     priceKrw: 79000,
     stock: 120,
     options: ['230', '240', '250', '260', '270', '280'],
+    optionLabels: ['사이즈'],
     preferenceItemIds: [9, 7, 6],
   },
   {

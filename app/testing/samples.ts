@@ -32,6 +32,7 @@ export function aProduct(overrides: Partial<Product> = {}): Product {
     priceKrw: 19_990,
     hasPriceRange: false,
     stock: 10,
+    optionLabels: [],
     soldCount: 0,
     status: 'active',
     imageUrl: null,

@@ -49,6 +49,8 @@ export const productSchema = offeringSchema.shape({
   sellerId: shown.id,
   seller: userSummarySchema.shape({ shopName: shown.text, business: businessSchema.nullable() }),
   description: shown.text,
+  /** What each part of its options is, such as colour and size, if its seller has said. */
+  optionLabels: shown.list(shown.text),
   images: shown.list(shown.text),
   imageIds: shown.list(shown.id),
   preferenceItemIds: shown.list(shown.integer),
@@ -70,6 +72,7 @@ const { product } = limits;
 export const priceField = integer(product.minPriceKrw, product.maxPriceKrw);
 export const stockField = integer(0, product.stock);
 export const optionField = text(product.option);
+export const optionLabelField = text(product.optionLabel).defined();
 const optionsField = list(optionField.required(), product.options);
 const stockSeenField = integer(0, Number.MAX_SAFE_INTEGER);
 
@@ -94,6 +97,7 @@ const detailsSchema = yup.object({
   description: text(product.description).defined(),
   imageIds: list(id().required(), product.images).transform(withoutRepeats).required(),
   preferenceItemIds: preferenceItemIdsField.required(),
+  optionLabels: list(optionLabelField, product.optionLabels),
 });
 
 /** `variants`, unless it is empty, stands in place of `options`, `priceKrw` and `stock`. */

@@ -33,6 +33,8 @@ export const limits = {
     images: 10,
     options: 100,
     option: 40,
+    optionLabels: 5,
+    optionLabel: 20,
   },
   video: {
     caption: 300,

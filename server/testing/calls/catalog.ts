@@ -11,6 +11,7 @@ const PRODUCT = {
   stock: 100,
   imageIds: [],
   options: ['S'],
+  optionLabels: ['사이즈'],
   preferenceItemIds: [1],
 };
 

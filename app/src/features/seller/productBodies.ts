@@ -1,4 +1,11 @@
-import type { NewProduct, Product, ProductEdit, Submission, VariantEdit } from '@bogosa/contract';
+import {
+  type NewProduct,
+  type Product,
+  type ProductEdit,
+  type Submission,
+  tidyText,
+  type VariantEdit,
+} from '@bogosa/contract';
 import { gridOf, listsOf, originOf } from './optionGrid';
 import {
   figuresOf,
@@ -16,7 +23,7 @@ interface Row extends FiguresRow, Figures {
 /** Each saved figure is also a field of its own, so that it counts as changed only if edited. */
 export interface ProductFields extends Pick<
   NewProduct,
-  'title' | 'description' | 'imageIds' | 'preferenceItemIds'
+  'title' | 'description' | 'imageIds' | 'preferenceItemIds' | 'optionLabels'
 > {
   options: string[];
   rows: Row[];
@@ -28,7 +35,7 @@ export function toFields(
   imageIds: string[],
   saved?: Product,
 ): ProductFields {
-  const { title, description, preferenceItemIds, lists, figures } = checked;
+  const { title, description, preferenceItemIds, lists, labels, figures } = checked;
   const grid = gridOf(lists);
   const savedGrid = gridOf(listsOf(saved?.variants.map(({ option }) => option) ?? []));
   const sharedOrigin = savedGrid.length === 0 ? null : undefined;
@@ -37,7 +44,9 @@ export function toFields(
     return figures[key] ? { ...figures[key], key, option, origin } : [];
   });
   const options = grid.map(({ option }) => option);
-  const fields: ProductFields = { title, description, preferenceItemIds, imageIds, options, rows };
+  const optionLabels = labels.filter((_, place) => lists[place]?.some((name) => tidyText(name)));
+  const details = { title, description, preferenceItemIds, imageIds, optionLabels };
+  const fields: ProductFields = { ...details, options, rows };
   for (const { origin, priceKrw, stock, isMarkedSoldOut } of rows) {
     fields[`price of ${origin}`] = priceKrw;
     fields[`stock of ${origin}`] = isMarkedSoldOut && stock === 0 ? 'sold out' : stock;
@@ -46,8 +55,8 @@ export function toFields(
 }
 
 export function toNewProduct(fields: ProductFields): NewProduct {
-  const { title, description, imageIds, preferenceItemIds, options, rows } = fields;
-  const details = { title, description, imageIds, preferenceItemIds };
+  const { title, description, imageIds, preferenceItemIds, optionLabels, options, rows } = fields;
+  const details = { title, description, imageIds, preferenceItemIds, optionLabels };
   const variants = rows.flatMap(({ option, priceKrw, stock }) =>
     option === null ? [] : { option, priceKrw, stock },
   );
@@ -69,8 +78,9 @@ function stockIn(product: Product, row: Row): number {
 
 /** Untouched stock is left out, so that a sale made meanwhile neither fails the edit nor is undone. */
 export function toEdit(attempt: Attempt, opened: Product, seen: Product): ProductEdit {
-  const { title, description, imageIds, preferenceItemIds, options, rows } = attempt.changes;
-  const details = { title, description, imageIds, preferenceItemIds };
+  const { title, description, imageIds, preferenceItemIds, optionLabels, options, rows } =
+    attempt.changes;
+  const details = { title, description, imageIds, preferenceItemIds, optionLabels };
   if (!options && !rows) return details;
 
   const edited = (row: Row): Omit<VariantEdit, 'option'> => ({

@@ -2,6 +2,7 @@ import {
   limits,
   newProductSchema,
   optionField,
+  optionLabelField,
   parseWon,
   plainText,
   priceField,
@@ -51,6 +52,8 @@ export const SHARED = 'shared';
 
 interface ProductValues<Row> extends yup.InferType<typeof detailsSchema> {
   lists: OptionLists;
+  /** What each of the lists is, for buyers to read above it. */
+  labels: string[];
   isShared: boolean;
   /** By the key of a grid row. */
   figures: Record<string, Row>;
@@ -100,6 +103,7 @@ function checkGrid(
 export function productFormSchema(typed: TypedProduct): yup.ObjectSchema<CheckedProduct> {
   return detailsSchema.shape({
     lists: yup.mixed<OptionLists>().required().test(checkGrid),
+    labels: yup.array(optionLabelField).required(),
     isShared: yup.boolean().required(),
     figures: yup.object(Object.fromEntries(rowsOf(typed).map(({ key }) => [key, figuresSchema]))),
   });
@@ -111,7 +115,15 @@ export function figuresOf(product: Product, option: string | null): Figures | un
   return product.variants.find((variant) => variant.option === option);
 }
 
-export function toTyped(product?: Product): TypedProduct {
+/** A list that is still empty is offered a usual label that the other does not have. */
+function labelsOf(lists: OptionLists, saved: string[], usual: string[]): string[] {
+  const spare = usual.filter((label) => !saved.includes(label));
+  return lists.map(
+    (names, place) => (names.length > 0 ? saved[place] : (spare[place] ?? spare[0])) ?? '',
+  );
+}
+
+export function toTyped(product?: Product, usualLabels: string[] = []): TypedProduct {
   const { title = '', description = '', preferenceItemIds = [], options = [] } = product ?? {};
   const layout = {
     lists: listsOf(options),
@@ -121,5 +133,13 @@ export function toTyped(product?: Product): TypedProduct {
     const { priceKrw, stock } = (product && figuresOf(product, option)) ?? {};
     return [key, { priceKrw: priceKrw?.toLocaleString('en-US') ?? '', stock: String(stock ?? '') }];
   });
-  return { title, description, preferenceItemIds, ...layout, figures: Object.fromEntries(figures) };
+  const labels = labelsOf(layout.lists, product?.optionLabels ?? [], usualLabels);
+  return {
+    title,
+    description,
+    preferenceItemIds,
+    ...layout,
+    labels,
+    figures: Object.fromEntries(figures),
+  };
 }

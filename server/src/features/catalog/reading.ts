@@ -26,6 +26,7 @@ const selectProducts = (db: Db) =>
     .select({
       ...offeringColumns,
       description: products.description,
+      optionLabels: products.optionLabels,
       soldCount,
       held: holds,
       preferenceItemIds: products.preferenceItemIds,
@@ -42,12 +43,13 @@ const selectProducts = (db: Db) =>
 type ProductRow = Awaited<ReturnType<typeof selectProducts>>[number];
 
 function presentProduct(row: ProductRow, viewerId: string): Product {
-  const { description, imageIds, preferenceItemIds, seller } = row;
+  const { description, optionLabels, imageIds, preferenceItemIds, seller } = row;
   return {
     ...presentOffering(row),
     sellerId: seller.id,
     seller,
     description,
+    optionLabels,
     images: imageIds.map(imageUrl),
     imageIds,
     preferenceItemIds,

@@ -23,6 +23,7 @@ export const products = pgTable(
     description: text().notNull(),
     imageIds: uuid().array().notNull(),
     options: text().array().notNull(),
+    optionLabels: text().array().notNull().default([]),
     preferenceItemIds: smallint().array().notNull(),
     /** Set once it is withdrawn from sale. */
     hiddenBy: text().$type<'seller' | 'operator'>(),

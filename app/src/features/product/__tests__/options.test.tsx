@@ -30,6 +30,7 @@ const knit = aProduct({
   stock: 20,
   soldCount: 1234,
   options,
+  optionLabels: ['색상', ''],
   variants,
 });
 const me = aUser();
@@ -48,6 +49,8 @@ beforeEach(async () => {
 
 test("each part has a picker, and checkout asks the chosen option's price", async () => {
   expect(screen.getByText('1,234 sold')).toBeOnTheScreen();
+  expect(screen.getByLabelText('색상')).toContainElement(radio('블랙'));
+  expect(screen.getByText('Option 2')).toBeOnTheScreen();
   expect(radio('핑크, Sold out')).toBeDisabled();
   await press('블랙', 'radio');
   expect(radio('M, Sold out')).toBeDisabled();

@@ -14,15 +14,16 @@ interface ChoiceProps {
   purchase: Purchase;
 }
 
-export function Choice({ purchase }: Pick<ChoiceProps, 'purchase'>): ReactElement {
+export function Choice({ product, purchase }: ChoiceProps): ReactElement {
   const text = useMessages(messages);
   const { pickers, pick, qty, setQty, maxQty } = purchase;
+  const labels = product.optionLabels.length === pickers.length ? product.optionLabels : [];
   return (
     <Column gap="sm" style={pickers.length > 0 && styles.withOptions}>
       {pickers.map((picker, place) => (
         <OptionPicker
           key={place}
-          label={pickers.length > 1 ? text.optionPart(place + 1) : text.option}
+          label={labels[place] || (pickers.length > 1 ? text.optionPart(place + 1) : text.option)}
           picker={picker}
           onPick={(name) => pick(place, name)}
         />
@@ -66,7 +67,7 @@ export function ChoiceSheet({ product, purchase }: ChoiceProps): ReactElement | 
           <StockTag product={product} purchase={purchase} />
         </Row>
       </ProductLine>
-      <Choice purchase={purchase} />
+      <Choice product={product} purchase={purchase} />
     </Sheet>
   );
 }

@@ -76,7 +76,7 @@ export function ProductView({ product, onRefresh }: ProductViewProps): ReactElem
         <Offer product={product} purchase={purchase} />
         {purchase.isAvailable && (
           <Card style={styles.choice}>
-            <Choice purchase={purchase} />
+            <Choice product={product} purchase={purchase} />
           </Card>
         )}
         <RowGroup>

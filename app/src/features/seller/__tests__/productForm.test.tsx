@@ -54,6 +54,7 @@ test('a new product names what is wrong, waits for a failed photo, and drops a b
   await typeInto('Size 1', 'x');
   await typeInto('Size 2', '1,000ml');
   await typeInto('Size 1', ' ');
+  await typeInto('Name of list 2', 'Volume');
   await press('Shared by all', 'radio');
   await press('Add photos');
   await press('Save');
@@ -69,6 +70,7 @@ test('a new product names what is wrong, waits for a failed photo, and drops a b
       stock: 0,
       imageIds: ['photo-1'],
       options: ['1,000ml'],
+      optionLabels: ['Volume'],
       preferenceItemIds: [],
     },
   ]);

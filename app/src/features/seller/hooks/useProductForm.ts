@@ -37,7 +37,13 @@ export function useProductForm(product?: Product): ProductEditing {
     limits.product.images,
     product?.images.map((uri, place) => ({ uri, mediaId: product.imageIds[place] })),
   );
-  const form = useForm({ resolver, defaultValues: toTyped(product) });
+  const form = useForm({
+    resolver,
+    defaultValues: toTyped(
+      product,
+      text.lists.map(({ label }) => label),
+    ),
+  });
   const allowLeaving = useDiscardGuard(form.formState.isDirty || photos.isChanged);
   const lastRead = useRef<Product>(undefined);
 

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { limits } from '@bogosa/contract';
+import { Fragment, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Card, Column, Notice, Row, SectionTitle, Text, TextField } from '@/components';
+import { Card, Divider, FormField, Notice, Row, SectionTitle, Text, TextField } from '@/components';
 import { useLocalize, useMessages } from '@/context';
 import type { ProductForm } from '../hooks/useProductForm';
 import { messages } from '../messages';
@@ -18,36 +19,31 @@ function NameList({ label, example, names, onChange }: NameListProps): ReactElem
   const text = useMessages(messages);
   const shown = names.at(-1) === '' ? names : [...names, ''];
   return (
-    <Column gap="xs">
-      <Text variant="label">{label}</Text>
-      <Row wrap>
-        {shown.map((name, place) => (
-          <View key={place} style={styles.name}>
-            <TextField
-              hideLabel
-              label={`${label} ${place + 1}`}
-              placeholder={place === 0 ? example : text.addName}
-              autoCorrect={false}
-              value={name}
-              onChangeText={(typed) =>
-                onChange(shown.map((other, at) => (at === place ? typed : other)))
-              }
-            />
-          </View>
-        ))}
-      </Row>
-    </Column>
+    <Row wrap>
+      {shown.map((name, place) => (
+        <View key={place} style={styles.name}>
+          <TextField
+            hideLabel
+            label={`${label} ${place + 1}`}
+            placeholder={place === 0 ? example : text.addName}
+            autoCorrect={false}
+            value={name}
+            onChangeText={(typed) =>
+              onChange(shown.map((other, at) => (at === place ? typed : other)))
+            }
+          />
+        </View>
+      ))}
+    </Row>
   );
 }
 
 export function OptionFields({ form: { control } }: { form: ProductForm }): ReactElement {
   const text = useMessages(messages);
   const localize = useLocalize();
+  const labels = useWatch({ control, name: 'labels' });
   const {
-    field: {
-      value: [colours, sizes],
-      onChange,
-    },
+    field: { value: lists, onChange },
     fieldState: { error },
   } = useController({ control, name: 'lists' });
   return (
@@ -56,18 +52,24 @@ export function OptionFields({ form: { control } }: { form: ProductForm }): Reac
       <Text variant="secondary" tone="muted">
         {text.optionsHint}
       </Text>
-      <NameList
-        label={text.colour}
-        example={text.colourExample}
-        names={colours}
-        onChange={(names) => onChange([names, sizes])}
-      />
-      <NameList
-        label={text.size}
-        example={text.sizeExample}
-        names={sizes}
-        onChange={(names) => onChange([colours, names])}
-      />
+      {text.lists.map(({ label, example }, place) => (
+        <Fragment key={place}>
+          <Divider />
+          <FormField
+            control={control}
+            name={`labels.${place}`}
+            label={text.listLabel(place + 1)}
+            limit={limits.product.optionLabel}
+            placeholder={label}
+          />
+          <NameList
+            label={labels[place] || label}
+            example={example}
+            names={lists[place] ?? []}
+            onChange={(names) => onChange(lists.map((other, at) => (at === place ? names : other)))}
+          />
+        </Fragment>
+      ))}
       <Notice tone="danger" message={error?.message && localize(error.message)} />
     </Card>
   );

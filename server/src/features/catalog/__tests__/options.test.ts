@@ -30,6 +30,19 @@ const stocks = async (product) => (await read(product)).variants.map(({ stock })
 const cancel = ({ id }) => buyer.call(api.cancelOrder, { params: { id } });
 const knit = () => listSizes(seller, { S: [39_000, 1], M: [39_000, 3], L: [42_000, 5] });
 
+test('the parts of the options keep their labels until they are changed', async () => {
+  const product = await listProduct(seller, {
+    options: ['블랙 / M'],
+    optionLabels: ['색상', '사이즈'],
+  });
+  await edit(product, { title: '니트' });
+  expect((await read(product, buyer)).optionLabels).toEqual(['색상', '사이즈']);
+  expect((await edit(product, { optionLabels: ['색상', ''] })).optionLabels).toEqual(['색상', '']);
+  const { optionLabel: longest, optionLabels: most } = limits.product;
+  for (const optionLabels of [['가'.repeat(longest + 1)], Array(most + 1).fill('가')])
+    expect((await refusedEdit(product, { optionLabels })).status).toBe(400);
+});
+
 describe('options with their own price and stock', () => {
   test('the product has their sum, and the lowest price on sale', async () => {
     const product = await listSizes(seller, { S: [30_000, 1], L: [42_000, 1] });

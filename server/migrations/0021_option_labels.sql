@@ -1,0 +1,1 @@
+ALTER TABLE "products" ADD COLUMN "option_labels" text[] DEFAULT '{}' NOT NULL;
