@@ -6,7 +6,7 @@ import { CANCEL_REASONS, cancellationSchema, wantedUnitsField } from './claims';
 import { endpoint, page, pageQuery } from './endpoint';
 import { choice, flag, shown, text } from './fields';
 import { limits } from './limits';
-import { ORDER_STATUSES, orderSchema } from './orders';
+import { ORDER_STATUSES, orderSchema, refundedSeenField } from './orders';
 
 /** `disputed` and `late` wait for the operator; `claimed` has any undecided claim. */
 export const ORDER_STATES = ['disputed', 'late', 'claimed', ...ORDER_STATUSES] as const;
@@ -23,6 +23,9 @@ export const operatorRefundSchema = explanationSchema.shape({
   items: wantedUnitsField,
   /** Units that have not shipped go back on sale unless this is false. Shipped ones never do. */
   restock: flag(),
+  /** The order as the operator saw it, so that two do not refund the same complaint. */
+  status: choice(ORDER_STATUSES),
+  refundedKrw: refundedSeenField,
 });
 
 export const operatorCancelSchema = cancellationSchema.shape({
@@ -48,7 +51,7 @@ export const orderReviewCalls = {
   }),
   refundOrder: endpoint({
     summary:
-      'Refund units of any paid order. They count first against its undecided claims. 409 `no_units_left`',
+      'Refund units of any paid order. They count first against its undecided claims. 409 `no_units_left`, or `order_changed` if it is not as you saw it',
     method: 'post',
     path: '/admin/api/orders/:id/refund',
     access: 'operator',

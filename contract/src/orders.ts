@@ -3,7 +3,7 @@ import * as yup from 'yup';
 import { shownAddressSchema } from './addresses';
 import { cancellationSchema, claimSchema, orderRefundSchema } from './claims';
 import { endpoint, page, pageQuery } from './endpoint';
-import { choice, shown, text } from './fields';
+import { choice, integer, shown, text } from './fields';
 import { limits } from './limits';
 import { shipmentSchema } from './shipments';
 
@@ -116,7 +116,20 @@ export const orderSchema = yup.object({
 });
 export type Order = yup.InferType<typeof orderSchema>;
 
-export const shipRequestSchema = shipmentSchema.shape({ addressChangedAt: text(40).nullable() });
+/** The lines that are not wholly refunded, each with the units that are left. */
+export function keptLines(lines: OrderLine[]): OrderLine[] {
+  return lines
+    .map((line) => ({ ...line, qty: line.qty - line.refundedQty }))
+    .filter(({ qty }) => qty > 0);
+}
+
+/** An order's `refundedKrw` as it was seen, for an action that depends on which units are left. */
+export const refundedSeenField = integer(0, Number.MAX_SAFE_INTEGER);
+
+export const shipRequestSchema = shipmentSchema.shape({
+  addressChangedAt: text(40).nullable(),
+  refundedKrw: refundedSeenField,
+});
 
 export const orderCalls = {
   listOrders: endpoint({
@@ -166,7 +179,7 @@ export const orderCalls = {
   }),
   shipOrder: endpoint({
     summary:
-      'Mark an order that you sold as shipped. With the `addressChangedAt` that you saw, 409 `address_changed` if the address is another by now',
+      'Mark an order that you sold as shipped. With the `addressChangedAt` and `refundedKrw` that you saw, 409 `address_changed` or `items_changed` if they have moved',
     method: 'post',
     path: '/orders/:id/ship',
     access: 'member',

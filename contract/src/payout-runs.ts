@@ -16,6 +16,8 @@ const payoutRunSchema = yup.object({
   downloadedBy: shown.text.nullable(),
   downloadedAt: shown.time.nullable(),
   open: tallySchema,
+  /** How many of the open payouts are for members who have since been suspended. */
+  suspendedCount: shown.integer,
   paid: tallySchema,
   failed: tallySchema,
 });
@@ -25,6 +27,7 @@ const memberPayoutSchema = payoutSchema.shape({
   runId: shown.id.nullable(),
   handle: shown.text,
   holderName: shown.text,
+  isSuspended: shown.flag,
 });
 export type MemberPayout = yup.InferType<typeof memberPayoutSchema>;
 
@@ -63,10 +66,12 @@ export const payoutRunCalls = {
     response: page(payoutRunSchema),
   }),
   downloadBankFile: endpoint({
-    summary: "Download a run's open payouts with their full account numbers, which is logged",
+    summary:
+      "Download a run's open payouts with their full account numbers, which is logged. With the `downloadedAt` that you saw, 409 `already_downloaded` if it has moved",
     method: 'post',
     path: '/admin/api/payout-runs/:id/bank-file',
     access: 'operator',
+    body: yup.object({ downloadedAt: text(40).nullable() }),
     produces: XLSX,
   }),
   markRunPaid: endpoint({
@@ -102,7 +107,8 @@ export const payoutRunCalls = {
     response: payoutSchema,
   }),
   recordOutsidePayout: endpoint({
-    summary: 'Record money for sales that a seller was paid without a run. 409 `more_than_owed`',
+    summary:
+      'Record money for sales that a seller was paid without a run. 409 `more_than_owed` or `already_recorded`',
     method: 'post',
     path: '/admin/api/members/:id/outside-payouts',
     access: 'operator',

@@ -42,6 +42,7 @@ const readyRowSchema = yup.object({
   carrier: shown.text,
   trackingNo: shown.text,
   addressChangedAt: shown.time.nullable(),
+  refundedKrw: shown.integer,
 });
 export type ReadyRow = yup.InferType<typeof readyRowSchema>;
 

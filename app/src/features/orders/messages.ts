@@ -108,6 +108,8 @@ export const messages = defineMessages({
     carriers: 'Common carriers',
     trackingNo: 'Tracking number',
     markShipped: 'Mark shipped',
+    parcelChanged: 'This order has just changed',
+    shipAsShown: 'Ship this',
     markedShipped: 'Marked as shipped',
   },
   ko: {
@@ -215,6 +217,8 @@ export const messages = defineMessages({
     carriers: '자주 쓰는 택배사',
     trackingNo: '운송장 번호',
     markShipped: '발송 처리',
+    parcelChanged: '그사이 주문 내용이 바뀌었어요',
+    shipAsShown: '이대로 발송',
     markedShipped: '발송 처리했어요',
   },
 });

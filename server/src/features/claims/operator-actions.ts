@@ -2,7 +2,7 @@ import type { api, BodyOf, OperatorAction, Order } from '@bogosa/contract';
 
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/db';
-import { asOperator } from '../operators';
+import { logAction } from '../operators';
 import {
   announceOrders,
   findOrder,
@@ -13,6 +13,7 @@ import {
   type OrderRecord,
   pickUnits,
   presentOrder,
+  refundedKrwOf,
   requireFound,
   wrongStatus,
 } from '../orders';
@@ -21,18 +22,24 @@ import { lockCase } from './cases';
 import type { Decision } from './deciding';
 import { hashOfUnits } from './opening';
 import { refundUnits } from './refunding';
-import { unitsUnavailable } from './refusals';
+import { orderChanged, unitsUnavailable } from './refusals';
 
 interface Deed {
   operatorId: string;
   action: OperatorAction;
 }
 
-/** Logs the work under its order's number, and gives the order as its seller would see it. */
+const outcomesOf = ({ refunds, claims }: OrderRecord): string =>
+  [refunds.length, ...claims.map(({ status }) => status)].join();
+
+/** Logs the work under its order's number, unless it was done already. Gives the seller's view. */
 function logged(ctx: Context, deed: Deed, work: (tx: Tx) => Promise<OrderRecord>): Promise<Order> {
-  return asOperator<Order>(ctx, { ...deed, target: ({ number }) => number }, async (tx) => {
-    const { id, sellerId } = await work(tx);
-    return presentOrder(requireFound(await findOrder(tx, id)), sellerId);
+  return ctx.transaction(async (tx) => {
+    const before = await work(tx);
+    const after = requireFound(await findOrder(tx, before.id));
+    if (outcomesOf(after) !== outcomesOf(before))
+      await logAction(ctx, tx, deed.operatorId, deed.action, String(after.number));
+    return presentOrder(after, after.sellerId);
   });
 }
 
@@ -67,7 +74,7 @@ async function refundWanted(
   ctx: Context,
   tx: Tx,
   order: OrderRecord,
-  { items, note, restock = true, idempotencyKey }: RefundRequest,
+  { items, note, restock = true, idempotencyKey, ...seen }: RefundRequest,
 ): Promise<void> {
   const request = { idempotencyKey, requestHash: hashOfUnits(items, note, restock), note };
   const earlier = order.refunds.find((refund) => refund.idempotencyKey === idempotencyKey);
@@ -75,6 +82,8 @@ async function refundWanted(
   if (earlier) throw keyReused();
 
   if (!order.paidAt) throw wrongStatus(order.status);
+  const { status = order.status, refundedKrw = refundedKrwOf(order) } = seen;
+  if (status !== order.status || refundedKrw !== refundedKrwOf(order)) throw orderChanged();
   const units = pickUnits(order.lines, items, keptQty);
   if (typeof units === 'string') throw unitsUnavailable(units);
 

@@ -38,6 +38,13 @@ export function unitsUnavailable(shortfall: 'not_in_order' | 'too_many'): Refusa
       });
 }
 
+export function orderChanged(): Refusal {
+  return new Refusal(409, 'order_changed', {
+    en: 'This order has moved on or been refunded since you opened it. Close this and check it again',
+    ko: '그사이 주문 상태가 바뀌었거나 환불이 있었어요. 창을 닫고 다시 확인해 주세요',
+  });
+}
+
 const WHERE_IT_STANDS: Record<ClaimStatus, Localized> = {
   open: { en: 'This claim still waits for the seller', ko: '판매자의 답변을 기다리는 요청이에요' },
   disputed: { en: 'This claim is with the operator', ko: '운영자가 검토 중인 요청이에요' },

@@ -1,13 +1,14 @@
 import type { LoggedAction, Page } from '@bogosa/contract';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
+import { seoulDayOf } from '../../platform/clock';
 import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
 import { preferenceItems, users } from '../accounts';
 import { products } from '../catalog';
 import { messages } from '../chat';
 import { operatorAccounts, operatorActions } from '../operators';
 import { orders } from '../orders';
-import { payouts } from '../payouts';
+import { payoutRuns, payouts } from '../payouts';
 import { presets, recipes, videos } from '../videos';
 import { reports } from './tables';
 
@@ -19,7 +20,9 @@ const target = sql`case when ${isUuid} then ${targetId}::uuid end`;
 
 const targetName = sql<string | null>`coalesce(
   ${videos.caption}, ${products.title}, ${presets.name}, ${recipes.name}, ${preferenceItems.label},
-  ${reports.reason}, ${orders.number}::text, case when not ${isUuid} then ${targetId} end)`;
+  ${reports.reason}, ${orders.number}::text,
+  ${seoulDayOf(payoutRuns.createdAt)},
+  case when not ${isUuid} then ${targetId} end)`;
 
 const memberId = sql`coalesce(
   ${authorId}, ${videos.creatorId}, ${products.sellerId}, ${messages.senderId},
@@ -55,6 +58,7 @@ export async function listActions(db: Db, cursor?: string): Promise<Page<LoggedA
       ),
     )
     .leftJoin(payouts, eq(payouts.id, target))
+    .leftJoin(payoutRuns, eq(payoutRuns.id, target))
     .leftJoin(users, eq(users.id, memberId))
     .where(olderThan(id, cursor))
     .orderBy(desc(id))

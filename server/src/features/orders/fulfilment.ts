@@ -16,8 +16,8 @@ import { actOnEach, BATCH_SIZE, inBatches } from '../../platform/deadlines';
 import { recordDelivery, recordShipment } from '../ledger';
 import { actOnOrder } from './actions';
 import { lockOrder, type OrderRecord } from './order-records';
-import { addressChanged, wrongStatus } from './refusals';
-import { claimWindowEnd, enteredAt, hasClaim } from './standing';
+import { addressChanged, itemsChanged, wrongStatus } from './refusals';
+import { claimWindowEnd, enteredAt, hasClaim, refundedKrwOf } from './standing';
 import { orders } from './tables';
 import { announceOrders, moveOrder } from './transitions';
 import { keptUnits } from './units';
@@ -32,9 +32,10 @@ function wasShippedAs(order: OrderRecord, shipment: Shipment): boolean {
 export function needsShipping(order: OrderRecord, request: ShipRequest): boolean {
   if (wasShippedAs(order, request)) return false;
   if (order.status !== 'paid') throw wrongStatus(order.status);
-  const { addressChangedAt: seen } = request;
+  const { addressChangedAt: seen, refundedKrw } = request;
   const changedAt = order.addressChangedAt?.toISOString() ?? null;
   if (seen !== undefined && seen !== changedAt) throw addressChanged();
+  if (refundedKrw !== undefined && refundedKrw !== refundedKrwOf(order)) throw itemsChanged();
   return true;
 }
 

@@ -31,7 +31,7 @@ export { presentClaim, presentOrder } from './presenting';
 export { isVisibleTo, requireFound, requireVisible } from './reading';
 export { addRefund, finishRefund, type NewRefund } from './refund-records';
 export { checkoutNotFound, keyReused, wrongStatus } from './refusals';
-export { claimableUntil, hasClaim, isLate, isUnderWay } from './standing';
+export { claimableUntil, hasClaim, isLate, isUnderWay, refundedKrwOf } from './standing';
 export { checkouts, orderLines, orders } from './tables';
 export { announceOrders, moveOrder, moveOrdersOf } from './transitions';
 export {

@@ -13,7 +13,7 @@ import { imageUrl } from '../media';
 import type { ClaimRecord } from './claim-records';
 import type { LineRecord, OrderRecord } from './order-records';
 import { checkoutNotFound } from './refusals';
-import { claimableUntil } from './standing';
+import { claimableUntil, refundedKrwOf } from './standing';
 import { claimableQty, dueUnits, linesOf, priceOf, type Units } from './units';
 
 const iso = (time: Date | null | undefined): string | null => time?.toISOString() ?? null;
@@ -110,7 +110,7 @@ export function presentOrder(order: OrderRecord, viewerId: string): Order {
     claimableUntil: iso(claimableUntil(order)),
     claims: claims.map((claim) => presentClaim(order, claim)),
     refunds: presentRefunds(order),
-    refundedKrw: refunds.reduce((sum, { amountKrw }) => sum + amountKrw, 0),
+    refundedKrw: refundedKrwOf(order),
     isRefundOwed: refunds.some(({ refundedAt }) => !refundedAt),
     history: presentHistory(order),
     proceeds: viewerId === order.sellerId ? order.proceeds : undefined,

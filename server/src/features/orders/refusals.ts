@@ -53,3 +53,10 @@ export function addressChanged(): Refusal {
     ko: '구매자가 배송지를 바꿨어요. 새 배송지를 확인한 뒤 발송해 주세요',
   });
 }
+
+export function itemsChanged(): Refusal {
+  return new Refusal(409, 'items_changed', {
+    en: 'Some units have been refunded. Check what is left before you ship',
+    ko: '일부 수량이 환불됐어요. 남은 수량을 확인한 뒤 발송해 주세요',
+  });
+}

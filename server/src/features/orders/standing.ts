@@ -10,6 +10,10 @@ export function enteredAt({ history }: OrderRecord, status: OrderStatus): Date |
   return history.find((step) => step.status === status)?.at;
 }
 
+export function refundedKrwOf({ refunds }: OrderRecord): number {
+  return refunds.reduce((sum, { amountKrw }) => sum + amountKrw, 0);
+}
+
 export function claimWindowEnd(deliveredAt: Date): Date {
   return later(deliveredAt, limits.claim.windowMs);
 }

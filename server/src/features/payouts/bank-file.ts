@@ -10,6 +10,7 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { type Cell, sendSpreadsheet } from '../../platform/spreadsheet';
 import { users } from '../accounts';
+import { takeTurnWithPayouts } from '../ledger';
 import { asOperator } from '../operators';
 import { openNumber } from './account-number';
 import { awaitsTransferIn, requireRun } from './reading';
@@ -50,12 +51,21 @@ interface Download {
   runId: string;
   operatorId: string;
   language: Language;
+  /** The run's latest download as the operator saw it. */
+  downloadedAt?: string | null;
+}
+
+function alreadyDownloaded(name: string | null): Refusal {
+  return new Refusal(409, 'already_downloaded', {
+    en: `${name} has downloaded this file meanwhile. Check that it has not gone to the bank`,
+    ko: `그사이 ${name} 님이 이 파일을 내려받았어요. 이미 은행에 보냈는지 먼저 확인해 주세요`,
+  });
 }
 
 /** Holds only the payouts that are still open, so a later download repeats no finished transfer. */
 export async function sendBankFile(
   ctx: Context,
-  { runId, operatorId, language }: Download,
+  { runId, operatorId, language, downloadedAt: seen }: Download,
   response: Response,
 ): Promise<void> {
   const run = await requireRun(ctx.db, runId);
@@ -66,12 +76,15 @@ export async function sendBankFile(
       ko: '이 정산에는 이체할 내역이 남아 있지 않아요',
     });
   }
-  await asOperator(ctx, { operatorId, action: 'download_bank_file', target: runId }, (tx) =>
-    tx
+  await asOperator(ctx, { operatorId, action: 'download_bank_file', target: runId }, async (tx) => {
+    await takeTurnWithPayouts(tx);
+    const { downloadedAt, downloadedBy } = await requireRun(tx, runId);
+    if (seen !== undefined && seen !== downloadedAt) throw alreadyDownloaded(downloadedBy);
+    await tx
       .update(payoutRuns)
       .set({ downloadedBy: operatorId, downloadedAt: ctx.clock.now() })
-      .where(eq(payoutRuns.id, runId)),
-  );
+      .where(eq(payoutRuns.id, runId));
+  });
   await sendSpreadsheet(response, {
     fileName: `payouts-${seoulDay(new Date(run.createdAt))}-${runId.slice(-6)}.xlsx`,
     columns: COLUMNS.map((column) => ({ title: column[language], width: column.width })),

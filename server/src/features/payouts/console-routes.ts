@@ -32,8 +32,12 @@ export function consoleRoutes(ctx: Context): Route[] {
     ),
     route(api.openPayoutRun, ({ operatorId }) => openPayoutRun(ctx, operatorId)),
     route(api.listPayoutRuns, ({ query }) => listRuns(ctx.db, query.cursor)),
-    route(api.downloadBankFile, ({ operatorId, params, request, response }) =>
-      sendBankFile(ctx, { runId: params.id, operatorId, language: languageOf(request) }, response),
+    route(api.downloadBankFile, ({ operatorId, params, body, request, response }) =>
+      sendBankFile(
+        ctx,
+        { ...body, runId: params.id, operatorId, language: languageOf(request) },
+        response,
+      ),
     ),
     route(api.markRunPaid, ({ operatorId, params, body }) =>
       markRunPaid(ctx, operatorId, params.id, body),

@@ -5,7 +5,7 @@ import { payoutRoutes } from './routes';
 export { eraseBankDetailsOf } from './erase';
 export { readPayday } from './paydays';
 export { findObstacle } from './standing';
-export { payouts } from './tables';
+export { payoutRuns, payouts } from './tables';
 
 export const payingOut: Feature = (ctx) => ({
   routes: [...payoutRoutes(ctx), ...consoleRoutes(ctx)],

@@ -31,6 +31,13 @@ function keyReused(): Refusal {
   });
 }
 
+function alreadyRecorded(): Refusal {
+  return new Refusal(409, 'already_recorded', {
+    en: 'A payment of this amount to this member is already recorded with this reference',
+    ko: '이 회원에게 같은 금액과 거래번호로 지급한 기록이 이미 있어요',
+  });
+}
+
 /** For money that has already left the bank. It may cover sales that are not payable yet. */
 export function recordOutsidePayout(ctx: Context, given: OutsidePayout): Promise<Payout> {
   const { memberId, operatorId, idempotencyKey, amountKrw, reference } = given;
@@ -44,6 +51,12 @@ export function recordOutsidePayout(ctx: Context, given: OutsidePayout): Promise
       if (earlier.amountKrw !== amountKrw || earlier.reference !== reference) throw keyReused();
       return presentPayout(earlier);
     }
+    const isSameTransfer = and(
+      eq(payouts.memberId, memberId),
+      eq(payouts.reference, reference),
+      eq(payouts.amountKrw, amountKrw),
+    );
+    if ((await tx.$count(payouts, isSameTransfer)) > 0) throw alreadyRecorded();
     const balance = await readBalance(tx, memberId, 'seller');
     const owedKrw = unpaidKrw(balance) - balance.setAsideKrw;
     if (amountKrw > owedKrw) throw moreThanOwed(owedKrw);

@@ -12,7 +12,7 @@ import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { type Db, olderThan, PAGE_LIMIT, pageOf } from '../../platform/db';
 import { notFound } from '../../platform/refusal';
-import { users } from '../accounts';
+import { isSuspended, users } from '../accounts';
 import { payoutRuns, payouts } from './tables';
 
 export type PayoutRow = typeof payouts.$inferSelect;
@@ -59,19 +59,19 @@ export async function findPayouts(
 ): Promise<Page<MemberPayout>> {
   const isInRun = runId ? eq(payouts.runId, runId) : undefined;
   const rows = await db
-    .select({ payout: payouts, handle: users.handle })
+    .select({ payout: payouts, handle: users.handle, isSuspended: isSuspended(users.id) })
     .from(payouts)
     .innerJoin(users, eq(users.id, payouts.memberId))
     .where(and(isInRun, q ? matches(q) : undefined, olderThan(payouts.id, cursor)))
     .orderBy(desc(payouts.id))
     .limit(PAGE_LIMIT);
   return pageOf(
-    rows.map(({ payout, handle }) => {
+    rows.map(({ payout, ...member }) => {
       return {
         ...presentPayout(payout),
         runId: payout.runId,
         holderName: payout.holderName,
-        handle,
+        ...member,
       };
     }),
   );
@@ -93,6 +93,9 @@ async function findRuns(db: Db, which: SQL | undefined): Promise<PayoutRun[]> {
       downloadedBy: sql<string | null>`${nameOf(payoutRuns.downloadedBy)}`,
       downloadedAt: payoutRuns.downloadedAt,
       open: tallyOf('open'),
+      suspendedCount: sql<number>`(
+        select count(*)::int from ${payouts}
+        where run_id = payout_runs.id and status = 'open' and ${isSuspended(sql`payouts.member_id`)})`,
       paid: tallyOf('paid'),
       failed: tallyOf('failed'),
     })

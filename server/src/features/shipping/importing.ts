@@ -24,6 +24,7 @@ import {
   type OrderRecord,
   orders,
   parseOrderNumber,
+  refundedKrwOf,
   selectOrders,
   ship,
 } from '../orders';
@@ -66,6 +67,7 @@ function checkRow(row: ShippingRow, order: OrderRecord | undefined): Candidate {
       number: String(order.number),
       orderId: order.id,
       addressChangedAt,
+      refundedKrw: refundedKrwOf(order),
     },
     parcel: parcelKey(shipment),
     destination: digestOf([postcode, line1, line2]),

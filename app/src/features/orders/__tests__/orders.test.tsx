@@ -20,6 +20,7 @@ import {
 import { pickPhotos } from '@/services/picker';
 import { uploadMedia } from '@/services/upload';
 import { ClaimScreen } from '../claims/ClaimScreen';
+import { refreshOrders } from '../orderCache';
 import { OrdersBackground } from '../parts/OrdersBackground';
 import { OrderScreen } from '../screens/OrderScreen';
 import { OrdersScreen } from '../screens/OrdersScreen';
@@ -233,8 +234,26 @@ describe('the seller', () => {
     await press('Mark shipped');
     await screen.findByText('Marked as shipped');
     expect(bodies(api.shipOrder)).toEqual([
-      { carrier: '한진택배', trackingNo: '689123456789', addressChangedAt },
+      { carrier: '한진택배', trackingNo: '689123456789', addressChangedAt, refundedKrw: 0 },
     ]);
+  });
+
+  it('is shown the parcel anew if it changed while they were packing it', async () => {
+    const { address } = given();
+    fakeServer.on(api.shipOrder, () => given(SHIPPED));
+    await openOrder(seller);
+    await screen.findByDisplayValue('한진택배');
+    await typeInto('Tracking number', '689123456789');
+    const changes = { addressChangedAt: inDays(0), refundedKrw: 19_990 };
+    given({ ...changes, address: { ...address, line1: '부산 센텀로 1' } }, { refundedQty: 1 });
+    await act(refreshOrders);
+    await screen.findByText(/The address was changed/);
+    await press('Mark shipped');
+    await screen.findByText(/Cream × 2.*부산 센텀로 1/s);
+    expect(bodies(api.shipOrder)).toEqual([]);
+    await press('Ship this');
+    await screen.findByText('Marked as shipped');
+    expect(bodies(api.shipOrder)).toMatchObject([changes]);
   });
 
   it('cancels with a reason', async () => {

@@ -28,6 +28,7 @@ const ready = Array.from({ length: 150 }, (_, place) => ({
   carrier: 'Hanjin',
   trackingNo: `68910000${place}`,
   addressChangedAt: null,
+  refundedKrw: 0,
 }));
 
 beforeEach(() => {

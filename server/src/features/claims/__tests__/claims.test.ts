@@ -337,6 +337,24 @@ describe("an operator's refund", () => {
     expect(await earningsOf(creator)).toEqual({ pendingKrw: 0, settledKrw: 999 });
   });
 
+  test('is refused if the order is not as they saw it, and is logged once however often it is sent', async () => {
+    const { seller, order } = await sale('paid');
+    const operator = await createOperator(shop);
+    const seeing = (status, refundedKrw) => {
+      const input = refundInput(order);
+      return { ...input, body: { ...input.body, status, refundedKrw } };
+    };
+    const first = seeing('paid', 0);
+    await operator.call(api.refundOrder, first);
+    await operator.call(api.refundOrder, first);
+    const changed = { status: 409, code: 'order_changed' };
+    expect(await operator.refusal(api.refundOrder, seeing('paid', 0))).toMatchObject(changed);
+    await ship(seller, order);
+    expect(await operator.refusal(api.refundOrder, seeing('paid', 19_990))).toMatchObject(changed);
+    const { items: log } = await operator.call(api.listOperatorActions);
+    expect(log.filter(({ targetName }) => targetName === order.number)).toHaveLength(1);
+  });
+
   test('counts first against what is claimed', async () => {
     const { buyer, seller, order } = await sale();
     const two = await claim(buyer, order, 2);

@@ -213,6 +213,30 @@ describe('a payout run', () => {
     expect(await operator.refusal(api.downloadBankFile, about(run))).toMatchObject({ status: 409 });
     expect(await operator.call(api.getTakings)).toMatchObject({ forfeitedKrw: 999 });
   });
+
+  test("warns of a colleague's download, and of a member suspended since it opened", async () => {
+    await sellAndDeliver(scene);
+    await pass();
+    const run = await operator.call(api.openPayoutRun);
+    const colleague = await createOperator(shop);
+    const unseen = about(run, { downloadedAt: null });
+    expect((await colleague.send(api.downloadBankFile, unseen)).status).toBe(200);
+    expect(await operator.refusal(api.downloadBankFile, unseen)).toMatchObject({
+      status: 409,
+      message: expect.stringContaining(colleague.name),
+    });
+
+    await operator.call(api.suspendMember, about(scene.seller, { reason: 'Fakes' }));
+    const [{ downloadedAt, suspendedCount }] = (await operator.call(api.listPayoutRuns)).items;
+    expect((await operator.send(api.downloadBankFile, about(run, { downloadedAt }))).status).toBe(
+      200,
+    );
+    expect(suspendedCount).toBe(1);
+    const { items } = await operator.call(api.findPayouts, { query: { runId: run.id } });
+    expect(items.filter(({ isSuspended }) => isSuspended)).toMatchObject([
+      { memberId: scene.seller.id },
+    ]);
+  });
 });
 
 test('money paid to a seller outside is recorded once, and never beyond what is owed', async () => {
@@ -227,6 +251,9 @@ test('money paid to a seller outside is recorded once, and never beyond what is 
   const once = recording(10_000);
   const payout = await operator.call(api.recordOutsidePayout, once);
   expect(await operator.call(api.recordOutsidePayout, once)).toEqual(payout);
+  expect(await operator.refusal(api.recordOutsidePayout, recording(10_000))).toMatchObject({
+    code: 'already_recorded',
+  });
   const changed = recording(1, once.idempotencyKey);
   expect((await operator.refusal(api.recordOutsidePayout, changed)).status).toBe(409);
 

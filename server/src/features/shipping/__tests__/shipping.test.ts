@@ -150,13 +150,16 @@ describe('the import', () => {
 
   test('refuses what changed after the preview, and ships the rest', async () => {
     const { seller, buyer, orders, preview, move } = await openSeller(3);
+    const pair = await buy(buyer, await listProduct(seller), { qty: 2 });
     const { ready } = await preview(withTrackingNumbers(await exportToShip(seller)));
+    await (await createOperator(shop)).call(api.refundOrder, refundInput(pair));
     await cancel(buyer, orders[0]);
     await move(orders[1], { line2: '2층' });
     expect((await seller.call(api.shipOrders, { body: { parcels: ready } })).refused).toMatchObject(
       [
         { orderId: orders[0].id, code: 'wrong_status' },
         { orderId: orders[1].id, code: 'address_changed' },
+        { orderId: pair.id, code: 'items_changed' },
       ],
     );
     expect((await readOrder(buyer, orders[2])).status).toBe('shipped');
