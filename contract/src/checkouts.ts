@@ -16,20 +16,19 @@ export const checkoutSchema = yup.object({
 });
 export type Checkout = yup.InferType<typeof checkoutSchema>;
 
+type OfProduct = { productId: string };
+
 /**
  * Which of a buyer's unpaid checkouts, listed newest first, make way for a new one: those that
  * hold any of its products, and the oldest if there would still be too many.
  */
-export function checkoutsReplacedBy(
-  lines: readonly { productId: string }[],
-  pending: readonly Checkout[],
-): Checkout[] {
+export function checkoutsReplacedBy<Unpaid extends { items: OfProduct[] }>(
+  lines: readonly OfProduct[],
+  pending: readonly Unpaid[],
+): Unpaid[] {
   const wanted = new Set(lines.map(({ productId }) => productId));
   const kept = pending
-    .filter(
-      ({ orders }) =>
-        !orders.some(({ items }) => items.some(({ productId }) => wanted.has(productId))),
-    )
+    .filter(({ items }) => !items.some(({ productId }) => wanted.has(productId)))
     .slice(0, limits.checkout.pending - 1);
   return pending.filter((checkout) => !kept.includes(checkout));
 }

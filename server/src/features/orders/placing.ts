@@ -15,7 +15,7 @@ import { findOffers, lockBuyer, requireLines } from '../carts';
 import { ProductChanged, reserveStock } from '../catalog';
 import { draftCheckout, saveCheckout } from './drafting';
 import { presentCheckout } from './presenting';
-import { readCheckout, readPendingCheckouts } from './reading';
+import { readCheckout } from './reading';
 import { keyReused, tooManyPending } from './refusals';
 import { announceOrders } from './transitions';
 
@@ -32,7 +32,8 @@ export class PendingInTheWay extends Error {
 }
 
 interface Standing {
-  pending: number;
+  /** The unpaid checkouts, newest first. */
+  pending: { id: string; items: { productId: string }[] }[];
   hasSavedAddress: boolean;
   /** The checkout that the key has already made. */
   earlier: { id: string; requestHash: string } | null;
@@ -41,7 +42,11 @@ interface Standing {
 const findStanding = preparedSql<{ buyerId: string; idempotencyKey: string }, Standing>(
   ({ buyerId, idempotencyKey }) => sql`
     select
-      (select count(*) from checkouts where buyer_id = ${buyerId} and status = 'pending') as pending,
+      (select coalesce(json_agg(json_build_object('id', id, 'items', (
+          select json_agg(json_build_object('productId', product_id))
+          from orders join order_lines on order_id = orders.id where checkout_id = checkouts.id
+        )) order by id desc), '[]')
+        from checkouts where buyer_id = ${buyerId} and status = 'pending') as pending,
       exists (select from saved_addresses where member_id = ${buyerId}) as "hasSavedAddress",
       (select json_build_object('id', id, 'requestHash', request_hash) from checkouts
         where buyer_id = ${buyerId} and idempotency_key = ${idempotencyKey}) as earlier`,
@@ -67,6 +72,7 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
   const now = ctx.clock.now();
   const [, standing, offers] = await together(
     lockBuyer(tx, buyerId),
+    // Before the offers, so that they show the stock of any checkout that has ended by now.
     findStanding(tx, { buyerId, idempotencyKey }),
     findOffers(tx, buyerId, items, now),
   );
@@ -75,12 +81,9 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
     if (earlier.requestHash !== requestHash) throw keyReused();
     return readCheckout(tx, buyerId, earlier.id);
   }
-  if (request.replacesPending && pending > 0) {
-    const replaced = checkoutsReplacedBy(items, await readPendingCheckouts(tx, buyerId));
-    if (replaced.length > 0)
-      throw new PendingInTheWay(replaced.map(({ checkoutId }) => checkoutId));
-  }
-  if (pending >= limits.checkout.pending) throw tooManyPending();
+  const replaced = request.replacesPending ? checkoutsReplacedBy(items, pending) : [];
+  if (replaced.length > 0) throw new PendingInTheWay(replaced.map(({ id }) => id));
+  if (pending.length >= limits.checkout.pending) throw tooManyPending();
 
   const lines = requireLines(items, offers);
   const draft = draftCheckout({ buyerId, address, lines, now });

@@ -31,7 +31,7 @@ export async function readCheckout(db: Db, buyerId: string, id: string): Promise
 }
 
 /** Newest first. */
-export async function readPendingCheckouts(db: Db, buyerId: string): Promise<Checkout[]> {
+async function readPendingCheckouts(db: Db, buyerId: string): Promise<Checkout[]> {
   const pending = await db
     .select({ id: checkouts.id })
     .from(checkouts)

@@ -59,13 +59,12 @@ export function CheckoutForm({
   const lines = checkLines(items, withOwnHolds).map((line) =>
     isBusy ? { ...line, problem: undefined } : line,
   );
+  const held = unpaid.map(({ orders }) => ({ items: orders.flatMap((order) => order.items) }));
   // After Pay, even one whose reply was lost, the unpaid checkout may be this very one.
   const [replaced, ...alsoReplaced] =
     isBusy || (error && !isExplained(error))
       ? []
-      : checkoutsReplacedBy(items, unpaid).flatMap(({ orders }) =>
-          orders.flatMap((order) => order.items),
-        );
+      : checkoutsReplacedBy(items, held).flatMap((checkout) => checkout.items);
   const productOfEachSeller = new Map(items.map(({ product }) => [product.sellerId, product.id]));
   const address = (
     <AddressCard
