@@ -15,10 +15,12 @@ export interface StepResult {
   name: string;
   outcome: 'passed' | 'failed' | 'skipped';
   seconds: number;
+  /** The last lines that it printed. */
+  ending: string[];
 }
 
 /** Enough for a test runner's closing counts. */
-const LINES_SHOWN_OF_A_PASS = 6;
+const LINES_OF_AN_ENDING = 6;
 
 async function runStep({ name, command, cwd, env }: Step): Promise<StepResult> {
   console.log(`▶ ${name}: ${command}`);
@@ -38,9 +40,10 @@ async function runStep({ name, command, cwd, env }: Step): Promise<StepResult> {
   const passed = child.exitCode === 0;
   const seconds = Math.round((performance.now() - startedAt) / 1000);
   const lines = stripVTControlCharacters(output).split('\n');
-  const shown = passed ? lines.filter((line) => line.trim()).slice(-LINES_SHOWN_OF_A_PASS) : lines;
+  const ending = lines.filter((line) => line.trim()).slice(-LINES_OF_AN_ENDING);
+  const shown = passed ? ending : lines;
   console.log([`${passed ? '✔' : '✘'} ${name} (${seconds} s)`, ...shown].join('\n    '));
-  return { name, outcome: passed ? 'passed' : 'failed', seconds };
+  return { name, outcome: passed ? 'passed' : 'failed', seconds, ending };
 }
 
 /** Runs the steps `lanes` at a time, always taking the first one that is free to start. */
@@ -56,7 +59,9 @@ export async function runSteps(steps: Step[], lanes: number): Promise<StepResult
     const isBlocked = step.after !== undefined && results.get(step.after)?.outcome !== 'passed';
     results.set(
       step.name,
-      isBlocked ? { name: step.name, outcome: 'skipped', seconds: 0 } : await runStep(step),
+      isBlocked
+        ? { name: step.name, outcome: 'skipped', seconds: 0, ending: [] }
+        : await runStep(step),
     );
     return work();
   }
@@ -70,10 +75,10 @@ export function summarize(results: StepResult[]): string {
   const count = (outcome: StepResult['outcome']): string =>
     `${results.filter((result) => result.outcome === outcome).length} ${outcome}`;
   return [
-    ...results.map(
-      ({ name, outcome, seconds }) =>
-        `${name.padEnd(width)}  ${outcome.padEnd(7)} ${String(seconds).padStart(4)} s`,
-    ),
+    ...results.flatMap(({ name, outcome, seconds, ending }) => [
+      `${name.padEnd(width)}  ${outcome.padEnd(7)} ${String(seconds).padStart(4)} s`,
+      ...(outcome === 'failed' ? ending.map((line) => `    ${line}`) : []),
+    ]),
     `Steps: ${count('passed')}, ${count('failed')}, ${count('skipped')}`,
   ].join('\n');
 }
