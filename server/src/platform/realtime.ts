@@ -84,7 +84,9 @@ export function createRealtime(pool: Pool | undefined, settings: Settings, log: 
       (each) => each.event === event && room.startsWith(each.roomPrefix),
     );
     if (interceptor) interceptor.take(room, ...payload);
-    else io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
+    else if (io.sockets.adapter.rooms.has(room)) {
+      io.local.to(room).emit(event, ...(payload as Parameters<ServerEvents[typeof event]>));
+    }
   };
 
   const unlink = pool && linkProcesses(io, { pool, timeoutMs: settings.databaseTimeoutMs, log });

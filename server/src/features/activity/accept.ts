@@ -45,13 +45,13 @@ function readEvent(sent: unknown, now: Date): DatedEvent[] {
     if (ageMs > limits.events.staleAfterMs) return [];
     return [
       {
-        ...place,
         id,
         type,
         videoId,
         productId: type === 'product_click' ? productId : undefined,
         watchMs: type === 'watch' ? Math.round(Math.min(watchMs, limits.video.maxMs)) : undefined,
         at: earlier(now, Math.max(0, ageMs)),
+        ...place,
       },
     ];
   } catch {
@@ -107,6 +107,6 @@ export async function acceptEvents(
     const facts = factsById.get(event.id);
     if (!facts) return [];
     const tapSecond = event.positionMs && secondAt(event.positionMs, facts.durationMs);
-    return [{ ...event, ...facts, tapSecond }];
+    return [{ tapSecond, ...event, ...facts }];
   });
 }

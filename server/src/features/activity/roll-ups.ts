@@ -64,6 +64,6 @@ export const videoTallies = hotRows<Omit<Tally, 'at'> & { day: string }>(
 export function rollUp(tx: Tx, tallies: Tally[]): Promise<void> {
   return videoTallies.add(
     tx,
-    tallies.map(({ at, ...tally }) => ({ ...tally, day: seoulDay(at) })),
+    tallies.map(({ at, ...tally }) => ({ day: seoulDay(at), ...tally })),
   );
 }

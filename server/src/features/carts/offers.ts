@@ -70,13 +70,13 @@ export function requireLines(
   offers: Offer[],
   allowed: LineProblem[] = [],
 ): PurchaseLine[] {
-  const lines = wanted.map((line) => {
+  const lines = wanted.map(({ option, ...line }) => {
     const offer = offers.find(({ id }) => id === line.productId);
     if (!offer) throw productNotFound();
-    return { ...line, option: line.option || null, offer, product: presentOffering(offer) };
+    return { option: option || null, offer, product: presentOffering(offer), ...line };
   });
   return checkLines(lines).map(({ line, offer, problem }) => {
     if (problem && !allowed.includes(problem)) throw lineRefusal(problem, line, offer);
-    return { ...line, sku: skuFor(line.offer, line.option) };
+    return { sku: skuFor(line.offer, line.option), ...line };
   });
 }

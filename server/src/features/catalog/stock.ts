@@ -46,7 +46,7 @@ export class ProductChanged extends Refusal {
 
 export async function reserveStock(tx: Tx, reservations: Reservation[], at: Date): Promise<void> {
   await together(
-    ...inLockOrder(reservations).map((each) => takeUnits(tx, { ...each, id: newId(), at })),
+    ...inLockOrder(reservations).map((each) => takeUnits(tx, { id: newId(), at, ...each })),
   ).catch((error: unknown) => {
     throw leavesNull(error, 'sku_id') ? new ProductChanged() : error;
   });

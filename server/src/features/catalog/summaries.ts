@@ -81,7 +81,7 @@ export function presentOffering(row: OfferingRow): Offering {
   );
   // A line's option arrives tidied, and one stored long ago may still hold invisible marks.
   const options = row.options.map((option) => tidyText(option)).filter(Boolean);
-  return { ...summarizeProduct(row), options, variants };
+  return { options, variants, ...summarizeProduct(row) };
 }
 
 /** The SKU behind an option that the product offers. */

@@ -49,7 +49,7 @@ export function entriesForSale(kind: EntryKind, { before, after }: SaleChange): 
     const change = addUp(positionOf(after, role), had, -1);
     const isChange = BALANCE_FIGURES.some((figure) => change[figure] !== 0);
     return memberId && isChange
-      ? { memberId, role, kind, ...change, orderId, lineId, units, reason }
+      ? { memberId, role, kind, orderId, lineId, units, reason, ...change }
       : [];
   });
 }

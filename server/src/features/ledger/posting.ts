@@ -27,9 +27,11 @@ function stripeOf({ role, orderId }: Account): number {
 function changesToBalances(entries: (Account & Balance)[]): BalanceChange[] {
   const changes = new Map<string, BalanceChange>();
   for (const entry of entries) {
-    const row = { memberId: entry.memberId, role: entry.role, stripe: stripeOf(entry) };
-    const key = Object.values(row).join();
-    changes.set(key, { ...row, ...addUp(changes.get(key) ?? EMPTY_BALANCE, entry), version: 1 });
+    const { memberId, role } = entry;
+    const stripe = stripeOf(entry);
+    const key = `${memberId} ${role} ${stripe}`;
+    const sum = addUp(changes.get(key) ?? EMPTY_BALANCE, entry);
+    changes.set(key, { memberId, role, stripe, version: 1, ...sum });
   }
   return [...changes.values()];
 }
@@ -68,7 +70,7 @@ export function post(
     (memberId) => ({ memberId, role: 'creator', ...EMPTY_BALANCE }) as const,
   );
   return append(tx, {
-    entries: jsonOfRows(entries.map((entry) => ({ ...entry, id: newId(), at }))),
+    entries: jsonOfRows(entries.map((entry) => ({ id: newId(), at, ...entry }))),
     changes: jsonOfRows(changesToBalances([...entries, ...touched])),
   });
 }
@@ -85,7 +87,7 @@ export function announce(
     for (const { memberId, role, ...totals } of posted) {
       if (role === 'seller') sellerIds.add(memberId);
       else {
-        const update = { ...totals, changes: changesOf(memberId) };
+        const update = { changes: changesOf(memberId), ...totals };
         realtime.emit(memberRoom(memberId), 'earning:update', update);
       }
     }

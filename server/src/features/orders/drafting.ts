@@ -157,8 +157,8 @@ export async function saveCheckout(tx: Tx, checkout: NewCheckout): Promise<Order
     lines: JSON.stringify(checkout.lines),
   });
   return checkout.orders.map((order) => ({
-    ...order,
     fromCart: checkout.fromCart,
     number: onlyRow(placed.filter(({ id }) => id === order.id)).number,
+    ...order,
   }));
 }

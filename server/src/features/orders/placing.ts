@@ -88,7 +88,7 @@ async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promis
   const lines = requireLines(items, offers);
   const draft = draftCheckout({ buyerId, address, lines, now });
   const [orders] = await tx.finishWith(
-    saveCheckout(tx, { ...draft, idempotencyKey, requestHash, fromCart }),
+    saveCheckout(tx, { idempotencyKey, requestHash, fromCart, ...draft }),
     hasSavedAddress || storeAddress(tx, buyerId, address),
     // Last, because other buyers of these products wait from here until the commit.
     reserveStock(tx, draft.reservations, now),

@@ -58,7 +58,7 @@ export function buyingRoutes(ctx: PaymentContext): Route[] {
 
   return [
     route(api.placeOrder, ({ memberId, idempotencyKey, body }) =>
-      checkOut(ctx, { ...body, buyerId: memberId, idempotencyKey }),
+      checkOut(ctx, { buyerId: memberId, idempotencyKey, ...body }),
     ),
     route(api.getPaymentMethod, async () => {
       if (isLocal) return { method: 'test' as const };

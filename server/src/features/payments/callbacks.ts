@@ -35,8 +35,10 @@ export async function receiveCallback(ctx: PaymentContext, callback: Callback): 
   });
   if (!subject) throw badSignature();
   const { paymentRef } = subject;
-  const checkout = await requireCheckout(ctx.db, await checkoutIdOf(ctx, subject));
+  const checkoutId = await checkoutIdOf(ctx, subject);
+  if (paymentRef && ctx.recentPayments.get(checkoutId) === paymentRef) return;
+  const checkout = await requireCheckout(ctx.db, checkoutId);
   if (checkout.paymentRef === paymentRef) return;
-  await takeLookUpTurn(ctx, checkout.id);
+  await takeLookUpTurn(ctx, checkoutId);
   await checkPayment(ctx, checkout, { paymentRef });
 }

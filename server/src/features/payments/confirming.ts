@@ -47,8 +47,10 @@ export async function checkPayment(
   if (paymentRef && !payments.some((payment) => payment.paymentRef === paymentRef)) {
     throw unknownPayment();
   }
-  const answer = { ...occasion, payments, askedAt, attempts };
-  return { answer, orders: await reconcile(ctx, checkout, answer) };
+  const answer = { payments, askedAt, attempts, ...occasion };
+  const orders = await reconcile(ctx, checkout, answer);
+  ctx.recentPayments.set(checkoutId, orders[0]?.paymentRef ?? undefined);
+  return { answer, orders };
 }
 
 export async function confirmPayment(

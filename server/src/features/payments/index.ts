@@ -1,4 +1,5 @@
-import { SECOND_MS } from '@bogosa/contract';
+import { MINUTE_MS, SECOND_MS } from '@bogosa/contract';
+import { LRUCache } from 'lru-cache';
 
 import type { Feature } from '../../platform/feature';
 import { LOCAL } from '../../platform/settings';
@@ -28,6 +29,7 @@ export const payments: Feature = async (platform) => {
   const ctx: PaymentContext = {
     ...platform,
     provider: isLocal ? createLocalProvider(platform) : await loadOwnersProvider(paymentProvider),
+    recentPayments: new LRUCache({ max: 10_000, ttl: MINUTE_MS }),
   };
   if (ctx.provider.begin && !publicUrl && !isPrivate) {
     throw new StartupError('Set PUBLIC_URL: the payment provider sends buyers back to it.');

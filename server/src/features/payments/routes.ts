@@ -19,7 +19,7 @@ export function paymentRoutes(ctx: PaymentContext): Route[] {
       return payLocally(ctx, memberId, body);
     }),
     route(api.confirmPayment, async ({ memberId, params, body }) => ({
-      orders: await confirmPayment(ctx, memberId, { ...body, checkoutId: params.id }),
+      orders: await confirmPayment(ctx, memberId, { checkoutId: params.id, ...body }),
     })),
 
     route(api.listStuckRefunds, async ({ query }) => {

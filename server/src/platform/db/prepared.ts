@@ -29,8 +29,11 @@ export function prepared<Values extends object, Result>(
   const name = `statement_${++queryCount}`;
   const built = new WeakMap<Db, Runnable<Result>>();
   return (db, values) => {
-    const runnable = built.get(db) ?? build(db, placeholders as Placeholders<Values>).prepare(name);
-    built.set(db, runnable);
+    let runnable = built.get(db);
+    if (!runnable) {
+      runnable = build(db, placeholders as Placeholders<Values>).prepare(name);
+      built.set(db, runnable);
+    }
     return runnable.execute(values as Record<string, unknown>);
   };
 }

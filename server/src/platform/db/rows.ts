@@ -15,11 +15,15 @@ function columnName(key: string): string {
   return name;
 }
 
+function withColumnNames(row: object): object {
+  const named: Record<string, unknown> = {};
+  for (const [key, value] of Object.entries(row)) named[columnName(key)] = value;
+  return named;
+}
+
 /** Any number of rows as one value of a prepared statement, for `json_populate_recordset`. */
 export function jsonOfRows(rows: object[]): string {
-  const named = (row: object): object =>
-    Object.fromEntries(Object.entries(row).map(([key, value]) => [columnName(key), value]));
-  return JSON.stringify(rows.map(named));
+  return JSON.stringify(rows.map(withColumnNames));
 }
 
 /** The rows that were found for these ids, in the ids' order. */

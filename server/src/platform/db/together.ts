@@ -13,10 +13,13 @@ export const failuresSoFar = (): number => failures;
 export async function together<const Steps extends readonly unknown[]>(
   ...steps: Steps
 ): Promise<{ -readonly [Place in keyof Steps]: Awaited<Steps[Place]> }> {
-  for (const step of steps) if (step instanceof Promise) step.catch(() => (failures += 1));
-  const cause = (await Promise.allSettled(steps))
-    .filter((step) => step.status === 'rejected')
-    .find((failure) => !followsFailure(failure.reason));
-  if (cause) throw cause.reason;
-  return Promise.all(steps);
+  try {
+    return await Promise.all(steps);
+  } catch (first) {
+    failures += 1;
+    const cause = (await Promise.allSettled(steps))
+      .filter((step) => step.status === 'rejected')
+      .find((failure) => !followsFailure(failure.reason));
+    throw cause ? cause.reason : first;
+  }
 }

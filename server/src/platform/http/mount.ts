@@ -9,7 +9,7 @@ import { type Gate, VISITOR } from '../gate';
 import { Refusal, tooFast } from '../refusal';
 import { validated } from '../validate';
 import type { Route } from './route';
-import { valuationOf } from './worth';
+import { isValued, valuationOf } from './worth';
 
 const IDEMPOTENCY_KEY = /^[\x20-\x7e]{1,200}$/;
 
@@ -39,13 +39,13 @@ function answer({ endpoint, handle }: Route): RequestHandler {
   return async (request, response, next) => {
     if (!Object.values(request.params).every(isId)) return next();
     const call = {
-      [endpoint.access === 'operator' ? 'operatorId' : 'memberId']: response.locals.callerId,
       params: readParams(request),
       query: endpoint.query && validated(endpoint.query, readQuery(request)),
       body: endpoint.body && validated(endpoint.body, request.body ?? {}),
       idempotencyKey: readIdempotencyKey(endpoint, request),
       request,
       response,
+      [endpoint.access === 'operator' ? 'operatorId' : 'memberId']: response.locals.callerId,
     };
     const result = await handle(call as never);
     if (endpoint.produces) return;
@@ -89,7 +89,9 @@ export function mountRoutes(app: Express, routes: Route[], gate: Gate, admission
     validate: false,
   });
 
-  for (const route of routes) {
+  // Express tries routes in order, so the busiest go first.
+  const rank = ({ endpoint }: Route): number => (isValued(endpoint) ? 0 : 1);
+  for (const route of routes.toSorted((one, other) => rank(one) - rank(other))) {
     const { method, path, access, body } = route.endpoint;
     const steps: RequestHandler[] = [];
     const worth = valuationOf(route.endpoint);

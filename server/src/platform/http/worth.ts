@@ -32,6 +32,11 @@ const VALUATIONS = new Map([
   ...each('browsing', api.sendVisitorViews),
 ]);
 
+/** The calls of the feed and of buying, which are most of the traffic. */
+export function isValued(endpoint: Endpoint): boolean {
+  return VALUATIONS.has(endpoint);
+}
+
 /** What a call is worth when not all can be served. */
 export function valuationOf(endpoint: Endpoint): Valuation {
   const valuation = VALUATIONS.get(endpoint);
