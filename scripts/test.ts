@@ -5,13 +5,14 @@ import { fail } from './support/failure';
 import { runSteps, summarize, type Step } from './support/steps';
 
 const cores = availableParallelism();
-const lanes = Math.min(cores, 3);
+// Each step keeps two or three processes busy per worker, so more lanes would only starve them.
+const lanes = Math.min(cores, 2);
 const workers = Math.max(1, Math.floor(cores / 2));
 
 /** The longest come first, so that the lanes end together. */
 const STEPS: Step[] = [
   { name: 'build', command: 'npm run --silent build' },
-  { name: 'browser', command: `playwright test --workers=${workers + 1}`, after: 'build' },
+  { name: 'browser', command: `playwright test --workers=${workers}`, after: 'build' },
   { name: 'postgres', command: `vitest run --project postgres --maxWorkers=${workers}` },
   { name: 'embedded', command: `vitest run --project '!postgres' --maxWorkers=${workers}` },
   { name: 'app', command: `jest --ci --maxWorkers=${workers}`, cwd: 'app' },
