@@ -131,6 +131,30 @@ test("the console's forms survive a lost reply and a colleague's edit", async ({
   await expect(admin.getByRole('listitem').filter({ hasText: 'Dusk' })).toHaveText([/Speed 2/]);
 });
 
+test("typed terms outlast Escape and Back, and do not replace a colleague's unseen", async ({
+  shop,
+  admin,
+}) => {
+  const colleague = await createOperator(shop);
+  await colleague.call(api.publishPolicies, { body: { terms: 'First', privacy: 'First' } });
+  await goTo(admin, 'Launch');
+  await button(admin.getByRole('listitem').first(), 'Edit').click();
+  const terms = admin.getByRole('textbox', { name: 'Terms of service' });
+  await terms.fill('Mine');
+  for (const leave of [() => admin.keyboard.press('Escape'), () => admin.goBack()]) {
+    await Promise.all([admin.waitForEvent('dialog').then((asked) => asked.dismiss()), leave()]);
+    await expect(terms).toHaveValue('Mine');
+  }
+
+  await colleague.call(api.publishPolicies, { body: { terms: 'Theirs' } });
+  await confirm(admin, 'Publish');
+  await expect(admin.getByRole('alert')).toContainText('published meanwhile');
+  expect((await colleague.call(api.getPolicies)).terms).toBe('Theirs');
+  await confirm(admin, 'Publish');
+  await expect(terms).toBeHidden();
+  expect((await colleague.call(api.getPolicies)).terms).toBe('Mine');
+});
+
 test('a stuck refund leaves the list once it has gone through', async ({ shop, admin }) => {
   const stuck = {
     id: 'refund',

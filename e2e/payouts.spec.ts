@@ -35,7 +35,7 @@ async function payOut(desk: Page, reference: string) {
   await desk.getByLabel('Transfer reference').fill(reference);
   await expectAccessible(desk);
   await button(desk.getByRole('dialog'), 'Mark all paid').click();
-  await expect(button(desk, 'Download bank file')).toBeHidden();
+  await expect(button(desk, 'Download again')).toBeHidden();
   return rows.map(([, account, amountKrw]) => [account, amountKrw]).sort();
 }
 
@@ -125,4 +125,33 @@ test('150 orders ship by spreadsheet and are paid in one run, and a later refund
   ]);
   expect(await seller.call(api.getSellerBalance)).toMatchObject({ payableKrw: 0 });
   expect(await runAudit(shop.context.db)).toEqual([]);
+});
+
+test.describe(() => {
+  test.use({ ownShop: true });
+
+  test('a run whose reply was lost shows, and its file is not downloaded by two unawares', async ({
+    shop,
+    openWindow,
+  }) => {
+    const [scene, colleague] = [await setScene(shop), await createOperator(shop)];
+    await makePayee(colleague, scene.creator);
+    await sellAndDeliver(scene);
+    await shop.pass(CLAIM_WINDOW_MS);
+    const desk = await openConsole(shop, openWindow);
+    await goTo(desk, 'Payouts');
+    await expect(shown(desk, 'No runs yet.')).toBeVisible();
+    await desk.route('**/payout-runs', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await button(desk, 'Open a run').click();
+    await expect(button(desk, 'Download bank file')).toBeVisible();
+
+    const other = await createOperator(shop);
+    const [run] = (await other.call(api.listPayoutRuns)).items;
+    await other.send(api.downloadBankFile, { params: { id: String(run?.id) }, body: {} });
+    await button(desk, 'Download bank file').click();
+    await expect(desk.getByRole('listitem').getByRole('alert')).toContainText(other.name);
+    expect(await downloadRows(desk, 'Download again')).toHaveLength(2);
+  });
 });

@@ -1,5 +1,5 @@
 import { api } from '@bogosa/contract';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { ActionLog } from './pages/ActionLog';
 import { Launch } from './pages/Launch';
@@ -17,6 +17,7 @@ import { Words } from './pages/Words';
 import { Takings } from './pages/Takings';
 import { Action } from './parts/Action';
 import { LanguageSwitch } from './parts/LanguageSwitch';
+import { hasUnsavedForm, mayLeave } from './parts/unsaved';
 import { call, forgetSession } from './services/api';
 import { common } from './text/common';
 import { useTranslator } from './text/language';
@@ -38,9 +39,19 @@ const PAGES = [
   { hash: '#log', Page: ActionLog, title: { en: 'Action log', ko: '작업 기록' } },
 ] as const;
 
-function onHashChange(notify: () => void): () => void {
-  addEventListener('hashchange', notify);
-  return () => removeEventListener('hashchange', notify);
+/** The page's address, which Back and a reload may not take from under a form without asking. */
+function useHash(): string {
+  const [hash, setHash] = useState(location.hash);
+  useEffect(() => {
+    const listening = new AbortController();
+    const follow = ({ oldURL }: HashChangeEvent): void =>
+      mayLeave() ? setHash(location.hash) : history.pushState(null, '', oldURL);
+    const warn = (leaving: Event): unknown => hasUnsavedForm() && leaving.preventDefault();
+    addEventListener('hashchange', follow, { signal: listening.signal });
+    addEventListener('beforeunload', warn, { signal: listening.signal });
+    return () => listening.abort();
+  }, []);
+  return hash;
 }
 
 /** On a narrow screen the links scroll sideways. */
@@ -50,7 +61,7 @@ function bringIntoView(link: HTMLElement | null): void {
 
 export function Shell(): ReactNode {
   const { t } = useTranslator();
-  const hash = useSyncExternalStore(onHashChange, () => location.hash);
+  const hash = useHash();
   const current = PAGES.find((page) => page.hash === hash) ?? PAGES[0];
 
   return (

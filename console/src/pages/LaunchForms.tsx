@@ -8,11 +8,11 @@ import {
   POLICY_TITLES,
   supportInputSchema,
 } from '@bogosa/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import { Field } from '../parts/Field';
 import { Form } from '../parts/Form';
-import { call } from '../services/api';
+import { call, Objection } from '../services/api';
 
 /** What operators have written so far. */
 export interface Written {
@@ -22,12 +22,26 @@ export interface Written {
 
 type FormProps = Written & { onClose(): void };
 
+const REPUBLISHED = {
+  en: 'Another version of this text has been published meanwhile. Read it at its public address, or publish again to replace it.',
+  ko: '그사이 이 글의 다른 버전이 게시됐어요. 공개 주소에서 먼저 확인해 주세요. 다시 게시하면 덮어써요.',
+};
+
 export function PoliciesForm({ policies, onClose }: FormProps): ReactNode {
+  const seen = useRef(policies);
+  const publish = async (changes: Partial<Policies>): Promise<unknown> => {
+    const [before, latest] = [seen.current, await call(api.getPolicies)];
+    seen.current = latest;
+    const replacesUnseen = (name: 'terms' | 'privacy'): boolean =>
+      name in changes && ![before[name], changes[name]].includes(latest[name]);
+    if (replacesUnseen('terms') || replacesUnseen('privacy')) throw new Objection(REPUBLISHED);
+    return call(api.publishPolicies, { body: changes });
+  };
   return (
     <Form
       schema={policiesInputSchema}
       initial={policies}
-      submit={(_values, { changes }) => call(api.publishPolicies, { body: changes })}
+      submit={(_values, { changes }) => publish(changes)}
       submitLabel={{ en: 'Publish', ko: '게시' }}
       onClose={onClose}
     >

@@ -17,7 +17,7 @@ import { ReportCard } from './Reports';
 
 const FILTERS = {
   all: { en: 'All', ko: '전체' },
-  suspended: { en: 'Suspended', ko: '이용 정지 중' },
+  suspended: common.suspended,
 };
 
 function MemberCard({ member }: { member: ReviewedMember }): ReactNode {

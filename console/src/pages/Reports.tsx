@@ -16,6 +16,7 @@ import { ReasonedAction, SuspendAction } from '../parts/ReasonedAction';
 import { Summary } from '../parts/Summary';
 import { Tag } from '../parts/Tag';
 import { call } from '../services/api';
+import { common } from '../text/common';
 import { useTranslator } from '../text/language';
 import { memberLabel } from '../text/members';
 
@@ -74,9 +75,7 @@ export function ReportCard({ report }: { report: ReviewedReport }): ReactNode {
         detail={`@${report.reporterHandle} · ${time(report.createdAt)}`}
       >
         <Tag label={TARGET[targetType]} />
-        {content?.isAuthorSuspended && (
-          <Tag label={{ en: 'Suspended', ko: '이용 정지 중' }} tone="bad" />
-        )}
+        {content?.isAuthorSuspended && <Tag label={common.suspended} tone="bad" />}
         {!isUp && <Tag label={{ en: 'Removed', ko: '삭제됨' }} tone="bad" />}
       </Summary>
       {content && <Content content={content} />}

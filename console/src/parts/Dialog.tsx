@@ -4,6 +4,7 @@ import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
 
 import { useTranslator } from '../text/language';
 import { Button, type ButtonProps } from './Button';
+import { mayLeave } from './unsaved';
 
 interface DialogProps {
   title: Localized | string;
@@ -18,7 +19,13 @@ function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   useEffect(() => dialog.current?.showModal(), []);
 
   return (
-    <dialog ref={dialog} className="stack" aria-labelledby={titleId} onClose={onClose}>
+    <dialog
+      ref={dialog}
+      className="stack"
+      aria-labelledby={titleId}
+      onCancel={(escape) => mayLeave() || escape.preventDefault()}
+      onClose={onClose}
+    >
       <h2 id={titleId}>{t(title)}</h2>
       {children}
     </dialog>

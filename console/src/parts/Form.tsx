@@ -48,6 +48,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>): Reac
       <form
         className="stack"
         noValidate
+        data-unsaved={form.formState.isDirty}
         onSubmit={form.handleSubmit((values) => saving.mutate(values))}
       >
         {children}

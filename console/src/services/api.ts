@@ -15,13 +15,19 @@ import { useSession } from './session';
 
 const http = axios.create({ timeout: 15_000 });
 
+// A row that vanished would take its dialog along.
+const isFreeToMove = (): boolean => !document.querySelector('dialog[open]');
+
 export const queries: QueryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: false, networkMode: 'always', refetchOnWindowFocus: false },
+    queries: { retry: false, networkMode: 'always', refetchOnWindowFocus: isFreeToMove },
     mutations: { networkMode: 'always' },
   },
-  // Lists move only on the operator's own success: a row that vanished would take its dialog along.
-  mutationCache: new MutationCache({ onSuccess: () => queries.invalidateQueries() }),
+  mutationCache: new MutationCache({
+    onSuccess: () => queries.invalidateQueries(),
+    // A colleague got there first, or the call went through and only its reply was lost.
+    onError: () => void (isFreeToMove() && queries.invalidateQueries()),
+  }),
 });
 
 export function forgetSession(): void {
@@ -75,6 +81,14 @@ export async function download<E extends Endpoint>(
   URL.revokeObjectURL(href);
 }
 
+/** A save that the console itself holds back. */
+export class Objection extends Error {
+  constructor(readonly text: Localized) {
+    super(text.en);
+  }
+}
+
 export function messageOf(error: unknown): Localized | string {
+  if (error instanceof Objection) return error.text;
   return (isAxiosError<RefusalBody>(error) && error.response?.data.message) || common.unreachable;
 }

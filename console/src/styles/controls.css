@@ -74,6 +74,11 @@ button.chip[aria-pressed='true'] {
   background: var(--field);
 }
 
+/* The field colour is lost against the page's. */
+.field:not(.card *) :is(input, select) {
+  background: var(--card);
+}
+
 .field textarea {
   padding: 12px;
   resize: vertical;

@@ -127,13 +127,6 @@ ul {
   background: var(--card);
 }
 
-.card.done {
-  position: sticky;
-  top: 8px;
-  border-color: var(--primary);
-  font-weight: 600;
-}
-
 .inset {
   padding: 12px;
   border-radius: 8px;

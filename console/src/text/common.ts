@@ -12,5 +12,7 @@ export const common = {
   edit: { en: 'Edit', ko: '수정' },
   name: { en: 'Name in English', ko: '영어 이름' },
   nameKo: { en: 'Name in Korean', ko: '한국어 이름' },
+  suspended: { en: 'Suspended', ko: '이용 정지 중' },
+  discard: { en: 'Discard what you have typed?', ko: '입력한 내용을 버릴까요?' },
   none: { en: 'There are none yet.', ko: '아직 없어요.' },
 };

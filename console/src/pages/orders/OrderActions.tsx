@@ -6,6 +6,7 @@ import {
   flag,
   formatWon,
   integer,
+  keptLines,
   limits,
   type Localized,
   type Order,
@@ -130,7 +131,8 @@ function RefundForm({
           option,
           qty,
         }));
-        const body = { items, note, restock: !isOutOfStock };
+        const { status, refundedKrw } = order;
+        const body = { items, note, restock: !isOutOfStock, status, refundedKrw };
         return call(api.refundOrder, { params: { id: order.id }, body, idempotencyKey });
       }}
     >
@@ -176,9 +178,7 @@ function CancelForm({ order, onClose }: { order: Order; onClose(): void }): Reac
 }
 
 export function OrderActions({ order }: { order: Order }): ReactNode {
-  const kept = order.items
-    .map((line) => ({ ...line, qty: line.qty - line.refundedQty }))
-    .filter(({ qty }) => qty > 0);
+  const kept = keptLines(order.items);
   if (!order.paymentRef || kept.length === 0) return null;
   return (
     <div className="row">

@@ -16,6 +16,7 @@ import { SearchBox } from '../../parts/SearchBox';
 import { Summary } from '../../parts/Summary';
 import { Tag } from '../../parts/Tag';
 import { call } from '../../services/api';
+import { common } from '../../text/common';
 import { useTranslator } from '../../text/language';
 import { memberLabel } from '../../text/members';
 
@@ -46,6 +47,7 @@ function PayoutRow({ payout }: { payout: MemberPayout }): ReactNode {
     <Summary title={title} detail={[account, ending].flat().filter(Boolean).join(' · ')}>
       {status === 'open' ? (
         <>
+          {payout.isSuspended && <Tag label={common.suspended} tone="bad" />}
           <DialogButton label={MARK_PAID} title={title}>
             {(close) => (
               <Form

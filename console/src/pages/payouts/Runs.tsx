@@ -61,6 +61,14 @@ function RunCard({ run }: { run: PayoutRun }): ReactNode {
           return <Tag key={status} label={text} tone={tone} />;
         })}
       </Summary>
+      {run.suspendedCount > 0 && (
+        <p className="problem">
+          {t({
+            en: `Suspended since the run opened: ${run.suspendedCount}. To hold their money, mark them failed before the file goes to the bank.`,
+            ko: `정산을 시작한 뒤 이용 정지된 회원이 ${run.suspendedCount}명 있어요. 지급을 보류하려면 파일을 은행에 보내기 전에 실패로 기록해 주세요.`,
+          })}
+        </p>
+      )}
       {open.count > 0 && downloaded && (
         <p className="inset">
           {t({
@@ -73,9 +81,13 @@ function RunCard({ run }: { run: PayoutRun }): ReactNode {
         {open.count > 0 && (
           <>
             <Action
-              label={{ en: 'Download bank file', ko: '이체 파일 내려받기' }}
+              label={
+                downloaded
+                  ? { en: 'Download again', ko: '다시 내려받기' }
+                  : { en: 'Download bank file', ko: '이체 파일 내려받기' }
+              }
               look={downloaded ? undefined : 'primary'}
-              run={() => download(api.downloadBankFile, { params: { id } })}
+              run={() => download(api.downloadBankFile, { params: { id }, body: { downloadedAt } })}
             />
             <DialogButton label={MARK_ALL_PAID} look={downloaded ? 'primary' : undefined}>
               {(close) => <MarkAllPaid run={run} onClose={close} />}
