@@ -19,6 +19,20 @@ export function trackChanges<Values extends object>(
   };
 }
 
+/**
+ * The same for a list: gives what was added and removed in the form, applied to the list as it now
+ * stands on the server.
+ */
+export function trackListChanges<Item>(opened: Item[]): (edited: Item[], latest: Item[]) => Item[] {
+  const has = (list: Item[], item: Item): boolean => list.some((other) => isEqual(other, item));
+  const known = [...opened];
+  return (edited, latest) => {
+    known.push(...edited);
+    const kept = edited.filter((item) => has(latest, item) || !has(opened, item));
+    return [...kept, ...latest.filter((item) => !has(known, item))];
+  };
+}
+
 /** One try at saving a form. A create sends `values` under the key; an edit sends `changes`. */
 export interface Submission<Values> {
   values: Values;

@@ -114,13 +114,18 @@ interface WriteOptions<E extends Endpoint> extends Pick<
 
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { invalidates = [], inlineError, onSuccess, ...options }: WriteOptions<E> = {},
+  { invalidates = [], inlineError, onSuccess, onError, ...options }: WriteOptions<E> = {},
 ): UseMutationResult<ResponseOf<E>, Error, InputOf<E>> {
   return useMutation({
     mutationFn: (input: InputOf<E>) => request(endpoint, input),
     meta: { inlineError },
     onSuccess: async (answer, input) => {
       await onSuccess?.(answer, input);
+      void invalidate(...invalidates);
+    },
+    // The screen may be out of date, or the write went through and only its reply was lost.
+    onError: async (...failure) => {
+      await onError?.(...failure);
       void invalidate(...invalidates);
     },
     ...options,

@@ -151,7 +151,7 @@ describe('marking moments', () => {
     );
   });
 
-  test('in Edit video saves nothing else', async () => {
+  test('in Edit video saves nothing else, and keeps one that was marked elsewhere', async () => {
     const moments = [{ productId: cream.id, startMs: 0, endMs: 2000 }];
     const video = aVideo({ products: [cream, cup], moments });
     fakeServer.on(api.listMemberVideos, aPage([video]));
@@ -161,10 +161,12 @@ describe('marking moments', () => {
     await press('Cup');
     await press('Done');
     await press('Remove moment 1');
+    const theirs = { productId: cream.id, startMs: 3000, endMs: 4000 };
+    fakeServer.on(api.getVideo, { ...video, moments: [...moments, theirs] });
     await press('Save');
     await waitFor(() =>
       expect(fakeServer.calls(api.updateVideo)[0]?.body).toEqual({
-        moments: [{ productId: cup.id, startMs: 2000, endMs: 5000 }],
+        moments: [{ productId: cup.id, startMs: 2000, endMs: 5000 }, theirs],
       }),
     );
   });

@@ -6,10 +6,12 @@ import {
   Notice,
   Row,
   Sheet,
+  useDiscardGuard,
   useFormSave,
   VideoFrame,
 } from '@/components';
 import { commonMessages, useLocalize, useMessages } from '@/context';
+import { useTagMerge } from '@/features/tagging';
 import { useOnline } from '@/services/online';
 import { toVideoDetails } from '../drafts/draft';
 import { useDetailsForm } from '../hooks/useDetailsForm';
@@ -41,10 +43,15 @@ export function OwnVideoSheet({
     handleSubmit,
     formState: { isDirty },
   } = useDetailsForm(video);
-  const { retry, remove, isBusy } = useOwnVideo(video, onClose, onRemoved);
+  const allowLeaving = useDiscardGuard(isDirty);
+  const { retry, remove, isBusy } = useOwnVideo(video, onClose, () => {
+    allowLeaving();
+    onRemoved?.();
+  });
+  const merge = useTagMerge(video);
   const { save, isSaving } = useFormSave<VideoDetails, void>({
     opened: toVideoDetails(video, video.durationMs),
-    send: ({ changes }) => saveDetails(video, changes),
+    send: async ({ changes }) => saveDetails(video, await merge(changes)),
     onSaved: onClose,
   });
   const submit = handleSubmit((details) => save(toVideoDetails(details, video.durationMs)));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button, closeUnlessUnsaved, Notice, Sheet } from '@/components';
+import { Button, closeUnlessUnsaved, Notice, Sheet, useDiscardGuard } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import { useOnline } from '@/services/online';
 
@@ -22,6 +22,7 @@ export function ActionSheet(props: ActionSheetProps): ReactElement {
   const { title, label, tone, disabled, isDirty = false, isBusy, onSubmit, onClose } = props;
   const { offline } = useMessages(commonMessages);
   const isOnline = useOnline();
+  useDiscardGuard(isDirty);
   return (
     <Sheet
       visible

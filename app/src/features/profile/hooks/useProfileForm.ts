@@ -3,9 +3,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { toast, useDiscardGuard, useFormSave } from '@/components';
+import { showRefusal } from '@/components/showRefusal';
 import { useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
-import { call, errorMessage, invalidate, isRefusal } from '@/services/api';
+import { call, invalidate } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { updateMe, useMe } from '@/services/session';
 import { uploadMedia, type LocalFile } from '@/services/upload';
@@ -57,15 +58,7 @@ export function useProfileForm(next?: 'Editor' | 'Studio'): ProfileForm {
       if (next) navigation.replace(next);
       else navigation.goBack();
     },
-    onError: (error) => {
-      if (isRefusal(error) && typeof error.body.field === 'string')
-        setError(
-          error.body.field as keyof Fields,
-          { message: error.message },
-          { shouldFocus: true },
-        );
-      else toast.error(errorMessage(error));
-    },
+    onError: (error) => showRefusal(error, setError, ['handle', 'displayName', 'bio']),
   });
 
   return {

@@ -1,19 +1,27 @@
 import {
   api,
+  type Business,
   businessInputSchema,
   formatPhone,
   payoutAccountInputSchema,
   type BodyOf,
   type PayoutAccountInput,
+  type Submission,
+  trackChanges,
+  type User,
 } from '@bogosa/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import * as yup from 'yup';
-import { useDiscardGuard, useFormSave } from '@/components';
+import { toast, useDiscardGuard, useFormSave } from '@/components';
+import { showRefusal } from '@/components/showRefusal';
+import { useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { call, invalidate } from '@/services/api';
 import { haptics } from '@/services/haptics';
-import { updateMe, useMe } from '@/services/session';
+import { updateMe } from '@/services/session';
+import { messages } from '../messages';
 
 type Shop = BodyOf<typeof api.setUpSeller> & { account?: PayoutAccountInput };
 
@@ -42,9 +50,11 @@ interface ShopForm {
   isSaving: boolean;
 }
 
-export function useShopForm(): ShopForm {
+/** `opened` is the member as the form opened with them. */
+export function useShopForm(opened: User): ShopForm {
+  const text = useMessages(messages);
   const navigation = useAppNavigation();
-  const { shopName, business } = useMe();
+  const { shopName, business } = opened;
   const schema = api.setUpSeller.body.shape({
     business: business ? businessInputSchema : unlessBlank(businessInputSchema),
     account: unlessBlank(payoutAccountInputSchema),
@@ -58,10 +68,23 @@ export function useShopForm(): ShopForm {
     },
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const [businessChangesIn] = useState(() => trackChanges<Business>(business ?? {}));
+
+  // The shop is saved whole, so what was changed here goes onto its latest details.
+  const saveShop = async ({ values, changes }: Submission<Shop>): Promise<User> => {
+    const latest = await call(api.getMe);
+    const typed = changes.business;
+    const body = {
+      shopName: changes.shopName ?? latest.shopName ?? values.shopName,
+      business: typed && { ...typed, ...latest.business, ...businessChangesIn(typed) },
+    };
+    return call(api.setUpSeller, { body });
+  };
   const { save, isSaving } = useFormSave<Shop, void>({
-    opened: { business: business ?? undefined },
-    send: async ({ values: { account, ...shop }, changes }) => {
-      updateMe(await call(api.setUpSeller, { body: { ...shop, business: changes.business } }));
+    opened: { shopName: shopName ?? undefined, business: business ?? undefined },
+    send: async (submission) => {
+      updateMe(await saveShop(submission));
+      const { account } = submission.values;
       if (account) await call(api.savePayoutAccount, { body: account });
     },
     onSaved: () => {
@@ -73,8 +96,11 @@ export function useShopForm(): ShopForm {
         api.getOutlook,
       );
       allowLeaving();
-      navigation.popTo('SellerHub');
+      if (!opened.isSeller) return navigation.popTo('SellerHub');
+      toast.success(text.shopSaved);
+      navigation.goBack();
     },
+    onError: (error) => showRefusal(error, form.setError, ['shopName']),
   });
   return { form, submit: form.handleSubmit(save, haptics.error), isSaving };
 }

@@ -127,6 +127,7 @@ export function FigureFields({
                     hideLabel={isGrid}
                     label={isGrid ? `${row.option} ${text.figures[figure]}` : text.figures[figure]}
                     placeholder={isGrid ? text.figures[figure] : undefined}
+                    trailing={figure === 'stock' && <Text tone="muted">{text.units}</Text>}
                   />
                 </Column>
               ))}

@@ -1,6 +1,6 @@
-import { api, type Business } from '@bogosa/contract';
+import { api, type Business, type PayoutAccountInput } from '@bogosa/contract';
 import type { ComponentProps, ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useFormState } from 'react-hook-form';
 import {
   Card,
   FormField,
@@ -61,7 +61,9 @@ export function AccountSection({ onSubmit }: { onSubmit: () => void }): ReactEle
   const { isCreator, isSeller } = useMe();
   const mayHaveOne = isCreator || isSeller;
   const saved = useApiQuery(api.getPayoutAccount, {}, { enabled: mayHaveOne });
-  const account = saved.data?.account;
+  const { dirtyFields } = useFormState<{ account: PayoutAccountInput }>({ name: 'account' });
+  // What has been typed stays in sight, since Save would send it.
+  const account = dirtyFields.account ? undefined : saved.data?.account;
   return (
     <>
       <SectionTitle icon="wallet" title={text.account} />
@@ -74,7 +76,7 @@ export function AccountSection({ onSubmit }: { onSubmit: () => void }): ReactEle
             onPress={() => navigation.navigate('Payouts')}
           />
         </RowGroup>
-      ) : mayHaveOne && !saved.data ? (
+      ) : mayHaveOne && !saved.data && !dirtyFields.account ? (
         <QueryPlaceholder query={saved} />
       ) : (
         <Card>

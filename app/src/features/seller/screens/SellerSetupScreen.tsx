@@ -1,20 +1,44 @@
-import { COMMISSION_PERCENT, limits } from '@bogosa/contract';
-import type { ReactElement } from 'react';
+import { api, COMMISSION_PERCENT, limits, type User } from '@bogosa/contract';
+import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Button, Card, Column, FormField, IconDisc, Screen, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Column,
+  FormField,
+  IconDisc,
+  QueryPlaceholder,
+  Screen,
+  Text,
+} from '@/components';
 import { commonMessages, useMessages } from '@/context';
+import { useApiQuery } from '@/services/api';
 import { useOnline } from '@/services/online';
 import { useMe } from '@/services/session';
 import { useShopForm } from '../hooks/useShopForm';
 import { messages } from '../messages';
 import { AccountSection, BusinessSection } from '../parts/PayoutDetails';
 
+/** The form starts from a fresh read, since the shop may have been set up on another device. */
 export function SellerSetupScreen(): ReactElement {
+  const text = useMessages(messages);
+  const { isSeller } = useMe();
+  const query = useApiQuery(api.getMe, {}, { refetchOnMount: 'always' });
+  if (query.isFetchedAfterMount && query.data) return <ShopEditor member={query.data} />;
+  return (
+    <Screen title={isSeller ? text.shopDetails : text.setup} scroll={false}>
+      <QueryPlaceholder query={query} />
+    </Screen>
+  );
+}
+
+function ShopEditor({ member }: { member: User }): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
   const isOnline = useOnline();
-  const { isSeller } = useMe();
-  const { form, submit, isSaving } = useShopForm();
+  const [opened] = useState(member);
+  const { isSeller } = opened;
+  const { form, submit, isSaving } = useShopForm(opened);
   return (
     <Screen
       title={isSeller ? text.shopDetails : text.setup}

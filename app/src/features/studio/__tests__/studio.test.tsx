@@ -237,7 +237,7 @@ describe('the studio', () => {
     await screen.findByText('By views in 90');
   });
 
-  test('a sold-out tag is flagged, and its successor takes its place', async () => {
+  test('a sold-out tag is flagged, and its successor takes its place beside a tag added elsewhere', async () => {
     const [kept, dead, successor] = [
       aProduct(),
       aProduct({ title: 'Toner', status: 'soldout' }),
@@ -257,12 +257,14 @@ describe('the studio', () => {
     expect(screen.getByText('12.5% of viewers')).toBeVisible();
 
     await press('Replace Toner');
+    const theirs = aProduct();
+    fakeServer.on(api.getVideo, aVideo({ id: video.id, products: [dead, kept, theirs] }));
     await press(/Serum/, 'checkbox');
     await press('Done');
     await press('Save');
     await screen.findByText('Tags saved');
     expect(fakeServer.calls(api.updateVideo)[0]?.body).toEqual({
-      productIds: [successor.id, kept.id],
+      productIds: [successor.id, kept.id, theirs.id],
     });
   });
 });

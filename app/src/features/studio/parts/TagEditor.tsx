@@ -1,9 +1,10 @@
 import { api, type ProductSummary, type StudioVideo } from '@bogosa/contract';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, Row, toast, useDiscardGuard } from '@/components';
+import { Button, Card, closeUnlessUnsaved, Row, toast, useDiscardGuard } from '@/components';
 import { commonMessages, useMessages } from '@/context';
-import { TagPicker } from '@/features/tagging';
-import { useApiMutation } from '@/services/api';
+import { TagPicker, useTagMerge } from '@/features/tagging';
+import { call, invalidate } from '@/services/api';
 import { refetchStudio } from '../hooks/useEarningUpdates';
 import { messages } from '../messages';
 import { StudioFrame } from './StudioFrame';
@@ -19,22 +20,26 @@ interface TagEditorProps {
 export function TagEditor({ video, replacedId, onDone }: TagEditorProps): ReactElement {
   const text = useMessages(messages);
   const common = useMessages(commonMessages);
-  const [tags, setTags] = useState(() => video.products.filter(({ id }) => id !== replacedId));
+  const [opened] = useState(video.products);
+  const [tags, setTags] = useState(() => opened.filter(({ id }) => id !== replacedId));
   // The first new tag moves up into the place of the one that it replaces.
   const change = (changed: ProductSummary[]): void => {
-    const place = video.products.findIndex(({ id }) => id === replacedId);
-    const isNew = ({ id }: ProductSummary): boolean => video.products.every((old) => old.id !== id);
+    const place = opened.findIndex(({ id }) => id === replacedId);
+    const isNew = ({ id }: ProductSummary): boolean => opened.every((old) => old.id !== id);
     const successor = place < 0 ? undefined : changed.find(isNew);
     const others = changed.filter((product) => product !== successor);
     setTags(successor ? [...others.slice(0, place), successor, ...others.slice(place)] : changed);
   };
   const productIds = tags.map(({ id }) => id);
-  const isChanged = productIds.join() !== video.products.map(({ id }) => id).join();
+  const isChanged = productIds.join() !== opened.map(({ id }) => id).join();
   useDiscardGuard(isChanged);
 
-  const saving = useApiMutation(api.updateVideo, {
-    invalidates: [api.getVideo, api.listMemberVideos],
+  const merge = useTagMerge(video);
+  const saving = useMutation({
+    mutationFn: async () =>
+      call(api.updateVideo, { params: { id: video.id }, body: await merge({ productIds }) }),
     onSuccess: async () => {
+      void invalidate(api.getVideo, api.listMemberVideos);
       await refetchStudio();
       toast.success(text.tagsSaved);
       onDone();
@@ -49,13 +54,19 @@ export function TagEditor({ video, replacedId, onDone }: TagEditorProps): ReactE
         label={common.save}
         disabled={!isChanged}
         loading={saving.isPending}
-        onPress={() => saving.mutate({ params: { id: video.id }, body: { productIds } })}
+        onPress={() => saving.mutate()}
       />
     </Row>
   );
 
   return (
-    <StudioFrame title={text.editTags} actions={null} onRefresh={undefined} footer={footer}>
+    <StudioFrame
+      title={text.editTags}
+      back={() => closeUnlessUnsaved(isChanged, onDone)}
+      actions={null}
+      onRefresh={undefined}
+      footer={footer}
+    >
       <VideoIdentity video={{ ...video, products: tags }} />
       <Card>
         <TagPicker

@@ -3,7 +3,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import * as yup from 'yup';
-import { Button, Notice, Row, toast, useDiscardGuard } from '@/components';
+import { Button, closeUnlessUnsaved, Notice, Row, toast, useDiscardGuard } from '@/components';
 import { commonMessages, useMessages } from '@/context';
 import { setCached, useApiMutation } from '@/services/api';
 import { haptics } from '@/services/haptics';
@@ -26,7 +26,8 @@ export function AccountForm({ current, onDone }: AccountFormProps): ReactElement
     resolver: yupResolver(formSchema),
     defaultValues: { account: { bankName: '', accountNumber: '', holderName } },
   });
-  useDiscardGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  useDiscardGuard(isDirty);
   const saving = useApiMutation(api.savePayoutAccount, {
     onSuccess: (account) => {
       setCached(api.getPayoutAccount, {}, { account });
@@ -46,7 +47,13 @@ export function AccountForm({ current, onDone }: AccountFormProps): ReactElement
   );
 
   return (
-    <StudioFrame title={text.account} actions={null} onRefresh={undefined} footer={footer}>
+    <StudioFrame
+      title={text.account}
+      back={current ? () => closeUnlessUnsaved(isDirty, onDone) : true}
+      actions={null}
+      onRefresh={undefined}
+      footer={footer}
+    >
       {!current && <Notice icon="wallet" message={text.formIntro} />}
       {current?.verified && <Notice tone="warning" message={text.changeWarning} />}
       <FormProvider {...form}>
