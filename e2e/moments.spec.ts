@@ -51,6 +51,8 @@ test('a marked moment starts the video on its product page, and a sale shows at 
   await expectAccessible(studio);
   await chart.click({ position: { x: 5, y: 50 } });
   await expect.poll(() => positionOf(studio)).toBe(0.5);
+  await chart.press('ArrowRight');
+  await expect(chart).toHaveAttribute('aria-valuetext', /^0:01/);
 });
 
 test('a long product picture reads top to bottom at the width of the page', async ({

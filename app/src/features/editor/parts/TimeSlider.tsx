@@ -1,8 +1,9 @@
 import { type ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useWidth } from '@/components';
+import { adjustable } from '@/components/adjustable';
 import { radius, tint, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
 import { formatSeconds } from '../drafts/timeline';
@@ -22,8 +23,7 @@ interface TimeSliderProps {
 
 const THUMB = 20;
 const STEP_MS = 100;
-const SCREEN_READER_STEP_MS = 500;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const NUDGE_MS = 500;
 
 export function TimeSlider({ maxMs, thumbs }: TimeSliderProps): ReactElement {
   const styles = useStyles();
@@ -56,13 +56,7 @@ export function TimeSlider({ maxMs, thumbs }: TimeSliderProps): ReactElement {
       .onUpdate(drag),
     Gesture.Tap().runOnJS(true).onBegin(grab).onStart(drag),
   );
-  const adjust =
-    (thumb: Thumb) =>
-    ({ nativeEvent }: AccessibilityActionEvent): void =>
-      move(
-        thumb,
-        thumb.ms + (nativeEvent.actionName === 'increment' ? 1 : -1) * SCREEN_READER_STEP_MS,
-      );
+
   const [fromMs, toMs] = second ? [first.ms, second.ms] : [0, first.ms];
 
   return (
@@ -79,15 +73,13 @@ export function TimeSlider({ maxMs, thumbs }: TimeSliderProps): ReactElement {
         {thumbs.map((thumb) => (
           <View
             key={thumb.label}
-            accessible
             role="slider"
             aria-label={thumb.label}
             aria-valuemin={0}
             aria-valuemax={maxMs}
             aria-valuenow={Math.round(thumb.ms)}
             aria-valuetext={text.seconds(formatSeconds(thumb.ms))}
-            accessibilityActions={ACTIONS}
-            onAccessibilityAction={adjust(thumb)}
+            {...adjustable((direction) => move(thumb, thumb.ms + direction * NUDGE_MS))}
             style={[styles.thumb, { left: offsetOf(thumb.ms) }]}
           />
         ))}

@@ -10,9 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { Text, useWidth } from '@/components';
+import { adjustable } from '@/components/adjustable';
 import { radius, space, tint } from '@/constants';
 import { makeStyles, useFormats, useMessages } from '@/context';
-import { adjustable } from '../device/viewProps';
 import { PLAYHEAD_TICK_MS, type Playhead } from '../hooks/usePlayback';
 import { messages } from '../messages';
 

@@ -1,8 +1,9 @@
 import { formatWon, SECOND_MS, type TimelineSecond, type Video } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Column, Row, Text, useWidth } from '@/components';
+import { adjustable } from '@/components/adjustable';
 import { radius, space, tint, type Tone } from '@/constants';
 import { makeStyles, useFormats, useMessages, useTheme } from '@/context';
 import { Area, Bars } from '../chart/marks';
@@ -21,7 +22,6 @@ interface LanesProps {
   reading: string;
 }
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const CURVE_HEIGHT = 72;
 const BARS_HEIGHT = 36;
 
@@ -33,8 +33,6 @@ export function Lanes({ seconds, video, cursor, reading }: LanesProps): ReactEle
   const [width, onLayout] = useWidth();
   const band = width / seconds.length;
   const lane = { width, chosen: cursor.second };
-  const step = ({ nativeEvent }: AccessibilityActionEvent): void =>
-    cursor.moveTo(cursor.second + (nativeEvent.actionName === 'increment' ? 1 : -1));
 
   return (
     <Scrubbable
@@ -43,15 +41,13 @@ export function Lanes({ seconds, video, cursor, reading }: LanesProps): ReactEle
       }
     >
       <View
-        accessible
         role="slider"
         aria-label={text.position}
         aria-valuemin={0}
         aria-valuemax={seconds.length - 1}
         aria-valuenow={cursor.second}
         aria-valuetext={reading}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={step}
+        {...adjustable((direction) => cursor.moveTo(cursor.second + direction))}
         collapsable={false}
         onLayout={onLayout}
         style={styles.lanes}
