@@ -41,7 +41,7 @@ test('a buyer returns 1 of 3, and an open studio sees ₩2,998 become ₩1,999',
   await expect(buyer.getByLabel('Uploading photo 1')).toBeHidden();
   await expectAccessible(buyer);
   await button(buyer, 'Ask for ₩19,990 back').dblclick();
-  await expect(shown(buyer, 'Waiting for the seller')).toBeVisible();
+  await expect(shown(buyer, 'Waiting for the seller')).toBeInViewport({ ratio: 1 });
 
   await tab(hub, 'Claims 1').click();
   await hub.getByRole('button', { name: new RegExp(order.number) }).click();

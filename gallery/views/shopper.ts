@@ -107,6 +107,7 @@ export function shopperViews(stage: Stage): View[] {
       `checkouts/${unpaid.checkoutId}`,
       press(/^(Give up|결제 그만두기)/),
     ),
+    view('result-signed-out', null, `checkouts/${orders.paid.checkoutId}`),
     view('result-failed', shopper, `checkouts/${orders.failed.checkoutId}`),
     view('result-longest', extremes.buyer, `checkouts/${extremes.order.checkoutId}`),
 

@@ -12,7 +12,7 @@ export const messages = defineMessages({
     remove: 'Remove',
     removeItem: (title: string) => `Remove ${title}`,
     removed: 'Removed from your cart',
-    tapToUndo: 'Tap to undo',
+    undo: 'Undo',
     added: 'Added to your cart',
     tapToView: 'Tap to view it',
     addedSome: (added: number, wanted: number) =>
@@ -39,7 +39,7 @@ export const messages = defineMessages({
     remove: '빼기',
     removeItem: (title) => `${title} 빼기`,
     removed: '장바구니에서 뺐어요',
-    tapToUndo: '눌러서 되돌리기',
+    undo: '되돌리기',
     added: '장바구니에 담았어요',
     tapToView: '눌러서 보러 가기',
     addedSome: (added, wanted) => `${wanted}개 중 살 수 있는 ${added}개만 담았어요`,

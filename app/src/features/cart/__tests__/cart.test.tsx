@@ -103,11 +103,11 @@ test("options share their product's stock, and a line that is gone blocks checko
   await openCart();
   await screen.findByText("This option isn't on sale");
   await press('Remove');
-  await screen.findByText('Tap to undo');
+  await screen.findByRole('button', { name: 'Undo' });
   expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
   await press('Take 1');
   await press('Check out');
-  expect(screen.queryByText('Tap to undo')).toBeNull();
+  expect(screen.queryByText('Undo')).toBeNull();
   await screen.findByRole('button', { name: 'Pay ₩59,970', disabled: false });
 });
 

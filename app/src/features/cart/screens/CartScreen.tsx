@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import type { CartItem } from '@bogosa/contract';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 import { IconButton, ListSkeleton, QueryView, Screen } from '@/components';
 import { useMessages } from '@/context';
 import { useOwnHolds } from '@/features/orders';
@@ -10,6 +12,7 @@ import { messages } from '../messages';
 import { BasketFooter } from '../parts/BasketFooter';
 import { BasketLines } from '../parts/BasketLines';
 import { EmptyCart } from '../parts/EmptyCart';
+import { RemovedNotice } from '../parts/RemovedNotice';
 
 export function CartScreen(): ReactElement {
   const text = useMessages(messages);
@@ -18,6 +21,11 @@ export function CartScreen(): ReactElement {
   const cart = useCart();
   const lines = checkLines(cart.query.data ?? [], useOwnHolds());
   const isEmpty = lines.length === 0;
+  const [removed, setRemoved] = useState<CartItem>();
+  useFocusEffect(useCallback(() => () => setRemoved(undefined), []));
+  const remove = async (item: CartItem): Promise<void> => {
+    if (await cart.remove(item)) setRemoved(item);
+  };
   return (
     <Screen
       title={text.cart}
@@ -30,12 +38,17 @@ export function CartScreen(): ReactElement {
       }
       onRefresh={cart.query.refetch}
       footer={
-        !isEmpty && (
-          <BasketFooter
-            lines={lines}
-            label={text.checkOut}
-            onPress={() => navigation.navigate('Checkout')}
-          />
+        (removed || !isEmpty) && (
+          <>
+            {removed && <RemovedNotice item={removed} onRestored={() => setRemoved(undefined)} />}
+            {!isEmpty && (
+              <BasketFooter
+                lines={lines}
+                label={text.checkOut}
+                onPress={() => navigation.navigate('Checkout')}
+              />
+            )}
+          </>
         )
       }
     >
@@ -44,7 +57,12 @@ export function CartScreen(): ReactElement {
           isEmpty ? (
             <EmptyCart />
           ) : (
-            <BasketLines removable lines={lines} basket={cart} disabled={!isOnline} />
+            <BasketLines
+              removable
+              lines={lines}
+              basket={{ ...cart, remove }}
+              disabled={!isOnline}
+            />
           )
         }
       </QueryView>

@@ -10,7 +10,7 @@ import {
 import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, FormField, Text } from '@/components';
+import { Button, Column, FormField, Text } from '@/components';
 import { useMessages } from '@/context';
 import { useApiMutation } from '@/services/api';
 import { useOnline } from '@/services/online';
@@ -43,15 +43,18 @@ function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }):
       )}
       onClose={onClose}
     >
-      <OneOf
-        label={text.cancelReason}
-        options={CANCEL_REASONS.map((value) => ({ value, label: text.cancelReasons[value] }))}
-        value={reason}
-        onChange={setReason}
-      />
-      <Text variant="secondary" tone="muted">
-        {reason ? text.cancelEffects[reason] : text.cancelReasonHint}
-      </Text>
+      <Column gap="xs">
+        <Text variant="label">{text.cancelReason}</Text>
+        <OneOf
+          label={text.cancelReason}
+          options={CANCEL_REASONS.map((value) => ({ value, label: text.cancelReasons[value] }))}
+          value={reason}
+          onChange={setReason}
+        />
+        <Text variant="secondary" tone="muted">
+          {reason ? text.cancelEffects[reason] : text.cancelReasonHint}
+        </Text>
+      </Column>
       <FormField
         multiline
         control={control}

@@ -29,13 +29,15 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
 
   const claimCards = (claims: Claim[]): ReactElement[] =>
     claims.map((claim) => <ClaimCard key={claim.id} order={order} claim={claim} />);
-  const isMineToMove = order.buyerId === me.id && isOpen(order);
+  const isBuyer = order.buyerId === me.id;
   return (
     <Screen
+      // Returns to the top, where the claim that was just sent appears.
+      key={isBuyer ? order.claims.length : 0}
       title={text.order}
       actions={<MessageButton order={order} />}
       onRefresh={query.refetch}
-      footer={isMineToMove && <BuyerActions order={order} />}
+      footer={isBuyer && isOpen(order) && <BuyerActions order={order} />}
     >
       <OrderHeading order={order} />
       {claimCards(order.claims.filter(isUndecided))}

@@ -33,6 +33,7 @@ export function useEarningUpdates(): void {
   useEffect(() => refetchSoon.cancel, [refetchSoon]);
 
   useSocketEvent('connect', refetchStudio);
+  useSocketEvent('standing:update', () => void refetchSoon());
   useSocketEvent('balance:update', () => void refetchSoon());
   useSocketEvent('order:update', ({ role, move }) => {
     if (role === 'seller' && move === 'pay') void refetchSoon();

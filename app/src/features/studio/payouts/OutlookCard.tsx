@@ -14,6 +14,7 @@ import { useFormats, useMessages } from '@/context';
 import { useAppNavigation } from '@/navigation';
 import { useApiQuery } from '@/services/api';
 import { usePolling } from '../hooks/useFreshness';
+import { seoulToday } from '../hooks/useSeoulTime';
 import { MoneyRow } from '../parts/MoneyRow';
 import { payoutMessages } from './messages';
 
@@ -40,7 +41,9 @@ export function OutlookCard({ role, balance, children }: OutlookCardProps): Reac
   const payday = outlook?.nextPayday;
   const waits = [
     ...(outlook?.releases ?? []).map(({ day, amountKrw }) =>
-      text.payableOn(formatWon(amountKrw), formats.day(day)),
+      day === seoulToday()
+        ? text.payableToday(formatWon(amountKrw))
+        : text.payableOn(formatWon(amountKrw), formats.day(day)),
     ),
     ...(outlook?.heldKrw ? [text.held(formatWon(outlook.heldKrw))] : []),
   ];
