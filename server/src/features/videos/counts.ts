@@ -31,7 +31,8 @@ export const videoCounts = hotRows<CountChange & { memberId: string }>(
       comments = video_stats.comments + sums.comments,
       reactions = video_stats.reactions + coalesce(sums.reactions, 0),
       changed_in = ${THIS_TRANSACTION}
-    from sums where video_id = "videoId" and video_id = any(array(select "videoId" from sums))`,
+    -- Written with any(), the join can only be a look-up for each video, never a scan of them all.
+    from sums where video_id = any(array["videoId"])`,
 );
 
 export function changeCounts(tx: Tx, memberId: string, changes: CountChange[]): Promise<void> {
