@@ -52,6 +52,8 @@ export async function openPostgres(url: string, settings: Settings, log: Log): P
     clients.add(client.on('error', warn) as unknown as PooledClient);
     // The other side of a lost connection must give up too, or it would keep its row locks.
     client.query(`set idle_in_transaction_session_timeout = ${2 * databaseTimeoutMs}`).catch(warn);
+    // On large tables, compiling a statement takes many times longer than running it.
+    client.query('set jit = off').catch(warn);
   });
   pool.on('remove', (client) => clients.delete(client as unknown as PooledClient));
   pool.on('error', () => {});
