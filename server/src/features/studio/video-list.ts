@@ -21,9 +21,10 @@ const FIGURES: Record<Figure, [rollUp: typeof videoDays | typeof videoSaleDays, 
 
 /** A removed video stays for as long as it has figures in the period, so that the list adds up. */
 function isListed(creatorId: string, period: Period): SQL {
+  // The offset keeps it a look-up for each video, never a scan of every creator's days.
   return sql`${eq(videos.creatorId, creatorId)} and (${videos.status} = 'published'
-    or exists (select ${daysOfVideo(videoDays, period)})
-    or exists (select ${daysOfVideo(videoSaleDays, period)}))`;
+    or exists (select ${daysOfVideo(videoDays, period)} offset 0)
+    or exists (select ${daysOfVideo(videoSaleDays, period)} offset 0))`;
 }
 
 function newestFirst(db: Db, listed: SQL, cursor?: string): Promise<{ id: string }[]> {
