@@ -149,6 +149,7 @@ const memberMark = () => ({ userId: member(), videoId: video() });
 
 export const likes = pgTable('likes', { ...memberMark(), seq: entryNumber() }, (table) => [
   primaryKey({ columns: [table.userId, table.videoId] }),
+  index().on(table.userId, table.seq),
 ]);
 export const shares = pgTable('shares', memberMark(), (table) => [
   primaryKey({ columns: [table.userId, table.videoId] }),

@@ -1,0 +1,1 @@
+CREATE INDEX "likes_user_id_seq_index" ON "likes" USING btree ("user_id","seq");
