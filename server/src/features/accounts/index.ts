@@ -18,7 +18,7 @@ export {
   setAvatarUrl,
   userSummaryColumns,
 } from './members';
-export { byShopName, searchMembers } from './member-search';
+export { byShopName, idsOfMembersNamed, searchMembers } from './member-search';
 export { updatePreferenceItem } from './preference-items';
 export { learnFrom } from './preferences';
 export {

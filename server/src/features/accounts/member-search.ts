@@ -4,6 +4,7 @@ import { and, inArray, type SQL, sql } from 'drizzle-orm';
 import {
   type Db,
   holds,
+  idsHolding,
   mayHold,
   type RelatedText,
   type Search,
@@ -18,13 +19,19 @@ export const byShopName: RelatedText = {
     sql`select ${users.id} from ${users} where ${and(mayHold(users.shopKey, [term]), holds(users.shopKey, term))}`,
 };
 
+const withoutAt = (q: string): string => q.replace(/^@(?=.)/, '');
+
+export function idsOfMembersNamed(q: string): SQL {
+  return idsHolding({ table: users, where: undefined, related: byShopName }, withoutAt(q));
+}
+
 /** Finds members by handle, name or shop, and never by contact. */
 export function searchMembers(
   db: Db,
   where: SQL | undefined,
   { q, cursor }: Search,
 ): Promise<SearchPage<User>> {
-  const search = { q: q?.replace(/^@(?=.)/, ''), cursor };
+  const search = { q: q && withoutAt(q), cursor };
   return searchPage(db, { table: users, where, related: byShopName }, search, async (ids) =>
     (await db.select().from(users).where(inArray(users.id, ids))).map(presentUser),
   );

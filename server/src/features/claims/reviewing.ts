@@ -3,7 +3,6 @@ import {
   normalizeContact,
   type OrderState,
   type Page,
-  plainText,
   type QueryOf,
   type ResponseOf,
   type ReviewedOrder,
@@ -11,8 +10,8 @@ import {
 import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { type Db, holdsText, olderThan, onlyRow, PAGE_LIMIT, pageOf } from '../../platform/db';
-import { users } from '../accounts';
+import { type Db, olderThan, onlyRow, PAGE_LIMIT, pageOf } from '../../platform/db';
+import { idsOfMembersNamed, users } from '../accounts';
 import { hasClaim, hasNumber, isLate, orders, presentOrder, selectOrders } from '../orders';
 import { presentCase } from './cases';
 
@@ -23,11 +22,8 @@ function isInState(state: OrderState): SQL {
 }
 
 function matches(q: string): SQL | undefined {
-  const name = plainText(q).replace(/^@/, '');
-  const members = sql`array(select id from ${users} where ${or(
-    eq(users.contact, normalizeContact(q) ?? ''),
-    holdsText(sql`concat_ws(' ', ${users.handle}, ${users.displayName}, ${users.shopName})`, name),
-  )})`;
+  const hasContact = eq(users.contact, normalizeContact(q) ?? '');
+  const members = sql`array(${idsOfMembersNamed(q)}) || array(select id from ${users} where ${hasContact})`;
   return or(
     hasNumber(q),
     sql`${orders.buyerId} = any(${members})`,

@@ -8,6 +8,7 @@ export { fixedLimit, prepared, preparedSql, type Placeholders } from './prepared
 export { searchKey } from './query-readings';
 export {
   holds,
+  idsHolding,
   mayHold,
   type RelatedText,
   type Search,

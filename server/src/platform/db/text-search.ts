@@ -34,7 +34,8 @@ export function holds(text: SQLWrapper, term: Term): SQL {
 
 /** A wider condition than `holds`, which the column's `searchIndex` answers. */
 export function mayHold(text: SQLWrapper, terms: Term[]): SQL {
-  return sql`search_grams(${text}) @> ${sql.param(terms.flatMap(entriesOf))}::text[]`;
+  // Shown that most rows match, the planner would skip the index and work out every row's entries.
+  return sql`search_grams(${text}) @> (select ${sql.param(terms.flatMap(entriesOf))}::text[])`;
 }
 
 /** Text that finds a row from outside its own column, as a shop's name finds its products. */
@@ -76,6 +77,17 @@ function indexed({ table, related }: Searchable, terms: Term[]): SQL {
   return sql`${table.id} = any(${sql.join(arrays, sql` || `)})`;
 }
 
+function holdingAll(source: Searchable, terms: Term[]): SQL | undefined {
+  return terms.length > 0 ? and(matching(source, terms), indexed(source, terms)) : undefined;
+}
+
+/** Selects the ids of all the rows that hold every word of `q`, as it was typed. */
+export function idsHolding(source: Searchable, q: string): SQL {
+  const [asTyped] = readingsOf(q);
+  const which = and(source.where, holdingAll(source, asTyped?.terms ?? []) ?? sql`false`);
+  return sql`select ${source.table.id} from ${source.table} where ${which}`;
+}
+
 function newest(db: Db, { table, where }: Searchable, condition: SQL | undefined): Promise<Ids> {
   return db
     .select({ id: sql<string>`${table.id}` })
@@ -111,10 +123,8 @@ async function findIds(
   cursor?: string,
 ): Promise<Ids> {
   const { table, sorted } = source;
-  if (terms.length === 0) {
-    return sorted ? sorted(undefined) : newest(db, source, olderThan(table.id, cursor));
-  }
-  if (sorted) return sorted(and(matching(source, terms), indexed(source, terms)));
+  if (sorted) return sorted(holdingAll(source, terms));
+  if (terms.length === 0) return newest(db, source, olderThan(table.id, cursor));
   if (terms.length === 1) return newestHolding(db, source, terms, { cursor });
 
   const phrase = [joinTerms(terms)];
