@@ -1,5 +1,12 @@
-import type { Product, ProductSort, SearchPage } from '@bogosa/contract';
+import {
+  MINUTE_MS,
+  type Product,
+  PRODUCT_SORTS,
+  type ProductSort,
+  type SearchPage,
+} from '@bogosa/contract';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 
 import { type Db, PAGE_LIMIT, type RelatedText, type Search, searchPage } from '../../platform/db';
 import { byShopName } from '../accounts';
@@ -26,7 +33,7 @@ async function sortedIds(
   db: Db,
   sort: ProductSort,
   which: SQL | undefined,
-  cursor?: string,
+  { cursor, limit = PAGE_LIMIT }: { cursor?: string; limit?: number },
 ): Promise<{ id: string }[]> {
   const afterCursor = sql`where (rank, id) > (select rank, id from ranked where id = ${cursor})`;
   const { rows } = await db.execute<{ id: string }>(sql`
@@ -37,22 +44,52 @@ async function sortedIds(
           on held.sku_id = skus.id
       where ${which} group by products.id
     )
-    select id from ranked ${cursor ? afterCursor : sql``} order by rank, id limit ${PAGE_LIMIT}`);
+    select id from ranked ${cursor ? afterCursor : sql``} order by rank, id limit ${limit}`);
   return rows;
+}
+
+const LEADERS = 500;
+
+/** The ids that lead the whole catalogue in an order, as of the last minute. */
+export type Leaders = (sort: ProductSort) => Promise<string[]>;
+
+export function createLeaders(db: Db): Leaders {
+  const recent = new LRUCache<ProductSort, string[]>({
+    max: PRODUCT_SORTS.length,
+    ttl: MINUTE_MS,
+    fetchMethod: async (sort) =>
+      (await sortedIds(db, sort, isOnSale, { limit: LEADERS })).map(({ id }) => id),
+  });
+  return (sort) => recent.forceFetch(sort);
+}
+
+/** Sorts only the leaders, by their present figures. A small catalogue has no need to. */
+async function pageOfLeaders(db: Db, sort: ProductSort, ids: string[], cursor?: string) {
+  if (ids.length < LEADERS) return undefined;
+  const isLeader = sql`${products.id} = any(${sql.param(ids)}::uuid[])`;
+  const page = await sortedIds(db, sort, and(isOnSale, isLeader), { cursor });
+  return page.length === PAGE_LIMIT ? page : undefined;
 }
 
 export function listProducts(
   db: Db,
   viewerId: string,
   { sellerId, sort, ...search }: Search & { sellerId?: string; sort?: ProductSort },
+  leaders?: Leaders,
 ): Promise<SearchPage<Product>> {
+  const { cursor } = search;
   const where = and(
     // Sellers are shown what an operator hid, so that it does not just vanish.
     sellerId === viewerId ? sql`${products.hiddenBy} is distinct from 'seller'` : isOnSale,
     sellerId ? eq(products.sellerId, sellerId) : undefined,
   );
   const sorted =
-    sort && ((matches?: SQL) => sortedIds(db, sort, and(where, matches), search.cursor));
+    sort &&
+    (async (matches?: SQL) => {
+      const ids = leaders && !sellerId && !matches ? await leaders(sort) : [];
+      const page = await pageOfLeaders(db, sort, ids, cursor);
+      return page ?? sortedIds(db, sort, and(where, matches), { cursor });
+    });
   return searchPage(db, { table: products, where, related: byItsShop, sorted }, search, (ids) =>
     loadProducts(db, viewerId, ids),
   );

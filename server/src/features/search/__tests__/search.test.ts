@@ -14,7 +14,7 @@ import {
 } from '../../../../testing';
 import { searchKey } from '../../../platform/db';
 import { newId } from '../../../platform/ids';
-import { products, skus } from '../../catalog';
+import { isOnSale, products, skus } from '../../catalog';
 
 const shop = await openShop();
 afterAll(() => shop.close());
@@ -163,6 +163,26 @@ describe('products', () => {
       last.id,
       last.id,
     ]);
+  });
+
+  test('a large catalogue sorts whole with no query, by the figures of the moment', async () => {
+    const best = await listProduct(seller, { stock: 9000 });
+    const next = await listProduct(seller, { stock: 8999 });
+    const all = await everyPage({ sort: 'stock' });
+    const stocks = all.map(({ stock }) => stock);
+    expect(stocks).toEqual(stocks.toSorted((one, other) => other - one));
+    expect(new Set(all.map(({ id }) => id)).size).toBe(
+      await shop.context.db.$count(products, isOnSale),
+    );
+    expect(all.length).toBeGreaterThan(1500);
+
+    const first = async () =>
+      (await shopper.call(api.listProducts, { query: { sort: 'stock' } })).items[0].id;
+    expect(await first()).toBe(best.id);
+    await buy(shopper, best, { qty: 2 });
+    expect(await first()).toBe(next.id);
+    await seller.call(api.deleteProduct, { params: { id: next.id } });
+    expect(await first()).toBe(best.id);
   });
 });
 
