@@ -8,6 +8,7 @@ import {
   goOffline,
   press,
   scrollToEnd,
+  showing,
   type Step,
   view,
   type View,
@@ -27,10 +28,7 @@ const findPublished: Step = (page) =>
   page.route('/videos', (route) =>
     route.fulfill({ status: 409, json: { code: 'already_published', message: '' } }),
   );
-const showing =
-  (name: RegExp): Step =>
-  (page) =>
-    page.getByRole('heading', { name }).evaluate((title) => title.scrollIntoView());
+
 const showCharts = showing(/^(Performance|성과)/);
 const editMoments = press(/^(Edit moments|등장 구간 수정)/);
 

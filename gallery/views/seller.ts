@@ -1,5 +1,5 @@
 import type { Stage } from '../stage';
-import { bothEnds, press, view, type View } from './view';
+import { bothEnds, press, showing, view, type View } from './view';
 
 const toProducts = press(/^(Products|상품)/, 'tab');
 
@@ -23,8 +23,7 @@ export function sellerViews(stage: Stage): View[] {
         stage.outfitter,
         `seller/product/${products.hoodie.id}`,
       ),
-      scroll: (page) =>
-        page.getByRole('heading', { name }).evaluate((title) => title.scrollIntoView()),
+      scroll: showing(name),
     })),
     view('seller-form-refused', newSeller, 'seller/product', press(/^(Save|저장)$/)),
   ];

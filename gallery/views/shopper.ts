@@ -1,6 +1,6 @@
 import type { Stage } from '../stage';
 import { first } from '../stage/cast';
-import { answering, bothEnds, goOffline, press, view, type View } from './view';
+import { answering, bothEnds, goOffline, press, showing, view, type View } from './view';
 
 const more = press(/^(More|더 보기)$/);
 const changeAddress = press(/^(Change address|배송지 변경)/);
@@ -47,6 +47,10 @@ export function shopperViews(stage: Stage): View[] {
     view('comments-longest', shopper, longVideo, comments),
 
     ...bothEnds(view('product', shopper, lipstick)),
+    {
+      ...view('product-seller', shopper, lipstick),
+      scroll: showing(/^(Seller information|판매자 정보)/),
+    },
     view('product-choice', shopper, lipstick, press(/^(Buy now|바로 구매)/)),
     view('product-sizes', shopper, hoodie),
     view(
@@ -76,6 +80,10 @@ export function shopperViews(stage: Stage): View[] {
     view('cart-stale', dawdler, 'cart'),
     view('cart-longest', extremes.buyer, 'cart'),
     ...bothEnds(view('checkout', shopper, 'checkout')),
+    {
+      ...view('checkout-returns', shopper, buyCream),
+      scroll: showing(/^(Returns and refunds|반품·환불 안내)/),
+    },
     view('checkout-first', newShopper, buyCream),
     view('checkout-refused', newShopper, buyCream, press(/^Pay ₩|결제하기$/)),
     view('checkout-offline', shopper, buyCream, goOffline),

@@ -41,6 +41,11 @@ export const scrollToEnd: Step = (page) =>
     for (const scroller of scrollers) scroller.scrollTop = scroller.scrollHeight;
   });
 
+export function showing(heading: RegExp): Step {
+  return (page) =>
+    page.getByRole('heading', { name: heading }).evaluate((title) => title.scrollIntoView());
+}
+
 export const goOffline: Step = (page) => page.context().setOffline(true);
 
 export function answering(address: string, how: 'never' | 'badly'): Step {
