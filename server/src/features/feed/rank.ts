@@ -1,10 +1,12 @@
 import type { FeedTab } from '@bogosa/contract';
 
 import { EVERYONE, FOLLOWERS } from '../videos';
-import { recencyOf, scoreOf } from './score';
+import { type Bitset, BLOCK_SIZE, firstOf, setBit, withoutFirst } from './blocks';
+import { cosineNeededFor, recencyAtMost, recencyOf, scoreOf } from './score';
 import { Shortlist } from './shortlist';
-import { MASK_PARTS, type Taste } from './taste';
-import { BLOCK_SIZE, type VideoIndex } from './video-index';
+import { Sieve } from './sieve';
+import { MASK_PARTS } from './taste';
+import type { VideoIndex } from './video-index';
 import type { Viewer } from './viewer';
 
 export interface RankRequest {
@@ -17,86 +19,90 @@ export interface RankRequest {
 }
 
 const BEYOND_REACH = EVERYONE + 1;
-/** Rounding can take a perfect match a hair past 1. */
-const BEST_COSINE = 1 + 1e-9;
 
-/** For each creator: whether they are followed, and how open their video must be to be in this feed. */
-function standingWithCreators(index: VideoIndex, viewer: Viewer, tab: FeedTab) {
-  const { creatorNumbers } = index;
-  const mark = (marks: Uint8Array, creatorIds: readonly string[], value: number): Uint8Array => {
+/** By the creator's number, how open their video must be to be in this feed. */
+function audiencesNeeded({ creatorNumbers }: VideoIndex, viewer: Viewer): Uint8Array {
+  const needed = new Uint8Array(creatorNumbers.size).fill(EVERYONE);
+  const mark = (creatorIds: readonly string[], audience: number): void => {
     for (const creatorId of creatorIds) {
       const creator = creatorNumbers.get(creatorId);
-      if (creator !== undefined) marks[creator] = value;
+      if (creator !== undefined) needed[creator] = audience;
     }
-    return marks;
   };
-  const needed = new Uint8Array(creatorNumbers.size).fill(
-    tab === 'following' ? BEYOND_REACH : EVERYONE,
-  );
-  mark(needed, viewer.followedIds, FOLLOWERS);
-  if (tab === 'for_you') mark(needed, [viewer.id], FOLLOWERS);
-  mark(needed, viewer.hiddenCreatorIds, BEYOND_REACH);
-  return { needed, followed: mark(new Uint8Array(creatorNumbers.size), viewer.followedIds, 1) };
+  mark([viewer.id, ...viewer.followedIds], FOLLOWERS);
+  mark(viewer.hiddenCreatorIds, BEYOND_REACH);
+  return needed;
 }
 
-/**
- * The first video before `end` that could reach the floor at that recency, or else `end`. Nearly
- * all of a ranking's time is spent here, so it stands alone, where it compiles to a tight loop.
- */
-function nextContender(
-  { itemMasks, engagements }: VideoIndex,
-  taste: Taste,
-  from: number,
-  end: number,
-  recency: number,
-  floor: number,
-): number {
-  for (let ordinal = from; ordinal < end; ordinal++) {
-    const cosine = taste.cosine(itemMasks, ordinal * MASK_PARTS);
-    if (scoreOf(cosine, recency, engagements[ordinal] ?? 0, false) >= floor) return ordinal;
+function videosOf(index: VideoIndex, creatorIds: readonly string[]): Bitset {
+  const videos = new Int32Array(index.blockCount);
+  for (const creatorId of creatorIds) {
+    const ordinals = index.ordinalsOfCreators[index.creatorNumbers.get(creatorId) ?? -1] ?? [];
+    for (const ordinal of ordinals) setBit(videos, ordinal, true);
   }
-  return end;
+  return videos;
+}
+
+/** The best videos so far for one request. */
+class Ranking {
+  private readonly unseen: Shortlist;
+  private readonly seen: Shortlist;
+  private readonly sieve: Sieve;
+  private readonly needed: Uint8Array;
+  private readonly leftOut: Set<number>;
+
+  constructor(
+    private readonly index: VideoIndex,
+    private readonly request: RankRequest,
+  ) {
+    const { viewer, count, served = [] } = request;
+    this.unseen = new Shortlist(count, index);
+    this.seen = new Shortlist(count, index);
+    this.sieve = new Sieve(index, viewer.taste);
+    this.needed = audiencesNeeded(index, viewer);
+    this.leftOut = new Set([...viewer.hiddenOrdinals, ...served]);
+  }
+
+  /** Takes some of a block's videos, and scores only those that the sieve cannot rule out. */
+  considerAll(block: number, videos: number, isFollowed: boolean): void {
+    if (videos === 0) return;
+    const { newestAtMs, bestEngagements } = this.index;
+    const recency = recencyAtMost(this.request.nowMs - (newestAtMs[block] ?? 0));
+    const engagement = bestEngagements[block] ?? 0;
+    const cosine = cosineNeededFor(this.unseen.floor, recency, engagement, isFollowed);
+    let left = videos & this.sieve.reaching(block, cosine);
+    for (; left !== 0; left = withoutFirst(left)) {
+      this.consider(block * BLOCK_SIZE + firstOf(left), cosine, isFollowed);
+    }
+  }
+
+  best(): number[] {
+    return [...this.unseen.bestFirst(), ...this.seen.bestFirst()].slice(0, this.request.count);
+  }
+
+  private consider(ordinal: number, leastCosine: number, isFollowed: boolean): void {
+    const { audiences, creators, itemMasks, publishedAtMs, engagements } = this.index;
+    const { viewer, nowMs } = this.request;
+    const cosine = viewer.taste.cosine(itemMasks, ordinal * MASK_PARTS);
+    if (cosine < leastCosine) return;
+    const recency = recencyOf(nowMs - (publishedAtMs[ordinal] ?? 0));
+    const score = scoreOf(cosine, recency, engagements[ordinal] ?? 0, isFollowed);
+    if (score < this.unseen.floor || this.leftOut.has(ordinal)) return;
+    if ((audiences[ordinal] ?? 0) < (this.needed[creators[ordinal] ?? 0] ?? BEYOND_REACH)) return;
+    (viewer.seenOrdinals.has(ordinal) ? this.seen : this.unseen).offer(ordinal, score);
+  }
 }
 
 /** The ids of the best videos of the whole catalogue: unseen before seen, then by score, then by id. */
 export function rank(index: VideoIndex, request: RankRequest): string[] {
-  const { viewer, tab, nowMs, count, served = [] } = request;
-  const { audiences, creators, itemMasks, publishedAtMs, engagements, blocks } = index;
-  const { needed, followed } = standingWithCreators(index, viewer, tab);
-  const { taste, seenOrdinals } = viewer;
-  const leftOut = new Set([...viewer.hiddenOrdinals, ...served]);
-  const unseen = new Shortlist(count, index.compareIds);
-  const seen = new Shortlist(count, index.compareIds);
-
-  function consider(ordinal: number, isFollowed: boolean): void {
-    if ((audiences[ordinal] ?? 0) < (needed[creators[ordinal] ?? 0] ?? BEYOND_REACH)) return;
-    const cosine = taste.cosine(itemMasks, ordinal * MASK_PARTS);
-    const engagement = engagements[ordinal] ?? 0;
-    const recency = recencyOf(nowMs - (publishedAtMs[ordinal] ?? 0));
-    const score = scoreOf(cosine, recency, engagement, isFollowed);
-    if (score < unseen.floor || leftOut.has(ordinal)) return;
-    (seenOrdinals.has(ordinal) ? seen : unseen).offer(ordinal, score);
+  const ranking = new Ranking(index, request);
+  const followed = videosOf(index, request.viewer.followedIds);
+  // Followed creators first and the newest first, which raises the floor soonest.
+  for (let block = index.blockCount - 1; block >= 0; block--) {
+    ranking.considerAll(block, followed[block] ?? 0, true);
   }
-
-  // Followed creators first and then the newest, which raises the floor soonest.
-  followed.forEach((isFollowed, creator) => {
-    if (!isFollowed) return;
-    index.ordinalsOfCreators[creator]?.forEach((ordinal) => consider(ordinal, true));
-  });
-  for (let number = tab === 'following' ? -1 : blocks.length - 1; number >= 0; number--) {
-    const block = blocks[number];
-    if (!block) continue;
-    const bestRecency = recencyOf(nowMs - block.publishedAtMs);
-    if (scoreOf(BEST_COSINE, bestRecency, block.engagement, false) < unseen.floor) continue;
-    const end = Math.min((number + 1) * BLOCK_SIZE, index.size);
-    let ordinal = number * BLOCK_SIZE - 1;
-    while (
-      (ordinal = nextContender(index, taste, ordinal + 1, end, bestRecency, unseen.floor)) < end
-    ) {
-      if (!followed[creators[ordinal] ?? 0]) consider(ordinal, false);
-    }
+  for (let block = index.blockCount - 1; block >= 0 && request.tab === 'for_you'; block--) {
+    ranking.considerAll(block, ~(followed[block] ?? 0), false);
   }
-  return [...unseen.bestFirst(), ...seen.bestFirst()]
-    .slice(0, count)
-    .map((ordinal) => index.idAt(ordinal));
+  return ranking.best().map((ordinal) => index.idAt(ordinal));
 }

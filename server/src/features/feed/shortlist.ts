@@ -1,3 +1,5 @@
+import type { VideoIndex } from './video-index';
+
 interface Entry {
   ordinal: number;
   score: number;
@@ -11,8 +13,7 @@ export class Shortlist {
 
   constructor(
     private readonly size: number,
-    /** Negative when the first ordinal wins a tie. */
-    private readonly breakTie: (ordinal: number, other: number) => number,
+    private readonly index: VideoIndex,
   ) {}
 
   offer(ordinal: number, score: number): void {
@@ -33,7 +34,7 @@ export class Shortlist {
   }
 
   private compare(a: Entry, b: Entry): number {
-    return b.score - a.score || this.breakTie(a.ordinal, b.ordinal);
+    return b.score - a.score || this.index.compareIds(a.ordinal, b.ordinal);
   }
 
   private replaceWorst(entry: Entry): void {

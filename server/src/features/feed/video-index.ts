@@ -1,6 +1,7 @@
 import type { Audience } from '../videos';
+import { type Bitset, BLOCK_SIZE, blockOf, setBit } from './blocks';
 import { engagementOf } from './score';
-import { MASK_PARTS, splitMask } from './taste';
+import { itemsOf, MASK_BITS, MASK_PARTS, splitMask } from './taste';
 
 /** All that the ranking needs to know of one video. */
 export interface IndexRow {
@@ -15,8 +16,6 @@ export interface IndexRow {
 }
 
 const ID_BYTES = 16;
-/** Ordinals are given out in order of time, so the videos of one block are about the same age. */
-export const BLOCK_SIZE = 64;
 
 function copiedInto<Column extends { set(values: Column): void }>(
   larger: Column,
@@ -28,15 +27,18 @@ function copiedInto<Column extends { set(values: Column): void }>(
 
 /** The whole catalogue as columns of numbers, about 50 bytes a video, each at its ordinal. */
 export class VideoIndex {
-  /** One past the highest ordinal in use. */
-  size = 0;
   audiences = new Uint8Array();
   creators = new Uint32Array();
   itemMasks = new Uint16Array();
   publishedAtMs = new Float64Array();
   engagements = new Float64Array();
-  /** No video of a block is newer or more engaging than this. */
-  readonly blocks: { publishedAtMs: number; engagement: number }[] = [];
+  /** The videos that have each preference item, item 1 first. */
+  withItem: Bitset[] = Array.from({ length: MASK_BITS }, () => new Int32Array());
+  /** By block: none of its videos is newer, is more engaging or has more items. */
+  newestAtMs = new Float64Array();
+  bestEngagements = new Float64Array();
+  mostItems = new Uint8Array();
+  blockCount = 0;
   /** By the creator's number. */
   readonly ordinalsOfCreators: number[][] = [];
   private ids = Buffer.alloc(0);
@@ -45,8 +47,9 @@ export class VideoIndex {
 
   put(row: IndexRow): void {
     const { ordinal, creatorId } = row;
-    if (ordinal >= this.audiences.length) this.reserve(Math.ceil((ordinal + 1) * 1.25));
-    this.size = Math.max(this.size, ordinal + 1);
+    const block = blockOf(ordinal);
+    if (block >= this.mostItems.length) this.reserve(Math.ceil((block + 1) * 1.25));
+    this.blockCount = Math.max(this.blockCount, block + 1);
     const creator = this.creatorNumbers.get(creatorId) ?? this.creatorNumbers.size;
     this.creatorNumbers.set(creatorId, creator);
 
@@ -54,11 +57,16 @@ export class VideoIndex {
     if (isNew) (this.ordinalsOfCreators[creator] ??= []).push(ordinal);
     this.audiences[ordinal] = row.audience;
     this.creators[ordinal] = creator;
-    this.itemMasks.set(splitMask(row.itemMask), ordinal * MASK_PARTS);
     this.publishedAtMs[ordinal] = row.publishedAtMs;
     this.engagements[ordinal] = engagementOf(row.reactions, row.views);
     this.ids.write(row.id.replaceAll('-', ''), ordinal * ID_BYTES, 'hex');
-    this.summarizeBlock(ordinal, isNew);
+    this.putItems(ordinal, row.itemMask);
+
+    this.newestAtMs[block] = Math.max(this.newestAtMs[block] ?? 0, row.publishedAtMs);
+    // A video that changed may have been the block's best, and be so no longer.
+    this.bestEngagements[block] = isNew
+      ? Math.max(this.bestEngagements[block] ?? 0, this.engagements[ordinal] ?? 0)
+      : Math.max(...this.engagements.subarray(block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE));
   }
 
   idAt(ordinal: number): string {
@@ -66,7 +74,7 @@ export class VideoIndex {
     return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
   }
 
-  compareIds = (ordinal: number, other: number): number => {
+  compareIds(ordinal: number, other: number): number {
     const { ids } = this;
     for (let byte = 0; byte < ID_BYTES; byte++) {
       const difference =
@@ -74,19 +82,22 @@ export class VideoIndex {
       if (difference !== 0) return difference;
     }
     return 0;
-  };
-
-  private summarizeBlock(ordinal: number, isNew: boolean): void {
-    const number = Math.floor(ordinal / BLOCK_SIZE);
-    const block = (this.blocks[number] ??= { publishedAtMs: 0, engagement: 0 });
-    block.publishedAtMs = Math.max(block.publishedAtMs, this.publishedAtMs[ordinal] ?? 0);
-    // A video that changed may have been the block's best, and be so no longer.
-    block.engagement = isNew
-      ? Math.max(block.engagement, this.engagements[ordinal] ?? 0)
-      : Math.max(...this.engagements.subarray(number * BLOCK_SIZE, (number + 1) * BLOCK_SIZE));
   }
 
-  private reserve(capacity: number): void {
+  private putItems(ordinal: number, mask: number): void {
+    const itemIds = itemsOf(mask);
+    const block = blockOf(ordinal);
+    this.itemMasks.set(splitMask(mask), ordinal * MASK_PARTS);
+    this.withItem.forEach((bitset, place) => setBit(bitset, ordinal, itemIds.includes(place + 1)));
+    this.mostItems[block] = Math.max(this.mostItems[block] ?? 0, itemIds.length);
+  }
+
+  private reserve(blocks: number): void {
+    this.withItem = this.withItem.map((bitset) => copiedInto(new Int32Array(blocks), bitset));
+    this.newestAtMs = copiedInto(new Float64Array(blocks), this.newestAtMs);
+    this.bestEngagements = copiedInto(new Float64Array(blocks), this.bestEngagements);
+    this.mostItems = copiedInto(new Uint8Array(blocks), this.mostItems);
+    const capacity = blocks * BLOCK_SIZE;
     this.audiences = copiedInto(new Uint8Array(capacity), this.audiences);
     this.creators = copiedInto(new Uint32Array(capacity), this.creators);
     this.itemMasks = copiedInto(new Uint16Array(capacity * MASK_PARTS), this.itemMasks);
