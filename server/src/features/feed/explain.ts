@@ -3,7 +3,7 @@ import { HOUR_MS, type RankingTerms } from '@bogosa/contract';
 import type { Context } from '../../platform/context';
 import { onlyRow } from '../../platform/db';
 import { requireVisibleVideo } from '../videos';
-import { readIndexRows, readOrdinals } from './index-rows';
+import { readIndexRows, readOrdinal } from './index-rows';
 import { engagementOf, recencyOf, scoreOf } from './score';
 import { splitMask } from './taste';
 import { loadViewer } from './viewer';
@@ -17,7 +17,7 @@ export async function explainVideo(
   const { db } = ctx;
   const now = ctx.clock.now();
   await requireVisibleVideo(db, memberId, videoId);
-  const { ordinal } = onlyRow(await readOrdinals(db, { videoIds: [videoId] }));
+  const { ordinal } = onlyRow(await readOrdinal(db, { videoId }));
   const video = onlyRow(await readIndexRows(db, { ordinals: [ordinal] }));
   const viewer = await loadViewer(db, memberId, now);
 
@@ -37,6 +37,6 @@ export async function explainVideo(
     views,
     reactions,
     isFollowed,
-    isSeen: viewer.seenOrdinals.has(ordinal),
+    isSeen: viewer.seenIds.includes(videoId),
   };
 }

@@ -24,9 +24,13 @@ export function readCursor(cursor: string): { feedOrderId: string; position: num
   });
 }
 
+/** Does not wait for the disk: an order that a crash loses is only a cursor that has expired. */
 export const saveFeedOrder = prepared(
   (db, { id, userId, tab, videoIds, isComplete, expiresAt }: Placeholders<FeedOrder>) =>
-    db.insert(feedOrders).values({ id, userId, tab, videoIds, isComplete, expiresAt }),
+    db
+      .insert(feedOrders)
+      .values({ id, userId, tab, videoIds, isComplete, expiresAt })
+      .returning({ commit: sql`set_config('synchronous_commit', 'off', true)` }),
 );
 
 const findFeedOrder = prepared(

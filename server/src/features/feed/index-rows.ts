@@ -21,7 +21,8 @@ const selectAll = preparedSql<object, Changes>(
 );
 
 const selectChanged = preparedSql<{ snapshot: string }, Changes>(({ snapshot }) => {
-  const last = sql`${snapshot}::text::pg_snapshot`;
+  // The subquery hides the value from the planner, which would otherwise plan anew on every run.
+  const last = sql`(select ${snapshot}::text::pg_snapshot)`;
   const isUnseen = (mark: SQL): SQL => sql`
     ${mark} >= pg_snapshot_xmin(${last}) and ${mark} < pg_snapshot_xmax(pg_current_snapshot())
     and not pg_visible_in_snapshot(${mark}, ${last})`;
@@ -57,7 +58,6 @@ export const readIndexRows = preparedSql<{ ordinals: number[] }, IndexRow>(
     where slot = any(${ordinals}::int[])`,
 );
 
-export const readOrdinals = preparedSql<{ videoIds: string[] }, { ordinal: number }>(
-  ({ videoIds }) =>
-    sql`select slot as ordinal from video_stats where video_id = any(${videoIds}::uuid[])`,
+export const readOrdinal = preparedSql<{ videoId: string }, { ordinal: number }>(
+  ({ videoId }) => sql`select slot as ordinal from video_stats where video_id = ${videoId}`,
 );

@@ -24,7 +24,6 @@ import {
   saveFeedOrder,
   type FeedOrder,
 } from './feed-orders';
-import { readOrdinals } from './index-rows';
 import type { LiveIndex } from './live-index';
 import { rank } from './rank';
 import { loadViewer } from './viewer';
@@ -86,14 +85,15 @@ export class FeedPages {
   private async rankNext(userId: string, tab: FeedTab, servedIds: string[]): Promise<Ranked> {
     const { db, clock } = this.ctx;
     const now = clock.now();
-    const [index, viewer, servedRows] = await Promise.all([
-      this.liveIndex(),
-      loadViewer(db, userId, now),
-      servedIds.length > 0 ? readOrdinals(db, { videoIds: servedIds }) : [],
-    ]);
-    const served = servedRows.map((row) => row.ordinal);
+    const [index, viewer] = await Promise.all([this.liveIndex(), loadViewer(db, userId, now)]);
     // One more than is kept, which tells whether any are left.
-    const best = rank(index, { viewer, tab, nowMs: now.getTime(), count: frozenIds + 1, served });
+    const best = rank(index, {
+      viewer,
+      tab,
+      nowMs: now.getTime(),
+      count: frozenIds + 1,
+      servedIds,
+    });
     return { videoIds: best.slice(0, frozenIds), isComplete: best.length <= frozenIds };
   }
 

@@ -14,8 +14,8 @@ export interface RankRequest {
   tab: FeedTab;
   nowMs: number;
   count: number;
-  /** The ordinals that the feed order holds already. */
-  served?: readonly number[];
+  /** The videos that the feed order holds already. */
+  servedIds: readonly string[];
 }
 
 const BEYOND_REACH = EVERYONE + 1;
@@ -30,7 +30,7 @@ function audiencesNeeded({ creatorNumbers }: VideoIndex, viewer: Viewer): Uint8A
     }
   };
   mark([viewer.id, ...viewer.followedIds], FOLLOWERS);
-  mark(viewer.hiddenCreatorIds, BEYOND_REACH);
+  mark(viewer.hiddenIds, BEYOND_REACH);
   return needed;
 }
 
@@ -49,18 +49,20 @@ class Ranking {
   private readonly seen: Shortlist;
   private readonly sieve: Sieve;
   private readonly needed: Uint8Array;
-  private readonly leftOut: Set<number>;
+  private readonly isLeftOut: (ordinal: number) => boolean;
+  private readonly isSeen: (ordinal: number) => boolean;
 
   constructor(
     private readonly index: VideoIndex,
     private readonly request: RankRequest,
   ) {
-    const { viewer, count, served = [] } = request;
-    this.unseen = new Shortlist(count, index);
-    this.seen = new Shortlist(count, index);
+    const { viewer, count, servedIds } = request;
+    this.unseen = new Shortlist(count, index.ids);
+    this.seen = new Shortlist(count, index.ids);
     this.sieve = new Sieve(index, viewer.taste);
     this.needed = audiencesNeeded(index, viewer);
-    this.leftOut = new Set([...viewer.hiddenOrdinals, ...served]);
+    this.isLeftOut = index.ids.among([...viewer.hiddenIds, ...servedIds]);
+    this.isSeen = index.ids.among(viewer.seenIds);
   }
 
   /** Takes some of a block's videos, and scores only those that the sieve cannot rule out. */
@@ -87,9 +89,9 @@ class Ranking {
     if (cosine < leastCosine) return;
     const recency = recencyOf(nowMs - (publishedAtMs[ordinal] ?? 0));
     const score = scoreOf(cosine, recency, engagements[ordinal] ?? 0, isFollowed);
-    if (score < this.unseen.floor || this.leftOut.has(ordinal)) return;
+    if (score < this.unseen.floor || this.isLeftOut(ordinal)) return;
     if ((audiences[ordinal] ?? 0) < (this.needed[creators[ordinal] ?? 0] ?? BEYOND_REACH)) return;
-    (viewer.seenOrdinals.has(ordinal) ? this.seen : this.unseen).offer(ordinal, score);
+    (this.isSeen(ordinal) ? this.seen : this.unseen).offer(ordinal, score);
   }
 }
 
@@ -104,5 +106,5 @@ export function rank(index: VideoIndex, request: RankRequest): string[] {
   for (let block = index.blockCount - 1; block >= 0 && request.tab === 'for_you'; block--) {
     ranking.considerAll(block, ~(followed[block] ?? 0), false);
   }
-  return ranking.best().map((ordinal) => index.idAt(ordinal));
+  return ranking.best().map((ordinal) => index.ids.at(ordinal));
 }

@@ -1,4 +1,4 @@
-import type { VideoIndex } from './video-index';
+import type { IdColumn } from './id-column';
 
 interface Entry {
   ordinal: number;
@@ -13,7 +13,7 @@ export class Shortlist {
 
   constructor(
     private readonly size: number,
-    private readonly index: VideoIndex,
+    private readonly ids: IdColumn,
   ) {}
 
   offer(ordinal: number, score: number): void {
@@ -34,7 +34,7 @@ export class Shortlist {
   }
 
   private compare(a: Entry, b: Entry): number {
-    return b.score - a.score || this.index.compareIds(a.ordinal, b.ordinal);
+    return b.score - a.score || this.ids.compare(a.ordinal, b.ordinal);
   }
 
   private replaceWorst(entry: Entry): void {

@@ -1,5 +1,6 @@
 import type { Audience } from '../videos';
 import { type Bitset, BLOCK_SIZE, blockOf, setBit } from './blocks';
+import { IdColumn } from './id-column';
 import { engagementOf } from './score';
 import { itemsOf, MASK_BITS, MASK_PARTS, splitMask } from './taste';
 
@@ -15,8 +16,6 @@ export interface IndexRow {
   reactions: number;
 }
 
-const ID_BYTES = 16;
-
 function copiedInto<Column extends { set(values: Column): void }>(
   larger: Column,
   column: Column,
@@ -27,6 +26,7 @@ function copiedInto<Column extends { set(values: Column): void }>(
 
 /** The whole catalogue as columns of numbers, about 50 bytes a video, each at its ordinal. */
 export class VideoIndex {
+  readonly ids = new IdColumn();
   audiences = new Uint8Array();
   creators = new Uint32Array();
   itemMasks = new Uint16Array();
@@ -41,7 +41,6 @@ export class VideoIndex {
   blockCount = 0;
   /** By the creator's number. */
   readonly ordinalsOfCreators: number[][] = [];
-  private ids = Buffer.alloc(0);
   /** Creators are numbered as they are met. */
   readonly creatorNumbers = new Map<string, number>();
 
@@ -59,7 +58,7 @@ export class VideoIndex {
     this.creators[ordinal] = creator;
     this.publishedAtMs[ordinal] = row.publishedAtMs;
     this.engagements[ordinal] = engagementOf(row.reactions, row.views);
-    this.ids.write(row.id.replaceAll('-', ''), ordinal * ID_BYTES, 'hex');
+    this.ids.put(ordinal, row.id);
     this.putItems(ordinal, row.itemMask);
 
     this.newestAtMs[block] = Math.max(this.newestAtMs[block] ?? 0, row.publishedAtMs);
@@ -67,21 +66,6 @@ export class VideoIndex {
     this.bestEngagements[block] = isNew
       ? Math.max(this.bestEngagements[block] ?? 0, this.engagements[ordinal] ?? 0)
       : Math.max(...this.engagements.subarray(block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE));
-  }
-
-  idAt(ordinal: number): string {
-    const hex = this.ids.toString('hex', ordinal * ID_BYTES, (ordinal + 1) * ID_BYTES);
-    return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-  }
-
-  compareIds(ordinal: number, other: number): number {
-    const { ids } = this;
-    for (let byte = 0; byte < ID_BYTES; byte++) {
-      const difference =
-        (ids[ordinal * ID_BYTES + byte] ?? 0) - (ids[other * ID_BYTES + byte] ?? 0);
-      if (difference !== 0) return difference;
-    }
-    return 0;
   }
 
   private putItems(ordinal: number, mask: number): void {
@@ -103,6 +87,6 @@ export class VideoIndex {
     this.itemMasks = copiedInto(new Uint16Array(capacity * MASK_PARTS), this.itemMasks);
     this.publishedAtMs = copiedInto(new Float64Array(capacity), this.publishedAtMs);
     this.engagements = copiedInto(new Float64Array(capacity), this.engagements);
-    this.ids = copiedInto(Buffer.alloc(capacity * ID_BYTES), this.ids);
+    this.ids.reserve(capacity);
   }
 }

@@ -10,15 +10,13 @@ export interface Viewer {
   id: string;
   taste: Taste;
   followedIds: string[];
-  seenOrdinals: ReadonlySet<number>;
+  seenIds: string[];
   /** The creators and the videos that the member reported. */
-  hiddenCreatorIds: string[];
-  hiddenOrdinals: number[];
+  hiddenIds: string[];
 }
 
-interface ViewerRow extends Pick<Viewer, 'followedIds' | 'hiddenCreatorIds' | 'hiddenOrdinals'> {
+interface ViewerRow extends Omit<Viewer, 'id' | 'taste'> {
   weights: [itemId: number, hundredths: number][];
-  seenOrdinals: number[];
 }
 
 // One row of JSON, since the driver parses that far faster than it does arrays.
@@ -30,21 +28,14 @@ const selectViewer = preparedSql<{ id: string; seenSince: Date }, { viewer: View
         left join user_preferences on item_id = items.id and user_id = ${id}
         where items.active order by items.id),
       'followedIds', array(select followee_id from follows where follower_id = ${id}),
-      'seenOrdinals', array(
-        select (select slot from video_stats where video_id = viewings.video_id) from viewings
-        where user_id = ${id} and seen_at > ${seenSince}),
-      'hiddenCreatorIds', array(
-        select target_id from hidden_items where user_id = ${id} and target_type = 'user'),
-      'hiddenOrdinals', array(
-        select (select slot from video_stats where video_id = target_id) from hidden_items
-        where user_id = ${id} and target_type = 'video')
+      'seenIds', array(select video_id from viewings where user_id = ${id} and seen_at > ${seenSince}),
+      'hiddenIds', array(
+        select target_id from hidden_items where user_id = ${id} and target_type in ('user', 'video'))
     ) as viewer`,
 );
 
 export async function loadViewer(db: Db, id: string, now: Date): Promise<Viewer> {
   const seenSince = earlier(now, limits.events.seenForMs);
-  const { weights, seenOrdinals, ...rest } = onlyRow(
-    await selectViewer(db, { id, seenSince }),
-  ).viewer;
-  return { ...rest, id, taste: new Taste(new Map(weights)), seenOrdinals: new Set(seenOrdinals) };
+  const { weights, ...lists } = onlyRow(await selectViewer(db, { id, seenSince })).viewer;
+  return { id, taste: new Taste(new Map(weights)), ...lists };
 }

@@ -2,7 +2,14 @@ import { type Page, SECOND_MS, type Video } from '@bogosa/contract';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { olderThan, PAGE_LIMIT, pageOf, prepared, type Placeholders } from '../../platform/db';
+import {
+  inOrderOf,
+  olderThan,
+  PAGE_LIMIT,
+  pageOf,
+  prepared,
+  type Placeholders,
+} from '../../platform/db';
 import { isFollowing, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { renditionsOf, videoUrls } from './files';
@@ -51,22 +58,30 @@ const findCards = prepared(
 type CardRow = Awaited<ReturnType<typeof findCards>>[number];
 
 function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
-  const {
-    audience: _audience,
-    hasSmallRendition,
-    premiereId,
-    premiereEndsAt,
-    createdAt,
-    tagged,
-    ...asStored
-  } = row;
+  const { tagged, premiereId, premiereEndsAt } = row;
   // A withdrawn product has no chip, except for the creator, who may want to replace it.
   const shown = tagged?.filter((product) => product.isOnSale || row.creator.id === viewerId);
   const urls = videoUrls(ctx, viewerId, row);
   return {
-    ...asStored,
-    ...urls,
-    renditions: renditionsOf(urls, hasSmallRendition),
+    id: row.id,
+    mediaId: row.mediaId,
+    caption: row.caption,
+    visibility: row.visibility,
+    status: row.status,
+    failure: row.failure,
+    presetId: row.presetId,
+    recipeId: row.recipeId,
+    durationMs: row.durationMs,
+    creator: row.creator,
+    viewCount: row.viewCount,
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+    shareCount: row.shareCount,
+    isLiked: row.isLiked,
+    isFollowed: row.isFollowed,
+    url: urls.url,
+    coverUrl: urls.coverUrl,
+    renditions: renditionsOf(urls, row.hasSmallRendition),
     creatorId: row.creator.id,
     durationSec: Math.round(row.durationMs / SECOND_MS),
     products: shown?.map(summarizeProduct) ?? [],
@@ -75,15 +90,15 @@ function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
       premiereId && premiereEndsAt && premiereEndsAt > ctx.clock.now()
         ? { conversationId: premiereId, endsAt: premiereEndsAt.toISOString() }
         : null,
-    createdAt: createdAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
   };
 }
 
 /** The cards of those videos that the viewer may see, in the order given, read in one statement. */
 export async function loadVideos(ctx: Context, viewerId: string, ids: string[]): Promise<Video[]> {
   if (ids.length === 0) return [];
-  const rows = new Map((await findCards(ctx.db, { ids, viewerId })).map((row) => [row.id, row]));
-  return ids.flatMap((id) => rows.get(id) ?? []).map((row) => presentCard(ctx, viewerId, row));
+  const rows = inOrderOf(ids, await findCards(ctx.db, { ids, viewerId }));
+  return rows.map((row) => presentCard(ctx, viewerId, row));
 }
 
 export async function readVideo(ctx: Context, viewerId: string, id: string): Promise<Video> {

@@ -13,7 +13,11 @@ const itemId = fc.integer({ min: 1, max: 34 });
 
 // Few distinct values, so that ties are common.
 const video = fc.record({
-  id: fc.uuid(),
+  // Some ids differ only in how they begin.
+  id: fc.oneof(
+    fc.uuid(),
+    fc.uuid().map((id) => id.slice(0, 24).padEnd(36, '0')),
+  ),
   creatorId: fc.constantFrom(...CREATORS),
   audience: fc.constantFrom(EVERYONE, EVERYONE, FOLLOWERS, NOBODY),
   itemIds: fc.oneof(fc.constant([]), fc.uniqueArray(itemId, { maxLength: 6 })),
@@ -81,21 +85,19 @@ function indexRanking(world) {
   const { videos, spacing, weights, inactiveIds, followedIds, hiddenCreatorIds, tab, count } =
     world;
   const index = new VideoIndex();
-  const ordinalAt = (place) => place * spacing;
   // Each is put twice, as after a change.
   for (const stale of [{ reactions: 9, ageHours: 2000, itemIds: [7] }, {}]) {
     videos.forEach((current, place) => {
       const one = { ...current, ...stale };
       index.put({
         ...one,
-        ordinal: ordinalAt(place),
+        ordinal: place * spacing,
         itemMask: one.itemIds.reduce((mask, id) => mask + 2 ** (id - 1), 0),
         publishedAtMs: NOW_MS - one.ageHours * HOUR_MS,
       });
     });
   }
-  const ordinalsOf = (state) =>
-    videos.flatMap((one, at) => (one.state === state ? [ordinalAt(at)] : []));
+  const idsOf = (state) => videos.filter((one) => one.state === state).map(({ id }) => id);
   const active = weights
     .map((weight, place) => [place + 1, weight])
     .filter(([id]) => !inactiveIds.includes(id));
@@ -103,11 +105,10 @@ function indexRanking(world) {
     id: 'me',
     taste: new Taste(new Map(active)),
     followedIds,
-    hiddenCreatorIds,
-    seenOrdinals: new Set(ordinalsOf('seen')),
-    hiddenOrdinals: ordinalsOf('reported'),
+    seenIds: idsOf('seen'),
+    hiddenIds: [...hiddenCreatorIds, ...idsOf('reported')],
   };
-  return rank(index, { viewer, tab, nowMs: NOW_MS, count, served: ordinalsOf('served') });
+  return rank(index, { viewer, tab, nowMs: NOW_MS, count, servedIds: idsOf('served') });
 }
 
 function expectPlainRanking(parts, numRuns) {
