@@ -1,5 +1,7 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 
+import pLimit from 'p-limit';
+
 import type { Db } from '../../platform/db';
 import { type Bookmark, readChanges, readIndexRows } from './index-rows';
 import { VideoIndex } from './video-index';
@@ -25,15 +27,11 @@ export function createLiveIndex(db: Db): LiveIndex {
   }
 
   // One catch-up runs at a time, and all who ask while it runs share the next.
-  let running: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   let next: Promise<VideoIndex> | undefined;
-  return () => {
-    if (next) return next;
-    next = running.then(() => {
+  return () =>
+    (next ??= oneAtATime(() => {
       next = undefined;
       return catchUp();
-    });
-    running = next.catch(() => {});
-    return next;
-  };
+    }));
 }
