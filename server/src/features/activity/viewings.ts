@@ -1,7 +1,7 @@
 import { limits } from '@bogosa/contract';
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { Tx } from '../../platform/db';
+import { type Db, jsonOfRows, type Placeholders, prepared, type Tx } from '../../platform/db';
 import type { AcceptedEvent } from './accept';
 import type { Tally } from './roll-ups';
 import { coverSeconds } from './seconds';
@@ -49,27 +49,34 @@ function applyWatch(viewing: Viewing, event: AcceptedEvent): Tally[] {
 
 const VIEWING_KEY = [viewings.userId, viewings.videoId];
 
-async function lockViewings(tx: Tx, userId: string, videoIds: string[]): Promise<Viewing[]> {
-  return tx
+const COLUMNS = sql.join(Object.values(getTableColumns(viewings)), sql`, `);
+
+const insertRows = (db: Db, rows: SQLWrapper) =>
+  db
     .insert(viewings)
-    .values([...new Set(videoIds)].sort().map((videoId) => ({ userId, videoId })))
-    .onConflictDoUpdate({ target: VIEWING_KEY, set: { userId } })
-    .returning();
+    .select(sql`select ${COLUMNS} from json_populate_recordset(null::viewings, ${rows}) viewings`);
+
+const findOrAdd = prepared((db, { rows }: Placeholders<{ rows: string }>) =>
+  insertRows(db, rows)
+    .onConflictDoUpdate({ target: VIEWING_KEY, set: { userId: sql`excluded.user_id` } })
+    .returning(),
+);
+
+function lockViewings(tx: Tx, userId: string, videoIds: string[]): Promise<Viewing[]> {
+  const blank = (videoId: string) => ({ userId, videoId, countedViews: [], hasEverLiked: false });
+  return findOrAdd(tx, { rows: jsonOfRows([...new Set(videoIds)].sort().map(blank)) });
 }
 
-async function saveViewings(tx: Tx, changed: Viewing[]): Promise<void> {
-  await tx
-    .insert(viewings)
-    .values(changed)
-    .onConflictDoUpdate({
-      target: VIEWING_KEY,
-      set: {
-        seenAt: sql`excluded.seen_at`,
-        countedViews: sql`excluded.counted_views`,
-        hasEverLiked: sql`excluded.has_ever_liked`,
-      },
-    });
-}
+const saveViewings = prepared((db, { rows }: Placeholders<{ rows: string }>) =>
+  insertRows(db, rows).onConflictDoUpdate({
+    target: VIEWING_KEY,
+    set: {
+      seenAt: sql`excluded.seen_at`,
+      countedViews: sql`excluded.counted_views`,
+      hasEverLiked: sql`excluded.has_ever_liked`,
+    },
+  }),
+);
 
 /** Takes views, watch time and likes, oldest first. A like is a view too. */
 export async function recordWatching(
@@ -99,6 +106,6 @@ export async function recordWatching(
       watching.tallies.push(...applyWatch(viewing, event));
     }
   }
-  await saveViewings(tx, locked);
+  await saveViewings(tx, { rows: jsonOfRows(locked) });
   return watching;
 }

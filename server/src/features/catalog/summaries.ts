@@ -2,6 +2,7 @@ import { type Offering, type ProductStatus, type ProductSummary, tidyText } from
 import { type SQL, sql } from 'drizzle-orm';
 
 import { onlyRow } from '../../platform/db';
+import { jsonObjectOf } from '../../platform/db/rows';
 import { isSuspended } from '../accounts';
 import { imageUrl } from '../media';
 import { products, type skus } from './tables';
@@ -43,10 +44,7 @@ export type ProductSummaryRow = Pick<ProductRow, 'id' | 'title' | 'imageIds'> & 
 };
 
 /** The same columns as one JSON object, for subqueries that gather several products. */
-export const productSummaryJson: SQL<ProductSummaryRow> = sql`json_build_object(${sql.join(
-  Object.entries(productSummaryColumns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`),
-  sql`, `,
-)})`;
+export const productSummaryJson: SQL<ProductSummaryRow> = jsonObjectOf(productSummaryColumns);
 
 function statusOf(row: ProductSummaryRow): ProductStatus {
   if (!row.isOnSale) return 'hidden';

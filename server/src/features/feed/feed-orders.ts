@@ -24,14 +24,29 @@ export function readCursor(cursor: string): { feedOrderId: string; position: num
   });
 }
 
-/** Does not wait for the disk: an order that a crash loses is only a cursor that has expired. */
-export const saveFeedOrder = prepared(
-  (db, { id, userId, tab, videoIds, isComplete, expiresAt }: Placeholders<FeedOrder>) =>
+// The driver would quote and escape each id of an array by itself.
+const insertFeedOrder = prepared(
+  (
+    db,
+    {
+      id,
+      userId,
+      tab,
+      joinedIds,
+      isComplete,
+      expiresAt,
+    }: Placeholders<FeedOrder & { joinedIds: string }>,
+  ) =>
     db
       .insert(feedOrders)
-      .values({ id, userId, tab, videoIds, isComplete, expiresAt })
+      .values({ id, userId, tab, videoIds: sql`${joinedIds}::uuid[]`, isComplete, expiresAt })
       .returning({ commit: sql`set_config('synchronous_commit', 'off', true)` }),
 );
+
+/** Does not wait for the disk: an order that a crash loses is only a cursor that has expired. */
+export async function saveFeedOrder(ctx: Context, order: FeedOrder): Promise<void> {
+  await insertFeedOrder(ctx.db, { joinedIds: `{${order.videoIds.join()}}`, ...order });
+}
 
 const findFeedOrder = prepared(
   (db, { id, userId, now }: Placeholders<{ id: string; userId: string; now: Date }>) =>

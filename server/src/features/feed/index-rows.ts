@@ -15,14 +15,16 @@ export type Changes = Bookmark & { ordinals: number[] };
 
 const BOOKMARK = sql`pg_current_snapshot()::text as snapshot, pg_postmaster_start_time()::text as run`;
 
+/** Hides a value from the planner, which would otherwise plan anew for it on every run. */
+const unforeseen = (value: SQL): SQL => sql`(select ${value})`;
+
 const selectAll = preparedSql<object, Changes>(
   () =>
     sql`select ${BOOKMARK}, to_json(array(select slot from video_stats order by slot)) as ordinals`,
 );
 
 const selectChanged = preparedSql<{ snapshot: string }, Changes>(({ snapshot }) => {
-  // The subquery hides the value from the planner, which would otherwise plan anew on every run.
-  const last = sql`(select ${snapshot}::text::pg_snapshot)`;
+  const last = unforeseen(sql`${snapshot}::text::pg_snapshot`);
   const isUnseen = (mark: SQL): SQL => sql`
     ${mark} >= pg_snapshot_xmin(${last}) and ${mark} < pg_snapshot_xmax(pg_current_snapshot())
     and not pg_visible_in_snapshot(${mark}, ${last})`;
@@ -55,7 +57,7 @@ export const readIndexRows = preparedSql<{ ordinals: number[] }, IndexRow>(
         where product_tags.video_id = videos.id
       ) as "itemMask"
     from video_stats join videos on videos.id = video_id
-    where slot = any(${ordinals}::int[])`,
+    where slot = any(${unforeseen(sql`${ordinals}::int[]`)}::int[])`,
 );
 
 export const readOrdinal = preparedSql<{ videoId: string }, { ordinal: number }>(

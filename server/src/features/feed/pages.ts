@@ -79,7 +79,7 @@ export class FeedPages {
 
   /** An order of one page gives no cursor. */
   private async keep(order: FeedOrder): Promise<void> {
-    if (order.videoIds.length > pageSize) await saveFeedOrder(this.ctx.db, order);
+    if (order.videoIds.length > pageSize) await saveFeedOrder(this.ctx, order);
   }
 
   private async rankNext(userId: string, tab: FeedTab, servedIds: string[]): Promise<Ranked> {

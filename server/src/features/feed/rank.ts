@@ -15,7 +15,7 @@ export interface RankRequest {
   nowMs: number;
   count: number;
   /** The videos that the feed order holds already. */
-  servedIds: readonly string[];
+  servedIds?: readonly string[];
 }
 
 const BEYOND_REACH = EVERYONE + 1;
@@ -56,7 +56,7 @@ class Ranking {
     private readonly index: VideoIndex,
     private readonly request: RankRequest,
   ) {
-    const { viewer, count, servedIds } = request;
+    const { viewer, count, servedIds = [] } = request;
     this.unseen = new Shortlist(count, index.ids);
     this.seen = new Shortlist(count, index.ids);
     this.sieve = new Sieve(index, viewer.taste);

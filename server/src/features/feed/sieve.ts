@@ -10,15 +10,12 @@ export class Sieve {
   private readonly withFavourite: Bitset[];
   /** By the most items that a video of the block has. */
   private readonly bestCosines: number[][] = [];
-  /** At `n`, the videos that have `n` or more of the favourites counted so far. */
-  private readonly atLeast: Int32Array;
 
   constructor(
     private readonly index: VideoIndex,
     private readonly taste: Taste,
   ) {
     this.withFavourite = taste.favouriteIds.flatMap((itemId) => index.withItem[itemId - 1] ?? []);
-    this.atLeast = new Int32Array(this.withFavourite.length + 1).fill(WHOLE_BLOCK);
   }
 
   /** Every video of the block whose cosine is that high, and a few others. */
@@ -31,15 +28,22 @@ export class Sieve {
     return 0;
   }
 
+  /** The videos with at least that many favourites, counting no further than four. */
   private having(block: number, favourites: number): number {
-    const { atLeast } = this;
-    for (let count = 1; count <= favourites; count++) atLeast[count] = 0;
+    if (favourites === 0) return WHOLE_BLOCK;
+    let one = 0;
+    let two = 0;
+    let three = 0;
+    let four = 0;
     for (const bitset of this.withFavourite) {
       const withItem = bitset[block] ?? 0;
-      for (let count = favourites; count > 0; count--) {
-        atLeast[count] = (atLeast[count] ?? 0) | ((atLeast[count - 1] ?? 0) & withItem);
-      }
+      four |= three & withItem;
+      three |= two & withItem;
+      two |= one & withItem;
+      one |= withItem;
     }
-    return atLeast[favourites] ?? 0;
+    if (favourites === 1) return one;
+    if (favourites === 2) return two;
+    return favourites === 3 ? three : four;
   }
 }

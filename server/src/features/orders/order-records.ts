@@ -9,6 +9,7 @@ import {
   together,
   type Tx,
 } from '../../platform/db';
+import { jsonObjectOf } from '../../platform/db/rows';
 import { proceedsOfOrder } from '../ledger';
 import { checkouts, claims, orderHistory, orderLines, orderRefunds, orders } from './tables';
 
@@ -19,11 +20,10 @@ function rowsOfOrder<Table extends PgTable>(
   table: Table,
   sortKey = sql`id`,
 ): SQL<Table['$inferSelect'][]> {
-  const columns = Object.entries(getTableColumns(table));
-  const fields = columns.map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
-  const times = columns.filter(([, { dataType }]) => dataType === 'date').map(([name]) => name);
+  const columns = getTableColumns(table);
+  const times = Object.keys(columns).filter((name) => columns[name]?.dataType === 'date');
   return sql`(
-    select coalesce(json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${sortKey}), '[]')
+    select coalesce(json_agg(${jsonObjectOf(columns)} order by ${sortKey}), '[]')
     from ${table} where order_id = orders.id
   )`.mapWith((rows: Record<string, unknown>[]) => {
     for (const row of rows) for (const name of times) row[name] &&= new Date(String(row[name]));

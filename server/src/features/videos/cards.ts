@@ -1,15 +1,9 @@
 import { type Page, SECOND_MS, type Video } from '@bogosa/contract';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import {
-  inOrderOf,
-  olderThan,
-  PAGE_LIMIT,
-  pageOf,
-  prepared,
-  type Placeholders,
-} from '../../platform/db';
+import { inOrderOf, olderThan, PAGE_LIMIT, pageOf, onlyRow, preparedSql } from '../../platform/db';
+import { jsonObjectOf, type JsonRow } from '../../platform/db/rows';
 import { isFollowing, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { renditionsOf, videoUrls } from './files';
@@ -21,44 +15,46 @@ const taggedProducts = sql<ProductSummaryRow[] | null>`(
   from ${productTags} join ${products} on ${products.id} = ${productTags.productId}
   where ${productTags.videoId} = ${videos.id})`;
 
-const findCards = prepared(
-  (db, { ids, viewerId }: Placeholders<{ ids: string[]; viewerId: string }>) =>
-    db
-      .select({
-        id: videos.id,
-        mediaId: videos.mediaId,
-        caption: videos.caption,
-        visibility: videos.visibility,
-        status: videos.status,
-        audience,
-        failure: videos.failure,
-        presetId: videos.presetId,
-        recipeId: videos.recipeId,
-        durationMs: videos.durationMs,
-        hasSmallRendition: videos.hasSmallRendition,
-        moments: videos.moments,
-        premiereId: videos.premiereId,
-        premiereEndsAt: videos.premiereEndsAt,
-        createdAt: videos.createdAt,
-        creator: userSummaryColumns,
-        tagged: taggedProducts,
-        viewCount: videoStats.views,
-        likeCount: videoStats.likes,
-        commentCount: videoStats.comments,
-        shareCount: videoStats.shares,
-        isLiked: sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewerId} and ${likes.videoId} = ${videos.id})`,
-        isFollowed: isFollowing(viewerId, videos.creatorId),
-      })
-      .from(videos)
-      .innerJoin(users, eq(users.id, videos.creatorId))
-      .innerJoin(videoStats, eq(videoStats.videoId, videos.id))
-      .where(and(sql`${videos.id} = any(${ids}::uuid[])`, visibleTo(viewerId))),
+const cardColumns = (viewerId: SQLWrapper) => ({
+  id: videos.id,
+  mediaId: videos.mediaId,
+  caption: videos.caption,
+  visibility: videos.visibility,
+  status: videos.status,
+  audience,
+  failure: videos.failure,
+  presetId: videos.presetId,
+  recipeId: videos.recipeId,
+  durationMs: videos.durationMs,
+  hasSmallRendition: videos.hasSmallRendition,
+  moments: videos.moments,
+  premiereId: videos.premiereId,
+  premiereEndsAt: videos.premiereEndsAt,
+  createdAt: videos.createdAt,
+  creator: jsonObjectOf(userSummaryColumns),
+  tagged: taggedProducts,
+  viewCount: videoStats.views,
+  likeCount: videoStats.likes,
+  commentCount: videoStats.comments,
+  shareCount: videoStats.shares,
+  isLiked: sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewerId} and ${likes.videoId} = ${videos.id})`,
+  isFollowed: isFollowing(viewerId, videos.creatorId),
+});
+type CardRow = JsonRow<ReturnType<typeof cardColumns>>;
+
+// One JSON value, since that is read several times faster than as many rows of columns.
+const findCards = preparedSql<{ ids: string[]; viewerId: string }, { cards: CardRow[] }>(
+  ({ ids, viewerId }) => sql`
+    select coalesce(json_agg(${jsonObjectOf(cardColumns(viewerId))}), '[]') as cards
+    from ${videos}
+    join ${users} on ${users.id} = ${videos.creatorId}
+    join ${videoStats} on ${videoStats.videoId} = ${videos.id}
+    where ${videos.id} = any(${ids}::uuid[]) and ${visibleTo(viewerId)}`,
 );
 
-type CardRow = Awaited<ReturnType<typeof findCards>>[number];
-
 function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
-  const { tagged, premiereId, premiereEndsAt } = row;
+  const { tagged, premiereId } = row;
+  const premiereEndsAt = row.premiereEndsAt && new Date(row.premiereEndsAt);
   // A withdrawn product has no chip, except for the creator, who may want to replace it.
   const shown = tagged?.filter((product) => product.isOnSale || row.creator.id === viewerId);
   const urls = videoUrls(ctx, viewerId, row);
@@ -90,15 +86,15 @@ function presentCard(ctx: Context, viewerId: string, row: CardRow): Video {
       premiereId && premiereEndsAt && premiereEndsAt > ctx.clock.now()
         ? { conversationId: premiereId, endsAt: premiereEndsAt.toISOString() }
         : null,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: new Date(row.createdAt).toISOString(),
   };
 }
 
 /** The cards of those videos that the viewer may see, in the order given, read in one statement. */
 export async function loadVideos(ctx: Context, viewerId: string, ids: string[]): Promise<Video[]> {
   if (ids.length === 0) return [];
-  const rows = inOrderOf(ids, await findCards(ctx.db, { ids, viewerId }));
-  return rows.map((row) => presentCard(ctx, viewerId, row));
+  const { cards } = onlyRow(await findCards(ctx.db, { ids, viewerId }));
+  return inOrderOf(ids, cards).map((row) => presentCard(ctx, viewerId, row));
 }
 
 export async function readVideo(ctx: Context, viewerId: string, id: string): Promise<Video> {

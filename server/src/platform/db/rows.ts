@@ -1,3 +1,4 @@
+import { type Column, type GetColumnData, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 /** The row of a statement that always gives one. */
@@ -24,6 +25,27 @@ function withColumnNames(row: object): object {
 /** Any number of rows as one value of a prepared statement, for `json_populate_recordset`. */
 export function jsonOfRows(rows: object[]): string {
   return JSON.stringify(rows.map(withColumnNames));
+}
+
+type AsJson<Value> = Value extends Date ? string : Value;
+
+/** What `jsonObjectOf` gives for those columns. JSON has no times, so they come as text. */
+export type JsonRow<Columns> = {
+  [Name in keyof Columns]: Columns[Name] extends Column
+    ? AsJson<GetColumnData<Columns[Name]>>
+    : Columns[Name] extends SQL<infer Value>
+      ? Value
+      : never;
+};
+
+/** Some columns as one JSON object. */
+export function jsonObjectOf<Columns extends Record<string, Column | SQL>>(
+  columns: Columns,
+): SQL<JsonRow<Columns>> {
+  const fields = Object.entries(columns).map(
+    ([name, column]) => sql`'${sql.raw(name)}', ${column}`,
+  );
+  return sql`json_build_object(${sql.join(fields, sql`, `)})`;
 }
 
 /** The rows that were found for these ids, in the ids' order. */
