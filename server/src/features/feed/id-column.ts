@@ -1,6 +1,4 @@
 const ID_BYTES = 16;
-/** The last bytes of an id are random, so they tell nearly all ids apart. */
-const TAIL_BYTES = 3;
 
 /** Each video's id, as 16 bytes at its ordinal. */
 export class IdColumn {
@@ -31,10 +29,14 @@ export class IdColumn {
 
   /** Gives a test of whether an ordinal's id is one of these, which seldom has to spell the id out. */
   among(ids: readonly string[]): (ordinal: number) => boolean {
+    const { bytes } = this;
     const whole = new Set(ids);
-    const tails = new Set(ids.map((id) => parseInt(id.slice(-2 * TAIL_BYTES), 16)));
-    return (ordinal) =>
-      tails.has(this.bytes.readUIntBE((ordinal + 1) * ID_BYTES - TAIL_BYTES, TAIL_BYTES)) &&
-      whole.has(this.at(ordinal));
+    // An id's last two bytes are random, so they tell nearly all ids apart.
+    const tails = new Set(ids.map((id) => parseInt(id.slice(-4), 16)));
+    return (ordinal) => {
+      const end = (ordinal + 1) * ID_BYTES;
+      const tail = ((bytes[end - 2] ?? 0) << 8) | (bytes[end - 1] ?? 0);
+      return tails.has(tail) && whole.has(this.at(ordinal));
+    };
   }
 }

@@ -48,6 +48,7 @@ class Ranking {
   private readonly unseen: Shortlist;
   private readonly seen: Shortlist;
   private readonly sieve: Sieve;
+  private readonly followed: Bitset;
   private readonly needed: Uint8Array;
   private readonly isLeftOut: (ordinal: number) => boolean;
   private readonly isSeen: (ordinal: number) => boolean;
@@ -60,26 +61,43 @@ class Ranking {
     this.unseen = new Shortlist(count, index.ids);
     this.seen = new Shortlist(count, index.ids);
     this.sieve = new Sieve(index, viewer.taste);
+    this.followed = videosOf(index, viewer.followedIds);
     this.needed = audiencesNeeded(index, viewer);
     this.isLeftOut = index.ids.among([...viewer.hiddenIds, ...servedIds]);
     this.isSeen = index.ids.among(viewer.seenIds);
   }
 
-  /** Takes some of a block's videos, and scores only those that the sieve cannot rule out. */
-  considerAll(block: number, videos: number, isFollowed: boolean): void {
-    if (videos === 0) return;
-    const { newestAtMs, bestEngagements } = this.index;
-    const recency = recencyAtMost(this.request.nowMs - (newestAtMs[block] ?? 0));
-    const engagement = bestEngagements[block] ?? 0;
-    const cosine = cosineNeededFor(this.unseen.floor, recency, engagement, isFollowed);
-    let left = videos & this.sieve.reaching(block, cosine);
-    for (; left !== 0; left = withoutFirst(left)) {
-      this.consider(block * BLOCK_SIZE + firstOf(left), cosine, isFollowed);
+  /** Scores only those of the block's videos that the sieve cannot rule out. */
+  considerBlock(block: number): void {
+    const { index, request, sieve } = this;
+    const recency = recencyAtMost(request.nowMs - (index.newestAtMs[block] ?? 0));
+    const engagement = index.bestEngagements[block] ?? 0;
+    const followed = this.followed[block] ?? 0;
+    const others = request.tab === 'following' ? 0 : ~followed;
+    if ((followed | others) === 0) return;
+
+    sieve.fill(block);
+    if (followed !== 0) {
+      const cosine = cosineNeededFor(this.unseen.floor, recency, engagement, true);
+      this.considerEach(block, followed & sieve.reaching(cosine), cosine, true);
     }
+    const cosine = cosineNeededFor(this.unseen.floor, recency, engagement, false);
+    this.considerEach(block, others & sieve.reaching(cosine), cosine, false);
   }
 
   best(): number[] {
     return [...this.unseen.bestFirst(), ...this.seen.bestFirst()].slice(0, this.request.count);
+  }
+
+  private considerEach(
+    block: number,
+    videos: number,
+    leastCosine: number,
+    isFollowed: boolean,
+  ): void {
+    for (let left = videos; left !== 0; left = withoutFirst(left)) {
+      this.consider(block * BLOCK_SIZE + firstOf(left), leastCosine, isFollowed);
+    }
   }
 
   private consider(ordinal: number, leastCosine: number, isFollowed: boolean): void {
@@ -98,13 +116,7 @@ class Ranking {
 /** The ids of the best videos of the whole catalogue: unseen before seen, then by score, then by id. */
 export function rank(index: VideoIndex, request: RankRequest): string[] {
   const ranking = new Ranking(index, request);
-  const followed = videosOf(index, request.viewer.followedIds);
-  // Followed creators first and the newest first, which raises the floor soonest.
-  for (let block = index.blockCount - 1; block >= 0; block--) {
-    ranking.considerAll(block, followed[block] ?? 0, true);
-  }
-  for (let block = index.blockCount - 1; block >= 0 && request.tab === 'for_you'; block--) {
-    ranking.considerAll(block, ~(followed[block] ?? 0), false);
-  }
+  // Newest first, which raises the floor soonest.
+  for (let block = index.blockCount - 1; block >= 0; block--) ranking.considerBlock(block);
   return ranking.best().map((ordinal) => index.ids.at(ordinal));
 }

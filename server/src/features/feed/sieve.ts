@@ -10,6 +10,9 @@ export class Sieve {
   private readonly withFavourite: Bitset[];
   /** By the most items that a video of the block has. */
   private readonly bestCosines: number[][] = [];
+  private bestInBlock: number[] = [];
+  /** At `n`, the block's videos that have at least `n` favourites. */
+  private readonly atLeast = Int32Array.of(WHOLE_BLOCK, 0, 0, 0, 0);
 
   constructor(
     private readonly index: VideoIndex,
@@ -18,19 +21,7 @@ export class Sieve {
     this.withFavourite = taste.favouriteIds.flatMap((itemId) => index.withItem[itemId - 1] ?? []);
   }
 
-  /** Every video of the block whose cosine is that high, and a few others. */
-  reaching(block: number, cosine: number): number {
-    const itemCount = this.index.mostItems[block] ?? 0;
-    const bestCosines = (this.bestCosines[itemCount] ??= this.taste.bestCosines(itemCount));
-    for (let favourites = 0; favourites < bestCosines.length; favourites++) {
-      if ((bestCosines[favourites] ?? 0) >= cosine) return this.having(block, favourites);
-    }
-    return 0;
-  }
-
-  /** The videos with at least that many favourites, counting no further than four. */
-  private having(block: number, favourites: number): number {
-    if (favourites === 0) return WHOLE_BLOCK;
+  fill(block: number): void {
     let one = 0;
     let two = 0;
     let three = 0;
@@ -42,8 +33,21 @@ export class Sieve {
       two |= one & withItem;
       one |= withItem;
     }
-    if (favourites === 1) return one;
-    if (favourites === 2) return two;
-    return favourites === 3 ? three : four;
+    const { atLeast } = this;
+    atLeast[1] = one;
+    atLeast[2] = two;
+    atLeast[3] = three;
+    atLeast[4] = four;
+    const itemCount = this.index.mostItems[block] ?? 0;
+    this.bestInBlock = this.bestCosines[itemCount] ??= this.taste.bestCosines(itemCount);
+  }
+
+  /** Every video of the block whose cosine is that high, and a few others. */
+  reaching(cosine: number): number {
+    const { bestInBlock, atLeast } = this;
+    for (let favourites = 0; favourites < bestInBlock.length; favourites++) {
+      if ((bestInBlock[favourites] ?? 0) >= cosine) return atLeast[Math.min(favourites, 4)] ?? 0;
+    }
+    return 0;
   }
 }

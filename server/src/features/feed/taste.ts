@@ -1,6 +1,6 @@
-/** A video's preference items are a bit mask, item 1 lowest, kept in three parts of 12 bits. */
-export const MASK_PARTS = 3;
-const PART_BITS = 12;
+/** A video's preference items are a bit mask, item 1 lowest, kept in four parts of 9 bits. */
+export const MASK_PARTS = 4;
+const PART_BITS = 9;
 const PART_SIZE = 2 ** PART_BITS;
 export const MASK_BITS = MASK_PARTS * PART_BITS;
 
@@ -26,7 +26,7 @@ export function splitMask(mask: number): number[] {
   );
 }
 
-/** A member's weights, laid out so that their cosine with any video takes three look-ups. */
+/** A member's weights, laid out so that their cosine with any video takes four look-ups. */
 export class Taste {
   private readonly sums = new Uint32Array(MASK_PARTS * PART_SIZE);
   private readonly inverseLengths: Float64Array;
@@ -62,7 +62,8 @@ export class Taste {
     const sum =
       (sums[parts[place] ?? 0] ?? 0) +
       (sums[PART_SIZE + (parts[place + 1] ?? 0)] ?? 0) +
-      (sums[2 * PART_SIZE + (parts[place + 2] ?? 0)] ?? 0);
+      (sums[2 * PART_SIZE + (parts[place + 2] ?? 0)] ?? 0) +
+      (sums[3 * PART_SIZE + (parts[place + 3] ?? 0)] ?? 0);
     return (sum & WEIGHT_BITS) * (this.inverseLengths[sum >>> COUNT_SHIFT] ?? 0);
   }
 
