@@ -1,8 +1,7 @@
 import { type Offering, type ProductStatus, type ProductSummary, tidyText } from '@bogosa/contract';
 import { type SQL, sql } from 'drizzle-orm';
 
-import { onlyRow } from '../../platform/db';
-import { jsonObjectOf } from '../../platform/db/rows';
+import { jsonObjectOf, onlyRow } from '../../platform/db';
 import { isSuspended } from '../accounts';
 import { imageUrl } from '../media';
 import { products, type skus } from './tables';

@@ -3,13 +3,13 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 
 import {
   type Db,
+  jsonObjectOf,
   prepared,
   preparedSql,
   type Placeholders,
   together,
   type Tx,
 } from '../../platform/db';
-import { jsonObjectOf } from '../../platform/db/rows';
 import { proceedsOfOrder } from '../ledger';
 import { checkouts, claims, orderHistory, orderLines, orderRefunds, orders } from './tables';
 

@@ -2,8 +2,16 @@ import { type Page, SECOND_MS, type Video } from '@bogosa/contract';
 import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { inOrderOf, olderThan, PAGE_LIMIT, pageOf, onlyRow, preparedSql } from '../../platform/db';
-import { jsonObjectOf, type JsonRow } from '../../platform/db/rows';
+import {
+  inOrderOf,
+  jsonObjectOf,
+  type JsonRow,
+  olderThan,
+  PAGE_LIMIT,
+  pageOf,
+  onlyRow,
+  preparedSql,
+} from '../../platform/db';
 import { isFollowing, users, userSummaryColumns } from '../accounts';
 import { products, productSummaryJson, type ProductSummaryRow, summarizeProduct } from '../catalog';
 import { renditionsOf, videoUrls } from './files';

@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
-import { type Db, THIS_TRANSACTION, type Tx } from '../../platform/db';
+import { type Db, preparedSql, THIS_TRANSACTION, type Tx } from '../../platform/db';
 import { hotRows } from '../../platform/hot-rows';
 import { likes, videoStats } from './tables';
 
@@ -51,14 +51,16 @@ export async function markForRanking(db: Db, videoIds: string[]): Promise<void> 
     .where(inArray(videoStats.videoId, videoIds));
 }
 
+const insertLikes = preparedSql<{ userId: string; videoIds: string[] }, { videoId: string }>(
+  ({ userId, videoIds }) => sql`
+    insert into likes (user_id, video_id) select ${userId}::uuid, unnest(${videoIds}::uuid[])
+    on conflict do nothing returning video_id as "videoId"`,
+);
+
 /** Gives the videos that were not liked already. The caller changes their counts. */
 export async function addLikes(tx: Tx, userId: string, videoIds: string[]): Promise<string[]> {
   if (videoIds.length === 0) return [];
-  const added = await tx
-    .insert(likes)
-    .values(videoIds.map((videoId) => ({ userId, videoId })))
-    .onConflictDoNothing()
-    .returning();
+  const added = await insertLikes(tx, { userId, videoIds });
   return added.map((like) => like.videoId);
 }
 

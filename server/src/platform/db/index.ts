@@ -16,5 +16,5 @@ export {
   searchPage,
 } from './text-search';
 export type { Db, Tx } from './types';
-export { inOrderOf, jsonOfRows, onlyRow } from './rows';
+export { inOrderOf, jsonObjectOf, jsonOfRows, type JsonRow, onlyRow } from './rows';
 export { together } from './together';
