@@ -67,36 +67,25 @@ class Ranking {
     this.isSeen = index.ids.among(viewer.seenIds);
   }
 
-  /** Scores only those of the block's videos that the sieve cannot rule out. */
   considerBlock(block: number): void {
-    const { index, request, sieve } = this;
-    const recency = recencyAtMost(request.nowMs - (index.newestAtMs[block] ?? 0));
-    const engagement = index.bestEngagements[block] ?? 0;
     const followed = this.followed[block] ?? 0;
-    const others = request.tab === 'following' ? 0 : ~followed;
-    if ((followed | others) === 0) return;
-
-    sieve.fill(block);
-    if (followed !== 0) {
-      const cosine = cosineNeededFor(this.unseen.floor, recency, engagement, true);
-      this.considerEach(block, followed & sieve.reaching(cosine), cosine, true);
-    }
-    const cosine = cosineNeededFor(this.unseen.floor, recency, engagement, false);
-    this.considerEach(block, others & sieve.reaching(cosine), cosine, false);
+    if (followed !== 0) this.considerSome(block, followed, true);
+    if (this.request.tab === 'for_you') this.considerSome(block, ~followed, false);
   }
 
   best(): number[] {
     return [...this.unseen.bestFirst(), ...this.seen.bestFirst()].slice(0, this.request.count);
   }
 
-  private considerEach(
-    block: number,
-    videos: number,
-    leastCosine: number,
-    isFollowed: boolean,
-  ): void {
-    for (let left = videos; left !== 0; left = withoutFirst(left)) {
-      this.consider(block * BLOCK_SIZE + firstOf(left), leastCosine, isFollowed);
+  /** Takes some of a block's videos, and looks only at those that the sieve cannot rule out. */
+  private considerSome(block: number, videos: number, isFollowed: boolean): void {
+    const { newestAtMs, bestEngagements } = this.index;
+    const recency = recencyAtMost(this.request.nowMs - (newestAtMs[block] ?? 0));
+    const engagement = bestEngagements[block] ?? 0;
+    const cosine = cosineNeededFor(this.unseen.floor, recency, engagement, isFollowed);
+    const contenders = videos & this.sieve.reaching(block, cosine);
+    for (let left = contenders; left !== 0; left = withoutFirst(left)) {
+      this.consider(block * BLOCK_SIZE + firstOf(left), cosine, isFollowed);
     }
   }
 

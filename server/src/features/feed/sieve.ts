@@ -10,9 +10,9 @@ export class Sieve {
   private readonly withFavourite: Bitset[];
   /** By the most items that a video of the block has. */
   private readonly bestCosines: number[][] = [];
-  private bestInBlock: number[] = [];
-  /** At `n`, the block's videos that have at least `n` favourites. */
+  /** At `n`, the videos of the block last counted that have at least `n` favourites. */
   private readonly atLeast = Int32Array.of(WHOLE_BLOCK, 0, 0, 0, 0);
+  private countedBlock = -1;
 
   constructor(
     private readonly index: VideoIndex,
@@ -21,7 +21,21 @@ export class Sieve {
     this.withFavourite = taste.favouriteIds.flatMap((itemId) => index.withItem[itemId - 1] ?? []);
   }
 
-  fill(block: number): void {
+  /** Every video of the block whose cosine is that high, and a few others. */
+  reaching(block: number, cosine: number): number {
+    const { atLeast } = this;
+    const itemCount = this.index.mostItems[block] ?? 0;
+    const bestCosines = (this.bestCosines[itemCount] ??= this.taste.bestCosines(itemCount));
+    for (let favourites = 0; favourites < bestCosines.length; favourites++) {
+      if ((bestCosines[favourites] ?? 0) < cosine) continue;
+      if (block !== this.countedBlock) this.count(block);
+      return atLeast[Math.min(favourites, atLeast.length - 1)] ?? 0;
+    }
+    return 0;
+  }
+
+  /** Counts the favourites of each of the block's videos, up to four. */
+  private count(block: number): void {
     let one = 0;
     let two = 0;
     let three = 0;
@@ -38,16 +52,6 @@ export class Sieve {
     atLeast[2] = two;
     atLeast[3] = three;
     atLeast[4] = four;
-    const itemCount = this.index.mostItems[block] ?? 0;
-    this.bestInBlock = this.bestCosines[itemCount] ??= this.taste.bestCosines(itemCount);
-  }
-
-  /** Every video of the block whose cosine is that high, and a few others. */
-  reaching(cosine: number): number {
-    const { bestInBlock, atLeast } = this;
-    for (let favourites = 0; favourites < bestInBlock.length; favourites++) {
-      if ((bestInBlock[favourites] ?? 0) >= cosine) return atLeast[Math.min(favourites, 4)] ?? 0;
-    }
-    return 0;
+    this.countedBlock = block;
   }
 }
