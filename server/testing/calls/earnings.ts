@@ -44,7 +44,7 @@ export const earningRows = {
   recordOutsidePayout: [
     OPERATORS,
     (w) => {
-      const body = { ...TRANSFER, amountKrw: 1 };
+      const body = { reference: randomUUID(), amountKrw: 1 };
       return w.order().then(() => at(w.party, { body, idempotencyKey: randomUUID() }));
     },
   ],
