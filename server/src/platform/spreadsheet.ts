@@ -16,8 +16,10 @@ export interface Sheet {
 const oneAtATime = pLimit(1);
 const BOUNDS = { heapMb: 256, timeoutMs: 30 * SECOND_MS };
 
+// The writer cannot stream: it builds the whole file, and half of what that takes is garbage.
 const WRITE = {
   ...BOUNDS,
+  youngHeapMb: 3,
   packages: ['write-excel-file/node'],
   source: `async ([write], { columns, rows }) => {
     const toCell = (value) => typeof value === 'number' ? value : { value, type: String, format: '@' };

@@ -9,6 +9,8 @@ interface Job {
   source: string;
   packages: string[];
   heapMb: number;
+  /** The part for new objects. A small one is cleared more often, which trades time for memory. */
+  youngHeapMb?: number;
   timeoutMs: number;
 }
 
@@ -21,7 +23,10 @@ export async function runInWorker<Result>(job: Job, input: unknown): Promise<Res
     eval: true,
     execArgv: [],
     workerData: { packages: job.packages.map((name) => resolve(name)), input },
-    resourceLimits: { maxOldGenerationSizeMb: job.heapMb },
+    resourceLimits: {
+      maxOldGenerationSizeMb: job.heapMb,
+      maxYoungGenerationSizeMb: job.youngHeapMb,
+    },
   });
   try {
     const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(job.timeoutMs) });
