@@ -67,10 +67,14 @@ class Ranking {
     this.isSeen = index.ids.among(viewer.seenIds);
   }
 
-  considerBlock(block: number): void {
-    const followed = this.followed[block] ?? 0;
-    if (followed !== 0) this.considerSome(block, followed, true);
-    if (this.request.tab === 'for_you') this.considerSome(block, ~followed, false);
+  /** Newest first, which raises the floor soonest. */
+  scan(): void {
+    const { index, request } = this;
+    for (let block = index.blockCount - 1; block >= 0; block--) {
+      const followed = this.followed[block] ?? 0;
+      if (followed !== 0) this.considerSome(block, followed, true);
+      if (request.tab === 'for_you') this.considerSome(block, ~followed, false);
+    }
   }
 
   best(): number[] {
@@ -105,7 +109,6 @@ class Ranking {
 /** The ids of the best videos of the whole catalogue: unseen before seen, then by score, then by id. */
 export function rank(index: VideoIndex, request: RankRequest): string[] {
   const ranking = new Ranking(index, request);
-  // Newest first, which raises the floor soonest.
-  for (let block = index.blockCount - 1; block >= 0; block--) ranking.considerBlock(block);
+  ranking.scan();
   return ranking.best().map((ordinal) => index.ids.at(ordinal));
 }
