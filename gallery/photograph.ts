@@ -1,5 +1,6 @@
 import { type Browser, type BrowserContext, expect, type Page } from '@playwright/test';
 
+import { placeholders } from '../e2e/support/locators';
 import { signedInState } from '../e2e/support/session';
 import { findFaults } from './faults';
 import type { Stage } from './stage';
@@ -9,7 +10,7 @@ const SIZES = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
 ];
-const LOCALES = ['en-US', 'ko-KR'];
+const LOCALES = ['ko-KR', 'en-US'];
 const THEMES = ['light', 'dark'] as const;
 const PATIENCE_MS = 40_000;
 /** Outlasts the app's animations. */
@@ -22,8 +23,8 @@ export interface Shot {
 
 async function settle(page: Page, { isLoading }: View): Promise<void> {
   await page.locator('#root :is([role], button)').filter({ visible: true }).first().waitFor();
-  const placeholders = page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'));
-  if (!isLoading) await expect(placeholders).toHaveCount(0, { timeout: PATIENCE_MS });
+
+  if (!isLoading) await expect(placeholders(page)).toHaveCount(0, { timeout: PATIENCE_MS });
   await page.waitForTimeout(SETTLE_MS);
 }
 
@@ -40,15 +41,16 @@ async function reach(phone: BrowserContext, view: View): Promise<Page> {
   return page;
 }
 
-/** A row for each size: English light and dark, then Korean. A quick look has one row. */
+/** A row for each size: Korean light and dark, then English. A quick look has the first two. */
 export async function photograph(
   browser: Browser,
   { shop }: Stage,
   view: View,
   quick: boolean,
 ): Promise<Shot[]> {
-  const rows = SIZES.slice(0, quick ? 1 : undefined).map((size) => ({ size, shots: [] as Shot[] }));
-  for (const locale of LOCALES) {
+  const count = quick ? 1 : undefined;
+  const rows = SIZES.slice(0, count).map((size) => ({ size, shots: [] as Shot[] }));
+  for (const locale of LOCALES.slice(0, count)) {
     await using phone = await browser.newContext({
       baseURL: `${shop.url}/app/`,
       viewport: SIZES[0],

@@ -48,6 +48,6 @@ async function run(names: string[], { quick }: { quick: boolean }): Promise<void
 await program
   .name('npm run gallery --')
   .argument('[name...]', 'only the views whose names start so')
-  .option('--quick', 'only 390×844, with faults looked for in one picture a view', false)
+  .option('--quick', 'only 390×844 and Korean, with faults looked for in one picture a view', false)
   .action(run)
   .parseAsync();

@@ -9,3 +9,7 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name, e
 /** Screens stay mounted under the one in front, so text is looked for among what shows. */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Spinners and skeletons. */
+export const placeholders = (page: Page) =>
+  page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'));
