@@ -5,7 +5,7 @@ import { dirname } from 'node:path';
 import { chromium, expect, type Browser, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { payAndApprove, pendingEarnings } from '../e2e/support/buying';
-import { button, field } from '../e2e/support/locators';
+import { button, field, placeholders } from '../e2e/support/locators';
 import { readSettings } from '../server/src/platform/settings';
 import { findChromium } from '../server/testing/programs';
 import { codeSentTo } from '../server/testing/sign-in';
@@ -16,8 +16,13 @@ const SCREEN = { width: 390, height: 844 };
 const GAP = 24;
 const CORNER = 28;
 const SHOPPER = 'shopper_1';
-const VIDEO = 'home-cafe';
+const VIDEO = 'daily-look';
+const PRODUCT = /후드티/;
+const OPTION = [/^레귤러/, /^L\b/];
+/** When that product is on screen. */
+const SECOND = 1;
 const SETTLE_MS = 900;
+const PATIENCE_MS = 30_000;
 
 const { port, dataDir } = readSettings(process.env);
 
@@ -35,6 +40,7 @@ async function signIn(browser: Browser, handle: string, screen: string): Promise
 
 async function photograph(page: Page): Promise<Buffer> {
   await page.waitForTimeout(SETTLE_MS);
+  await expect(placeholders(page)).toHaveCount(0, { timeout: PATIENCE_MS });
   return page.screenshot();
 }
 
@@ -51,13 +57,15 @@ async function walkTheLoop(browser: Browser): Promise<Buffer[]> {
     await expect(card).not.toHaveText(caption, { useInnerText: true });
     caption = await card.innerText();
   }
+  await shopper.locator('video').evaluateAll((players: HTMLVideoElement[], currentTime) => {
+    for (const player of players) Object.assign(player, { playbackRate: 0, currentTime });
+  }, SECOND);
   const feed = await photograph(shopper);
 
-  await card.getByRole('button', { name: /₩/ }).first().click();
+  await card.getByRole('button', { name: PRODUCT }).first().click();
   const buyNow = button(shopper, 'Buy now');
   await buyNow.waitFor();
-  const [option] = await shopper.getByRole('radio').all();
-  await option?.dispatchEvent('click');
+  for (const name of OPTION) await shopper.getByRole('radio', { name }).click();
   const product = await photograph(shopper);
 
   await buyNow.click();
@@ -66,7 +74,12 @@ async function walkTheLoop(browser: Browser): Promise<Buffer[]> {
     .waitFor()
     .then(() => photograph(studio));
   await payAndApprove(shopper);
-  return [feed, product, await photograph(shopper), await earning];
+  const [result, earned] = [await photograph(shopper), await earning];
+
+  await studio.getByRole('button', { name: video.caption }).last().click();
+  await button(studio, /^Most sold/).click();
+  await expect(studio.getByRole('alert')).toBeHidden();
+  return [feed, product, result, earned, await photograph(studio)];
 }
 
 async function saveSideBySide(screens: Buffer[]): Promise<void> {
