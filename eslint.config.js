@@ -129,7 +129,10 @@ export default defineConfig(
     ['app/src/**'],
     [
       otherWorkspaces('console', 'server'),
-      { regex: '^@/features/[^/]+/', message: 'Import a feature through its entry file.' },
+      {
+        regex: '^@/features/[^/]+/(?!startup$)',
+        message: 'Import a feature through its index or its startup file.',
+      },
     ],
   ),
   {

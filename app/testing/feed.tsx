@@ -5,6 +5,8 @@ import { FeedScreen } from '@/features/feed/screens/FeedScreen';
 import { VideoScreen } from '@/features/feed/screens/VideoScreen';
 import type { ScreenProps } from '@/navigation';
 import { aPage, aVideo, fakeServer, refuse, renderScreen, swipe, videoPlayers } from './index';
+// A first frame loads the other screens.
+import './wholeApp';
 
 export const Feed = () => (
   <>

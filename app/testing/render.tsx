@@ -31,7 +31,7 @@ async function renderSettled(element: ReactElement) {
   return rendered;
 }
 
-/** The whole app, signed out unless `signIn` came first. */
+/** The whole app, signed out unless `signIn` came first. Import `wholeApp` too. */
 export function renderApp() {
   // Loaded here, so that tests of one screen do not pay for every feature.
   const { App } = jest.requireActual<typeof import('@/App')>('@/App');

@@ -1,7 +1,7 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import * as yup from 'yup';
 
-import { plainText, text } from './fields';
+import { codePoints, plainText, text } from './fields';
+import { parsePhoneNumberFromString } from './phone-library';
 
 const emailAddress = yup
   .string()
@@ -38,16 +38,12 @@ function normalized(
   max: number,
   message: { en: string; ko: string },
 ): yup.StringSchema<string> {
+  // What cannot be read becomes empty, which `required` refuses.
   return text(max)
     .transform((typed: unknown) =>
-      typeof typed === 'string' && typed.length <= max ? (normalize(typed) ?? typed) : typed,
+      typeof typed === 'string' && codePoints(typed) <= max ? (normalize(typed) ?? '') : typed,
     )
     .required(message)
-    .test(
-      'readable',
-      message,
-      (value) => !value || (value.length <= max && normalize(value) === value),
-    )
     .test(
       'whole',
       { en: 'A 010 number has 11 digits', ko: '010 번호는 11자리예요' },

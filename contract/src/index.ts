@@ -31,6 +31,7 @@ export * from './payees';
 export * from './payments';
 export * from './payout-runs';
 export * from './payouts';
+export { loadPhoneLibrary } from './phone-library';
 export * from './policies';
 export * from './preferences';
 export * from './readings';

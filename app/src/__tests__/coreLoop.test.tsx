@@ -20,6 +20,7 @@ import {
   typeInto,
   videoPlayers,
 } from '@testing';
+import '../../testing/wholeApp';
 
 const product = aProduct({ title: 'Cream', priceKrw: 19_990, stock: 50 });
 const creator = aUser({ handle: 'hana', isCreator: true });

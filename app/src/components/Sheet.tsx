@@ -2,18 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, MOTION_MS, radius, space } from '@/constants';
 import { commonMessages, makeStyles, useMessages } from '@/context';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
 import { Layer } from './Layer';
+import { AnimatedView, Easing, useAnimatedStyle, useSharedValue, withTiming } from './motion';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { LayerToastHost } from './toast';
@@ -86,7 +81,7 @@ function Panel({
     });
 
   return (
-    <Animated.View
+    <AnimatedView
       style={[styles.panel, { paddingBottom: bottom }, !scroll && { height: height * 0.72 }, slide]}
     >
       <GestureDetector gesture={drag}>
@@ -111,7 +106,7 @@ function Panel({
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -1,14 +1,18 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import Animated, {
+import { radius, space } from '@/constants';
+import { commonMessages, makeStyles, useMessages } from '@/context';
+import {
+  AnimatedView,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
+  withSequence,
   withTiming,
-} from 'react-native-reanimated';
-import { radius, space } from '@/constants';
-import { commonMessages, makeStyles, useMessages } from '@/context';
+} from './motion';
 import { Column, Row } from './Stack';
+
+const BEAT = { duration: 800 };
 
 const times = (count: number): number[] => Array.from({ length: count }, (_, index) => index);
 
@@ -18,11 +22,14 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const text = useMessages(commonMessages);
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
+  useEffect(
+    () => opacity.set(withRepeat(withSequence(withTiming(0.5, BEAT), withTiming(1, BEAT)), -1)),
+    [opacity],
+  );
   return (
-    <Animated.View role="progressbar" aria-label={text.loading} style={[styles.skeleton, pulse]}>
+    <AnimatedView role="progressbar" aria-label={text.loading} style={[styles.skeleton, pulse]}>
       {children}
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -25,45 +25,53 @@ export const inSheet: Frame<{ onClose: () => void }> = (placeholder, { onClose }
   </Sheet>
 );
 
-const loaders: (() => Promise<unknown>)[] = [];
+interface Deferred<Module> {
+  /** Shows the module's component, or meanwhile, inside `frame`, why it cannot yet. */
+  standIn<Name extends keyof Module>(
+    component: Name,
+    frame?: Frame<PropsOf<Module[Name]>>,
+  ): (props: PropsOf<Module[Name]>) => ReactElement;
+  /** Never rejects: a stand-in tries again when it shows. */
+  preload(): Promise<unknown>;
+}
 
-/**
- * Gives stand-ins for the components of a module that the feed does not need. In a browser, the
- * module's script is fetched when one of them first shows.
- */
-export function deferred<Module>(name: string, importModule: () => Promise<Module>) {
+const preloads: (() => Promise<unknown>)[] = [];
+
+/** A module that the feed does not need. In a browser it is a script of its own. */
+export function deferred<Module>(
+  name: string,
+  importModule: () => Promise<Module>,
+): Deferred<Module> {
   let loaded: Module | undefined;
   const load = async (): Promise<true> => {
-    loaded = await importModule();
+    loaded ??= await importModule();
     return true;
   };
-  loaders.push(load);
+  const preload = (): Promise<unknown> => load().catch(() => undefined);
+  preloads.push(preload);
 
-  return <Name extends keyof Module>(
-    component: Name,
-    frame: Frame<PropsOf<Module[Name]>> = inScreen,
-  ) =>
-    function Deferred(props: PropsOf<Module[Name]>): ReactElement {
-      // A phone has the module without a network.
-      const query = useQuery({
-        queryKey: ['module', name],
-        queryFn: load,
-        enabled: !loaded,
-        networkMode: 'offlineFirst',
-      });
-      if (loaded && query.fetchStatus !== 'fetching')
-        return createElement(loaded[component] as ComponentType, props as object);
-      return frame(<QueryPlaceholder query={query} />, props);
-    };
+  return {
+    preload,
+    standIn: (component, frame = inScreen) =>
+      function StandIn(props): ReactElement {
+        // A phone has the module without a network.
+        const query = useQuery({
+          queryKey: ['module', name],
+          queryFn: load,
+          enabled: !loaded,
+          networkMode: 'offlineFirst',
+        });
+        if (loaded && query.fetchStatus !== 'fetching')
+          return createElement(loaded[component] as ComponentType, props as object);
+        return frame(<QueryPlaceholder query={query} />, props);
+      },
+  };
 }
 
 /** Fetches the deferred modules after a while, so that they open at once, and offline too. */
 export function usePreloading(): void {
   useEffect(() => {
-    const timer = setTimeout(
-      () => void Promise.allSettled(loaders.map((load) => load())),
-      PRELOAD_AFTER_MS,
-    );
+    const timer = setTimeout(() => preloads.forEach((preload) => preload()), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 }

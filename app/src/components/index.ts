@@ -1,3 +1,4 @@
+// `FormField` and `PhotoRail` are imported by name, to keep their libraries out of the first script.
 export * from './Avatar';
 export * from './Badge';
 export * from './Button';
@@ -7,7 +8,6 @@ export * from './Choices';
 export * from './Composer';
 export * from './confirm';
 export * from './CuedVideo';
-export * from './FormField';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';
@@ -17,7 +17,6 @@ export * from './MemberName';
 export * from './Notice';
 export * from './OfflineBanner';
 export * from './PagedList';
-export * from './PhotoRail';
 export * from './Picture';
 export * from './PreferenceChips';
 export * from './ProductLine';

@@ -6,6 +6,7 @@ import { openingVideo } from '@/services/openingVideo';
 import { useSession } from '@/services/session';
 import { addresses, type Stage } from './addresses';
 import { screens } from './features';
+import { later } from './later';
 import { entryState, linkingFor } from './linking';
 import { navigationRef } from './navigationRef';
 import { frameRoute } from './RouteFrame';
@@ -48,6 +49,8 @@ function StageNavigator({ stage, isLaunch }: { stage: Stage; isLaunch: boolean }
   const noteScreen = (): void => {
     const { key, name } = navigationRef.getCurrentRoute() ?? {};
     if (name !== 'Video') openingVideo.dismiss();
+    // Where a video plays, its first frame comes first.
+    if (name !== 'Video' && name !== 'Feed') void later.preload();
     if (key !== screenInFront.current) dismissDialog();
     screenInFront.current = key;
   };

@@ -4,7 +4,7 @@ import { usePreloading } from '@/components/deferred';
 import { useApiQuery } from '@/services/api';
 import { updateMe } from '@/services/session';
 import { useSocketConnection } from '@/services/socket';
-import { features } from './features';
+import { backgrounds } from './features';
 
 /** Everything that runs for a signed-in member whichever screen is showing. */
 export function SignedInServices(): ReactElement {
@@ -15,5 +15,11 @@ export function SignedInServices(): ReactElement {
   const { data: account } = useApiQuery(api.getMe);
   useEffect(() => account && updateMe(account), [account]);
 
-  return <>{features.map(({ Background }, index) => Background && <Background key={index} />)}</>;
+  return (
+    <>
+      {backgrounds.map((Background, index) => (
+        <Background key={index} />
+      ))}
+    </>
+  );
 }

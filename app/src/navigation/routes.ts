@@ -69,13 +69,6 @@ export type Screens = { [Name in keyof StackRoutes]: ComponentType<ScreenProps<N
   ComponentType
 >;
 
-/** What a feature hands to the navigator. */
-export interface Feature {
-  screens: Partial<Screens>;
-  /** Mounted for as long as a member is signed in, outside any screen: for live listeners. */
-  Background?: ComponentType;
-}
-
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }

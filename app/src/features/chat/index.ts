@@ -1,17 +1,11 @@
 import { deferred } from '@/components/deferred';
-import type { Feature } from '@/navigation';
-import { ChatSync } from './parts/ChatSync';
 
 export { useStartConversation, useStartPremiere } from './hooks/useStart';
+export { ChatSync } from './parts/ChatSync';
 export { InboxButton } from './parts/InboxButton';
 
-const later = deferred('chat', () => import('./chatScreens'));
+const { standIn } = deferred('chat', () => import('./chatScreens'));
 
-export const chatFeature: Feature = {
-  screens: {
-    Inbox: later('InboxScreen'),
-    Conversation: later('ConversationScreen'),
-    LiveChat: later('LiveChatScreen'),
-  },
-  Background: ChatSync,
-};
+export const InboxScreen = standIn('InboxScreen');
+export const ConversationScreen = standIn('ConversationScreen');
+export const LiveChatScreen = standIn('LiveChatScreen');

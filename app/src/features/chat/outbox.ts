@@ -5,7 +5,7 @@ import { toast } from '@/components';
 import { currentLanguage } from '@/context';
 import { invalidate } from '@/services/api';
 import { createPersistedMap } from '@/services/storage';
-import { socket } from '@/services/socket';
+import { connectedSocket } from '@/services/socket';
 import { restoreUnsentText } from '@/services/unsentText';
 import { addToThread } from './chatCache';
 
@@ -52,7 +52,7 @@ function takeReceipt(unsent: Unsent, receipt: Receipt<Message>): void {
 export async function flushOutbox(): Promise<void> {
   if (isFlushing) return;
   isFlushing = true;
-  while (socket.connected) {
+  for (let socket = connectedSocket(); socket; socket = connectedSocket()) {
     const [next] = oldestFirst(outbox.useValues.getState());
     if (!next) break;
     const receipt = await socket

@@ -1,9 +1,2 @@
-import type { Feature } from '@/navigation';
-import { CheckoutBackground } from './parts/CheckoutBackground';
-import { CheckoutScreen } from './screens/CheckoutScreen';
-import { OrderResultScreen } from './screens/OrderResultScreen';
-
-export const checkoutFeature: Feature = {
-  screens: { Checkout: CheckoutScreen, OrderResult: OrderResultScreen },
-  Background: CheckoutBackground,
-};
+export { CheckoutScreen } from './screens/CheckoutScreen';
+export { OrderResultScreen } from './screens/OrderResultScreen';

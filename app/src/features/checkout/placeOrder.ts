@@ -1,18 +1,11 @@
-import { api, type BodyOf, type Checkout } from '@bogosa/contract';
+import { api, type Checkout } from '@bogosa/contract';
 import { randomUUID } from 'expo-crypto';
 import { call } from '@/services/api';
 import { flushTaps } from '@/services/events';
-import { createMemberItem } from '@/services/session';
+import { lastAttempt, type Attempt } from './lastAttempt';
 import { isPayable } from './paying';
 
-export type OrderRequest = BodyOf<typeof api.placeOrder>;
-
-interface Attempt {
-  idempotencyKey: string;
-  body: OrderRequest;
-}
-
-const lastAttempt = createMemberItem<Attempt>('last-order-attempt');
+export type OrderRequest = Attempt['body'];
 
 async function findAttempt(body: OrderRequest): Promise<Attempt | undefined> {
   const attempt = await lastAttempt.read();

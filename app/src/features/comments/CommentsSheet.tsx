@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { PagedList, Sheet, Button } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
-import { ReportSheet } from '@/features/reports';
+import { ReportSheet } from '@/navigation/later';
 import { useAppNavigation, askToSignIn } from '@/navigation';
 import { useApiList } from '@/services/api';
 import { useCommentDraft } from './hooks/useCommentDraft';

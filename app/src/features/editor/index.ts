@@ -1,18 +1,4 @@
-import { deferred, inSheet } from '@/components/deferred';
-import type { Feature } from '@/navigation';
-import { RenderWatcher } from './parts/RenderWatcher';
-
-export { useOwnVideo } from './hooks/useOwnVideo';
-
-const later = deferred('editor', () => import('./editorScreens'));
-
-export const OwnVideoSheet = later('OwnVideoSheet', inSheet);
-
-export const editorFeature: Feature = {
-  screens: {
-    Editor: later('EditorScreen'),
-    Publish: later('PublishScreen'),
-    Drafts: later('DraftsScreen'),
-  },
-  Background: RenderWatcher,
-};
+export { OwnVideoSheet } from './parts/OwnVideoSheet';
+export { DraftsScreen } from './screens/DraftsScreen';
+export { EditorScreen } from './screens/EditorScreen';
+export { PublishScreen } from './screens/PublishScreen';

@@ -2,7 +2,7 @@ import type { EarningUpdate, Message, OrderUpdate } from '@bogosa/contract';
 import { StackActions } from '@react-navigation/native';
 import type { IconName } from '@/components';
 import { currentLanguage, nameOf } from '@/context';
-import { describeUpdate, isStudioOpen } from '@/features/studio';
+import { describeUpdate, isStudioOpen } from '@/features/studio/startup';
 import { navigationRef, type StackRoutes } from '@/navigation';
 import type { Notification } from '@/services/notifier';
 import { messages } from './messages';

@@ -1,4 +1,1 @@
-import type { Feature } from '@/navigation';
-import { NotificationBanners } from './NotificationBanners';
-
-export const notificationsFeature: Feature = { screens: {}, Background: NotificationBanners };
+export { NotificationBanners } from './NotificationBanners';

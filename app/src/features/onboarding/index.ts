@@ -1,14 +1,3 @@
-import type { Feature } from '@/navigation';
-import { CodeScreen } from './screens/CodeScreen';
-import { PreferencesScreen } from './screens/PreferencesScreen';
-import { SignInScreen } from './screens/SignInScreen';
-import { WelcomeScreen } from './screens/WelcomeScreen';
-
-export const onboardingFeature: Feature = {
-  screens: {
-    Welcome: WelcomeScreen,
-    SignIn: SignInScreen,
-    Code: CodeScreen,
-    Preferences: PreferencesScreen,
-  },
-};
+export { CodeScreen } from './screens/CodeScreen';
+export { PreferencesScreen } from './screens/PreferencesScreen';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,9 +1,4 @@
-import type { Feature } from '@/navigation';
-import { AgreementSheet } from './parts/AgreementSheet';
-
 export { useMarketplace } from './hooks/useMarketplace';
 export { AboutCard } from './parts/AboutCard';
 export { SaleDisclosure, SellerFacts, SellerOfProduct } from './parts/SaleDisclosure';
 export { SignInAgreement } from './parts/SignInAgreement';
-
-export const policiesFeature: Feature = { screens: {}, Background: AgreementSheet };

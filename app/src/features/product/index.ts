@@ -1,4 +1,1 @@
-import type { Feature } from '@/navigation';
-import { ProductScreen } from './screens/ProductScreen';
-
-export const productFeature: Feature = { screens: { Product: ProductScreen } };
+export { ProductScreen } from './screens/ProductScreen';

@@ -3,6 +3,7 @@ import { arriveAt, aUser, renderApp, signIn } from '@testing';
 import { Linking } from 'react-native';
 import { commonMessages } from '@/context';
 import { addresses } from '../addresses';
+import '../../../testing/wholeApp';
 
 const { Tabs, ...stacked } = addresses.member.screens;
 const links = Object.entries({ ...Tabs.screens, ...stacked }).map(([name, address]) => {

@@ -1,4 +1,4 @@
-import { socket } from '@/services/socket';
+import { listen } from '@/services/socket';
 import type { NotificationHandler, Notifier } from './types';
 
 export interface LocalNotifier extends Notifier {
@@ -18,12 +18,11 @@ export function createLocalNotifier(): LocalNotifier {
     async register() {
       if (isRegistered) return;
       isRegistered = true;
-      socket
-        .on('message:new', (message) => {
-          if (message.kind === 'dm') fire({ kind: 'message', message });
-        })
-        .on('order:update', (update) => fire({ kind: 'order', update }))
-        .on('earning:update', (update) => fire({ kind: 'earning', update }));
+      listen('message:new', (message) => {
+        if (message.kind === 'dm') fire({ kind: 'message', message });
+      });
+      listen('order:update', (update) => fire({ kind: 'order', update }));
+      listen('earning:update', (update) => fire({ kind: 'earning', update }));
     },
     onReceive(handler) {
       handlers.add(handler);

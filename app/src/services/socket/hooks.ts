@@ -1,18 +1,6 @@
-import type { ServerEvents } from '@bogosa/contract';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import type { Socket } from 'socket.io-client';
 import { useOnline } from '@/services/online';
-import { holdConnection, socket } from './connection';
-
-/** `connect` fires after every reconnection too: the moment to rejoin and to fetch what was missed. */
-type Events = ServerEvents & { connect: () => void; disconnect: () => void };
-
-function listen(event: keyof Events, listener: (...payload: unknown[]) => void): () => void {
-  // Socket.IO's listener types cannot follow an event name that is itself a type parameter.
-  const untyped: Socket = socket;
-  untyped.on(event, listener);
-  return () => void untyped.off(event, listener);
-}
+import { connectedSocket, holdConnection, listen, type Events } from './connection';
 
 export function useSocketEvent<Name extends keyof Events>(
   event: Name,
@@ -21,7 +9,10 @@ export function useSocketEvent<Name extends keyof Events>(
   const handle = useEffectEvent((...payload: unknown[]) =>
     Reflect.apply(handler, undefined, payload),
   );
-  useEffect(() => listen(event, (...payload) => handle(...payload)), [event]);
+  useEffect(
+    () => listen<keyof Events>(event, (...payload: unknown[]) => handle(...payload)),
+    [event],
+  );
 }
 
 function watchStatus(onChange: () => void): () => void {
@@ -30,7 +21,9 @@ function watchStatus(onChange: () => void): () => void {
 }
 
 export function useSocketStatus(): 'connected' | 'reconnecting' {
-  return useSyncExternalStore(watchStatus, () => (socket.connected ? 'connected' : 'reconnecting'));
+  return useSyncExternalStore(watchStatus, () =>
+    connectedSocket() ? 'connected' : 'reconnecting',
+  );
 }
 
 /** Mounted once while signed in. Following the network skips the backoff when it returns. */

@@ -1,2 +1,2 @@
-export { socket } from './connection';
+export { connectedSocket, listen } from './connection';
 export * from './hooks';

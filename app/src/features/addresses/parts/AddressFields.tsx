@@ -1,7 +1,8 @@
 import { limits, type Address } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { Chip, ChipRow, Column, FormField } from '@/components';
+import { Chip, ChipRow, Column } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import { messages } from '../messages';
 

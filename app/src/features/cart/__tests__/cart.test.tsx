@@ -12,6 +12,7 @@ import {
   signIn,
 } from '@testing';
 import { navigationRef, openTab } from '@/navigation';
+import '../../../../testing/wholeApp';
 
 let product: Product;
 let cart: CartItem[];

@@ -22,6 +22,7 @@ import { ChatSync } from '../parts/ChatSync';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { LiveChatScreen } from '../screens/LiveChatScreen';
+import '../../../../testing/wholeApp';
 
 const me = aUser();
 

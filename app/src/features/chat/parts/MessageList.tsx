@@ -6,7 +6,7 @@ import { MessagesContainer } from 'react-native-gifted-chat';
 import { Button, EmptyState, QueryPlaceholder, Text, type EmptyStateProps } from '@/components';
 import { space } from '@/constants';
 import { useFormats, useMessages } from '@/context';
-import { ReportSheet } from '@/features/reports';
+import { ReportSheet } from '@/navigation/later';
 import { useMe } from '@/services/session';
 import { useChatLines, type ChatLine } from '../hooks/useChatLines';
 import type { LiveThread } from '../hooks/useThread';

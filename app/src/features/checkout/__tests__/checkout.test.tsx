@@ -21,6 +21,7 @@ import {
 import { navigationRef } from '@/navigation';
 import { recordEvent } from '@/services/events';
 import { outcomeOf } from '../outcome';
+import '../../../../testing/wholeApp';
 
 const PAY = /^Pay ₩/;
 let product: Product;

@@ -12,6 +12,7 @@ import {
   signIn,
 } from '@testing';
 import { navigationRef } from '@/navigation';
+import '../../../../testing/wholeApp';
 
 test('the chosen address is kept in the route, from which a browser reloads', async () => {
   const product = aProduct();

@@ -17,6 +17,7 @@ import {
 import { AppState, Linking, Platform } from 'react-native';
 import { navigationRef } from '@/navigation';
 import { whilePaying } from '../interrupted';
+import '../../../../testing/wholeApp';
 
 const PAGE = 'https://provider.example/pay/1';
 const isIos = Platform.OS === 'ios';

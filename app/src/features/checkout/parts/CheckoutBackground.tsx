@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { toast } from '@/components';
 import { useMessages } from '@/context';
-import { useUnpaidCheckouts } from '@/features/orders';
+import { useUnpaidCheckouts } from '@/features/orders/startup';
 import { navigationRef } from '@/navigation';
 import { PaymentHost } from '@/services/payment';
 import { takeInterrupted } from '../interrupted';

@@ -20,6 +20,7 @@ import { ReportSheet } from '@/features/reports';
 import { useApiList } from '@/services/api';
 import { useLatestVideos } from '@/services/latest';
 import { CommentsSheet } from '..';
+import '../../../../testing/wholeApp';
 
 const me = aUser();
 const bo = aUser({ handle: 'bo', displayName: 'Bo' });

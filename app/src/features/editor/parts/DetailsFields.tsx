@@ -1,7 +1,8 @@
 import { limits, VISIBILITIES } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Card, Column, FormField, Segmented, Text } from '@/components';
+import { Card, Column, Segmented, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import { TagPicker } from '@/features/tagging';
 import { messages } from '../messages';

@@ -1,9 +1,9 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { useWidth } from '@/components';
 import { adjustable } from '@/components/adjustable';
+import { useSharedValue } from '@/components/motion';
 import { radius, tint, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
 import { formatSeconds } from '../drafts/timeline';

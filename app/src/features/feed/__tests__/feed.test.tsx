@@ -4,6 +4,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { clearVideoCacheAsync, setVideoCacheSizeAsync } from 'expo-video';
 import { Platform, Share } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   aPage,
   aProduct,
@@ -37,6 +39,19 @@ import {
 } from '../../../../testing/feed';
 
 afterEach(() => focusManager.setFocused(undefined));
+
+it('turns for a flick whose moves all came as one', async () => {
+  await openFeed(clips(3));
+  const lifted = { absoluteY: 100, translationY: 0, velocityY: 0 };
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('pager'), [
+      { state: State.BEGAN, absoluteY: 700 },
+      { state: State.ACTIVE, ...lifted },
+      { state: State.END, ...lifted },
+    ]),
+  );
+  await waitFor(() => expect(playing()).toEqual(['v2']));
+});
 
 it('plays one of at most three cached players, and none when covered or in the background', async () => {
   await openFeed(clips(6));

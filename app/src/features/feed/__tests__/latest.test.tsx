@@ -14,7 +14,7 @@ import {
   renderScreen,
   setOnline,
 } from '@testing';
-import { useFollow } from '@/features/profile';
+import { useFollow } from '@/features/profile/startup';
 import { invalidate, keyOf } from '@/services/api';
 import { clips, drag, Feed, openFeed, playing, serve } from '../../../../testing/feed';
 

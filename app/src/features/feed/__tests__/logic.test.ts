@@ -64,6 +64,9 @@ describe('cues', () => {
   it.each([
     [{}, ['neighbour', 'showing', 'neighbour', null], 1],
     [{ leaning: 1 }, ['neighbour', 'showing', 'neighbour', null], 2],
+    [{ isSlowLink: true }, [null, 'showing', 'neighbour', null], 1],
+    [{ isSlowLink: true, isSkimming: true }, [null, 'showing', 'neighbour', 'neighbour'], 1],
+    [{ isSkimming: true }, ['neighbour', 'showing', 'neighbour', null], 1],
     [{ preloads: false }, [null, 'showing', null, null], 1],
     [{ isForeground: false }, ['neighbour', 'showing', 'neighbour', null], null],
     [{ isFocused: false }, [null, 'covered', null, null], null],

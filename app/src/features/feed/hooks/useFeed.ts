@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useIsMutating, useIsRestoring, useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useHasLasted } from '@/components';
-import { FOLLOWING_KEY } from '@/features/profile';
+import { FOLLOWING_KEY } from '@/features/profile/startup';
 import { ApiError } from '@/services/api';
 import { isOnline } from '@/services/online';
 import { usePlace, type Cards } from './usePlace';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, useSharedValue, withSpring, type SharedValue } from '@/components/motion';
 import { REFRESH_PULL, resisted, stepOf, within, type Step } from '../logic/paging';
 
 interface PagerOptions {
@@ -47,6 +46,10 @@ export function usePager({
   // The UI thread's own copies, since a second swipe may begin before React has seen the first.
   const target = useSharedValue(0);
   const drag = useSharedValue<{ from: number; step: Step }>({ from: 0, step: 0 });
+  // A pan's translation starts where it is recognised. On a busy device the finger's moves come as
+  // one, so that is the end of a flick.
+  const touchedAtY = useSharedValue(0);
+  const unseenTravel = useSharedValue(0);
 
   const firstPage = page - index;
   const bounds = { first: firstPage, last: firstPage + count - 1 };
@@ -69,7 +72,11 @@ export function usePager({
     .withTestId('pager')
     .activeOffsetY([-8, 8])
     .failOffsetX([-24, 24])
-    .onStart(() => drag.set({ from: position.get(), step: 0 }))
+    .onBegin(({ absoluteY }) => touchedAtY.set(absoluteY))
+    .onStart(({ absoluteY }) => {
+      unseenTravel.set(absoluteY - touchedAtY.get());
+      drag.set({ from: position.get(), step: 0 });
+    })
     .onUpdate(({ translationY, velocityY }) => {
       const { from, step: before } = drag.get();
       const distance = -translationY / height;
@@ -82,7 +89,8 @@ export function usePager({
       scheduleOnRN(setLeaning, step);
     })
     .onEnd(({ translationY, velocityY }, wasReleased) => {
-      const release = { distance: -translationY / height, velocity: -velocityY / height };
+      const travel = unseenTravel.get() + translationY;
+      const release = { distance: -travel / height, velocity: -velocityY / height };
       const step = wasReleased ? stepOf(release, drag.get().step) : 0;
       const isPulled = wasReleased && bounds.first - position.get() >= REFRESH_PULL;
       const isMoving = within(target.get() + step, bounds) !== target.get();

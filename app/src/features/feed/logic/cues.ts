@@ -10,6 +10,8 @@ export interface Scene {
   preloads: boolean;
   /** The video that was swiped away would go on loading, at the next one's cost. */
   isSlowLink: boolean;
+  /** The last video was left at once, so the next has too little time to load on a slow link. */
+  isSkimming: boolean;
   leaning: Step;
 }
 
@@ -24,13 +26,14 @@ export interface Cue {
 /** What the card `offset` places after the current one should do. */
 export function cueFor(
   offset: number,
-  { isFocused, isForeground, hasStarted, preloads, isSlowLink, leaning }: Scene,
+  { isFocused, isForeground, hasStarted, preloads, isSlowLink, isSkimming, leaning }: Scene,
 ): Cue {
   const isCurrent = offset === 0;
   if (!isFocused)
     return { need: isCurrent && hasStarted ? 'covered' : null, isCurrent, isLive: false };
 
-  const isPreloaded = preloads && (offset === 1 || (offset === -1 && !isSlowLink));
+  const isThird = isSlowLink ? offset === 2 && isSkimming : offset === -1;
+  const isPreloaded = preloads && (offset === 1 || isThird);
   const neighbourNeed = isPreloaded ? 'neighbour' : null;
   return {
     need: isCurrent ? 'showing' : neighbourNeed,

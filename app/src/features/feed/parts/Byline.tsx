@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Avatar, Row, Text, Touchable } from '@/components';
 import { radius, space, TOUCH_TARGET, tint } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
-import { useFollow } from '@/features/profile';
+import { useFollow } from '@/features/profile/startup';
 import { useAppNavigation } from '@/navigation';
 import { useMyId } from '@/services/session';
 import { messages } from '../messages';

@@ -1,13 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
+import { Icon } from '@/components';
+import {
+  AnimatedView,
   Easing,
   interpolate,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-} from 'react-native-reanimated';
-import { Icon } from '@/components';
+} from '@/components/motion';
 
 export interface Spot {
   x: number;
@@ -31,9 +32,9 @@ export function HeartBurst({ spot: { x, y } }: { spot: Spot }): ReactElement {
     ],
   }));
   return (
-    <Animated.View style={[styles.heart, { left: x - SIZE / 2, top: y - SIZE }, motion]}>
+    <AnimatedView style={[styles.heart, { left: x - SIZE / 2, top: y - SIZE }, motion]}>
       <Icon name="heart" size={SIZE} tone="like" />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Icon, MediaTag, Row, Text, Touchable, useHasLasted } from '@/components';
 import { radius, space, TOUCH_TARGET } from '@/constants';
 import { makeStyles, useMessages } from '@/context';
-import { useOwnVideo } from '@/features/editor';
+import { useOwnVideo } from '@/features/editor/startup';
 import { useAppNavigation } from '@/navigation';
 import { serverNow } from '@/services/api';
 import { messages } from '../messages';

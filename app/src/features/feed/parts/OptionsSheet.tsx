@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
 import { Divider, ListRow, Sheet } from '@/components';
 import { useMessages, useTheme } from '@/context';
-import { useOwnVideo } from '@/features/editor';
+import { useOwnVideo } from '@/features/editor/startup';
 import { useStartPremiere } from '@/features/chat';
 import { useMyId } from '@/services/session';
 import { appLinkTo } from '@/services/share';

@@ -1,9 +1,9 @@
 import { SECOND_MS, type Video } from '@bogosa/contract';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { Icon, Row, Text } from '@/components';
+import { useReducedMotion } from '@/components/motion';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
 import { SIDEWAYS_ONLY } from '../device/viewProps';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
+import { AnimatedView, useAnimatedStyle, type SharedValue } from '@/components/motion';
 import { FLOATING_SHADOW, radius, space } from '@/constants';
 import { makeStyles, useMessages, useTheme } from '@/context';
 import { REFRESH_PULL } from '../logic/paging';
@@ -30,13 +30,13 @@ export function PullIndicator({
     return { opacity: shown, transform: [{ scale: shown }, { rotate: `${shown * 360}deg` }] };
   });
   return (
-    <Animated.View style={[styles.disc, { top }, pull]}>
+    <AnimatedView style={[styles.disc, { top }, pull]}>
       {isRefreshing ? (
         <ActivityIndicator color={colors.primary} aria-label={text.refreshing} />
       ) : (
         <Icon name="refresh" tone="primary" />
       )}
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

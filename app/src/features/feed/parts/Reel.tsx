@@ -1,17 +1,26 @@
 import type { Video } from '@bogosa/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { createStore } from 'zustand';
+import { AnimatedView, useAnimatedStyle, type SharedValue } from '@/components/motion';
 import { useReopenAs } from '@/navigation';
+import { later } from '@/navigation/later';
 import { useForeground } from '@/services/foreground';
 import { PagerInput } from '../device/PagerInput';
 import { OUT_OF_REACH } from '../device/viewProps';
 import { useFreshVideo } from '../hooks/useFreshVideo';
 import { usePager } from '../hooks/usePager';
 import type { Heading } from '../hooks/usePlayback';
+import { useSkimming } from '../hooks/useSkimming';
 import { useIsSlowLink } from '../linkSpeed';
 import { cueFor } from '../logic/cues';
 import { useOpening } from '../opening';
@@ -43,11 +52,15 @@ export function Reel({
   const count = videos.length + (ending ? 1 : 0);
   const [heading] = useState<Heading>(() => createStore(() => ({})));
   const onDeparture = (to: number): void => heading.setState({ videoId: videos[to]?.id });
+  const { isSkimming, noteTurn } = useSkimming();
   const pager = usePager({
     index,
     count,
     height,
-    onIndexChange,
+    onIndexChange: (to) => {
+      if (to > index) noteTurn();
+      onIndexChange(to);
+    },
     onDeparture,
     onPull: refreshing?.refresh,
   });
@@ -62,6 +75,7 @@ export function Reel({
   // The first video has the network to itself until it shows.
   const [hasStarted, setStarted] = useState(false);
   const onLoaded = useCallback(() => setStarted(true), []);
+  useEffect(() => void (hasStarted && later.preload()), [hasStarted]);
   const savesData = usePlaybackSettings((settings) => settings.savesData);
   const scene = {
     isFocused: useIsFocused(),
@@ -69,6 +83,7 @@ export function Reel({
     hasStarted,
     preloads: hasStarted && !savesData,
     isSlowLink: useIsSlowLink(),
+    isSkimming,
     leaning: pager.leaning,
   };
 
@@ -151,13 +166,13 @@ function PageFrame({ page, position, height, isCurrent, children }: PageFramePro
     transform: [{ translateY: (page - position.get()) * height }],
   }));
   return (
-    <Animated.View
+    <AnimatedView
       testID={isCurrent ? 'current-card' : 'card'}
       {...(!isCurrent && OUT_OF_REACH)}
       style={[styles.page, place]}
     >
       {children}
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

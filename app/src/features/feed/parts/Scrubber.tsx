@@ -2,14 +2,15 @@ import { SECOND_MS, type Video } from '@bogosa/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
+import { useStore } from 'zustand';
+import { Text, useWidth } from '@/components';
+import {
+  AnimatedView,
   Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-} from 'react-native-reanimated';
-import { useStore } from 'zustand';
-import { Text, useWidth } from '@/components';
+} from '@/components/motion';
 import { adjustable } from '@/components/adjustable';
 import { radius, space, tint } from '@/constants';
 import { makeStyles, useFormats, useMessages } from '@/context';
@@ -83,7 +84,7 @@ export function Scrubber({ playhead, moments, onScrubbingChange }: ScrubberProps
           </Text>
         )}
         <View style={[styles.track, isHeld && styles.heldTrack]}>
-          <Animated.View style={[styles.fill, fill]} />
+          <AnimatedView style={[styles.fill, fill]} />
         </View>
         {moments.map(({ productId, startMs }) => (
           <View

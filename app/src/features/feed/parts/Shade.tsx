@@ -1,8 +1,7 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '@/context';
+import { Gradient } from '../device/Gradient';
 
 /** The least black on which white text keeps a contrast of 4.5 over a white frame. */
 export const READABLE = 0.56;
@@ -29,28 +28,6 @@ export function StatusBarShade(): ReactElement {
     <View aria-hidden style={[styles.shade, { height: top * 2 }]}>
       <Gradient opacities={FADE} />
     </View>
-  );
-}
-
-function Gradient({ opacities }: { opacities: number[] }): ReactElement {
-  const { colors } = useTheme();
-  const id = useId();
-  return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-          {opacities.map((opacity, step) => (
-            <Stop
-              key={step}
-              offset={step / (opacities.length - 1)}
-              stopColor={colors.mediaBackdrop}
-              stopOpacity={opacity}
-            />
-          ))}
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
-    </Svg>
   );
 }
 

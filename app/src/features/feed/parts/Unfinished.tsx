@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState } from '@/components';
 import { commonMessages, useLocalize, useMessages } from '@/context';
-import { useOwnVideo } from '@/features/editor';
+import { useOwnVideo } from '@/features/editor/startup';
 import { messages } from '../messages';
 
 /** One's own video while it renders, or after its render has failed. Nobody else can open it. */

@@ -13,6 +13,7 @@ import {
   signIn,
 } from '@testing';
 import { navigationRef, openTab } from '@/navigation';
+import '../../../../testing/wholeApp';
 
 const me = aUser({ isCreator: true });
 const cup = aProduct({ title: 'Cup' });

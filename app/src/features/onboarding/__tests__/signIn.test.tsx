@@ -16,6 +16,7 @@ import {
 } from '@testing';
 import { Linking } from 'react-native';
 import { forgetSentCode } from '../sentCode';
+import '../../../../testing/wholeApp';
 
 const user = aUser();
 const items = ['Skincare', 'Camping', 'Coffee', 'Retired'].map((label, index) => ({

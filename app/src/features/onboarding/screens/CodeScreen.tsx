@@ -1,7 +1,8 @@
 import { channelOf, formatPhone } from '@bogosa/contract';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, FormField, Screen, Text } from '@/components';
+import { Button, Screen, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { space, typography } from '@/constants';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button, FormField, Screen } from '@/components';
+import { Button, Screen } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import { SignInAgreement } from '@/features/policies';
 import { useSignInForm } from '../hooks/useSignInForm';

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button, Column, IconDisc, Notice, Row, Screen, Text } from '@/components';
+import { AnimatedView, useAnimatedStyle, useSharedValue, withTiming } from '@/components/motion';
 import { MOTION_MS, palettes, radius, space } from '@/constants';
 import { useDeviceSettings, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
@@ -22,6 +22,9 @@ function switchLanguage(): void {
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const text = useMessages(messages);
   const wasRefused = useSession((session) => session.wasRefused);
+  const opacity = useSharedValue(0);
+  const fadeIn = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => opacity.set(withTiming(1, { duration: MOTION_MS })), [opacity]);
   return (
     <Screen
       back={false}
@@ -38,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       contentStyle={styles.page}
     >
       {wasRefused && <Notice tone="warning" message={text.sessionEnded} />}
-      <Animated.View entering={FadeIn.duration(MOTION_MS)} style={styles.pitch}>
+      <AnimatedView style={[styles.pitch, fadeIn]}>
         <Image
           source={require('../../../../assets/adaptive-icon.png')}
           accessibilityLabel=""
@@ -67,7 +70,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             </Row>
           ))}
         </Column>
-      </Animated.View>
+      </AnimatedView>
       <Column gap="xs">
         <Button
           label={text.getStarted}

@@ -4,10 +4,8 @@ import {
   Button,
   Card,
   EmptyState,
-  FormField,
   ListSkeleton,
   Notice,
-  PhotoRail,
   ProductLine,
   QueryPlaceholder,
   Screen,
@@ -15,6 +13,8 @@ import {
   Stepper,
   Text,
 } from '@/components';
+import { PhotoRail } from '@/components/PhotoRail';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useOnline } from '@/services/online';

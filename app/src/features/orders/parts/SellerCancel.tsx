@@ -10,7 +10,8 @@ import {
 import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, Column, FormField, Text } from '@/components';
+import { Button, Column, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import { useApiMutation } from '@/services/api';
 import { useOnline } from '@/services/online';

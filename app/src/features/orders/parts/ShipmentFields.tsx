@@ -1,7 +1,7 @@
 import { CARRIERS, findCarrier, type Shipment } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { FormField } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useLocalize, useMessages } from '@/context';
 import { messages } from '../messages';
 import { OneOf } from './OneOf';

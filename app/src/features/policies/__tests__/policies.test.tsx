@@ -12,6 +12,7 @@ import {
   tokensFor,
   typeInto,
 } from '@testing';
+import '../../../../testing/wholeApp';
 
 const user = aUser();
 let standing: Standing;

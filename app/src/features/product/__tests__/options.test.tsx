@@ -15,6 +15,7 @@ import { useDraftStore } from '@/features/editor/drafts/store';
 import { navigationRef } from '@/navigation';
 import { updateMe } from '@/services/session';
 import { pickersFor } from '../pickers';
+import '../../../../testing/wholeApp';
 
 const variants = [
   { option: '블랙 / M', priceKrw: 39_000, stock: 0 },

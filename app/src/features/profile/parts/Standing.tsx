@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, IconButton, Notice, toast } from '@/components';
 import { space } from '@/constants';
 import { useMessages } from '@/context';
-import { useMarketplace } from '@/features/policies';
+import { useMarketplace } from '@/features/policies/startup';
 import { openTab } from '@/navigation';
 import { invalidate, useApiMutation, useApiQuery } from '@/services/api';
 import { useSocketEvent } from '@/services/socket';

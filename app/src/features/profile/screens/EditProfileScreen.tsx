@@ -1,6 +1,7 @@
 import { limits } from '@bogosa/contract';
 import type { ReactElement } from 'react';
-import { Button, Card, FormField, Notice, Screen } from '@/components';
+import { Button, Card, Notice, Screen } from '@/components';
+import { FormField } from '@/components/FormField';
 import { commonMessages, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useProfileForm } from '../hooks/useProfileForm';

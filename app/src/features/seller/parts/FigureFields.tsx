@@ -6,7 +6,6 @@ import {
   Card,
   Column,
   Divider,
-  FormField,
   Notice,
   Row,
   SectionTitle,
@@ -14,6 +13,7 @@ import {
   Text,
   TextField,
 } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import type { ProductForm } from '../hooks/useProductForm';
 import { messages } from '../messages';

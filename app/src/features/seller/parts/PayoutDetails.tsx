@@ -1,15 +1,8 @@
 import { api, type Business, type PayoutAccountInput } from '@bogosa/contract';
 import type { ComponentProps, ReactElement } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
-import {
-  Card,
-  FormField,
-  ListRow,
-  QueryPlaceholder,
-  RowGroup,
-  SectionTitle,
-  Text,
-} from '@/components';
+import { Card, ListRow, QueryPlaceholder, RowGroup, SectionTitle, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import { AccountFields } from '@/features/studio';
 import { useAppNavigation } from '@/navigation';

@@ -1,7 +1,8 @@
 import { api, limits } from '@bogosa/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Card, FormField, PreferenceChips, QueryView, SectionTitle, Text } from '@/components';
+import { Card, PreferenceChips, QueryView, SectionTitle, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { useMessages } from '@/context';
 import { useApiQuery } from '@/services/api';
 import type { ProductForm } from '../hooks/useProductForm';

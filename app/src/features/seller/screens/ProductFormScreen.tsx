@@ -1,6 +1,7 @@
 import { api, type Product } from '@bogosa/contract';
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, QueryPlaceholder, Screen, PhotoRail } from '@/components';
+import { Button, EmptyState, QueryPlaceholder, Screen } from '@/components';
+import { PhotoRail } from '@/components/PhotoRail';
 import { commonMessages, useMessages } from '@/context';
 import type { ScreenProps } from '@/navigation';
 import { useApiQuery } from '@/services/api';

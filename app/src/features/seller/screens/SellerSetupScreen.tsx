@@ -1,16 +1,8 @@
 import { api, COMMISSION_PERCENT, limits, type User } from '@bogosa/contract';
 import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import {
-  Button,
-  Card,
-  Column,
-  FormField,
-  IconDisc,
-  QueryPlaceholder,
-  Screen,
-  Text,
-} from '@/components';
+import { Button, Card, Column, IconDisc, QueryPlaceholder, Screen, Text } from '@/components';
+import { FormField } from '@/components/FormField';
 import { commonMessages, useMessages } from '@/context';
 import { useApiQuery } from '@/services/api';
 import { useOnline } from '@/services/online';

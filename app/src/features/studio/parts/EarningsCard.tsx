@@ -1,14 +1,15 @@
 import { EARNING_STATUS_NAMES, formatWon, type EarningTotals } from '@bogosa/contract';
 import { useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { Card, Column, Row, Tag, Text } from '@/components';
+import {
+  AnimatedView,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
-} from 'react-native-reanimated';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { Card, Column, Row, Tag, Text } from '@/components';
+} from '@/components/motion';
 import { MOTION_MS, radius, space, tint } from '@/constants';
 import { makeStyles, useLocalize, useMessages, useTheme } from '@/context';
 import { STATUS_LOOKS } from '../looks';
@@ -103,7 +104,7 @@ function Glow({ version }: { version: number }): ReactElement {
   }, [opacity, version]);
 
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, flare]}>
+    <AnimatedView aria-hidden style={[StyleSheet.absoluteFill, flare]}>
       <Svg width="100%" height="100%">
         <Defs>
           <RadialGradient id={light} cx="100%" cy="0%" fx="100%" fy="0%" r="90%">
@@ -113,7 +114,7 @@ function Glow({ version }: { version: number }): ReactElement {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${light})`} />
       </Svg>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

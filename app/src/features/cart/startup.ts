@@ -1,0 +1,2 @@
+export { useCartCount } from './hooks/useCart';
+export { CartSync } from './parts/CartSync';

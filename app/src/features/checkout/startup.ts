@@ -1,0 +1,3 @@
+import './lastAttempt';
+
+export { CheckoutBackground } from './parts/CheckoutBackground';

@@ -1,0 +1,2 @@
+export { useOwnVideo } from './hooks/useOwnVideo';
+export { RenderWatcher } from './parts/RenderWatcher';

@@ -1,0 +1,2 @@
+export { OrdersBackground } from './parts/OrdersBackground';
+export { useUnpaidCheckouts } from './unpaid/holds';

@@ -1,0 +1,2 @@
+export { useMarketplace } from './hooks/useMarketplace';
+export { AgreementSheet } from './parts/AgreementSheet';

@@ -1,3 +1,0 @@
-export { ProductFormScreen } from './screens/ProductFormScreen';
-export { SellerHubScreen } from './screens/SellerHubScreen';
-export { SellerSetupScreen } from './screens/SellerSetupScreen';

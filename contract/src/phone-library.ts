@@ -1,0 +1,4 @@
+export { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+/** Only the app's web version has to wait for it. */
+export async function loadPhoneLibrary(): Promise<void> {}
