@@ -30,10 +30,11 @@ export interface Tuning {
 }
 
 const X264_SHORTCUTS = 'subme=1:me=dia:partitions=i8x8,i4x4:weightp=0:keyint=120';
-/** The small buffer bounds the first frame too, which is what a swipe waits for. */
+/** A swipe waits for the opening frames, and Chromium reads 32 kB at a time: these get fewer bits. */
+const LIGHT_OPENING = 'zones=0,14,b=0.4';
 const SMALL_ENCODER = [
   ...'-threads 1 -preset veryfast -crf 26 -maxrate 400k -bufsize 400k -b:a 48k'.split(' '),
-  ...['-x264-params', X264_SHORTCUTS],
+  ...['-x264-params', `${X264_SHORTCUTS}:${LIGHT_OPENING}`],
 ];
 const TO_SMALL = `scale=${SMALL.width}:${SMALL.height}:flags=area`;
 
