@@ -88,7 +88,14 @@ export const limits = {
   },
   address: { saved: 20, note: 50 },
   refund: { firstRetryMs: 2 * SECOND_MS, longestRetryMs: 5 * MINUTE_MS },
-  payout: { name: 40, minAccountDigits: 8, maxAccountDigits: 16, note: 200 },
+  payout: {
+    name: 40,
+    minAccountDigits: 8,
+    maxAccountDigits: 16,
+    note: 200,
+    /** A run's bank file is built in memory. */
+    runMembers: 50_000,
+  },
   business: { name: 40, address: 200 },
   comment: { text: 500, perMinute: 10, repliesShown: 3 },
   chat: {

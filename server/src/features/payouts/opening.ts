@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import type { api, ResponseOf } from '@bogosa/contract';
+import { type api, limits, type ResponseOf } from '@bogosa/contract';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { NIL as BEFORE_EVERY_ID } from 'uuid';
 
@@ -31,7 +31,7 @@ type Account = typeof payoutAccounts.$inferSelect;
 type OpenedRun = ResponseOf<typeof api.openPayoutRun>;
 
 /** Locked, so that a change of account comes wholly before the run or after it. */
-function lockNextAccounts(tx: Tx, afterId: string): Promise<Account[]> {
+function lockNextAccounts(tx: Tx, afterId: string, count: number): Promise<Account[]> {
   const hasPayable = sql`(
     select max(payable_krw) from ${balances} where member_id = ${payoutAccounts.creatorId}) > 0`;
   return tx
@@ -41,7 +41,7 @@ function lockNextAccounts(tx: Tx, afterId: string): Promise<Account[]> {
       and(gt(payoutAccounts.creatorId, afterId), eq(payoutAccounts.verified, true), hasPayable),
     )
     .orderBy(payoutAccounts.creatorId)
-    .limit(RUN_BATCH)
+    .limit(count)
     .for('share');
 }
 
@@ -91,15 +91,16 @@ export async function openPayoutRun(ctx: Context, operatorId: string): Promise<O
   let afterId: string | undefined = BEFORE_EVERY_ID;
   while (afterId) {
     const from: string = afterId;
+    const count = Math.min(RUN_BATCH, limits.payout.runMembers - opened.length);
     const { accounts, drafts } = await ctx.transaction(async (tx) => {
       await takeTurnWithPayouts(tx);
-      const locked = await lockNextAccounts(tx, from);
+      const locked = await lockNextAccounts(tx, from, count);
       const drafted = await draftPayouts(tx, run, locked);
       if (drafted.length > 0) await setAside(ctx, tx, run, drafted);
       return { accounts: locked, drafts: drafted };
     });
     opened.push(...drafts.map(({ id, memberId, amountKrw }) => ({ id, memberId, amountKrw })));
-    afterId = accounts[RUN_BATCH - 1]?.creatorId;
+    afterId = accounts[count - 1]?.creatorId;
     await letOthersRun();
   }
   if (opened.length > 0) return { id: run.id, payouts: opened };

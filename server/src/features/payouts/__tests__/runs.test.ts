@@ -1,4 +1,4 @@
-import { api, DAY_MS, EMPTY_BALANCE, MINUTE_MS } from '@bogosa/contract';
+import { api, DAY_MS, EMPTY_BALANCE, limits, MINUTE_MS } from '@bogosa/contract';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -60,6 +60,23 @@ afterEach(async () => {
 });
 
 describe('a payout run', () => {
+  test('that is full leaves the other members to the next', async () => {
+    const { runMembers } = limits.payout;
+    onTestFinished(() => void Object.assign(limits.payout, { runMembers }));
+    Object.assign(limits.payout, { runMembers: 1 });
+    await sellAndDeliver(scene, 3);
+    await pass();
+
+    const first = amounts(await operator.call(api.openPayoutRun));
+    const second = amounts(await operator.call(api.openPayoutRun));
+    expect(Object.keys(first)).toHaveLength(1);
+    expect({ ...first, ...second }).toEqual({
+      [scene.creator.id]: 2998,
+      [scene.seller.id]: 56_972,
+    });
+    await nothingPayable();
+  });
+
   test('pays the seller and the creator once the claim window has closed, and only once', async () => {
     const { creator, seller, buyer, product } = scene;
     await sellAndDeliver(scene, 3);
