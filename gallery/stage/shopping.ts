@@ -32,7 +32,9 @@ export async function stageShopping(shop: Shop, { shopper, seller, video, produc
     lineOf(lipstick, { option: lipstick.options[1] }),
     lineOf(mug),
   ];
-  for (const body of lines) await shopper.call(api.putCartItem, { body });
+  const pruner = await shop.shopper();
+  for (const member of [shopper, pruner])
+    for (const body of lines) await member.call(api.putCartItem, { body });
 
   const dawdler = await shop.shopper();
   for (const product of [perfume, shampoo])
@@ -49,5 +51,5 @@ export async function stageShopping(shop: Shop, { shopper, seller, video, produc
   }
   for (const text of ['크림', 'camping lantern'])
     await shopper.call(api.saveSearch, { body: { text } });
-  return { orders, fromClosedShop, dawdler, unpaid };
+  return { orders, fromClosedShop, pruner, dawdler, unpaid };
 }

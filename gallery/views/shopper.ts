@@ -76,6 +76,7 @@ export function shopperViews(stage: Stage): View[] {
     },
 
     view('cart', shopper, 'cart'),
+    view('cart-removed', stage.pruner, 'cart', press(/^Remove | 빼기$/)),
     view('cart-empty', newShopper, 'cart'),
     view('cart-stale', dawdler, 'cart'),
     view('cart-longest', extremes.buyer, 'cart'),
