@@ -68,10 +68,19 @@ export function deferred<Module>(
   };
 }
 
+let holds = 0;
+
+/** Keeps `usePreloading` off the network until the returned function is called. */
+export function holdPreloading(): () => void {
+  holds += 1;
+  return () => void (holds -= 1);
+}
+
 /** Fetches the deferred modules after a while, so that they open at once, and offline too. */
 export function usePreloading(): void {
   useEffect(() => {
-    const timer = setTimeout(() => preloads.forEach((preload) => preload()), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
+    const preloadAll = (): void => preloads.forEach((preload) => holds === 0 && preload());
+    const timer = setInterval(preloadAll, PRELOAD_AFTER_MS);
+    return () => clearInterval(timer);
   }, []);
 }

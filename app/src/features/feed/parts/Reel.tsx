@@ -11,6 +11,7 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
+import { holdPreloading } from '@/components/deferred';
 import { AnimatedView, useAnimatedStyle, type SharedValue } from '@/components/motion';
 import { useReopenAs } from '@/navigation';
 import { later } from '@/navigation/later';
@@ -52,7 +53,9 @@ export function Reel({
   const count = videos.length + (ending ? 1 : 0);
   const [heading] = useState<Heading>(() => createStore(() => ({})));
   const onDeparture = (to: number): void => heading.setState({ videoId: videos[to]?.id });
-  const { isSkimming, noteTurn } = useSkimming();
+  // The first video has the network to itself until it shows.
+  const [hasStarted, setStarted] = useState(false);
+  const { isResting, isSkimming, noteTurn } = useSkimming(hasStarted);
   const pager = usePager({
     index,
     count,
@@ -72,25 +75,32 @@ export function Reel({
     current && !opening.viaLink ? { name: 'Video', params: { id: current.id } } : undefined,
   );
 
-  // The first video has the network to itself until it shows.
-  const [hasStarted, setStarted] = useState(false);
   const onLoaded = useCallback(() => setStarted(true), []);
-  useEffect(() => void (hasStarted && later.preload()), [hasStarted]);
+  // On a slow link, the other screens' scripts would stall a few swipes.
+  const isSlowLink = useIsSlowLink();
+  const needsLink = isSlowLink && hasStarted && !isResting;
+  useEffect(() => {
+    if (needsLink) return holdPreloading();
+    if (hasStarted) void later.preload();
+    return undefined;
+  }, [hasStarted, needsLink]);
   const savesData = usePlaybackSettings((settings) => settings.savesData);
   const scene = {
     isFocused: useIsFocused(),
     isForeground: useForeground(),
     hasStarted,
     preloads: hasStarted && !savesData,
-    isSlowLink: useIsSlowLink(),
+    isSlowLink,
     isSkimming,
     leaning: pager.leaning,
   };
 
-  // The card after next is built once the swipe's own render is done, so that it delays nothing.
+  // The card after next is built once the swipe's own render is done, so that it delays nothing,
+  // unless its video is to load already.
   const page = pager.firstPage + index;
   const hasSettled = useDeferredValue(page) >= page;
-  const nearby = (hasSettled ? [-1, 0, 1, 2] : [-1, 0, 1]).map((offset) => index + offset);
+  const buildsAhead = hasSettled || cueFor(2, scene).need !== null;
+  const nearby = (buildsAhead ? [-1, 0, 1, 2] : [-1, 0, 1]).map((offset) => index + offset);
 
   const cardAt = (at: number): ReactElement | null => {
     const video = videos[at];
