@@ -93,6 +93,12 @@ export const FIELD_TRIALS = {
       };
     }),
 
+  'Option labels': (labels, label) =>
+    tryBounds('createProduct', {
+      optionLabels: atMost(labels, (count) => times(count, String)),
+      'optionLabels.0': characters(label),
+    }),
+
   'Lines in a checkout; units on a line': (lines, units) =>
     tryBounds('placeOrder', async ({ party }) => {
       const details = { priceKrw: limits.product.maxPriceKrw, stock: units + 1 };
