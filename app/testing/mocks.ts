@@ -27,6 +27,17 @@ jest.mock('expo-linking', () => ({
 jest.mock('@expo/vector-icons/Ionicons', () =>
   Object.assign(() => null, { loadFont: async () => {} }),
 );
+// A persister puts off all but its first save, which would hand one test's answers to the next.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const actual = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: (options: object) => ({
+      ...actual.createAsyncStoragePersister(options),
+      persistClient: (client: unknown) =>
+        actual.createAsyncStoragePersister(options).persistClient(client),
+    }),
+  };
+});
 // React Navigation's stack trips a deprecation notice in React Native on every import.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
 jest.mock('expo-haptics', () => ({
