@@ -44,13 +44,15 @@ interface Waiter {
 }
 
 /** Nothing of the request has been done, so it is always safe to send again. */
-function overloaded(): Refusal {
-  const text = {
+const OVERLOADED = new Refusal(
+  503,
+  'overloaded',
+  {
     en: 'Lots of people are here right now. Try again in a moment',
     ko: '지금 이용자가 많아요. 잠시 후 다시 시도해 주세요',
-  };
-  return new Refusal(503, 'overloaded', text, { retryAfterMs: SECOND_MS });
-}
+  },
+  { retryAfterMs: SECOND_MS },
+);
 
 class Line {
   readonly waiting: Waiter[] = [];
@@ -73,7 +75,7 @@ class Line {
       this.waiting.push(waiter);
     } else {
       this.refusedAt = now;
-      waiter.refuse(overloaded());
+      waiter.refuse(OVERLOADED);
     }
   }
 
@@ -82,7 +84,7 @@ class Line {
     for (let first = this.waiting[0]; first; first = this.waiting[0]) {
       if (!first.isGone() && now - first.since < LONGEST_WAIT_MS) return;
       this.waiting.shift();
-      first.refuse(overloaded());
+      first.refuse(OVERLOADED);
     }
   }
 

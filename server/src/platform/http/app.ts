@@ -78,7 +78,7 @@ export function createHttpApp(
   app.use(traceRequests(log), securityHeaders(directStore ? [directStore] : []));
   if (settings.corsOrigins.length > 0)
     app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['Date'] }));
-  mountRoutes(app, [healthRoute(ctx), ...routes], gate, ctx.admission);
+  mountRoutes(app, [healthRoute(ctx), ...routes], gate, ctx);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', singlePageApp(settings.webDir));
   app.use('/admin', singlePageApp(paths.console));

@@ -5,9 +5,11 @@ import express, { type Express, type Request, type RequestHandler, type Response
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
 import type { Admission, Worth } from '../admission';
+import type { Context } from '../context';
 import { type Gate, VISITOR } from '../gate';
 import { Refusal, tooFast } from '../refusal';
 import { validated } from '../validate';
+import { answerFailures } from './failures';
 import type { Route } from './route';
 import { isValued, valuationOf } from './worth';
 
@@ -73,7 +75,13 @@ function waitTurn(admission: Admission, worthOf: (request: Request) => Worth): R
 const isVisitor = (response: Response): boolean => response.locals.callerId === VISITOR;
 
 /** Serves each route behind admission, its endpoint's access rule, the rate limit, then its schemas. */
-export function mountRoutes(app: Express, routes: Route[], gate: Gate, admission: Admission): void {
+export function mountRoutes(
+  app: Express,
+  routes: Route[],
+  gate: Gate,
+  { admission, log }: Context,
+): void {
+  const answerFailure = answerFailures(log);
   const readJson = express.json({ limit: limits.request.bodyBytes });
   // This guards one process against a flood, so each process counts for itself.
   const limitRate = rateLimit({
@@ -108,6 +116,7 @@ export function mountRoutes(app: Express, routes: Route[], gate: Gate, admission
       }, limitRate);
     }
     if (body) steps.push(readJson);
-    app[method](path, ...steps, answer(route));
+    // With a handler of its own, a refusal need not pass every later route.
+    app[method](path, ...steps, answer(route), answerFailure);
   }
 }
