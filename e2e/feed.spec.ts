@@ -65,6 +65,17 @@ test.describe('an empty shop', () => {
 test.describe('a long feed', () => {
   test.use({ ownShop: true });
 
+  test('is not left between two cards when the browser scrolls to one', async ({
+    shop,
+    openApp,
+  }) => {
+    await publishClips(shop, 2);
+    const page = await openApp(await shop.shopper(), 'feed');
+    const next = page.getByTestId('card').first();
+    await next.evaluate((element) => element.scrollIntoView());
+    await expect(card(page)).toBeInViewport({ ratio: 0.99 });
+  });
+
   test('has no repeat or gap, and keeps its card through a purchase and an expired cursor', async ({
     shop,
     openApp,

@@ -6,4 +6,7 @@ export const OUT_OF_REACH: ViewProps = { 'aria-hidden': true, pointerEvents: 'no
 /** For a sideways scroller inside the pager, which must leave vertical drags alone. */
 export const SIDEWAYS_ONLY: ViewStyle = {};
 
+/** Cuts off what lies outside a view, and lets nothing scroll to it. */
+export const CLIPPED: ViewStyle = { overflow: 'hidden' };
+
 export const switchThumb = (color: string): SwitchProps => ({ thumbColor: color });

@@ -17,7 +17,7 @@ import { useReopenAs } from '@/navigation';
 import { later } from '@/navigation/later';
 import { useForeground } from '@/services/foreground';
 import { PagerInput } from '../device/PagerInput';
-import { OUT_OF_REACH } from '../device/viewProps';
+import { CLIPPED, OUT_OF_REACH } from '../device/viewProps';
 import { useFreshVideo } from '../hooks/useFreshVideo';
 import { usePager } from '../hooks/usePager';
 import type { Heading } from '../hooks/usePlayback';
@@ -187,6 +187,6 @@ function PageFrame({ page, position, height, isCurrent, children }: PageFramePro
 }
 
 const styles = StyleSheet.create({
-  reel: { flex: 1, overflow: 'hidden' },
-  page: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  reel: { flex: 1, ...CLIPPED },
+  page: { ...StyleSheet.absoluteFill, ...CLIPPED },
 });
