@@ -154,6 +154,14 @@ test("the bank's app may return to a browser that is not signed in", async ({
 }) => {
   const { buyer, checkout } = await stock(shop);
   const page = await openApp(buyer, checkout);
+  // As on a slow link, the app saves the checkout as unpaid before it leaves.
+  await page.route(/\/payments$/, async (route) => {
+    if (route.request().method() === 'POST') {
+      const saved = () => page.evaluate(`localStorage['server-cache'] ?? ''`);
+      await expect.poll(saved).toContain('pending_payment');
+    }
+    await route.continue();
+  });
   await reachPage(page);
 
   const elsewhere = await openWindow(provider.act(page.url(), 'pay'));

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
             <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
               <Surface>
                 <DialogHost />
-                {children}
+                <OnceRestored>{children}</OnceRestored>
                 <ToastHost />
               </Surface>
             </PersistQueryClientProvider>
@@ -27,6 +28,11 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
       </View>
     </GestureHandlerRootView>
   );
+}
+
+/** A screen that mounted earlier would take the saved answers, as they arrive, for the server's. */
+function OnceRestored({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children;
 }
 
 const styles = StyleSheet.create({

@@ -1,2 +1,1 @@
 export { OrdersBackground } from './parts/OrdersBackground';
-export { useUnpaidCheckouts } from './unpaid/holds';

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { api } from '@bogosa/contract';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { toast } from '@/components';
 import { useMessages } from '@/context';
-import { useUnpaidCheckouts } from '@/features/orders/startup';
 import { navigationRef } from '@/navigation';
+import { useApiQuery } from '@/services/api';
 import { PaymentHost } from '@/services/payment';
 import { takeInterrupted } from '../interrupted';
 import { messages } from '../messages';
@@ -10,7 +11,14 @@ import { messages } from '../messages';
 /** At launch, shows how an interrupted payment ended, or points to one that is still open. */
 function useUnfinishedPaymentReminder(): void {
   const text = useMessages(messages);
-  const { unpaid, isFresh } = useUnpaidCheckouts();
+  // What was saved, however lately, is from before the payment ended.
+  const details = useApiQuery(
+    api.getCheckoutDetails,
+    {},
+    { persist: true, refetchOnMount: 'always' },
+  );
+  const unpaid = details.data?.pending ?? [];
+  const hasHeard = useRef(false);
   const remind = useEffectEvent(async () => {
     const interrupted = await takeInterrupted();
     if (navigationRef.getCurrentRoute()?.name !== 'Feed') return;
@@ -27,8 +35,11 @@ function useUnfinishedPaymentReminder(): void {
       });
     }
   });
+  const isFresh = details.isFetchedAfterMount && details.isSuccess;
   useEffect(() => {
-    if (isFresh) void remind();
+    if (!isFresh || hasHeard.current) return;
+    hasHeard.current = true;
+    void remind();
   }, [isFresh]);
 }
 

@@ -31,7 +31,7 @@ export function CheckoutForm({
 }: CheckoutFormProps): ReactElement {
   const text = useMessages(messages);
   const isOnline = useOnline();
-  const { unpaid } = useUnpaidCheckouts();
+  const unpaid = useUnpaidCheckouts();
   const withOwnHolds = useOwnHolds();
   const destination = useDestination(earlierAddress);
   const { pay, isBusy, error } = usePay(basket, destination, fromCart);

@@ -1,6 +1,6 @@
 import type { FeedTab, Video } from '@bogosa/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useIsMutating, useIsRestoring, useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useHasLasted } from '@/components';
 import { FOLLOWING_KEY } from '@/features/profile/startup';
@@ -40,15 +40,14 @@ export function useFeed(tab: FeedTab, isSelected: boolean): Feed {
   useNextPage(ranking, isSelected && !isSaved && cards.videos.length - cards.index <= CARDS_AHEAD);
 
   const isEmpty = cards.videos.length === 0;
-  const isReady = !useIsRestoring() && isSelected;
   const isFocused = useIsFocused();
   const rankAnewIf = useEffectEvent((reason: 'selected' | 'focused') => {
     // The shopper may have followed someone on another device since they last looked.
     const isDue = reason === 'selected' ? isSaved || tab === 'following' : isEmpty;
     if (isDue) void start.refetch({ cancelRefetch: false });
   });
-  useEffect(() => void (isReady && rankAnewIf('selected')), [isReady]);
-  useEffect(() => void (isReady && isFocused && rankAnewIf('focused')), [isReady, isFocused]);
+  useEffect(() => void (isSelected && rankAnewIf('selected')), [isSelected]);
+  useEffect(() => void (isSelected && isFocused && rankAnewIf('focused')), [isSelected, isFocused]);
 
   const refreshing = useMutation({
     mutationFn: async () => {

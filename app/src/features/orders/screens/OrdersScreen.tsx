@@ -12,7 +12,7 @@ import { UnpaidCard } from '../unpaid/UnpaidCard';
 export function OrdersScreen(): ReactElement {
   const text = useMessages(messages);
   const orders = useApiList(api.listOrders, {}, { persist: true });
-  const { unpaid } = useUnpaidCheckouts();
+  const unpaid = useUnpaidCheckouts();
   const unpaidCheckoutOf = ({ status, checkoutId }: Order): Checkout | undefined =>
     unpaid.find((checkout) => status === 'pending_payment' && checkout.checkoutId === checkoutId);
   const sharesCard = (order: Order): boolean =>

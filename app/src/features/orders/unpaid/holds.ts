@@ -2,18 +2,15 @@ import { api, offerFor, type Checkout, type Offering } from '@bogosa/contract';
 import { useApiQuery } from '@/services/api';
 
 /** The member's checkouts that still wait for payment, newest first. */
-export function useUnpaidCheckouts(): { unpaid: Checkout[]; isFresh: boolean } {
-  const { data, isFetchedAfterMount } = useApiQuery(api.getCheckoutDetails, {}, { persist: true });
-  return { unpaid: data?.pending ?? [], isFresh: isFetchedAfterMount };
+export function useUnpaidCheckouts(): Checkout[] {
+  return useApiQuery(api.getCheckoutDetails, {}, { persist: true }).data?.pending ?? [];
 }
 
 export type WithOwnHolds = <Shown extends Offering>(product: Shown) => Shown;
 
 /** A new checkout replaces the member's unpaid one, so to them what that holds is still in stock. */
 export function useOwnHolds(): WithOwnHolds {
-  const lines = useUnpaidCheckouts().unpaid.flatMap(({ orders }) =>
-    orders.flatMap(({ items }) => items),
-  );
+  const lines = useUnpaidCheckouts().flatMap(({ orders }) => orders.flatMap(({ items }) => items));
   return (product) => {
     const held = lines.filter(
       ({ productId, option }) => productId === product.id && offerFor(product, option),
