@@ -64,15 +64,22 @@ export async function savePreferences(
   });
 }
 
+/** Preference items that a member has shown an interest in. */
+interface Lesson {
+  memberId: string;
+  itemIds: number[];
+}
+
 // Full weights are left out first, since even an upsert that changes nothing locks its row.
-const addLessons = preparedSql<{ memberId: string; itemIds: number[]; now: Date }>(
-  ({ memberId, itemIds, now }) => sql`
+const addLessons = preparedSql<{ lessons: string; now: Date }>(
+  ({ lessons, now }) => sql`
     insert into user_preferences as known (user_id, item_id, hundredths, chosen, updated_at)
-    select ${memberId}, item_id, least(${FULL_WEIGHT}, ${LESSON} * count(*)), false, ${now}
-    from unnest(${itemIds}::smallint[]) item_id
-    where item_id <> all (array(
-      select item_id from user_preferences where user_id = ${memberId} and hundredths = ${FULL_WEIGHT}))
-    group by item_id order by item_id
+    select "memberId", "itemId", least(${FULL_WEIGHT}, ${LESSON} * count(*)), false, ${now}
+    from json_to_recordset(${lessons}) as lesson("memberId" uuid, "itemIds" smallint[]),
+      unnest("itemIds") "itemId"
+    where ${FULL_WEIGHT} is distinct from (
+      select hundredths from user_preferences where user_id = "memberId" and item_id = "itemId")
+    group by 1, 2 order by 1, 2
     on conflict (user_id, item_id) do update
       set hundredths = least(${FULL_WEIGHT}, known.hundredths + excluded.hundredths),
         updated_at = excluded.updated_at
@@ -80,11 +87,7 @@ const addLessons = preparedSql<{ memberId: string; itemIds: number[]; now: Date 
 );
 
 /** Adds 0.05 to an item's weight for each time that it is listed, up to 1. */
-export async function learnFrom(
-  db: Db,
-  memberId: string,
-  itemIds: number[],
-  now: Date,
-): Promise<void> {
-  if (itemIds.length > 0) await addLessons(db, { memberId, itemIds, now });
+export async function learnFrom(db: Db, lessons: Lesson[], now: Date): Promise<void> {
+  if (lessons.every(({ itemIds }) => itemIds.length === 0)) return;
+  await addLessons(db, { lessons: JSON.stringify(lessons, ['memberId', 'itemIds']), now });
 }

@@ -9,6 +9,7 @@ import { secondAt } from './seconds';
 
 /** An event that is well formed, dated by the server's clock. */
 export interface DatedEvent {
+  memberId: string;
   id: string;
   type: EventType;
   videoId: string;
@@ -30,7 +31,7 @@ interface VideoFacts {
 export type AcceptedEvent = Omit<DatedEvent, 'id'> & VideoFacts & { tapSecond?: number };
 
 /** A null field counts as left out: the sender would never learn that its event was dropped. */
-function readEvent(sent: unknown, now: Date): DatedEvent[] {
+function readEvent(memberId: string, sent: unknown, now: Date): DatedEvent[] {
   try {
     const given = Object.entries(sent ?? {}).filter(([, value]) => value !== null);
     const {
@@ -45,6 +46,7 @@ function readEvent(sent: unknown, now: Date): DatedEvent[] {
     if (ageMs > limits.events.staleAfterMs) return [];
     return [
       {
+        memberId,
         id,
         type,
         videoId,
@@ -60,51 +62,50 @@ function readEvent(sent: unknown, now: Date): DatedEvent[] {
 }
 
 /** The well-formed events that are not stale, each once, oldest first. */
-export function readEvents(sent: unknown[], now: Date): DatedEvent[] {
-  const events = sent.flatMap((event) => readEvent(event, now));
+export function readEvents(memberId: string, sent: unknown[], now: Date): DatedEvent[] {
+  const events = sent.flatMap((event) => readEvent(memberId, event, now));
   return events
     .filter((event, place) => events.findIndex(({ id }) => id === event.id) === place)
     .sort((a, b) => a.at.getTime() - b.at.getTime());
 }
 
-const storeNew = preparedSql<{ memberId: string; events: string }, VideoFacts & { id: string }>(
-  ({ memberId, events }) => sql`
+const storeNew = preparedSql<{ events: string }, VideoFacts & { place: number }>(
+  ({ events }) => sql`
     with allowed as (
-      select sent.*, video.* from jsonb_to_recordset(${events}::jsonb)
-        as sent(id uuid, type text, "videoId" uuid, "productId" uuid, "watchMs" int, at timestamptz)
+      select sent.*, video.* from rows from (
+        json_to_recordset(${events}) as ("memberId" uuid, id uuid, type text, "videoId" uuid,
+          "productId" uuid, "watchMs" int, at timestamptz)
+      ) with ordinality as sent
       cross join lateral (
         select videos.creator_id as "creatorId", videos.duration_ms as "durationMs"
         from videos
-        where videos.id = sent."videoId" and videos.status = 'published' and ${visibleTo(memberId)}
+        where videos.id = sent."videoId" and videos.status = 'published'
+          and ${visibleTo(sql`sent."memberId"`)}
           and (sent.type <> 'product_click' or exists (
             select from product_tags where video_id = videos.id and product_id = sent."productId" offset 0))
         limit 1
       ) video
     ), stored as (
       insert into video_events (user_id, id, video_id, type, product_id, watch_ms, at)
-      select ${memberId}, id, "videoId", type, "productId", "watchMs", at from allowed order by id
+      select "memberId", id, "videoId", type, "productId", "watchMs", at from allowed order by 1, 2
       on conflict do nothing
-      returning id
+      returning user_id as "memberId", id
     )
-    select id, "creatorId", "durationMs", array(
+    select ordinality::int - 1 as place, "creatorId", "durationMs", array(
       select distinct unnest(products.preference_item_ids)::int
       from product_tags join products on products.id = product_id
       where video_id = "videoId" and products.hidden_by is null
         and (type = 'like' or product_id = "productId")
     ) as "itemIds"
-    from allowed join stored using (id)`,
+    from allowed join stored using ("memberId", id)`,
 );
 
-/** Keeps the events that are new, on a video that the member may see and a product that it tags. */
-export async function acceptEvents(
-  tx: Tx,
-  memberId: string,
-  events: DatedEvent[],
-): Promise<AcceptedEvent[]> {
-  const stored = await storeNew(tx, { memberId, events: JSON.stringify(events) });
-  const factsById = new Map(stored.map((facts) => [facts.id, facts]));
-  return events.flatMap((event) => {
-    const facts = factsById.get(event.id);
+/** Keeps the events that are new, on a video that their member may see and a product that it tags. */
+export async function acceptEvents(tx: Tx, events: DatedEvent[]): Promise<AcceptedEvent[]> {
+  const stored = await storeNew(tx, { events: JSON.stringify(events) });
+  const factsByPlace = new Map(stored.map((facts) => [facts.place, facts]));
+  return events.flatMap((event, place) => {
+    const facts = factsByPlace.get(place);
     if (!facts) return [];
     const tapSecond = event.positionMs && secondAt(event.positionMs, facts.durationMs);
     return [{ tapSecond, ...event, ...facts }];

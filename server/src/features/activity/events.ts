@@ -2,47 +2,60 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { together, type Tx } from '../../platform/db';
+import { groupedTransaction } from '../../platform/grouping';
 import { learnFrom } from '../accounts';
 import { addLikes, changeCounts, videos } from '../videos';
-import { type AcceptedEvent, acceptEvents, readEvents } from './accept';
-import { rollUp } from './roll-ups';
+import { type AcceptedEvent, acceptEvents, type DatedEvent, readEvents } from './accept';
+import { rollUp, type Tally } from './roll-ups';
 import { recordTaps } from './taps';
 import { recordWatching } from './viewings';
 
+// A creator's own taps decide attribution, but like their views they are not an audience.
+function tallyOf(tap: AcceptedEvent): Tally[] {
+  const { videoId, creatorId, at, productId, tapSecond, viaLink } = tap;
+  if (tap.memberId === creatorId) return [];
+  return [{ videoId, creatorId, at, productId, tapSecond, viaLink }];
+}
+
 async function applyEvents(
   tx: Tx,
-  memberId: string,
   events: AcceptedEvent[],
   now: Date,
   send: typeof together = together,
 ): Promise<void> {
   const taps = events.filter((event) => event.type === 'product_click');
   const others = events.filter((event) => event.type !== 'product_click');
-  const likedIds = others.filter((event) => event.type === 'like').map((like) => like.videoId);
+  const likes = others.filter((event) => event.type === 'like');
 
-  const { tallies, firstLikes } = await recordWatching(tx, memberId, others);
-  const newlyLikedIds = await addLikes(tx, memberId, likedIds);
-  const lessons = [...taps, ...firstLikes].flatMap((event) => event.itemIds);
+  const { tallies, views, firstLikes } = await recordWatching(tx, others);
+  const newLikes = await addLikes(tx, likes);
   await send(
-    recordTaps(tx, memberId, taps),
-    learnFrom(tx, memberId, lessons, now),
-    changeCounts(tx, memberId, [
-      ...tallies.filter((tally) => tally.views),
-      ...newlyLikedIds.map((videoId) => ({ videoId, likes: 1 })),
+    recordTaps(tx, taps),
+    learnFrom(tx, [...taps, ...firstLikes], now),
+    changeCounts(tx, [
+      ...views.map(({ memberId, videoId }) => ({ memberId, videoId, views: 1 })),
+      ...newLikes.map((like) => ({ likes: 1, ...like })),
     ]),
-    // A creator's own taps decide attribution, but like their views they are not an audience.
-    rollUp(tx, [...tallies, ...taps.filter((tap) => tap.creatorId !== memberId)]),
+    rollUp(tx, [...tallies, ...taps.flatMap(tallyOf)]),
   );
 }
 
+const storeBatch = groupedTransaction(
+  ({ memberId }: { memberId: string; events: DatedEvent[] }) => memberId,
+  async (ctx, tx, batches) => {
+    const accepted = await acceptEvents(
+      tx,
+      batches.flatMap(({ events }) => events),
+    );
+    await applyEvents(tx, accepted, ctx.clock.now(), tx.finishWith);
+    return [];
+  },
+);
+
 /** Stores a batch whole or not at all. Repeated, stale and invalid events are dropped. */
 export async function recordEvents(ctx: Context, memberId: string, sent: unknown[]): Promise<void> {
-  const now = ctx.clock.now();
-  const events = readEvents(sent, now);
-  if (events.length === 0) return;
-  await ctx.transaction(async (tx) =>
-    applyEvents(tx, memberId, await acceptEvents(tx, memberId, events), now, tx.finishWith),
-  );
+  const events = readEvents(memberId, sent, ctx.clock.now());
+  if (events.length > 0) await storeBatch(ctx, { memberId, events });
 }
 
 /** Whoever comments has viewed. The caller has checked that the member may see the video. */
@@ -60,9 +73,10 @@ export async function recordImpliedView(
   const views = found.map((video) => ({
     ...video,
     type: 'view' as const,
+    memberId,
     videoId,
     at,
     itemIds: [],
   }));
-  await applyEvents(tx, memberId, views, at);
+  await applyEvents(tx, views, at);
 }

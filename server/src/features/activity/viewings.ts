@@ -9,10 +9,12 @@ import { type CountedView, viewings } from './tables';
 
 type Viewing = typeof viewings.$inferSelect;
 
-/** What a member's views, watch time and likes come to. */
+/** What members' views, watch time and likes come to. */
 export interface Watching {
   tallies: Tally[];
-  /** The likes that are the member's first of their video. */
+  /** The views that count. */
+  views: AcceptedEvent[];
+  /** The likes that are their member's first of their video. */
   firstLikes: AcceptedEvent[];
 }
 
@@ -23,16 +25,16 @@ function viewAround({ countedViews }: Viewing, at: Date): CountedView | undefine
   return countedViews.find(({ atMs }) => Math.abs(at.getTime() - atMs) < seenForMs);
 }
 
-/** Marks the video seen, and gives what the view adds to the figures. */
-function applyView(viewing: Viewing, { videoId, creatorId, at }: AcceptedEvent): Tally[] {
+/** Marks the video seen, and says whether the view counts. */
+function applyView(viewing: Viewing, { creatorId, at }: AcceptedEvent): boolean {
   if (!viewing.seenAt || at > viewing.seenAt) viewing.seenAt = at;
-  if (viewing.userId === creatorId || viewAround(viewing, at)) return [];
+  if (viewing.userId === creatorId || viewAround(viewing, at)) return false;
 
   const reachableSinceMs = at.getTime() - staleAfterMs - seenForMs;
   viewing.countedViews = [...viewing.countedViews, { atMs: at.getTime(), watchedMs: 0 }]
     .filter(({ atMs }) => atMs >= reachableSinceMs)
     .sort((one, other) => one.atMs - other.atMs);
-  return [{ videoId, creatorId, at, views: 1 }];
+  return true;
 }
 
 function applyWatch(viewing: Viewing, event: AcceptedEvent): Tally[] {
@@ -62,9 +64,23 @@ const findOrAdd = prepared((db, { rows }: Placeholders<{ rows: string }>) =>
     .returning(),
 );
 
-function lockViewings(tx: Tx, userId: string, videoIds: string[]): Promise<Viewing[]> {
-  const blank = (videoId: string) => ({ userId, videoId, countedViews: [], hasEverLiked: false });
-  return findOrAdd(tx, { rows: jsonOfRows([...new Set(videoIds)].sort().map(blank)) });
+const keyOf = (memberId: string, videoId: string): string => `${memberId} ${videoId}`;
+
+function byViewing(events: AcceptedEvent[]): Map<string, AcceptedEvent[]> {
+  const found = new Map<string, AcceptedEvent[]>();
+  for (const event of events) {
+    const key = keyOf(event.memberId, event.videoId);
+    found.set(key, [...(found.get(key) ?? []), event]);
+  }
+  return found;
+}
+
+function lockViewings(tx: Tx, keys: string[]): Promise<Viewing[]> {
+  const blanks = keys.sort().map((key) => {
+    const [userId, videoId] = key.split(' ');
+    return { userId, videoId, countedViews: [], hasEverLiked: false };
+  });
+  return findOrAdd(tx, { rows: jsonOfRows(blanks) });
 }
 
 const saveViewings = prepared((db, { rows }: Placeholders<{ rows: string }>) =>
@@ -78,24 +94,21 @@ const saveViewings = prepared((db, { rows }: Placeholders<{ rows: string }>) =>
   }),
 );
 
-/** Takes views, watch time and likes, oldest first. A like is a view too. */
-export async function recordWatching(
-  tx: Tx,
-  memberId: string,
-  events: AcceptedEvent[],
-): Promise<Watching> {
-  const watching: Watching = { tallies: [], firstLikes: [] };
+/** Takes each member's views, watch time and likes, oldest first. A like is a view too. */
+export async function recordWatching(tx: Tx, events: AcceptedEvent[]): Promise<Watching> {
+  const watching: Watching = { tallies: [], views: [], firstLikes: [] };
   if (events.length === 0) return watching;
 
-  const locked = await lockViewings(
-    tx,
-    memberId,
-    events.map((event) => event.videoId),
-  );
+  const eventsOf = byViewing(events);
+  const locked = await lockViewings(tx, [...eventsOf.keys()]);
   for (const viewing of locked) {
-    const ofVideo = events.filter(({ videoId }) => videoId === viewing.videoId);
+    const ofVideo = eventsOf.get(keyOf(viewing.userId, viewing.videoId)) ?? [];
     for (const event of ofVideo.filter(({ type }) => type !== 'watch')) {
-      watching.tallies.push(...applyView(viewing, event));
+      if (applyView(viewing, event)) {
+        const { videoId, creatorId, at } = event;
+        watching.views.push(event);
+        watching.tallies.push({ videoId, creatorId, at, views: 1 });
+      }
       if (event.type === 'like' && !viewing.hasEverLiked) {
         viewing.hasEverLiked = true;
         watching.firstLikes.push(event);

@@ -51,11 +51,8 @@ function announceCart(ctx: Context, tx: Tx, buyerId: string): void {
 export function putCartItem(ctx: Context, buyerId: string, wanted: WantedLine): Promise<Cart> {
   return ctx.transaction(async (tx) => {
     await lockBuyer(tx, buyerId);
-    const lines = requireLines([wanted], await findOffers(tx, buyerId, [wanted], ctx.clock.now()), [
-      'soldOut',
-      'short',
-      'repriced',
-    ]);
+    const offers = await findOffers(tx, [{ buyerId, items: [wanted] }], ctx.clock.now());
+    const lines = requireLines([wanted], offers, ['soldOut', 'short', 'repriced']);
     await tx
       .insert(cartItems)
       .values(lines.map((line) => ({ ...line, id: newId(), userId: buyerId })))

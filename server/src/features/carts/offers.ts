@@ -19,10 +19,11 @@ import { lineRefusal } from './refusals';
 const creators = alias(users, 'creators');
 
 const selectOffers = prepared(
-  (db, given: Placeholders<{ buyerId: string; productIds: string[]; tappedSince: Date }>) =>
+  (db, given: Placeholders<{ buyerIds: string[]; productIds: string[]; tappedSince: Date }>) =>
     db
       .select({
         ...offeringColumns,
+        buyerId: sql<string>`wanted.buyer_id`,
         preferenceItemIds: products.preferenceItemIds,
         sellerId: products.sellerId,
         shopName: sql<string>`coalesce(${users.shopName}, '')`,
@@ -31,35 +32,37 @@ const selectOffers = prepared(
         tapSecond: lastTaps.tapSecond,
         viaLink: lastTaps.viaLink,
       })
-      .from(products)
+      // The subqueries hide the lists' length, or PostgreSQL would plan these joins anew every time.
+      .from(
+        sql`unnest((select ${given.buyerIds}::uuid[]), (select ${given.productIds}::uuid[]))
+          as wanted(buyer_id, product_id)`,
+      )
+      .innerJoin(products, sql`${products.id} = any(array[wanted.product_id])`)
       .innerJoin(users, eq(users.id, products.sellerId))
       .leftJoin(
         lastTaps,
         and(
-          eq(lastTaps.userId, given.buyerId),
+          eq(lastTaps.userId, sql`wanted.buyer_id`),
           eq(lastTaps.productId, products.id),
           gte(lastTaps.at, sql`${given.tappedSince}`),
         ),
       )
-      .leftJoin(creators, and(eq(creators.id, lastTaps.creatorId), isNull(creators.deletedAt)))
-      // The subquery hides the list's length, or PostgreSQL would plan these joins anew every time.
-      .where(sql`${products.id} = any((select ${given.productIds}::uuid[])::uuid[])`),
+      .leftJoin(creators, and(eq(creators.id, lastTaps.creatorId), isNull(creators.deletedAt))),
 );
 
 /** A product as it stands for one buyer now, with the video that led them to it. */
-type Offer = Awaited<ReturnType<typeof selectOffers>>[number];
+export type Offer = Awaited<ReturnType<typeof selectOffers>>[number];
 
 export type PurchaseLine = WantedLine & { option: string | null; offer: Offer; sku: Sku };
 
 export function findOffers(
   db: Db,
-  buyerId: string,
-  lines: WantedLine[],
+  wishes: { buyerId: string; items: WantedLine[] }[],
   now: Date,
 ): Promise<Offer[]> {
   return selectOffers(db, {
-    buyerId,
-    productIds: lines.map((line) => line.productId),
+    buyerIds: wishes.flatMap(({ buyerId, items }) => items.map(() => buyerId)),
+    productIds: wishes.flatMap(({ items }) => items.map((line) => line.productId)),
     tappedSince: earlier(now, limits.checkout.attributionMs),
   });
 }

@@ -1,7 +1,7 @@
 import type { Product } from '@bogosa/contract';
 import { and, eq, or, sql } from 'drizzle-orm';
 
-import { type Db, inOrderOf, prepared, type Placeholders } from '../../platform/db';
+import { type Db, inOrderOf, isAmong, prepared, type Placeholders } from '../../platform/db';
 import { notFound, type Refusal } from '../../platform/refusal';
 import { users, userSummaryColumns } from '../accounts';
 import { imageUrl } from '../media';
@@ -74,7 +74,7 @@ export async function readProduct(db: Db, viewerId: string, id: string): Promise
 }
 
 const findProducts = prepared((db, { ids }: Placeholders<{ ids: string[] }>) =>
-  selectProducts(db).where(sql`${products.id} = any((select ${ids}::uuid[])::uuid[])`),
+  selectProducts(db).where(isAmong(products.id, ids)),
 );
 
 /** The caller has checked that the viewer may see them. */

@@ -1,6 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import { leavesNull, preparedSql, together, type Tx } from '../../platform/db';
+import { isAmong, leavesNull, preparedSql, together, type Tx } from '../../platform/db';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 
@@ -52,13 +52,13 @@ export async function reserveStock(tx: Tx, reservations: Reservation[], at: Date
   });
 }
 
-const endHolds = preparedSql<{ orderId: string }>(
-  ({ orderId }) => sql`delete from stock_holds where order_id = ${orderId}`,
+const endHolds = preparedSql<{ orderIds: string[] }>(
+  ({ orderIds }) => sql`delete from stock_holds where ${isAmong(sql`order_id`, orderIds)}`,
 );
 
 /** The orders are paid for, so what they held counts as sold. */
 export async function sellHeldStock(tx: Tx, orders: { id: string }[]): Promise<void> {
-  await together(...orders.map(({ id }) => endHolds(tx, { orderId: id })));
+  await endHolds(tx, { orderIds: orders.map(({ id }) => id) });
 }
 
 type GiveBack = (tx: Tx, units: Units[], at: Date) => Promise<void>;

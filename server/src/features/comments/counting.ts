@@ -37,7 +37,7 @@ export async function countComments(
   const counts = [...changes].map(([videoId, change]) => {
     const now = written.get(videoId) ?? 0;
     const ranked = Math.min(now, RANKED_PER_MEMBER) - Math.min(now - change, RANKED_PER_MEMBER);
-    return { videoId, comments: change, ranked };
+    return { memberId: authorId, videoId, comments: change, ranked };
   });
-  await changeCounts(tx, authorId, counts);
+  await changeCounts(tx, counts);
 }

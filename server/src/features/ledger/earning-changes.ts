@@ -25,12 +25,14 @@ export function earningChangesOf(
     if (earner !== creatorId || !videoId) continue;
     const [status, amountKrw] = changeOf(change);
     if (amountKrw === 0) continue;
+    const earlier = byVideo.get(videoId);
+    const isOneSecond = !earlier || earlier.tapSecond === tapSecond;
     byVideo.set(videoId, {
       status,
-      amountKrw: amountKrw + (byVideo.get(videoId)?.amountKrw ?? 0),
+      amountKrw: amountKrw + (earlier?.amountKrw ?? 0),
       videoId,
       caption: captions.get(videoId) ?? '',
-      tapSecond: tapSecond ?? undefined,
+      tapSecond: isOneSecond ? (tapSecond ?? undefined) : undefined,
       reason: (status === 'voided' && refundReason) || undefined,
     });
   }

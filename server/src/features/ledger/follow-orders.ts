@@ -74,7 +74,7 @@ async function store(
   announce(ctx, tx, told, (creatorId) => earningChangesOf(creatorId, changes, captions));
 }
 
-/** Call it once for a payment, with all of its orders. */
+/** Call it once for orders that have just been paid. */
 export function recordSales(ctx: Context, tx: Tx, orders: PaidOrder[]): Promise<void> {
   const now = ctx.clock.now();
   const changes = orders.flatMap((order) =>

@@ -1,7 +1,15 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { type Db, prepared, preparedSql, type Placeholders, type Tx } from '../../platform/db';
+import {
+  isAmong,
+  onlyRow,
+  prepared,
+  preparedSql,
+  type Placeholders,
+  type Tx,
+} from '../../platform/db';
 import { claimDue } from '../../platform/deadlines';
+import { grouped } from '../../platform/grouping';
 import { checkoutNotFound } from './refusals';
 import { checkouts } from './tables';
 
@@ -10,19 +18,21 @@ export type CheckoutState = Pick<
   'id' | 'buyerId' | 'status' | 'totalKrw' | 'paymentRef' | 'expiresAt' | 'fromCart'
 >;
 
-const byId = prepared((db, given: Placeholders<{ id: string }>) => {
+const byIds = prepared((db, { ids }: Placeholders<{ ids: string[] }>) => {
   const { id, buyerId, status, totalKrw, paymentRef, expiresAt, fromCart } = checkouts;
   return db
     .select({ id, buyerId, status, totalKrw, paymentRef, expiresAt, fromCart })
     .from(checkouts)
-    .where(eq(id, given.id));
+    .where(isAmong(id, ids));
 });
 
-export async function requireCheckout(db: Db, id: string): Promise<CheckoutState> {
-  const [checkout] = await byId(db, { id });
-  if (!checkout) throw checkoutNotFound();
-  return checkout;
-}
+export const requireCheckout = grouped<string, CheckoutState>(
+  (id) => id,
+  async ({ db }, ids) => {
+    const found = await byIds(db, { ids });
+    return ids.map((id) => found.find((checkout) => checkout.id === id) ?? checkoutNotFound());
+  },
+);
 
 /** Keeps the checkout from ending until the transaction does. */
 export async function lockCheckout(tx: Tx, id: string): Promise<CheckoutState> {
@@ -31,29 +41,27 @@ export async function lockCheckout(tx: Tx, id: string): Promise<CheckoutState> {
     .from(checkouts)
     .where(eq(checkouts.id, id))
     .for('no key update');
-  return requireCheckout(tx, id);
+  return onlyRow(await byIds(tx, { ids: [id] }));
 }
 
 type Status = CheckoutState['status'];
 
-const updateIfUnchanged = preparedSql<
-  { id: string; from: Status; to: Status; paymentRef: string | null },
-  { id: string }
->(
-  ({ id, from, to, paymentRef }) => sql`
-    update checkouts set status = ${to}, payment_ref = ${paymentRef}, due_at = null
-    where id = ${id} and status = ${from} and payment_ref is null
-    returning id`,
+/** A checkout as it was read, with the payment that it is to keep. */
+type Ending = Pick<CheckoutState, 'id' | 'status' | 'paymentRef'>;
+
+const updateIfUnchanged = preparedSql<{ endings: string; to: Status }, { id: string }>(
+  ({ endings, to }) => sql`
+    update checkouts set status = ${to}, payment_ref = ending."paymentRef", due_at = null
+    from json_to_recordset(${endings}) as ending(id uuid, status text, "paymentRef" text)
+    where checkouts.id = any(array[ending.id]) and checkouts.status = ending.status
+      and payment_ref is null
+    returning checkouts.id`,
 );
 
-/** The caller read the checkout with no lock, so this holds only if it is still as it was read. */
-export async function endCheckout(
-  tx: Tx,
-  { id, status: from }: CheckoutState,
-  to: Status,
-  paymentRef: string | null,
-): Promise<boolean> {
-  return (await updateIfUnchanged(tx, { id, from, to, paymentRef })).length > 0;
+/** The caller read them with no lock, so only those end that are still as they were. Gives their ids. */
+export async function endCheckouts(tx: Tx, endings: Ending[], to: Status): Promise<string[]> {
+  const ended = await updateIfUnchanged(tx, { endings: JSON.stringify(endings), to });
+  return ended.map(({ id }) => id);
 }
 
 export const claimOverdueCheckouts = claimDue<{ id: string }>(checkouts, sql`id`, sql`id`);

@@ -10,24 +10,22 @@ import type { LineRecord, OrderRecord } from './order-records';
 
 interface Purchase {
   buyerId: string;
+  idempotencyKey: string;
+  requestHash: string;
+  fromCart: boolean;
   address: Address;
   lines: PurchaseLine[];
-  now: Date;
 }
 
-type UnsavedOrder = Omit<OrderRecord, 'number' | 'fromCart'>;
+type UnsavedOrder = Omit<OrderRecord, 'number'>;
 
-interface Draft {
-  id: string;
-  buyerId: string;
-  address: Address;
-  totalKrw: number;
-  createdAt: Date;
-  expiresAt: Date;
+export interface Draft {
+  checkout: Omit<Purchase, 'address' | 'lines'> & { id: string; totalKrw: number };
   orders: UnsavedOrder[];
-  lines: LineRecord[];
   reservations: Reservation[];
 }
+
+const expiryOf = (placedAt: Date): Date => later(placedAt, limits.checkout.paymentMs);
 
 /** Freezes the product and the attribution: later edits and later taps change neither. */
 function draftLine(
@@ -55,14 +53,9 @@ function draftLine(
 }
 
 /** Splits a purchase into one order for each seller, in the order in which the buyer listed them. */
-export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft {
+export function draftCheckout(purchase: Purchase, now: Date): Draft {
+  const { buyerId, idempotencyKey, requestHash, fromCart, address, lines } = purchase;
   const checkoutId = newId();
-  const shared = {
-    buyerId,
-    address,
-    createdAt: now,
-    expiresAt: later(now, limits.checkout.paymentMs),
-  };
   const shopNames = new Map(lines.map(({ offer }) => [offer.sellerId, offer.shopName]));
 
   const reservations: Reservation[] = [];
@@ -93,40 +86,41 @@ export function draftCheckout({ buyerId, address, lines, now }: Purchase): Draft
       carrier: null,
       trackingNo: null,
       deliversAt: null,
-      ...shared,
+      buyerId,
+      address,
+      fromCart,
+      createdAt: now,
+      expiresAt: expiryOf(now),
     };
   });
-  return {
+  const checkout = {
     id: checkoutId,
+    buyerId,
+    idempotencyKey,
+    requestHash,
+    fromCart,
     totalKrw: totalKrw(lines),
-    orders,
-    lines: orders.flatMap((order) => order.lines),
-    reservations,
-    ...shared,
   };
+  return { checkout, orders, reservations };
 }
 
-type NewCheckout = Draft & { idempotencyKey: string; requestHash: string; fromCart: boolean };
-type AsJson = Record<'address' | 'orders' | 'lines', string>;
-
-const insertCheckout = preparedSql<
-  Omit<NewCheckout, keyof AsJson> & AsJson,
+const insertCheckouts = preparedSql<
+  Record<'checkouts' | 'orders' | 'lines', string> & { now: Date; expiresAt: Date },
   { id: string; number: number }
 >(
-  (draft) => sql`
-    with checkout as (
+  ({ checkouts, orders, lines, now, expiresAt }) => sql`
+    with opened as (
       insert into checkouts (id, buyer_id, idempotency_key, request_hash, from_cart, total_krw,
         status, expires_at, due_at, created_at)
-      values (${draft.id}, ${draft.buyerId}, ${draft.idempotencyKey}, ${draft.requestHash},
-        ${draft.fromCart}, ${draft.totalKrw}, 'pending',
-        ${draft.expiresAt}, ${draft.expiresAt}, ${draft.createdAt})
-      returning id, buyer_id, created_at
+      select *, 'pending', ${expiresAt}, ${expiresAt}, ${now} from json_to_recordset(${checkouts})
+        as draft(id uuid, "buyerId" uuid, "idempotencyKey" text, "requestHash" text,
+          "fromCart" boolean, "totalKrw" bigint)
     ), placed as (
-      insert into orders (id, seller_id, shop_name, total_krw, status, checkout_id, buyer_id,
-        created_at, address)
-      select draft.*, 'pending_payment', checkout.*, ${draft.address}::jsonb
-      from checkout, json_to_recordset(${draft.orders})
-        as draft(id uuid, "sellerId" uuid, "shopName" text, "totalKrw" bigint)
+      insert into orders (id, checkout_id, buyer_id, seller_id, shop_name, total_krw, address,
+        status, created_at)
+      select *, 'pending_payment', ${now} from json_to_recordset(${orders})
+        as draft(id uuid, "checkoutId" uuid, "buyerId" uuid, "sellerId" uuid, "shopName" text,
+          "totalKrw" bigint, address jsonb)
       returning id, number, status, created_at
     ), history as (
       insert into order_history (order_id, status, at, move)
@@ -134,7 +128,7 @@ const insertCheckout = preparedSql<
     ), lines as (
       insert into order_lines (id, order_id, product_id, sku_id, title, image_id, option, qty,
         unit_price_krw, preference_item_ids, attributed_video_id, creator_id, tap_second, via_link)
-      select * from json_to_recordset(${draft.lines})
+      select * from json_to_recordset(${lines})
         as draft(id uuid, "orderId" uuid, "productId" uuid, "skuId" uuid, title text, "imageId" uuid,
           option text, qty smallint, "unitPriceKrw" integer, "preferenceItemIds" smallint[],
           "attributedVideoId" uuid, "creatorId" uuid, "tapSecond" smallint, "viaLink" boolean)
@@ -142,22 +136,23 @@ const insertCheckout = preparedSql<
     select id, number from placed`,
 );
 
-/** Stores the checkout, its orders, their lines and their first history rows in one round trip. */
-export async function saveCheckout(tx: Tx, checkout: NewCheckout): Promise<OrderRecord[]> {
-  const orders = checkout.orders.map(({ id, sellerId, shopName, totalKrw }) => ({
-    id,
-    sellerId,
-    shopName,
-    totalKrw,
-  }));
-  const placed = await insertCheckout(tx, {
-    ...checkout,
-    address: JSON.stringify(checkout.address),
-    orders: JSON.stringify(orders),
-    lines: JSON.stringify(checkout.lines),
+function columnsOf(order: UnsavedOrder): Partial<UnsavedOrder> {
+  const { id, checkoutId, buyerId, sellerId, shopName, totalKrw, address } = order;
+  return { id, checkoutId, buyerId, sellerId, shopName, totalKrw, address };
+}
+
+/** Stores the checkouts, their orders, lines and first history rows in one statement. */
+export async function saveCheckouts(tx: Tx, drafts: Draft[], now: Date): Promise<OrderRecord[]> {
+  const orders = drafts.flatMap((draft) => draft.orders);
+  if (orders.length === 0) return [];
+  const placed = await insertCheckouts(tx, {
+    checkouts: JSON.stringify(drafts.map(({ checkout }) => checkout)),
+    orders: JSON.stringify(orders.map(columnsOf)),
+    lines: JSON.stringify(orders.flatMap(({ lines }) => lines)),
+    now,
+    expiresAt: expiryOf(now),
   });
-  return checkout.orders.map((order) => ({
-    fromCart: checkout.fromCart,
+  return orders.map((order) => ({
     number: onlyRow(placed.filter(({ id }) => id === order.id)).number,
     ...order,
   }));

@@ -6,7 +6,7 @@ export { actOnOrder, lockOrderFor, type Party, requireParty } from './actions';
 export {
   type CheckoutState,
   claimOverdueCheckouts,
-  endCheckout,
+  endCheckouts,
   lockCheckout,
   requireCheckout,
 } from './checkout-state';

@@ -3,6 +3,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 
 import {
   type Db,
+  isAmong,
   jsonObjectOf,
   prepared,
   preparedSql,
@@ -89,10 +90,10 @@ export async function lockOrder(tx: Tx, id: string): Promise<OrderRecord | undef
   return order;
 }
 
-const byCheckout = prepared((db, { checkoutId }: Placeholders<{ checkoutId: string }>) =>
-  selectOrders(db, eq(orders.checkoutId, checkoutId)).orderBy(orders.id),
+const byCheckouts = prepared((db, { checkoutIds }: Placeholders<{ checkoutIds: string[] }>) =>
+  selectOrders(db, isAmong(orders.checkoutId, checkoutIds)).orderBy(orders.id),
 );
 
-export function findOrdersOf(db: Db, checkoutId: string): Promise<OrderRecord[]> {
-  return byCheckout(db, { checkoutId });
+export function findOrdersOf(db: Db, ...checkoutIds: string[]): Promise<OrderRecord[]> {
+  return byCheckouts(db, { checkoutIds });
 }

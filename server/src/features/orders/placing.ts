@@ -10,10 +10,12 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { onlyRow, preparedSql, together, type Tx } from '../../platform/db';
 import { digestOf } from '../../platform/digest';
+import { groupedTransaction } from '../../platform/grouping';
+import { notSignedIn } from '../../platform/refusal';
 import { storeAddress } from '../addresses';
-import { findOffers, lockBuyer, requireLines } from '../carts';
+import { findOffers, lockBuyers, type Offer, requireLines } from '../carts';
 import { ProductChanged, reserveStock } from '../catalog';
-import { draftCheckout, saveCheckout } from './drafting';
+import { type Draft, draftCheckout, saveCheckouts } from './drafting';
 import { presentCheckout } from './presenting';
 import { readCheckout } from './reading';
 import { keyReused, tooManyPending } from './refusals';
@@ -31,7 +33,15 @@ export class PendingInTheWay extends Error {
   }
 }
 
+/** The request is a repeat of the one that made this checkout. */
+class PlacedBefore extends Error {
+  constructor(readonly checkoutId: string) {
+    super();
+  }
+}
+
 interface Standing {
+  buyerId: string;
   /** The unpaid checkouts, newest first. */
   pending: { id: string; items: { productId: string }[] }[];
   hasSavedAddress: boolean;
@@ -39,17 +49,18 @@ interface Standing {
   earlier: { id: string; requestHash: string } | null;
 }
 
-const findStanding = preparedSql<{ buyerId: string; idempotencyKey: string }, Standing>(
-  ({ buyerId, idempotencyKey }) => sql`
-    select
+const findStandings = preparedSql<{ requests: string }, Standing>(
+  ({ requests }) => sql`
+    select "buyerId",
       (select coalesce(json_agg(json_build_object('id', id, 'items', (
           select json_agg(json_build_object('productId', product_id))
           from orders join order_lines on order_id = orders.id where checkout_id = checkouts.id
         )) order by id desc), '[]')
-        from checkouts where buyer_id = ${buyerId} and status = 'pending') as pending,
-      exists (select from saved_addresses where member_id = ${buyerId}) as "hasSavedAddress",
+        from checkouts where buyer_id = "buyerId" and status = 'pending') as pending,
+      exists (select from saved_addresses where member_id = "buyerId" offset 0) as "hasSavedAddress",
       (select json_build_object('id', id, 'requestHash', request_hash) from checkouts
-        where buyer_id = ${buyerId} and idempotency_key = ${idempotencyKey}) as earlier`,
+        where buyer_id = "buyerId" and idempotency_key = "idempotencyKey") as earlier
+    from json_to_recordset(${requests}) as request("buyerId" uuid, "idempotencyKey" text)`,
 );
 
 /** The same for requests that mean the same, however their keys are ordered or left out. */
@@ -65,37 +76,73 @@ function hashOf({ items, address, fromCart = false }: OrderRequest): string {
   return digestOf(note ? [...meaning, note] : meaning);
 }
 
-async function openCheckout(ctx: Context, tx: Tx, request: OrderRequest): Promise<Checkout> {
+function draftFor(request: OrderRequest, standing: Standing, offers: Offer[], now: Date): Draft {
   const { buyerId, idempotencyKey, items, address, fromCart = false } = request;
+  const { earlier, pending } = standing;
   const requestHash = hashOf(request);
-
-  const now = ctx.clock.now();
-  const [, standing, offers] = await together(
-    lockBuyer(tx, buyerId),
-    // Before the offers, so that they show the stock of any checkout that has ended by now.
-    findStanding(tx, { buyerId, idempotencyKey }),
-    findOffers(tx, buyerId, items, now),
-  );
-  const { earlier, pending, hasSavedAddress } = onlyRow(standing);
-  if (earlier) {
-    if (earlier.requestHash !== requestHash) throw keyReused();
-    return readCheckout(tx, buyerId, earlier.id);
-  }
+  if (earlier)
+    throw earlier.requestHash === requestHash ? new PlacedBefore(earlier.id) : keyReused();
   const replaced = request.replacesPending ? checkoutsReplacedBy(items, pending) : [];
   if (replaced.length > 0) throw new PendingInTheWay(replaced.map(({ id }) => id));
   if (pending.length >= limits.checkout.pending) throw tooManyPending();
 
   const lines = requireLines(items, offers);
-  const draft = draftCheckout({ buyerId, address, lines, now });
+  return draftCheckout({ buyerId, idempotencyKey, requestHash, fromCart, address, lines }, now);
+}
+
+async function openCheckouts(
+  ctx: Context,
+  tx: Tx,
+  requests: OrderRequest[],
+): Promise<(Checkout | Error)[]> {
+  const now = ctx.clock.now();
+  const [buyerIds, standings, offers] = await together(
+    lockBuyers(
+      tx,
+      requests.map(({ buyerId }) => buyerId),
+    ),
+    // Before the offers, so that they show the stock of any checkout that has ended by now.
+    findStandings(tx, { requests: JSON.stringify(requests, ['buyerId', 'idempotencyKey']) }),
+    findOffers(tx, requests, now),
+  );
+
+  const drafts: Draft[] = [];
+  const firstOrders: OrderRequest[] = [];
+  const refusals = requests.map((request) => {
+    const isTheirs = ({ buyerId }: { buyerId: string }): boolean => buyerId === request.buyerId;
+    if (!buyerIds.includes(request.buyerId)) return notSignedIn();
+    const standing = onlyRow(standings.filter(isTheirs));
+    try {
+      drafts.push(draftFor(request, standing, offers.filter(isTheirs), now));
+      if (!standing.hasSavedAddress) firstOrders.push(request);
+      return undefined;
+    } catch (refusal) {
+      return refusal as Error;
+    }
+  });
+
   const [orders] = await tx.finishWith(
-    saveCheckout(tx, { idempotencyKey, requestHash, fromCart, ...draft }),
-    hasSavedAddress || storeAddress(tx, buyerId, address),
+    saveCheckouts(tx, drafts, now),
+    ...firstOrders.map(({ buyerId, address }) => storeAddress(tx, buyerId, address)),
     // Last, because other buyers of these products wait from here until the commit.
-    reserveStock(tx, draft.reservations, now),
+    reserveStock(
+      tx,
+      drafts.flatMap(({ reservations }) => reservations),
+      now,
+    ),
   );
   announceOrders(ctx, tx, orders, 'place');
-  return presentCheckout(orders, buyerId);
+  return requests.map(
+    ({ buyerId }, place) =>
+      refusals[place] ??
+      presentCheckout(
+        orders.filter((order) => order.buyerId === buyerId),
+        buyerId,
+      ),
+  );
 }
+
+const openCheckout = groupedTransaction(({ buyerId }: OrderRequest) => buyerId, openCheckouts);
 
 const TRIES = 5;
 
@@ -103,8 +150,10 @@ const TRIES = 5;
 export async function placeOrder(ctx: Context, request: OrderRequest): Promise<Checkout> {
   for (let tries = 1; ; tries++) {
     try {
-      return await ctx.transaction((tx) => openCheckout(ctx, tx, request));
+      return await openCheckout(ctx, request);
     } catch (error) {
+      if (error instanceof PlacedBefore)
+        return readCheckout(ctx.db, request.buyerId, error.checkoutId);
       // Someone got to a product after it was read. A fresh look says what is wrong, if anything is.
       if (!(error instanceof ProductChanged) || tries === TRIES) throw error;
     }

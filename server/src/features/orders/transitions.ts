@@ -8,7 +8,7 @@ import {
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { preparedSql, together, type Tx } from '../../platform/db';
+import { isAmong, preparedSql, together, type Tx } from '../../platform/db';
 import { memberRoom } from '../../platform/realtime';
 import { findOrdersOf, type OrderRecord } from './order-records';
 import { wrongStatus } from './refusals';
@@ -16,7 +16,7 @@ import { wrongStatus } from './refusals';
 type Dispatch = Shipment & { deliversAt: Date };
 
 interface Move {
-  id: string;
+  ids: string[];
   move: OrderTransition;
   from: readonly OrderStatus[];
   to: OrderStatus;
@@ -30,12 +30,12 @@ interface Move {
 /** The only statement that changes a status. Of two racing moves, one finds no row in `from`. */
 const moveBy = (key: SQL) =>
   preparedSql<Move, { id: string }>(
-    ({ id, move, from, to, at, paidAt, deliversAt, carrier, trackingNo }) => sql`
+    ({ ids, move, from, to, at, paidAt, deliversAt, carrier, trackingNo }) => sql`
       with moved as (
         update orders set status = ${to}, delivers_at = ${deliversAt},
           paid_at = coalesce(paid_at, ${paidAt}),
           carrier = coalesce(carrier, ${carrier}), tracking_no = coalesce(tracking_no, ${trackingNo})
-        where ${key} = ${id} and status = any(${from})
+        where ${isAmong(key, ids)} and status = any(${from})
         returning id, status
       )
       insert into order_history (order_id, status, move, at)
@@ -45,10 +45,10 @@ const moveBy = (key: SQL) =>
 const moveOne = moveBy(sql`id`);
 const moveAll = moveBy(sql`checkout_id`);
 
-function describeMove(id: string, move: OrderTransition, at: Date, dispatch?: Dispatch): Move {
+function describeMove(ids: string[], move: OrderTransition, at: Date, dispatch?: Dispatch): Move {
   const { from, to } = ORDER_TRANSITIONS[move];
   return {
-    id,
+    ids,
     move,
     from,
     to,
@@ -96,23 +96,29 @@ export async function moveOrder(
   move: OrderTransition,
   dispatch?: Dispatch,
 ): Promise<Date> {
-  const described = describeMove(order.id, move, ctx.clock.now(), dispatch);
+  const described = describeMove([order.id], move, ctx.clock.now(), dispatch);
   if ((await moveOne(tx, described)).length === 0) throw wrongStatus(order.status);
   announceOrders(ctx, tx, [{ ...order, status: described.to }], move);
   return described.at;
 }
 
-/** Unpaid orders move together. The caller first takes their checkout out of `pending`, unless another has. */
+/** Unpaid orders move together. The caller first takes each checkout out of `pending`, unless another has. */
 export async function moveOrdersOf(
   ctx: Context,
   tx: Tx,
-  checkoutId: string,
+  checkoutIds: string[],
   move: 'pay' | 'fail_payment' | 'give_up' | 'expire',
 ): Promise<OrderRecord[]> {
   const [moved, orders] = await together(
-    moveAll(tx, describeMove(checkoutId, move, ctx.clock.now())),
-    findOrdersOf(tx, checkoutId),
+    moveAll(tx, describeMove(checkoutIds, move, ctx.clock.now())),
+    findOrdersOf(tx, ...checkoutIds),
   );
-  if (moved.length > 0) announceOrders(ctx, tx, orders, move);
+  const movedIds = new Set(moved.map(({ id }) => id));
+  announceOrders(
+    ctx,
+    tx,
+    orders.filter(({ id }) => movedIds.has(id)),
+    move,
+  );
   return orders;
 }

@@ -42,7 +42,7 @@ export async function awaitCertainty(
 ): Promise<{ checkout: CheckoutState; approvals: number }> {
   for (let waitedMs = 0; waitedMs <= providerMs; waitedMs += WAIT_STEP_MS) {
     const attempts = await findAttempts(ctx, ctx.db, checkoutId);
-    const checkout = await requireCheckout(ctx.db, checkoutId);
+    const checkout = await requireCheckout(ctx, checkoutId);
     if (checkout.status !== 'pending' || !isInDoubt(attempts, ctx.clock.now())) {
       return { checkout, approvals: approvalsAmong(attempts) };
     }
@@ -137,7 +137,7 @@ export async function followUp(
 ): ReturnType<typeof checkPayment> {
   let answer: ProviderAnswer | undefined;
   try {
-    const checkout = await requireCheckout(ctx.db, attempt.checkoutId);
+    const checkout = await requireCheckout(ctx, attempt.checkoutId);
     const checked = await checkPayment(ctx, checkout, { attemptId: attempt.id });
     answer = checked.answer;
     return checked;

@@ -37,7 +37,7 @@ export async function receiveCallback(ctx: PaymentContext, callback: Callback): 
   const { paymentRef } = subject;
   const checkoutId = await checkoutIdOf(ctx, subject);
   if (paymentRef && ctx.recentPayments.get(checkoutId) === paymentRef) return;
-  const checkout = await requireCheckout(ctx.db, checkoutId);
+  const checkout = await requireCheckout(ctx, checkoutId);
   if (checkout.paymentRef === paymentRef) return;
   await takeLookUpTurn(ctx, checkoutId);
   await checkPayment(ctx, checkout, { paymentRef });

@@ -23,7 +23,7 @@ export async function requireOwnCheckout(
   buyerId: string,
   checkoutId: string,
 ): Promise<CheckoutState> {
-  const checkout = await requireCheckout(ctx.db, checkoutId);
+  const checkout = await requireCheckout(ctx, checkoutId);
   if (checkout.buyerId !== buyerId) throw checkoutNotFound();
   return checkout;
 }
@@ -69,7 +69,7 @@ export async function confirmPayment(
 /** Asks first, since the money may have been taken in time. With no answer, the hold goes on. */
 export function expireCheckouts(ctx: PaymentContext): Promise<void> {
   const expire = async ({ id }: { id: string }): Promise<unknown> =>
-    checkPayment(ctx, await requireCheckout(ctx.db, id));
+    checkPayment(ctx, await requireCheckout(ctx, id));
   return inBatches(
     () => claimOverdueCheckouts(ctx),
     (overdue) => actOnEach(ctx, 'Expiry', overdue, expire),

@@ -1,11 +1,13 @@
+import type { Context } from '../../platform/context';
 import { together, type Tx } from '../../platform/db';
+import { groupedTransaction } from '../../platform/grouping';
 import { learnFrom } from '../accounts';
 import { removePaidLines } from '../carts';
 import { sellHeldStock } from '../catalog';
 import { recordSales } from '../ledger';
 import {
   type CheckoutState,
-  endCheckout,
+  endCheckouts,
   findOrdersOf,
   moveOrdersOf,
   type OrderRecord,
@@ -17,42 +19,96 @@ import { oweRefundsFor, oweStrayPayments } from './refunds';
 import { unwind } from './unwinding';
 import { judge, type ProviderAnswer, type Verdict } from './verdict';
 
+interface Judged {
+  checkout: CheckoutState;
+  verdict: Verdict;
+}
+
+const ordersOf = ({ id }: CheckoutState, orders: OrderRecord[]): OrderRecord[] =>
+  orders.filter(({ checkoutId }) => checkoutId === id);
+
 async function sell(
-  ctx: PaymentContext,
+  ctx: Context,
   tx: Tx,
-  checkout: CheckoutState,
+  checkouts: CheckoutState[],
   orders: OrderRecord[],
 ): Promise<void> {
-  const lines = orders.flatMap((order) => order.lines);
-  const itemIds = lines.flatMap((line) => line.preferenceItemIds);
-  if (checkout.fromCart) await removePaidLines(ctx, tx, checkout.buyerId, lines);
+  const linesOf = (checkout: CheckoutState) =>
+    ordersOf(checkout, orders).flatMap(({ lines }) => lines);
+  const lessons = checkouts.map((checkout) => ({
+    memberId: checkout.buyerId,
+    itemIds: linesOf(checkout).flatMap((line) => line.preferenceItemIds),
+  }));
   await tx.finishWith(
+    ...checkouts
+      .filter(({ fromCart }) => fromCart)
+      .map((checkout) => removePaidLines(ctx, tx, checkout.buyerId, linesOf(checkout))),
     sellHeldStock(tx, orders),
-    learnFrom(tx, checkout.buyerId, itemIds, ctx.clock.now()),
+    learnFrom(tx, lessons, ctx.clock.now()),
     // Last, because a popular creator's balance is a row that many purchases wait for.
     recordSales(ctx, tx, orders),
   );
 }
 
-/** Gives the orders as the verdict leaves them, or nothing if another process got there first. */
+/**
+ * Carries out verdicts that share a move. Gives each checkout's orders as that leaves them, or
+ * nothing if another request got there first.
+ */
 async function carryOut(
-  ctx: PaymentContext,
+  ctx: Context,
   tx: Tx,
-  checkout: CheckoutState,
-  { move, payment, strays }: Verdict,
-): Promise<OrderRecord[] | undefined> {
-  const { id } = checkout;
-  const [hasEnded, orders] = await together(
-    endCheckout(tx, checkout, move === 'pay' ? 'paid' : 'cancelled', payment?.paymentRef ?? null),
-    move ? moveOrdersOf(ctx, tx, id, move) : findOrdersOf(tx, id),
+  move: Verdict['move'],
+  judged: Judged[],
+): Promise<(OrderRecord[] | undefined)[]> {
+  const endings = judged.map(({ checkout: { id, status }, verdict: { payment } }) => ({
+    id,
+    status,
+    paymentRef: payment?.paymentRef ?? null,
+  }));
+  const ids = endings.map(({ id }) => id);
+  const [endedIds, found] = await together(
+    endCheckouts(tx, endings, move === 'pay' ? 'paid' : 'cancelled'),
+    move ? moveOrdersOf(ctx, tx, ids, move) : findOrdersOf(tx, ...ids),
   );
-  if (!hasEnded) return undefined;
-  await oweStrayPayments(ctx, tx, id, strays);
-  if (move === 'pay') await sell(ctx, tx, checkout, orders);
+  const ended = judged.filter(({ checkout }) => endedIds.includes(checkout.id));
+  const orders = found.filter(({ checkoutId }) => endedIds.includes(checkoutId));
+  if (ended.length === 0) return [];
+
+  for (const { checkout, verdict } of ended) {
+    await oweStrayPayments(ctx, tx, checkout.id, verdict.strays);
+  }
+  if (move === 'pay')
+    await sell(
+      ctx,
+      tx,
+      ended.map(({ checkout }) => checkout),
+      orders,
+    );
   else if (move) await unwind(ctx, tx, orders);
   // Money for orders that were cancelled earlier.
   else await oweRefundsFor(ctx, tx, orders);
-  return orders;
+  return judged.map((each) => (ended.includes(each) ? ordersOf(each.checkout, orders) : undefined));
+}
+
+const pay = groupedTransaction(
+  ({ checkout }: Judged) => checkout.id,
+  (ctx, tx, judged) => carryOut(ctx, tx, 'pay', judged),
+);
+
+function endUnpaid(
+  ctx: PaymentContext,
+  { checkout, verdict }: Judged,
+  { attempts }: ProviderAnswer,
+): Promise<OrderRecord[] | undefined> {
+  return ctx.transaction(async (tx) => {
+    // "Nothing was taken" no longer holds if an approval has been given since the question.
+    const isStale =
+      ctx.provider.approve &&
+      !verdict.payment &&
+      !(await lockUnlessApproved(ctx, tx, checkout.id, approvalsAmong(attempts)));
+    if (isStale) return findOrdersOf(tx, checkout.id);
+    return (await carryOut(ctx, tx, verdict.move, [{ checkout, verdict }]))[0];
+  });
 }
 
 /**
@@ -66,15 +122,11 @@ export async function reconcile(
 ): Promise<OrderRecord[]> {
   const verdict = judge(checkout, answer);
   if (verdict.move || verdict.payment) {
-    const orders = await ctx.transaction(async (tx) => {
-      // "Nothing was taken" no longer holds if an approval has been given since the question.
-      const isStale =
-        ctx.provider.approve &&
-        !verdict.payment &&
-        !(await lockUnlessApproved(ctx, tx, checkout.id, approvalsAmong(answer.attempts)));
-      return isStale ? findOrdersOf(tx, checkout.id) : carryOut(ctx, tx, checkout, verdict);
-    });
-    return orders ?? reconcile(ctx, await requireCheckout(ctx.db, checkout.id), answer);
+    const judged = { checkout, verdict };
+    const orders = await (verdict.move === 'pay'
+      ? pay(ctx, judged)
+      : endUnpaid(ctx, judged, answer));
+    return orders ?? reconcile(ctx, await requireCheckout(ctx, checkout.id), answer);
   }
   if (verdict.strays.length > 0) {
     await ctx.transaction((tx) => oweStrayPayments(ctx, tx, checkout.id, verdict.strays));

@@ -16,7 +16,7 @@ export function paymentRoutes(ctx: PaymentContext): Route[] {
     route(api.payLocally, async ({ memberId, body, request }) => {
       if (settings.paymentProvider === undefined) refuseIfForwarded(request);
       else if (settings.paymentProvider !== LOCAL) throw testPaymentsOff();
-      return payLocally(ctx, memberId, body);
+      return payLocally(ctx, { buyerId: memberId, ...body });
     }),
     route(api.confirmPayment, async ({ memberId, params, body }) => ({
       orders: await confirmPayment(ctx, memberId, { checkoutId: params.id, ...body }),

@@ -6,6 +6,7 @@ import { likes, videoStats } from './tables';
 
 /** What one member's doings add to, or take from, a video's counts. */
 export interface CountChange {
+  memberId: string;
   videoId: string;
   views?: number;
   likes?: number;
@@ -14,7 +15,7 @@ export interface CountChange {
   ranked?: number;
 }
 
-export const videoCounts = hotRows<CountChange & { memberId: string }>(
+export const videoCounts = hotRows<CountChange>(
   'counts',
   (change) => change.videoId,
   (steps) => sql`
@@ -35,11 +36,10 @@ export const videoCounts = hotRows<CountChange & { memberId: string }>(
     from sums where video_id = any(array["videoId"])`,
 );
 
-export function changeCounts(tx: Tx, memberId: string, changes: CountChange[]): Promise<void> {
-  const none = { views: 0, likes: 0, comments: 0, ranked: 0, memberId };
+export function changeCounts(tx: Tx, changes: CountChange[]): Promise<void> {
   return videoCounts.add(
     tx,
-    changes.map((change) => ({ ...none, ...change })),
+    changes.map((change) => ({ views: 0, likes: 0, comments: 0, ranked: 0, ...change })),
   );
 }
 
@@ -51,17 +51,19 @@ export async function markForRanking(db: Db, videoIds: string[]): Promise<void> 
     .where(inArray(videoStats.videoId, videoIds));
 }
 
-const insertLikes = preparedSql<{ userId: string; videoIds: string[] }, { videoId: string }>(
-  ({ userId, videoIds }) => sql`
-    insert into likes (user_id, video_id) select ${userId}::uuid, unnest(${videoIds}::uuid[])
-    on conflict do nothing returning video_id as "videoId"`,
+type Like = Pick<CountChange, 'memberId' | 'videoId'>;
+
+const insertLikes = preparedSql<{ given: string }, Like>(
+  ({ given }) => sql`
+    insert into likes (user_id, video_id)
+    select * from json_to_recordset(${given}) as given("memberId" uuid, "videoId" uuid) order by 1, 2
+    on conflict do nothing returning user_id as "memberId", video_id as "videoId"`,
 );
 
-/** Gives the videos that were not liked already. The caller changes their counts. */
-export async function addLikes(tx: Tx, userId: string, videoIds: string[]): Promise<string[]> {
-  if (videoIds.length === 0) return [];
-  const added = await insertLikes(tx, { userId, videoIds });
-  return added.map((like) => like.videoId);
+/** Gives those that are new. The caller changes their videos' counts. */
+export async function addLikes(tx: Tx, given: Like[]): Promise<Like[]> {
+  if (given.length === 0) return [];
+  return insertLikes(tx, { given: JSON.stringify(given, ['memberId', 'videoId']) });
 }
 
 /** Takes back the member's like of one video, or with none named, of all. */
@@ -72,7 +74,6 @@ export async function removeLikes(tx: Tx, userId: string, videoId?: string): Pro
     .returning();
   await changeCounts(
     tx,
-    userId,
-    removed.map((like) => ({ videoId: like.videoId, likes: -1 })),
+    removed.map((like) => ({ memberId: userId, videoId: like.videoId, likes: -1 })),
   );
 }

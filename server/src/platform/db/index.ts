@@ -4,7 +4,7 @@ export { leavesNull, violates } from './errors';
 export { holdsText } from './holds-text';
 export { lockByName } from './locks';
 export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';
-export { fixedLimit, prepared, preparedSql, type Placeholders } from './prepared';
+export { fixedLimit, isAmong, prepared, preparedSql, type Placeholders } from './prepared';
 export { searchKey } from './query-readings';
 export {
   holds,

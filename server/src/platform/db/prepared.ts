@@ -1,4 +1,4 @@
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 
 import { type Db, DRIZZLE_OPTIONS } from './types';
@@ -60,4 +60,9 @@ export function preparedSql<Values extends object, Row = never>(
  */
 export function fixedLimit(count: number): Placeholder {
   return sql.raw(String(count)) as unknown as Placeholder;
+}
+
+/** The subquery hides the list's length, or PostgreSQL would plan the statement anew on every run. */
+export function isAmong(column: SQLWrapper, ids: Placeholder): SQL {
+  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 }

@@ -17,7 +17,7 @@ it.runIf(isPostgres)("makes nobody wait for a video's figures, and loses none", 
   const [params, videoId] = [{ id: video.id }, video.id];
 
   await shop.context.transaction(async (tx) => {
-    await changeCounts(tx, creator.id, [{ videoId }]);
+    await changeCounts(tx, [{ memberId: creator.id, videoId }]);
     await rollUp(tx, [{ videoId, creatorId: creator.id, at: shop.clock.now() }]);
     await Promise.all(
       fans.map(async (fan) => {

@@ -2,6 +2,7 @@ import { type Balance, DAY_MS, EMPTY_BALANCE, limits, ROLES } from '@bogosa/cont
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { earningChangesOf } from '../earning-changes';
 import { addUp, entriesForPayout, entriesForSale, positionOf } from '../entries';
 import { applyEvent, openSale, type Sale, type SaleEvent } from '../sale';
 
@@ -124,4 +125,21 @@ test('a payout moves its parts from payable to paid out, and a failed one moves 
     expect(after('payout_failure')).toEqual(EMPTY_BALANCE);
   };
   fc.assert(fc.property(part, part, check), { seed: 45 });
+});
+
+test.each([
+  [[3, 3], 3],
+  [[3, 5], undefined],
+  [[3, 5, 5], undefined],
+])('sales tapped at seconds %j are told as one change, at second %s', (seconds, tapSecond) => {
+  const changes = seconds.map((second) => ({ after: { ...aSale(10_000, 1), tapSecond: second } }));
+  expect(earningChangesOf('creator', changes, new Map())).toEqual([
+    {
+      status: 'pending',
+      amountKrw: 500 * seconds.length,
+      videoId: 'video',
+      caption: '',
+      tapSecond,
+    },
+  ]);
 });
