@@ -5,14 +5,14 @@ import type { OrderMove, OrderNews, OrderStatus } from './orders';
 import type { EarningStatus, EarningTotals } from './studio';
 import type { VideoStatus } from './videos';
 
-/** What one video's earnings in one order or checkout have become. A refund voids a part. */
+/** What one video's earnings have become, in one order or several. A refund voids a part. */
 export interface EarningChange {
   status: EarningStatus;
   amountKrw: number;
   videoId: string;
   /** The start of the video's caption. */
   caption: string;
-  /** The second of the video in which the buyer tapped. */
+  /** The second of the video in which the buyer tapped, if it is the same for all of them. */
   tapSecond?: number;
   reason?: RefundReason;
 }

@@ -1,18 +1,23 @@
-// A statement costs nearly the same for one row as for thirty. So requests that want the same thing
-// done at the same moment go to the database as one group. On a quiet server each is a group of one.
+// One more statement costs far more than one more row. So requests that want the same thing done at
+// the same moment go to the database as one group. On a quiet server each is a group of one.
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 
 import { sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 
 import type { Context } from './context';
 import { preparedSql, together, type Tx } from './db';
 import { isDatabaseAway } from './db/errors';
+import { describeError, type Log } from './log';
+import { refusalOf } from './refusal';
 
 const LARGEST_GROUP = 32;
 /** The next group gathers while the last one runs, but does not wait out a slow one. */
 const GATHERING_MS = 20;
-/** A group that waits longer than this for a lock breaks up, so that only one of it goes on waiting. */
+/** A group that waits longer than this for a lock splits, to free the jobs that do not need it. */
 const LOCK_WAIT = '250ms';
+/** Admission let a group in as one connection, so its jobs must not then take one each. */
+const RETRIES_AT_ONCE = 4;
 
 /** One for each job, in order. An error fails its own job and no other. */
 type Outcomes<Result> = Promise<(Result | Error)[]>;
@@ -27,8 +32,12 @@ interface Waiter<Job, Result> {
 class Queue<Job, Result> {
   private waiting: Waiter<Job, Result>[] = [];
   private isDraining = false;
+  private readonly inTurn = pLimit(RETRIES_AT_ONCE);
 
-  constructor(private readonly run: (jobs: Job[]) => Outcomes<Result>) {}
+  constructor(
+    private readonly run: (jobs: Job[]) => Outcomes<Result>,
+    private readonly log: Log,
+  ) {}
 
   add(key: string, job: Job): Promise<Result> {
     return new Promise((resolve, reject) => {
@@ -55,7 +64,7 @@ class Queue<Job, Result> {
       if (!staysBehind) byKey.set(waiter.key, waiter);
       return staysBehind;
     });
-    return [...byKey.values()].sort((one, other) => (one.key < other.key ? -1 : 1));
+    return [...byKey.values()];
   }
 
   private async serve(group: Waiter<Job, Result>[]): Promise<void> {
@@ -67,15 +76,20 @@ class Queue<Job, Result> {
         else resolve(outcome);
       });
     } catch (error) {
-      if (group.length === 1 || isDatabaseAway(error)) group.forEach(({ reject }) => reject(error));
-      else await Promise.all(group.map((waiter) => this.serve([waiter])));
+      if (group.length === 1 || isDatabaseAway(error)) {
+        for (const { reject } of group) reject(error);
+        return;
+      }
+      if (!refusalOf(error)) this.log.warn('Group split', { error: describeError(error) });
+      await Promise.all(group.map((waiter) => this.inTurn(() => this.serve([waiter]))));
     }
   }
 }
 
 /**
- * Turns work on many jobs into a call for one. The jobs of a group have different keys and come in
- * their order, which is the order to lock rows in. If a group fails, each job is tried again alone.
+ * Turns work on many jobs into a call for one. A group's jobs have different keys, but the key is no
+ * lock, since groups can overlap. If a group fails, each job runs again alone, so it must be safe to
+ * repeat. Called inside a transaction, it would hang the embedded database.
  */
 export function grouped<Job, Result>(
   keyOf: (job: Job) => string,
@@ -83,7 +97,7 @@ export function grouped<Job, Result>(
 ): (ctx: Context, job: Job) => Promise<Result> {
   const queues = new WeakMap<Context, Queue<Job, Result>>();
   return (ctx, job) => {
-    const queue = queues.get(ctx) ?? new Queue((jobs: Job[]) => work(ctx, jobs));
+    const queue = queues.get(ctx) ?? new Queue((jobs: Job[]) => work(ctx, jobs), ctx.log);
     queues.set(ctx, queue);
     return queue.add(keyOf(job), job);
   };

@@ -48,7 +48,7 @@ const storeBatch = groupedTransaction(
       batches.flatMap(({ events }) => events),
     );
     await applyEvents(tx, accepted, ctx.clock.now(), tx.finishWith);
-    return [];
+    return batches.map(() => undefined);
   },
 );
 

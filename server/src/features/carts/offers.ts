@@ -3,7 +3,7 @@ import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { earlier } from '../../platform/clock';
-import { type Db, prepared, type Placeholders } from '../../platform/db';
+import { type Db, fixedLimit, prepared, type Placeholders } from '../../platform/db';
 import { users } from '../accounts';
 import { lastTaps } from '../activity';
 import {
@@ -19,35 +19,36 @@ import { lineRefusal } from './refusals';
 const creators = alias(users, 'creators');
 
 const selectOffers = prepared(
-  (db, given: Placeholders<{ buyerIds: string[]; productIds: string[]; tappedSince: Date }>) =>
-    db
+  (db, given: Placeholders<{ buyerIds: string[]; productIds: string[]; tappedSince: Date }>) => {
+    // The subqueries hide the lists' length, or PostgreSQL would plan these joins anew every time.
+    const wanted = sql`unnest((select ${given.buyerIds}::uuid[]), (select ${given.productIds}::uuid[]))
+      as wanted(buyer_id, product_id)`;
+    const buyerId = sql<string>`wanted.buyer_id`;
+    // The limit keeps this a look-up by key. As a plain join, it may read everyone's recent taps.
+    const tap = db
+      .select()
+      .from(lastTaps)
+      .where(and(eq(lastTaps.userId, buyerId), eq(lastTaps.productId, products.id)))
+      .limit(fixedLimit(1))
+      .as('tap');
+    return db
       .select({
         ...offeringColumns,
-        buyerId: sql<string>`wanted.buyer_id`,
+        buyerId,
         preferenceItemIds: products.preferenceItemIds,
         sellerId: products.sellerId,
         shopName: sql<string>`coalesce(${users.shopName}, '')`,
-        tappedVideoId: lastTaps.videoId,
+        tappedVideoId: tap.videoId,
         tappedCreatorId: creators.id,
-        tapSecond: lastTaps.tapSecond,
-        viaLink: lastTaps.viaLink,
+        tapSecond: tap.tapSecond,
+        viaLink: tap.viaLink,
       })
-      // The subqueries hide the lists' length, or PostgreSQL would plan these joins anew every time.
-      .from(
-        sql`unnest((select ${given.buyerIds}::uuid[]), (select ${given.productIds}::uuid[]))
-          as wanted(buyer_id, product_id)`,
-      )
+      .from(wanted)
       .innerJoin(products, sql`${products.id} = any(array[wanted.product_id])`)
       .innerJoin(users, eq(users.id, products.sellerId))
-      .leftJoin(
-        lastTaps,
-        and(
-          eq(lastTaps.userId, sql`wanted.buyer_id`),
-          eq(lastTaps.productId, products.id),
-          gte(lastTaps.at, sql`${given.tappedSince}`),
-        ),
-      )
-      .leftJoin(creators, and(eq(creators.id, lastTaps.creatorId), isNull(creators.deletedAt))),
+      .leftJoinLateral(tap, gte(tap.at, sql`${given.tappedSince}`))
+      .leftJoin(creators, and(eq(creators.id, tap.creatorId), isNull(creators.deletedAt)));
+  },
 );
 
 /** A product as it stands for one buyer now, with the video that led them to it. */

@@ -74,7 +74,7 @@ async function store(
   announce(ctx, tx, told, (creatorId) => earningChangesOf(creatorId, changes, captions));
 }
 
-/** Call it once for orders that have just been paid. */
+/** Call it once for orders that have just been paid, each with all of its lines. */
 export function recordSales(ctx: Context, tx: Tx, orders: PaidOrder[]): Promise<void> {
   const now = ctx.clock.now();
   const changes = orders.flatMap((order) =>

@@ -46,21 +46,33 @@ export async function lockCheckout(tx: Tx, id: string): Promise<CheckoutState> {
 
 type Status = CheckoutState['status'];
 
-/** A checkout as it was read, with the payment that it is to keep. */
-type Ending = Pick<CheckoutState, 'id' | 'status' | 'paymentRef'>;
+interface Ending {
+  checkout: CheckoutState;
+  /** The payment that it is to keep. */
+  paymentRef: string | null;
+}
 
+// With a plain `=`, or a condition on checkouts alone, PostgreSQL would scan a table of thousands.
 const updateIfUnchanged = preparedSql<{ endings: string; to: Status }, { id: string }>(
   ({ endings, to }) => sql`
-    update checkouts set status = ${to}, payment_ref = ending."paymentRef", due_at = null
-    from json_to_recordset(${endings}) as ending(id uuid, status text, "paymentRef" text)
-    where checkouts.id = any(array[ending.id]) and checkouts.status = ending.status
-      and payment_ref is null
+    update checkouts set status = ${to}, payment_ref = "newRef", due_at = null
+    from json_to_recordset(${endings}) as seen(id uuid, status text, ref text, "newRef" text)
+    where checkouts.id = any(array[seen.id])
+      and (checkouts.status, payment_ref) is not distinct from (seen.status, seen.ref)
     returning checkouts.id`,
 );
 
 /** The caller read them with no lock, so only those end that are still as they were. Gives their ids. */
 export async function endCheckouts(tx: Tx, endings: Ending[], to: Status): Promise<string[]> {
-  const ended = await updateIfUnchanged(tx, { endings: JSON.stringify(endings), to });
+  const inLockOrder = endings
+    .map(({ checkout: { id, status, paymentRef: ref }, paymentRef: newRef }) => ({
+      id,
+      status,
+      ref,
+      newRef,
+    }))
+    .sort((one, other) => (one.id < other.id ? -1 : 1));
+  const ended = await updateIfUnchanged(tx, { endings: JSON.stringify(inLockOrder), to });
   return ended.map(({ id }) => id);
 }
 

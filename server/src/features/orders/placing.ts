@@ -33,7 +33,7 @@ export class PendingInTheWay extends Error {
   }
 }
 
-/** The request is a repeat of the one that made this checkout. */
+/** The request repeats the one that made this checkout, so it leaves its group to read that. */
 class PlacedBefore extends Error {
   constructor(readonly checkoutId: string) {
     super();
@@ -142,7 +142,7 @@ async function openCheckouts(
   );
 }
 
-const openCheckout = groupedTransaction(({ buyerId }: OrderRequest) => buyerId, openCheckouts);
+const placeInGroup = groupedTransaction(({ buyerId }: OrderRequest) => buyerId, openCheckouts);
 
 const TRIES = 5;
 
@@ -150,7 +150,7 @@ const TRIES = 5;
 export async function placeOrder(ctx: Context, request: OrderRequest): Promise<Checkout> {
   for (let tries = 1; ; tries++) {
     try {
-      return await openCheckout(ctx, request);
+      return await placeInGroup(ctx, request);
     } catch (error) {
       if (error instanceof PlacedBefore)
         return readCheckout(ctx.db, request.buyerId, error.checkoutId);

@@ -60,19 +60,17 @@ async function carryOut(
   move: Verdict['move'],
   judged: Judged[],
 ): Promise<(OrderRecord[] | undefined)[]> {
-  const endings = judged.map(({ checkout: { id, status }, verdict: { payment } }) => ({
-    id,
-    status,
-    paymentRef: payment?.paymentRef ?? null,
+  const endings = judged.map(({ checkout, verdict }) => ({
+    checkout,
+    paymentRef: verdict.payment?.paymentRef ?? null,
   }));
-  const ids = endings.map(({ id }) => id);
+  const ids = judged.map(({ checkout }) => checkout.id);
   const [endedIds, found] = await together(
     endCheckouts(tx, endings, move === 'pay' ? 'paid' : 'cancelled'),
     move ? moveOrdersOf(ctx, tx, ids, move) : findOrdersOf(tx, ...ids),
   );
   const ended = judged.filter(({ checkout }) => endedIds.includes(checkout.id));
   const orders = found.filter(({ checkoutId }) => endedIds.includes(checkoutId));
-  if (ended.length === 0) return [];
 
   for (const { checkout, verdict } of ended) {
     await oweStrayPayments(ctx, tx, checkout.id, verdict.strays);
@@ -95,7 +93,8 @@ const pay = groupedTransaction(
   (ctx, tx, judged) => carryOut(ctx, tx, 'pay', judged),
 );
 
-function endUnpaid(
+/** For a checkout that ends unpaid, or whose money comes after it did. */
+function cancel(
   ctx: PaymentContext,
   { checkout, verdict }: Judged,
   { attempts }: ProviderAnswer,
@@ -123,9 +122,7 @@ export async function reconcile(
   const verdict = judge(checkout, answer);
   if (verdict.move || verdict.payment) {
     const judged = { checkout, verdict };
-    const orders = await (verdict.move === 'pay'
-      ? pay(ctx, judged)
-      : endUnpaid(ctx, judged, answer));
+    const orders = await (verdict.move === 'pay' ? pay(ctx, judged) : cancel(ctx, judged, answer));
     return orders ?? reconcile(ctx, await requireCheckout(ctx, checkout.id), answer);
   }
   if (verdict.strays.length > 0) {

@@ -109,6 +109,7 @@ export async function openEmbedded(dataDir: string, log: Log): Promise<Driver> {
         }),
       ),
     // Its statements hold up the event loop, so none is ever under way when new work is let in.
+    // A group that is still gathering holds only what a turn or two of admission let in.
     poolUse: () => 0,
     startServing: guard.start,
     // It is part of this process, so it answers whenever the process does.

@@ -62,7 +62,7 @@ export function fixedLimit(count: number): Placeholder {
   return sql.raw(String(count)) as unknown as Placeholder;
 }
 
-/** The subquery hides the list's length, or PostgreSQL would plan the statement anew on every run. */
+/** For ids. The subquery hides their number, or PostgreSQL would plan the statement on every run. */
 export function isAmong(column: SQLWrapper, ids: Placeholder): SQL {
   return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 }
