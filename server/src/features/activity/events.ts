@@ -27,7 +27,7 @@ async function applyEvents(
   const others = events.filter((event) => event.type !== 'product_click');
   const likes = others.filter((event) => event.type === 'like');
 
-  const { tallies, views, firstLikes } = await recordWatching(tx, others);
+  const { watchTime, views, firstLikes } = await recordWatching(tx, others);
   const newLikes = await addLikes(tx, likes);
   await send(
     recordTaps(tx, taps),
@@ -36,7 +36,11 @@ async function applyEvents(
       ...views.map(({ memberId, videoId }) => ({ memberId, videoId, views: 1 })),
       ...newLikes.map((like) => ({ likes: 1, ...like })),
     ]),
-    rollUp(tx, [...tallies, ...taps.flatMap(tallyOf)]),
+    rollUp(tx, [
+      ...views.map(({ videoId, creatorId, at }) => ({ videoId, creatorId, at, views: 1 })),
+      ...watchTime,
+      ...taps.flatMap(tallyOf),
+    ]),
   );
 }
 

@@ -11,7 +11,7 @@ type Viewing = typeof viewings.$inferSelect;
 
 /** What members' views, watch time and likes come to. */
 export interface Watching {
-  tallies: Tally[];
+  watchTime: Tally[];
   /** The views that count. */
   views: AcceptedEvent[];
   /** The likes that are their member's first of their video. */
@@ -96,7 +96,7 @@ const saveViewings = prepared((db, { rows }: Placeholders<{ rows: string }>) =>
 
 /** Takes each member's views, watch time and likes, oldest first. A like is a view too. */
 export async function recordWatching(tx: Tx, events: AcceptedEvent[]): Promise<Watching> {
-  const watching: Watching = { tallies: [], views: [], firstLikes: [] };
+  const watching: Watching = { watchTime: [], views: [], firstLikes: [] };
   if (events.length === 0) return watching;
 
   const eventsOf = byViewing(events);
@@ -104,11 +104,7 @@ export async function recordWatching(tx: Tx, events: AcceptedEvent[]): Promise<W
   for (const viewing of locked) {
     const ofVideo = eventsOf.get(keyOf(viewing.userId, viewing.videoId)) ?? [];
     for (const event of ofVideo.filter(({ type }) => type !== 'watch')) {
-      if (applyView(viewing, event)) {
-        const { videoId, creatorId, at } = event;
-        watching.views.push(event);
-        watching.tallies.push({ videoId, creatorId, at, views: 1 });
-      }
+      if (applyView(viewing, event)) watching.views.push(event);
       if (event.type === 'like' && !viewing.hasEverLiked) {
         viewing.hasEverLiked = true;
         watching.firstLikes.push(event);
@@ -116,7 +112,7 @@ export async function recordWatching(tx: Tx, events: AcceptedEvent[]): Promise<W
     }
     // After the views, so that watch time finds its view wherever it stands in the batch.
     for (const event of ofVideo.filter(({ type }) => type === 'watch')) {
-      watching.tallies.push(...applyWatch(viewing, event));
+      watching.watchTime.push(...applyWatch(viewing, event));
     }
   }
   await saveViewings(tx, { rows: jsonOfRows(locked) });

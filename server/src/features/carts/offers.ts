@@ -3,7 +3,7 @@ import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { earlier } from '../../platform/clock';
-import { type Db, fixedLimit, prepared, type Placeholders } from '../../platform/db';
+import { type Db, fixedLimit, prepared, type Placeholders, unforeseen } from '../../platform/db';
 import { users } from '../accounts';
 import { lastTaps } from '../activity';
 import {
@@ -20,9 +20,9 @@ const creators = alias(users, 'creators');
 
 const selectOffers = prepared(
   (db, given: Placeholders<{ buyerIds: string[]; productIds: string[]; tappedSince: Date }>) => {
-    // The subqueries hide the lists' length, or PostgreSQL would plan these joins anew every time.
-    const wanted = sql`unnest((select ${given.buyerIds}::uuid[]), (select ${given.productIds}::uuid[]))
-      as wanted(buyer_id, product_id)`;
+    const buyerIds = unforeseen(sql`${given.buyerIds}::uuid[]`);
+    const productIds = unforeseen(sql`${given.productIds}::uuid[]`);
+    const wanted = sql`unnest(${buyerIds}, ${productIds}) as wanted(buyer_id, product_id)`;
     const buyerId = sql<string>`wanted.buyer_id`;
     // The limit keeps this a look-up by key. As a plain join, it may read everyone's recent taps.
     const tap = db

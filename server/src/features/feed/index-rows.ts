@@ -1,6 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import { type Db, onlyRow, preparedSql } from '../../platform/db';
+import { type Db, onlyRow, preparedSql, unforeseen } from '../../platform/db';
 import { audience } from '../videos';
 import type { IndexRow } from './video-index';
 
@@ -14,9 +14,6 @@ export interface Bookmark {
 export type Changes = Bookmark & { ordinals: number[] };
 
 const BOOKMARK = sql`pg_current_snapshot()::text as snapshot, pg_postmaster_start_time()::text as run`;
-
-/** Hides a value from the planner, which would otherwise plan anew for it on every run. */
-const unforeseen = (value: SQL): SQL => sql`(select ${value})`;
 
 const selectAll = preparedSql<object, Changes>(
   () =>

@@ -4,7 +4,14 @@ export { leavesNull, violates } from './errors';
 export { holdsText } from './holds-text';
 export { lockByName } from './locks';
 export { olderThan, PAGE_LIMIT, pageOf, wholeList } from './paging';
-export { fixedLimit, isAmong, prepared, preparedSql, type Placeholders } from './prepared';
+export {
+  fixedLimit,
+  isAmong,
+  prepared,
+  preparedSql,
+  type Placeholders,
+  unforeseen,
+} from './prepared';
 export { searchKey } from './query-readings';
 export {
   holds,

@@ -62,7 +62,10 @@ export function fixedLimit(count: number): Placeholder {
   return sql.raw(String(count)) as unknown as Placeholder;
 }
 
-/** For ids. The subquery hides their number, or PostgreSQL would plan the statement on every run. */
+/** Hides a value from the planner, which would otherwise plan anew for it on every run. */
+export const unforeseen = (value: SQL): SQL => sql`(select ${value})`;
+
+/** For a list of ids, with one plan whatever its length. */
 export function isAmong(column: SQLWrapper, ids: Placeholder): SQL {
-  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
+  return sql`${column} = any(${unforeseen(sql`${ids}::uuid[]`)}::uuid[])`;
 }
