@@ -59,17 +59,21 @@ export async function startObjectStore(): Promise<ObjectStore> {
     forcePathStyle: true,
     credentials: { accessKeyId: accessKey, secretAccessKey: secretKey },
   });
+  const write = (): Promise<unknown> =>
+    client.send(new PutObjectCommand({ Bucket: BUCKET, Key: 'ready', Body: 'yes' }));
   // It listens some time before it has a volume to write to.
   for (let tries = 1; ; tries++) {
     try {
       await client.send(new CreateBucketCommand({ Bucket: BUCKET })).catch(() => {});
-      await client.send(new PutObjectCommand({ Bucket: BUCKET, Key: 'ready', Body: 'yes' }));
+      await write();
       break;
     } catch (error) {
       if (tries === READY_TRIES) throw error;
       await pause(250);
     }
   }
+  // The second write waits some 20 s for its other volumes, longer than the server would.
+  await write();
 
   return {
     newPlace: () => ({
